@@ -1,0 +1,68 @@
+import * as z from "zod";
+import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from "./common";
+import { storeSnapshotSchema } from "./snapshot";
+import { countCodePoints, createOptionalTextSchema } from "./text";
+
+export const DECISIONS = ["approved", "returned", "rejected"] as const;
+export type Decision = (typeof DECISIONS)[number];
+
+export const APPLICATION_STATUSES = ["pending", ...DECISIONS, "withdrawn"] as const;
+export const applicationStatusSchema = z.enum(APPLICATION_STATUSES);
+export type ApplicationStatus = z.infer<typeof applicationStatusSchema>;
+
+export const MIN_REASON_LENGTH = 5;
+export const MAX_REASON_LENGTH = 200;
+
+export const optionalReasonSchema = createOptionalTextSchema({
+  maxLength: MAX_REASON_LENGTH,
+  isMultiline: true,
+});
+
+export const applicationSummarySchema = z.object({
+  id: idSchema,
+  status: applicationStatusSchema,
+  version: z.int(),
+  submittedAt: timestampSchema,
+  decidedAt: timestampSchema.nullable(),
+  reason: z.string().nullable(),
+});
+export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
+
+export const applicationSchema = applicationSummarySchema
+  .extend({
+    storeId: idSchema,
+    submitterId: idSchema,
+    submitterName: z.string(),
+    approverId: idSchema.nullable(),
+    approverName: z.string().nullable(),
+    snapshot: storeSnapshotSchema,
+  })
+  .meta({ id: "Application" });
+export type Application = z.infer<typeof applicationSchema>;
+
+export const applicationDetailSchema = applicationSchema
+  .extend({ priorApplications: z.array(applicationSchema).meta({ description: "Newest first." }) })
+  .meta({ id: "ApplicationDetail" });
+export type ApplicationDetail = z.infer<typeof applicationDetailSchema>;
+
+export const applicationPageSchema = createPageSchema(applicationSchema);
+
+export const submitApplicationRequestSchema = z.object({ id: idSchema.optional() });
+
+export const decisionRequestSchema = z
+  .object({ decision: z.enum(DECISIONS), reason: optionalReasonSchema, version: z.int32().min(1) })
+  .refine(
+    ({ decision, reason }) =>
+      decision === "approved" || countCodePoints(reason ?? "") >= MIN_REASON_LENGTH,
+    {
+      path: ["reason"],
+      error: `Give a reason of ${MIN_REASON_LENGTH}–${MAX_REASON_LENGTH} characters.`,
+    },
+  );
+export type DecisionRequest = z.infer<typeof decisionRequestSchema>;
+
+export const approvalListQuerySchema = pageQuerySchema.extend({
+  tab: z.enum(["pending", "done"]).default("pending"),
+});
+export type ApprovalListQuery = z.infer<typeof approvalListQuerySchema>;
+export type ApprovalTab = ApprovalListQuery["tab"];

@@ -1,0 +1,39 @@
+import * as z from "zod";
+import { createTextSchema } from "./text";
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+export const MAX_JSON_BODY_BYTES = 256 * 1024;
+export const MAX_SEARCH_QUERY_LENGTH = 200;
+
+/** Lower-cased, so that ids compare equal as strings exactly when PostgreSQL finds them equal. */
+export const idSchema = z.guid().toLowerCase();
+export const timestampSchema = z.iso.datetime();
+export const idParamsSchema = z.object({ id: idSchema });
+export const searchQuerySchema = createTextSchema({
+  minLength: 0,
+  maxLength: MAX_SEARCH_QUERY_LENGTH,
+});
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(itemSchema) });
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,30 @@
+import type { MetricScope } from "./metrics";
+import type { Role } from "./users";
+
+export interface UserRoles {
+  roles: readonly Role[];
+}
+
+export function canOwnStores({ roles }: UserRoles): boolean {
+  return roles.includes("sales") || roles.includes("leader");
+}
+
+export function canManageTeam({ roles }: UserRoles): boolean {
+  return roles.includes("leader");
+}
+
+export function canDecideApplications({ roles }: UserRoles): boolean {
+  return roles.includes("approver");
+}
+
+export function getAllowedMetricScopes(user: UserRoles): MetricScope[] {
+  const scopes: MetricScope[] = ["own"];
+  if (canManageTeam(user)) scopes.push("team");
+  if (canDecideApplications(user)) scopes.push("company");
+  return scopes;
+}
+
+export function getDefaultMetricScope(user: UserRoles): MetricScope {
+  if (canManageTeam(user)) return "team";
+  return canDecideApplications(user) && !canOwnStores(user) ? "company" : "own";
+}

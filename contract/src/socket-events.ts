@@ -1,0 +1,12 @@
+export interface SocketEventPayloads {
+  "store:updated": { storeId: string };
+  "application:updated": { applicationId: string; storeId: string };
+  "notification:created": { notificationId: string };
+  "sync:required": Record<string, never>;
+}
+
+export type SocketEventName = keyof SocketEventPayloads;
+
+export type ServerToClientEvents = {
+  [Name in SocketEventName]: (payload: SocketEventPayloads[Name]) => void;
+};

@@ -1,0 +1,28 @@
+import * as z from "zod";
+import { createListSchema, idSchema } from "./common";
+
+export const ROLES = ["sales", "leader", "approver"] as const;
+export type Role = (typeof ROLES)[number];
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    employeeNo: z.string(),
+    phone: z.string(),
+    email: z.string(),
+    avatarUrl: z.string().nullable(),
+    teamId: idSchema,
+    teamName: z.string(),
+    roles: z.array(z.enum(ROLES)),
+    active: z.boolean(),
+  })
+  .meta({ id: "User" });
+export type User = z.infer<typeof userSchema>;
+
+export const profileSchema = userSchema
+  .extend({ pendingApprovalCount: z.int(), unreadNotificationCount: z.int() })
+  .meta({ id: "Profile" });
+export type Profile = z.infer<typeof profileSchema>;
+
+export const userListSchema = createListSchema(userSchema);
