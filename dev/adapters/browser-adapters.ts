@@ -1,0 +1,7 @@
+import type { Adapters } from "@awning/mobile/src/adapters/adapters";
+import { createBrowserPhotoStorage } from "./browser-photo-storage";
+import { createBrowserTokenStorage } from "./browser-token-storage";
+
+export function createBrowserAdapters(): Adapters {
+  return { tokenStorage: createBrowserTokenStorage(), photoStorage: createBrowserPhotoStorage() };
+}

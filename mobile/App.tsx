@@ -1,0 +1,13 @@
+import { ExpoRoot } from "expo-router";
+import type { ReactElement } from "react";
+import { AdaptersContext, type Adapters } from "./src/adapters/adapters";
+
+const routeContext = require.context("./app");
+
+export function App({ adapters }: { adapters: Adapters }): ReactElement {
+  return (
+    <AdaptersContext value={adapters}>
+      <ExpoRoot context={routeContext} />
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,31 @@
+const path = require("node:path");
+
+// These packages publish untranspiled source or ES modules only.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "uuid",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+  testTimeout: 60_000,
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        configFile: path.join(__dirname, "babel.config.js"),
+        caller: { name: "metro", bundler: "metro", platform: "ios" },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};

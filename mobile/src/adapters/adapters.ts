@@ -1,0 +1,17 @@
+import { createContext, use } from "react";
+import type { PhotoStorage } from "./photo-storage";
+import type { TokenStorage } from "./token-storage";
+
+/** The platform services that an entry point passes to `<App>`. */
+export interface Adapters {
+  tokenStorage: TokenStorage;
+  photoStorage: PhotoStorage;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error("useAdapters was called outside AdaptersContext");
+  return adapters;
+}

@@ -1,0 +1,47 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+/** Durable storage for the JPEG files of photos that are not uploaded yet. */
+export interface PhotoStorage {
+  /** Takes ownership of the temporary file at `sourceUri`. */
+  saveFile(fileName: string, sourceUri: string): Promise<void>;
+  /** Resolves to a URI that an image view can show, or null if the file is missing. */
+  getFileUri(fileName: string): Promise<string | null>;
+  /** Resolves to a value for `FormData.append`, or null if the file is missing. */
+  getUploadPart(fileName: string): Promise<Blob | null>;
+  /** Succeeds if the file is missing. */
+  deleteFile(fileName: string): Promise<void>;
+  listFileNames(): Promise<string[]>;
+}
+
+/**
+ * Uses the document directory, because the system may clear the cache directory. Callers persist
+ * file names only: an iOS update changes the directory's absolute path.
+ */
+export function createFilePhotoStorage(): PhotoStorage {
+  const directory = new Directory(Paths.document, "draft-photos");
+
+  function findFile(fileName: string): File | null {
+    const file = new File(directory, fileName);
+    return file.exists ? file : null;
+  }
+
+  return {
+    async saveFile(fileName, sourceUri) {
+      directory.create({ idempotent: true });
+      await new File(sourceUri).move(new File(directory, fileName));
+    },
+    getFileUri: (fileName) => Promise.resolve(findFile(fileName)?.uri ?? null),
+    getUploadPart(fileName) {
+      const file = findFile(fileName);
+      // React Native's FormData streams a `{ uri }` part from disk; the DOM types do not model it.
+      const part = file && { uri: file.uri, name: fileName, type: "image/jpeg" };
+      return Promise.resolve(part as Blob | null);
+    },
+    deleteFile(fileName) {
+      findFile(fileName)?.delete();
+      return Promise.resolve();
+    },
+    listFileNames: () =>
+      Promise.resolve(directory.exists ? directory.list().map((entry) => entry.name) : []),
+  };
+}
