@@ -1,0 +1,14 @@
+/** Groups 11 digits as "138 0000 0142". Any other `phone` is returned unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(\d{3})(\d{4})(\d{4})$/, "$1 $2 $3");
+}
+
+/** Returns "1 store" or "3 stores". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty `parts` as "Lin Wei · East Team". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
