@@ -1,0 +1,20 @@
+import { buildPhotoPath, photoSchema } from "@awning/contract";
+import { noContentSchema, type ApiClient } from "./client";
+
+export async function uploadPhoto(
+  apiClient: ApiClient,
+  storeId: string,
+  photoId: string,
+  file: Blob,
+): Promise<void> {
+  const body = new FormData();
+  body.append("id", photoId);
+  body.append("file", file);
+  const path = `/stores/${storeId}/photos`;
+  await apiClient.sendRequest({ method: "POST", path, body, schema: photoSchema });
+}
+
+export function deletePhoto(apiClient: ApiClient, storeId: string, photoId: string): Promise<void> {
+  const path = buildPhotoPath(storeId, photoId);
+  return apiClient.sendRequest({ method: "DELETE", path, schema: noContentSchema });
+}

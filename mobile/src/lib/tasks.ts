@@ -1,0 +1,57 @@
+/** Rejection handler for a background task whose failure is reported or retried elsewhere. */
+export function ignoreError(): undefined {
+  return undefined;
+}
+
+export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createMutex(): RunExclusive {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(ignoreError);
+    return result;
+  };
+}
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWaiting, delayMs);
+    signal.addEventListener("abort", finishWaiting);
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      signal.removeEventListener("abort", finishWaiting);
+      resolve();
+    }
+  });
+}
+
+export function addCleanup(signal: AbortSignal, cleanUp: () => void): void {
+  signal.addEventListener("abort", () => cleanUp());
+}
+
+/**
+ * Returns a trigger that starts `task` at once if it is idle. Any number of triggers during a run
+ * cause exactly one further run.
+ */
+export function createCoalescedTask(task: () => Promise<unknown>): () => void {
+  let isRunning = false;
+  let isRequested = false;
+
+  async function runWhileRequested(): Promise<void> {
+    isRunning = true;
+    while (isRequested) {
+      isRequested = false;
+      await task().catch(ignoreError);
+    }
+    isRunning = false;
+  }
+
+  return () => {
+    isRequested = true;
+    if (!isRunning) void runWhileRequested();
+  };
+}
