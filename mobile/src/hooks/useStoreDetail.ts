@@ -1,0 +1,39 @@
+import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { createStoreView, isAwaitingDeletion, type StoreView } from "../sync/drafts/store-view";
+import { useUserRuntime } from "../sync/sync-context";
+import { useLocalState } from "./useLocalState";
+
+interface StoreDetailResult {
+  /** Available at once if the store is in the own-store list, in the queue or in the cache. */
+  store: StoreView | null;
+  /** True if the store was deleted or is no longer visible. A queued draft still gives a `store`. */
+  isUnavailable: boolean;
+  isFetching: boolean;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export function useStoreDetail(storeId: string): StoreDetailResult {
+  const { storeCache } = useUserRuntime();
+  const localState = useLocalState();
+  const draft = localState.draftByStoreId.get(storeId);
+  const isOnServer = draft?.base !== null;
+  const { data: summary } = useQuery({
+    ...storeCache.listQueryOptions,
+    enabled: false,
+    select: (list) => list.stores.find((store) => store.id === storeId),
+  });
+  const {
+    data: detail,
+    isFetching,
+    error,
+    refetch,
+  } = useQuery({ ...storeCache.getDetailQueryOptions(storeId), enabled: isOnServer });
+  const store = useMemo(
+    () => createStoreView(storeId, { summary, detail }, localState),
+    [storeId, summary, detail, localState],
+  );
+  const isUnavailable = (isOnServer && detail === null && !summary) || isAwaitingDeletion(draft);
+  return { store, isUnavailable, isFetching, error, refetch };
+}

@@ -1,0 +1,17 @@
+import type { Profile } from "@awning/contract";
+import { create } from "zustand";
+import type { SessionEndCode } from "../api/api-error";
+
+interface SessionState {
+  status: "loading" | "signedOut" | "signedIn";
+  /** Null unless `status` is "signedIn". */
+  profile: Profile | null;
+  /** Set if the server ended the last session. */
+  signOutReason: SessionEndCode | null;
+}
+
+export const useSession = create<SessionState>(() => ({
+  status: "loading",
+  profile: null,
+  signOutReason: null,
+}));

@@ -1,0 +1,163 @@
+import { storeDetailSchema, type StoreDetail, type StoreSummary } from "@awning/contract";
+import { queryOptions, type QueryClient } from "@tanstack/react-query";
+import type { ApiClient } from "../../api/client";
+import { queryKeys } from "../../api/query-keys";
+import type { ApiQueryOptions } from "../../api/query-options";
+import { fetchStore } from "../../api/stores";
+import type { QueryPersistence } from "./query-persistence";
+import { indexStores, mergeStores, selectLatestStore, type StoreList } from "./store-list";
+import { downloadStoreList } from "./store-list-download";
+import { markStatusChanges, markStoreSaved } from "./store-marks";
+
+/** Keeps the own-store list and the store details consistent, in whatever order responses arrive. */
+export interface StoreCache {
+  listQueryOptions: ApiQueryOptions<StoreList>;
+  /** The data is null if the store was deleted or the user may no longer see it. */
+  getDetailQueryOptions(storeId: string): ApiQueryOptions<StoreDetail | null>;
+  findStore(storeId: string): StoreSummary | undefined;
+  /** Fetches one store into the list and its detail query. */
+  refreshStore(storeId: string): Promise<StoreDetail | null>;
+  /** Applies the server's state after an upload (null after a deletion), and persists it. */
+  applyUploadResult(storeId: string, store: StoreDetail | null): Promise<void>;
+  /** Makes the next list fetch skip the incremental attempt. */
+  requireFullDownload(): void;
+}
+
+interface StoreCacheOptions {
+  userId: string;
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  persistence: QueryPersistence;
+}
+
+function getStoreSummary({
+  photoPaths,
+  applications,
+  timeline,
+  ...summary
+}: StoreDetail): StoreSummary {
+  return summary;
+}
+
+/**
+ * `updatedAt` orders two versions of a store. An absent store has no `updatedAt`, so the response
+ * with the higher sequence number decides whether a store exists. A read takes its number when it
+ * is sent, and a write when it is acknowledged.
+ */
+export function createStoreCache({
+  userId,
+  apiClient,
+  queryClient,
+  persistence,
+}: StoreCacheOptions): StoreCache {
+  /** The single-store responses that are later than the list's. */
+  const overrides = new Map<string, { sequence: number; ownStore: StoreSummary | null }>();
+  let lastSequence = 0;
+  let listSequence = 0;
+  let isFullDownloadRequired = false;
+
+  const listQueryOptions: ApiQueryOptions<StoreList> = queryOptions<StoreList>({
+    queryKey: queryKeys.ownStores,
+    queryFn: ({ signal }) => fetchList(signal),
+    staleTime: Infinity,
+    gcTime: Infinity,
+    // Merging here is atomic with the cache update, which merging in queryFn would not be.
+    structuralSharing: (cached, received) =>
+      mergeList(cached as StoreList | undefined, received as StoreList),
+  });
+
+  queryClient.setQueryDefaults(queryKeys.storeDetails, {
+    meta: { persistedSchema: storeDetailSchema },
+    structuralSharing: (cached, received) =>
+      received &&
+      selectLatestStore(cached as StoreDetail | null | undefined, received as StoreDetail),
+  });
+
+  function getDetailQueryOptions(storeId: string): ApiQueryOptions<StoreDetail | null> {
+    return queryOptions<StoreDetail | null>({
+      queryKey: [...queryKeys.storeDetails, storeId],
+      queryFn: () => refreshStore(storeId),
+    });
+  }
+
+  function getList(): StoreList | undefined {
+    return queryClient.getQueryData(listQueryOptions.queryKey);
+  }
+
+  function getDetail(storeId: string): StoreDetail | null | undefined {
+    return queryClient.getQueryData(getDetailQueryOptions(storeId).queryKey);
+  }
+
+  function findListedStore(storeId: string): StoreSummary | undefined {
+    return getList()?.stores.find((store) => store.id === storeId);
+  }
+
+  async function fetchList(signal: AbortSignal): Promise<StoreList> {
+    const sequence = ++lastSequence;
+    const list = await downloadStoreList(
+      apiClient,
+      isFullDownloadRequired ? undefined : getList(),
+      signal,
+    );
+    isFullDownloadRequired = false;
+    listSequence = sequence;
+    for (const [storeId, override] of overrides) {
+      if (override.sequence < sequence) overrides.delete(storeId);
+    }
+    return list;
+  }
+
+  function mergeList(cachedList: StoreList | undefined, receivedList: StoreList): StoreList {
+    const stores = mergeStores(cachedList?.stores, receivedList.stores, overrides);
+    if (cachedList) {
+      const storeById = indexStores(stores);
+      markStatusChanges(queryClient, cachedList.stores, storeById);
+      for (const { id } of cachedList.stores) if (!storeById.has(id)) deleteInactiveDetail(id);
+    }
+    return { ...receivedList, stores };
+  }
+
+  function deleteInactiveDetail(storeId: string): void {
+    const { queryKey } = getDetailQueryOptions(storeId);
+    if (getDetail(storeId)) queryClient.removeQueries({ queryKey, type: "inactive" });
+    persistence.deleteQuery(queryKey);
+  }
+
+  /** Returns false if a later response contradicts `store`. */
+  function applyStore(storeId: string, store: StoreDetail | null, sequence: number): boolean {
+    const ownStore = store?.ownerId === userId ? getStoreSummary(store) : null;
+    const override = overrides.get(storeId);
+    const latestSequence = override?.sequence ?? listSequence;
+    const isListed = Boolean(override ? override.ownStore : findListedStore(storeId));
+    if (sequence < latestSequence && (isListed ? !ownStore : (ownStore ?? override))) return false;
+
+    overrides.set(storeId, { sequence: Math.max(sequence, latestSequence), ownStore });
+    // Setting the list runs mergeList, which applies the override.
+    if (isListed || ownStore) queryClient.setQueryData(listQueryOptions.queryKey, (list) => list);
+    queryClient.setQueryData(getDetailQueryOptions(storeId).queryKey, store);
+    return true;
+  }
+
+  async function refreshStore(storeId: string): Promise<StoreDetail | null> {
+    const sequence = ++lastSequence;
+    const store = await fetchStore(apiClient, storeId);
+    if (applyStore(storeId, store, sequence)) return store;
+    const laterDetail = overrides.has(storeId) ? getDetail(storeId) : undefined;
+    return laterDetail === undefined ? refreshStore(storeId) : laterDetail;
+  }
+
+  return {
+    listQueryOptions,
+    getDetailQueryOptions,
+    refreshStore,
+    findStore: (storeId) => findListedStore(storeId) ?? getDetail(storeId) ?? undefined,
+    applyUploadResult(storeId, store) {
+      applyStore(storeId, store, ++lastSequence);
+      if (store) markStoreSaved(queryClient, store);
+      return persistence.flushWrites();
+    },
+    requireFullDownload() {
+      isFullDownloadRequired = true;
+    },
+  };
+}

@@ -1,0 +1,170 @@
+// Combines the server's stores with this phone's state. All functions are pure.
+import {
+  buildPhotoPath,
+  getPhotoId,
+  type StoreDetail,
+  type StoreSummary,
+  type User,
+} from "@awning/contract";
+import { isNewerStore } from "../cache/store-list";
+import type { StoreMarks } from "../cache/store-marks";
+import { hasUnsentFields } from "./draft-edits";
+import { FIRST_REVISION } from "./draft-protocol";
+import type { LocalDraft, PhotoChange, QueuedDraft } from "./draft-schemas";
+import { getDraftSyncState, getUploadedSyncState, type StoreSyncState } from "./sync-state";
+
+/** A store with its queued values applied. */
+export interface StoreListItem extends StoreSummary {
+  syncState?: StoreSyncState;
+  /** True while saved fields or photos are not on the server. */
+  hasQueuedDraft?: boolean;
+  /** True if the status changed since the user last opened the store. */
+  hasUnseenChange?: boolean;
+}
+
+export interface StoreView extends StoreListItem, StoreDetail {
+  /** False if only the list item is known: `applications` and `timeline` are then empty. */
+  isDetailLoaded: boolean;
+  /** Photos that count in `photoCount` but are missing from `photoPaths`. */
+  unloadedPhotoCount: number;
+}
+
+export interface LocalState {
+  owner: Pick<User, "id" | "name" | "teamId">;
+  draftByStoreId: ReadonlyMap<string, QueuedDraft>;
+  uploadingStoreId: string | null;
+  marks: StoreMarks;
+}
+
+export function isAwaitingDeletion(draft: QueuedDraft | undefined): boolean {
+  return draft !== undefined && draft.isDeleted && !draft.failure;
+}
+
+export function applyPhotoEdits(
+  photoPaths: string[],
+  {
+    storeId,
+    addedPhotoIds,
+    removedPhotoIds,
+  }: Pick<LocalDraft, "storeId" | "addedPhotoIds" | "removedPhotoIds">,
+): string[] {
+  const addedPaths = addedPhotoIds.map((photoId) => buildPhotoPath(storeId, photoId));
+  return [...new Set([...photoPaths, ...addedPaths])].filter(
+    (path) => !removedPhotoIds.includes(getPhotoId(path)),
+  );
+}
+
+function applyQueuedPhotos(photoPaths: string[], { storeId, photoChanges }: QueuedDraft): string[] {
+  const getPhotoIds = (kind: PhotoChange["kind"]): string[] =>
+    photoChanges.filter((change) => change.kind === kind).map((change) => change.photoId);
+  return applyPhotoEdits(photoPaths, {
+    storeId,
+    addedPhotoIds: getPhotoIds("addPhoto"),
+    removedPhotoIds: getPhotoIds("removePhoto"),
+  });
+}
+
+function getCoverPaths(store: StoreSummary): string[] {
+  return store.coverPhotoPath ? [store.coverPhotoPath] : [];
+}
+
+/** Represents a draft whose store is not on the server yet, or is no longer visible there. */
+function createLocalStore(draft: QueuedDraft, { owner }: LocalState): StoreDetail {
+  return {
+    ...draft.fields,
+    id: draft.storeId,
+    ownerId: owner.id,
+    ownerName: owner.name,
+    teamId: owner.teamId,
+    status: "draft",
+    statusReason: null,
+    revision: draft.base?.revision ?? FIRST_REVISION,
+    photoCount: 0,
+    coverPhotoPath: null,
+    createdAt: draft.savedAt,
+    updatedAt: draft.savedAt,
+    latestApplication: null,
+    photoPaths: [],
+    applications: [],
+    timeline: [],
+  };
+}
+
+function applyDraft(store: StoreSummary, draft: QueuedDraft, isUploading: boolean): StoreListItem {
+  const photoCountChange = draft.photoChanges
+    .filter((change) => !change.isAcknowledged)
+    .reduce((sum, change) => sum + (change.kind === "addPhoto" ? 1 : -1), 0);
+  return {
+    ...store,
+    ...(hasUnsentFields(draft) && draft.fields),
+    photoCount: Math.max(0, store.photoCount + photoCountChange),
+    coverPhotoPath: applyQueuedPhotos(getCoverPaths(store), draft)[0] ?? null,
+    updatedAt: draft.savedAt > store.updatedAt ? draft.savedAt : store.updatedAt,
+    syncState: getDraftSyncState(draft, isUploading),
+    hasQueuedDraft: true,
+  };
+}
+
+/** Returns `store` itself if it has no local state, so that memoised rows do not render again. */
+function createListItem(
+  store: StoreSummary,
+  localState: LocalState,
+  hasUnseenChange: boolean,
+): StoreListItem {
+  const item = hasUnseenChange ? { ...store, hasUnseenChange } : store;
+  const draft = localState.draftByStoreId.get(store.id);
+  if (draft) return applyDraft(item, draft, localState.uploadingStoreId === store.id);
+  const syncState = getUploadedSyncState(store, localState.marks);
+  return syncState ? { ...item, syncState } : item;
+}
+
+export function createListItems(
+  stores: readonly StoreSummary[],
+  localState: LocalState,
+): StoreListItem[] {
+  const { draftByStoreId, marks } = localState;
+  const unseenStoreIds = new Set(marks.unseenStoreIds);
+  const unlistedDrafts = new Map(draftByStoreId);
+  for (const store of stores) unlistedDrafts.delete(store.id);
+  const localStores = [...unlistedDrafts.values()].map((draft) =>
+    createLocalStore(draft, localState),
+  );
+  return [...localStores, ...stores]
+    .filter((store) => !isAwaitingDeletion(draftByStoreId.get(store.id)))
+    .map((store) => createListItem(store, localState, unseenStoreIds.has(store.id)));
+}
+
+function combineServerData(
+  summary: StoreSummary | undefined,
+  detail: StoreDetail | null | undefined,
+): StoreDetail | undefined {
+  if (detail) return summary && isNewerStore(summary, detail) ? { ...detail, ...summary } : detail;
+  return (
+    summary && { ...summary, photoPaths: getCoverPaths(summary), applications: [], timeline: [] }
+  );
+}
+
+export function createStoreView(
+  storeId: string,
+  {
+    summary,
+    detail,
+  }: { summary: StoreSummary | undefined; detail: StoreDetail | null | undefined },
+  localState: LocalState,
+): StoreView | null {
+  const draft = localState.draftByStoreId.get(storeId);
+  const store =
+    combineServerData(summary, detail) ?? (draft && createLocalStore(draft, localState));
+  if (!store || isAwaitingDeletion(draft)) return null;
+  const photoPaths = draft ? applyQueuedPhotos(store.photoPaths, draft) : store.photoPaths;
+  const unloadedPhotoCount = Math.max(0, store.photoCount - store.photoPaths.length);
+  return {
+    ...store,
+    ...createListItem(store, localState, localState.marks.unseenStoreIds.includes(storeId)),
+    photoPaths,
+    photoCount: photoPaths.length + unloadedPhotoCount,
+    coverPhotoPath: photoPaths[0] ?? null,
+    unloadedPhotoCount,
+    isDetailLoaded: Boolean(detail) || !summary,
+  };
+}

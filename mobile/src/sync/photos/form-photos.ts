@@ -1,0 +1,97 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_COUNT } from "@awning/contract";
+import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
+import { createId } from "../../lib/create-id";
+import { ignoreError } from "../../lib/tasks";
+import type { DraftStorage } from "../drafts/draft-storage";
+import { createFormBaseline, updateLocalDraft, type FormBaseline } from "../drafts/local-drafts";
+import { compressPhoto } from "./compress-photo";
+import {
+  getPendingPhotos,
+  pickPhotos,
+  requestPhotoPermission,
+  type PhotoSource,
+  type PickedPhoto,
+} from "./photo-picker";
+
+export interface AddPhotosResult {
+  isPermissionDenied: boolean;
+  /** Why some or all of the photos were not added, in the user's words. */
+  errorMessage: string | null;
+}
+
+/** Adds up to `maxCount` usable photos, and returns the reasons for skipping the others. */
+async function importPhotos(
+  { localDrafts, photoFiles }: DraftStorage,
+  baseline: FormBaseline,
+  getPhotos: () => Promise<PickedPhoto[]>,
+  maxCount: number,
+): Promise<string | null> {
+  const messages = new Set<string>();
+  let addedCount = 0;
+  try {
+    // One at a time: several decoded photos at once exhaust a 2 GB phone.
+    for (const { uri, fileSize } of await getPhotos()) {
+      if (addedCount >= maxCount) {
+        messages.add(getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED"));
+        break;
+      }
+      const isTooLarge = (fileSize ?? 0) > MAX_PHOTO_BYTES;
+      const jpegUri = isTooLarge ? undefined : await compressPhoto(uri).catch(ignoreError);
+      if (!jpegUri) {
+        messages.add(
+          getErrorCodeMessage(isTooLarge ? "PAYLOAD_TOO_LARGE" : "UNSUPPORTED_MEDIA_TYPE"),
+        );
+        continue;
+      }
+      const photoId = createId();
+      await photoFiles.savePhoto(photoId, jpegUri);
+      await updateLocalDraft(localDrafts, baseline, (draft) => ({
+        addedPhotoIds: [...draft.addedPhotoIds, photoId],
+      }));
+      addedCount += 1;
+    }
+  } finally {
+    await updateLocalDraft(localDrafts, baseline, () => ({ isPickerOpen: false }));
+  }
+  return messages.size > 0 ? [...messages].join(" ") : null;
+}
+
+/** Lets the user pick photos and adds them to the form's local draft. Never rejects. */
+export async function addFormPhotos(
+  draftStorage: DraftStorage,
+  baseline: FormBaseline,
+  source: PhotoSource,
+  maxCount: number,
+): Promise<AddPhotosResult> {
+  if (maxCount <= 0)
+    return { isPermissionDenied: false, errorMessage: getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED") };
+  try {
+    if (!(await requestPhotoPermission(source)))
+      return { isPermissionDenied: true, errorMessage: null };
+    // This also waits for earlier autosaves: Android may terminate the app behind the camera.
+    await updateLocalDraft(draftStorage.localDrafts, baseline, () => ({ isPickerOpen: true }));
+    const errorMessage = await importPhotos(
+      draftStorage,
+      baseline,
+      () => pickPhotos(source, maxCount),
+      maxCount,
+    );
+    return { isPermissionDenied: false, errorMessage };
+  } catch (error) {
+    return { isPermissionDenied: false, errorMessage: getErrorMessage(error) };
+  }
+}
+
+/** Completes an `addFormPhotos` call during which the app was terminated. */
+export async function recoverPickedPhotos(draftStorage: DraftStorage): Promise<void> {
+  for (const draft of draftStorage.localDrafts.state.getState().values()) {
+    if (!draft.isPickerOpen) continue;
+    const baseline = createFormBaseline(draft.storeId, null, draft);
+    await importPhotos(
+      draftStorage,
+      baseline,
+      getPendingPhotos,
+      MAX_PHOTO_COUNT - draft.addedPhotoIds.length,
+    );
+  }
+}

@@ -1,0 +1,29 @@
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
+import { isTransientApiError } from "../api/api-error";
+
+const MAX_QUERY_RETRY_COUNT = 2;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // In "always" mode an offline request fails instead of pausing, so no spinner hangs and no
+      // mutation is sent later without the user. Live updates refetch on reconnect and foreground.
+      queries: {
+        networkMode: "always",
+        refetchOnWindowFocus: false,
+        retry: (retryCount, error) =>
+          retryCount < MAX_QUERY_RETRY_COUNT && isTransientApiError(error),
+      },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+/** Unlike `invalidateQueries` alone, also restarts a first load, whose response may be outdated. */
+export async function restartQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters = {},
+): Promise<void> {
+  await queryClient.cancelQueries({ ...filters, type: "active" });
+  await queryClient.invalidateQueries(filters);
+}

@@ -1,0 +1,85 @@
+import * as z from "zod";
+import type { TokenStorage } from "../adapters/token-storage";
+import { hasErrorCode, SESSION_END_CODES } from "../api/api-error";
+import { revokeSession } from "../api/auth";
+import { createApiClient } from "../api/client";
+import { getRetryDelayMs } from "../lib/backoff";
+import { parseJson } from "../lib/parse-json";
+import { createCoalescedTask, createMutex, ignoreError, waitForDelay } from "../lib/tasks";
+import { addResumeListener, reportReachability } from "./connectivity";
+
+const READ_RETRY_DELAY_MS = 1_000;
+
+const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+const storedTokensSchema = z.object({
+  credentials: credentialsSchema.nullable(),
+  tokensToRevoke: z.array(z.string()),
+});
+type StoredTokens = z.infer<typeof storedTokensSchema>;
+
+export interface SessionTokens {
+  getCredentials(): Credentials | null;
+  /** Revokes the previous token as soon as the server is reachable, also after a restart. */
+  replaceCredentials(credentials: Credentials | null): Promise<void>;
+}
+
+/** A failed read is retried: the keychain of a locked iPhone is unavailable, not empty. */
+async function readStoredTokens(
+  tokenStorage: TokenStorage,
+  signal: AbortSignal,
+): Promise<StoredTokens> {
+  for (;;) {
+    const text = await tokenStorage.readTokens().catch(ignoreError);
+    if (signal.aborted) throw new Error("readTokens was aborted");
+    if (text !== undefined) {
+      return parseJson(text, storedTokensSchema) ?? { credentials: null, tokensToRevoke: [] };
+    }
+    await waitForDelay(READ_RETRY_DELAY_MS, signal);
+  }
+}
+
+export async function loadSessionTokens(
+  tokenStorage: TokenStorage,
+  signal: AbortSignal,
+): Promise<SessionTokens> {
+  const tokens = await readStoredTokens(tokenStorage, signal);
+  const runExclusive = createMutex();
+  let failureCount = 0;
+
+  function persistTokens(): Promise<void> {
+    return runExclusive(() => tokenStorage.writeTokens(JSON.stringify(tokens)));
+  }
+
+  const sendRevocations = createCoalescedTask(async () => {
+    for (const token of tokens.tokensToRevoke) {
+      if (signal.aborted) return;
+      try {
+        await revokeSession(
+          createApiClient({ token, signal, onReachabilityResult: reportReachability }),
+        );
+      } catch (error) {
+        if (!hasErrorCode(error, ...SESSION_END_CODES)) {
+          failureCount += 1;
+          void waitForDelay(getRetryDelayMs(failureCount), signal).then(sendRevocations);
+          return;
+        }
+      }
+      tokens.tokensToRevoke = tokens.tokensToRevoke.filter((other) => other !== token);
+      await persistTokens();
+    }
+  });
+
+  addResumeListener(sendRevocations, signal);
+  sendRevocations();
+
+  return {
+    getCredentials: () => tokens.credentials,
+    replaceCredentials(credentials) {
+      if (tokens.credentials) tokens.tokensToRevoke.push(tokens.credentials.token);
+      tokens.credentials = credentials;
+      return persistTokens().finally(sendRevocations);
+    },
+  };
+}
