@@ -1,0 +1,17 @@
+import { Children, type PropsWithChildren, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../theme/dimensions";
+
+/** Shares a line between its direct children, and wraps them when their labels do not fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,61 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { DataAgeNote } from "./DataAgeNote";
+import { ErrorState } from "./ErrorState";
+import { ScreenBlock } from "./ScreenBlock";
+import { SkeletonRows } from "./SkeletonRows";
+
+interface QueryResult<Data> extends Pick<UseQueryResult, "error" | "isPaused" | "dataUpdatedAt"> {
+  data: Data | undefined;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryStateProps<Data> {
+  query: QueryResult<Data>;
+  isEmpty?: (data: Data) => boolean;
+  /** Replaces `children` if `isEmpty`. Omit it when a list renders its own `ListEmptyComponent`. */
+  emptyState?: ReactElement;
+  children: (data: Data) => ReactNode;
+}
+
+/**
+ * Chooses between skeleton rows, the error state, `emptyState` and `children`. A failure is never
+ * shown as empty. Loaded data stays, below a note of its age, while offline or after a failure.
+ */
+export function QueryState<Data>({
+  query,
+  isEmpty,
+  emptyState,
+  children,
+}: QueryStateProps<Data>): ReactElement {
+  const isOnline = useIsOnline();
+  const { data, error, isPaused, dataUpdatedAt } = query;
+  const retryQuery = (): Promise<unknown> => query.refetch();
+  const errorState = <ErrorState error={error} onRetry={retryQuery} />;
+
+  if (data === undefined) {
+    const hasFailed = error !== null || (isPaused && !isOnline);
+    return <ScreenBlock>{hasFailed ? errorState : <SkeletonRows />}</ScreenBlock>;
+  }
+
+  const hasRefreshFailed = error !== null && isOnline;
+  const hasNoItems = isEmpty?.(data) ?? false;
+  if (hasRefreshFailed && hasNoItems) return <ScreenBlock>{errorState}</ScreenBlock>;
+
+  // dataUpdatedAt is 0 for placeholder data.
+  const isAgeShown = (hasRefreshFailed || !isOnline) && dataUpdatedAt > 0;
+  return (
+    <>
+      {isAgeShown && (
+        <ScreenBlock>
+          <DataAgeNote
+            updatedAtMs={dataUpdatedAt}
+            onRetry={hasRefreshFailed ? retryQuery : undefined}
+          />
+        </ScreenBlock>
+      )}
+      {hasNoItems && emptyState ? <ScreenBlock>{emptyState}</ScreenBlock> : children(data)}
+    </>
+  );
+}

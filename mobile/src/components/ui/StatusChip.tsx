@@ -1,0 +1,50 @@
+import type { LatestApplicationStatus, StoreStatus } from "@awning/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  APPLICATION_STATUS_LABELS,
+  APPLICATION_STATUS_VARIANTS,
+  STORE_STATUS_LABELS,
+  STORE_STATUS_VARIANTS,
+} from "../../lib/status-labels";
+import { useTintStyles } from "../../theme/color-styles";
+import type { ColorVariant } from "../../theme/colors";
+import { RADII } from "../../theme/dimensions";
+import { AppText } from "./AppText";
+
+interface StatusChipProps {
+  label: string;
+  variant?: ColorVariant;
+}
+
+export function StatusChip({ label, variant = "neutral" }: StatusChipProps): ReactElement {
+  const tintStyles = useTintStyles();
+  return (
+    <View style={[styles.chip, tintStyles[variant]]}>
+      <AppText variant="chip" color={variant} numberOfLines={1}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function ApplicationStatusChip({
+  status,
+}: {
+  status: LatestApplicationStatus;
+}): ReactElement {
+  return (
+    <StatusChip
+      label={APPLICATION_STATUS_LABELS[status]}
+      variant={APPLICATION_STATUS_VARIANTS[status]}
+    />
+  );
+}
+
+export function StoreStatusChip({ status }: { status: StoreStatus }): ReactElement {
+  return <StatusChip label={STORE_STATUS_LABELS[status]} variant={STORE_STATUS_VARIANTS[status]} />;
+}
+
+const styles = StyleSheet.create({
+  chip: { minHeight: 24, justifyContent: "center", paddingHorizontal: 9, borderRadius: RADII.full },
+});

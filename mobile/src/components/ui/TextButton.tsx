@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { SIZES } from "../../theme/dimensions";
+import { AppText } from "./AppText";
+import { ScalePressable } from "./ScalePressable";
+
+interface TextButtonProps {
+  label: string;
+  /** A returned promise blocks presses; its rejection becomes a toast. */
+  onPress: () => unknown;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  isDisabled = false,
+  style,
+}: TextButtonProps): ReactElement {
+  const { isRunning, runAction } = useAsyncAction(onPress);
+  const isInactive = isDisabled || isRunning;
+  return (
+    <ScalePressable
+      aria-busy={isRunning}
+      disabled={isInactive}
+      onPress={runAction}
+      style={[styles.button, style]}
+    >
+      <AppText variant="bodyStrong" color={isInactive ? "tertiary" : "brand"}>
+        {label}
+      </AppText>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    flexShrink: 1,
+    justifyContent: "center",
+  },
+});
