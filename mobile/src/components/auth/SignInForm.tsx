@@ -1,0 +1,61 @@
+import { loginRequestSchema } from "@awning/contract";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { View } from "react-native";
+import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
+import { useSignIn } from "../../hooks/useSignIn";
+import { useSession } from "../../state/session";
+import { createThemedStyles } from "../../theme/theme";
+import { Button } from "../ui/Button";
+import { FormTextField } from "../ui/FormTextField";
+import { InlineNotice } from "../ui/InlineNotice";
+
+export function SignInForm(): ReactElement {
+  const styles = useStyles();
+  const signIn = useSignIn();
+  const signOutReason = useSession((session) => session.signOutReason);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(loginRequestSchema),
+    defaultValues: { username: "", password: "" },
+  });
+
+  async function submitForm(): Promise<void> {
+    // A repeated wrong password would count twice towards the lockout.
+    if (!signIn.isPending) await handleSubmit((credentials) => signIn.mutate(credentials))();
+  }
+
+  return (
+    <View style={styles.form}>
+      {signIn.isError && (
+        <InlineNotice variant="error" icon="alert-circle" message={getErrorMessage(signIn.error)} />
+      )}
+      {signIn.isIdle && signOutReason && (
+        <InlineNotice variant="warning" icon="info" message={getErrorCodeMessage(signOutReason)} />
+      )}
+      <FormTextField
+        control={control}
+        name="username"
+        label="Work username"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onNext={() => setFocus("password")}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ contentColumn, spacing }) => ({
+  form: { ...contentColumn, gap: 14, padding: spacing.xl, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,92 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { AccessibilityInfo, Animated, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReducedMotion } from "../../hooks/useReducedMotion";
+import { createTransition } from "../../lib/animation";
+import { hideToast, type ToastVariant, useToast } from "../../state/toast";
+import { TRANSITION_DURATION_MS } from "../../theme/motion";
+import { createThemedStyles } from "../../theme/theme";
+import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
+import { AppText } from "../ui/AppText";
+import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+
+const TOAST_SETTINGS: Record<ToastVariant, { icon: IconName; timeoutMs: number }> = {
+  success: { icon: "check", timeoutMs: 3500 },
+  info: { icon: "info", timeoutMs: 5000 },
+  warning: { icon: "alert-triangle", timeoutMs: 6000 },
+  error: { icon: "alert-circle", timeoutMs: 6000 },
+};
+
+interface ToastHostProps {
+  /** The height of what lies between the status bar and the screen's header. */
+  topOffset: number;
+}
+
+/** Shows the current toast below the screen's header. Touches pass through it. */
+export function ToastHost({ topOffset }: ToastHostProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+  const durationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (!toast) return;
+    const { timeoutMs } = TOAST_SETTINGS[toast.variant];
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    createTransition(opacity, 1, durationMs).start();
+    const fadeTimer = setTimeout(() => createTransition(opacity, 0, durationMs).start(), timeoutMs);
+    const hideTimer = setTimeout(hideToast, timeoutMs + durationMs);
+    return () => {
+      clearTimeout(fadeTimer);
+      clearTimeout(hideTimer);
+    };
+  }, [toast, opacity, durationMs]);
+
+  return (
+    <View role="status" style={[styles.host, { top: insets.top + topOffset }]}>
+      {toast && (
+        <Animated.View style={[styles.toast, { opacity }]}>
+          <IconTile
+            size="small"
+            icon={TOAST_SETTINGS[toast.variant].icon}
+            variant={toast.variant}
+          />
+          <AppText
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.message}
+          >
+            {toast.message}
+          </AppText>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(
+  ({ colors, contentColumn, elevations, radii, sizes, spacing }) => ({
+    host: {
+      ...contentColumn,
+      position: "absolute",
+      marginTop: sizes.header + spacing.sm,
+      paddingHorizontal: sizes.gutter,
+      pointerEvents: "none",
+    },
+    toast: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 10,
+      padding: spacing.md,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      borderRadius: radii.panel,
+      backgroundColor: colors.surfaceHigh,
+      ...elevations.card,
+    },
+    message: { flex: 1 },
+  }),
+);
