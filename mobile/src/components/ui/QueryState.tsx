@@ -6,7 +6,7 @@ import { ErrorState } from "./ErrorState";
 import { ScreenBlock } from "./ScreenBlock";
 import { SkeletonRows } from "./SkeletonRows";
 
-interface QueryResult<Data> extends Pick<UseQueryResult, "error" | "isPaused" | "dataUpdatedAt"> {
+interface QueryResult<Data> extends Pick<UseQueryResult, "error" | "dataUpdatedAt"> {
   data: Data | undefined;
   refetch: () => Promise<unknown>;
 }
@@ -30,13 +30,12 @@ export function QueryState<Data>({
   children,
 }: QueryStateProps<Data>): ReactElement {
   const isOnline = useIsOnline();
-  const { data, error, isPaused, dataUpdatedAt } = query;
+  const { data, error, dataUpdatedAt } = query;
   const retryQuery = (): Promise<unknown> => query.refetch();
   const errorState = <ErrorState error={error} onRetry={retryQuery} />;
 
   if (data === undefined) {
-    const hasFailed = error !== null || (isPaused && !isOnline);
-    return <ScreenBlock>{hasFailed ? errorState : <SkeletonRows />}</ScreenBlock>;
+    return <ScreenBlock>{error ? errorState : <SkeletonRows />}</ScreenBlock>;
   }
 
   const hasRefreshFailed = error !== null && isOnline;

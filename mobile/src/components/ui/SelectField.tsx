@@ -145,6 +145,6 @@ const useStyles = createThemedStyles(({ foregrounds, spacing }) => ({
     left: 0,
     width: "100%",
     height: "100%",
-    opacity: 0.01,
+    opacity: Platform.OS === "android" ? 0.01 : 0,
   },
 }));
