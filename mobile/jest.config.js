@@ -15,12 +15,15 @@ module.exports = {
   preset: "jest-expo",
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   testTimeout: 60_000,
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+  // The browser build probes the global fetch on import, which jest-expo replaces with a stub.
+  moduleNameMapper: { "^axios$": require.resolve("axios") },
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
       {
         configFile: path.join(__dirname, "babel.config.js"),
-        caller: { name: "metro", bundler: "metro", platform: "ios" },
+        caller: { name: "metro", bundler: "jest", platform: "ios" },
       },
     ],
   },

@@ -19,11 +19,8 @@ export function useStoreDetail(storeId: string): StoreDetailResult {
   const localState = useLocalState();
   const draft = localState.draftByStoreId.get(storeId);
   const isOnServer = draft?.base !== null;
-  const { data: summary } = useQuery({
-    ...storeCache.listQueryOptions,
-    enabled: false,
-    select: (list) => list.stores.find((store) => store.id === storeId),
-  });
+  const { data: list } = useQuery({ ...storeCache.listQueryOptions, enabled: false });
+  const summary = list?.stores.find(({ id }) => id === storeId);
   const {
     data: detail,
     isFetching,

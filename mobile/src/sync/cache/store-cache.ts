@@ -9,7 +9,10 @@ import { indexStores, mergeStores, selectLatestStore, type StoreList } from "./s
 import { downloadStoreList } from "./store-list-download";
 import { markStatusChanges, markStoreSaved } from "./store-marks";
 
-/** Keeps the own-store list and the store details consistent, in whatever order responses arrive. */
+/**
+ * Keeps the own-store list and the store details consistent, in whatever order responses arrive.
+ * Do not add `select` to its options: TanStack would apply their `structuralSharing` to the result.
+ */
 export interface StoreCache {
   listQueryOptions: ApiQueryOptions<StoreList>;
   /** The data is null if the store was deleted or the user may no longer see it. */

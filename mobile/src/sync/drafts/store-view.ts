@@ -1,4 +1,4 @@
-// Combines the server's stores with this phone's state. All functions are pure.
+// Combines the server's stores with this phone's state.
 import {
   buildPhotoPath,
   getPhotoId,
@@ -6,6 +6,7 @@ import {
   type StoreSummary,
   type User,
 } from "@awning/contract";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { isNewerStore } from "../cache/store-list";
 import type { StoreMarks } from "../cache/store-marks";
 import { hasUnsentFields } from "./draft-edits";
@@ -105,7 +106,6 @@ function applyDraft(store: StoreSummary, draft: QueuedDraft, isUploading: boolea
   };
 }
 
-/** Returns `store` itself if it has no local state, so that memoised rows do not render again. */
 function createListItem(
   store: StoreSummary,
   localState: LocalState,
@@ -116,6 +116,16 @@ function createListItem(
   if (draft) return applyDraft(item, draft, localState.uploadingStoreId === store.id);
   const syncState = getUploadedSyncState(store, localState.marks);
   return syncState ? { ...item, syncState } : item;
+}
+
+const previousItemByStore = new WeakMap<StoreSummary, StoreListItem>();
+
+/** Keeps the identity of an unchanged item, so that a memoised row does not render again. */
+function reuseEqualItem(store: StoreSummary, item: StoreListItem): StoreListItem {
+  if (item === store) return store;
+  const stableItem = replaceEqualDeep(previousItemByStore.get(store), item);
+  previousItemByStore.set(store, stableItem);
+  return stableItem;
 }
 
 export function createListItems(
@@ -131,7 +141,9 @@ export function createListItems(
   );
   return [...localStores, ...stores]
     .filter((store) => !isAwaitingDeletion(draftByStoreId.get(store.id)))
-    .map((store) => createListItem(store, localState, unseenStoreIds.has(store.id)));
+    .map((store) =>
+      reuseEqualItem(store, createListItem(store, localState, unseenStoreIds.has(store.id))),
+    );
 }
 
 function combineServerData(

@@ -1,0 +1,56 @@
+import { fakeNetInfo, isNetworkConnected } from "../fake-device";
+import { addAccountRoutes } from "./account-routes";
+import { createHttpServer, HttpError } from "./http";
+import { createRecords } from "./records";
+import { createSocketEmitter } from "./socket-emitter";
+import { addStoreRoutes } from "./store-routes";
+
+export { HttpError } from "./http";
+export { createStoreFields } from "./records";
+export { createPage } from "./store-routes";
+
+/** Creates an empty server, and directs the app's requests and sockets to it. */
+export function createFakeServer() {
+  let isServerReachable = true;
+
+  const connectionOptions = {
+    isReachable: () => isServerReachable && isNetworkConnected(),
+    authenticateToken(token: string) {
+      const user = records.users.get(records.userIdByToken.get(token));
+      if (!user) throw new HttpError("SESSION_EXPIRED");
+      if (!user.active) throw new HttpError("ACCOUNT_DEACTIVATED");
+      return user;
+    },
+  };
+  const records = createRecords((...event) => {
+    if (server.isEmittingEvents) server.emitEvent(...event);
+  });
+  const server = {
+    ...records,
+    ...createHttpServer(connectionOptions),
+    ...createSocketEmitter(connectionOptions),
+    config: {
+      timeZone: "Asia/Shanghai",
+      categories: ["Café", "Grocery", "Restaurant"],
+      districts: ["Harbour", "Old Town", "Riverside"],
+    },
+    /** While false, changes to records emit no socket event. */
+    isEmittingEvents: true,
+    /** False: the phone has a network, but the server does not respond. */
+    setReachable(isReachable: boolean) {
+      isServerReachable = isReachable;
+      if (!isReachable) server.disconnectSockets("transport close");
+    },
+    expireSessions() {
+      records.userIdByToken.clear();
+      server.disconnectSockets();
+    },
+  };
+
+  fakeNetInfo.addEventListener(({ isConnected }) => {
+    if (!isConnected) server.disconnectSockets("transport close");
+  });
+  addAccountRoutes(server);
+  addStoreRoutes(server);
+  return server;
+}

@@ -1,0 +1,149 @@
+import {
+  areStoreFieldsEqual,
+  buildPhotoPath,
+  canManageTeam,
+  createStoreRequestSchema,
+  getDeletionError,
+  getLatestApplicationStatus,
+  getModificationError,
+  LATEST_APPLICATION_STATUSES,
+  MAX_PHOTO_COUNT,
+  pageQuerySchema,
+  STORE_STATUSES,
+  storeListQuerySchema,
+  storeSummarySchema,
+  updateStoreRequestSchema,
+} from "@awning/contract";
+import { HttpError } from "./http";
+
+/** Returns one `{ items, nextCursor }` page. The cursor is an index. */
+export function createPage(items, query) {
+  const { cursor = "0", limit } = pageQuerySchema.parse(query);
+  const endIndex = Number(cursor) + limit;
+  return {
+    items: items.slice(Number(cursor), endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
+}
+
+function countByStatus(stores, statuses, getStatus) {
+  return Object.fromEntries(
+    statuses.map((status) => [
+      status,
+      stores.filter((store) => getStatus(store) === status).length,
+    ]),
+  );
+}
+
+export function addStoreRoutes(server) {
+  function listStores({ user, query }) {
+    const { scope, ownerId, status, application, order } = storeListQuerySchema.parse(query);
+    return [...server.stores.values()]
+      .filter((store) =>
+        scope === "own" ? store.ownerId === user.id : store.teamId === user.teamId,
+      )
+      .filter((store) => !ownerId || store.ownerId === ownerId)
+      .filter((store) => !status?.length || status.includes(store.status))
+      .filter(
+        (store) => !application?.length || application.includes(getLatestApplicationStatus(store)),
+      )
+      .sort((left, right) =>
+        (order === "id" ? left.id < right.id : left.updatedAt > right.updatedAt) ? -1 : 1,
+      );
+  }
+
+  function getVisibleStore(user, storeId) {
+    const store = server.stores.get(storeId);
+    const isVisible =
+      store?.ownerId === user.id || (canManageTeam(user) && store?.teamId === user.teamId);
+    if (!isVisible) throw new HttpError("NOT_FOUND");
+    return store;
+  }
+
+  function getWritableStore(user, storeId, getErrorCode = getModificationError) {
+    const store = getVisibleStore(user, storeId);
+    const errorCode = store.ownerId === user.id ? getErrorCode(store) : "FORBIDDEN";
+    if (errorCode) throw new HttpError(errorCode);
+    return store;
+  }
+
+  function getApplication(applicationId) {
+    const application = [...server.stores.values()]
+      .flatMap((store) => store.applications)
+      .find(({ id }) => id === applicationId);
+    if (!application) throw new HttpError("NOT_FOUND");
+    return application;
+  }
+
+  server.addRoute("GET /stores", (request) => {
+    const page = createPage(listStores(request), request.query);
+    return { ...page, items: page.items.map((store) => storeSummarySchema.parse(store)) };
+  });
+  server.addRoute("GET /stores/:id", ({ user, params }) => getVisibleStore(user, params.id));
+  server.addRoute("GET /stores/counts", (request) => {
+    const stores = listStores(request);
+    return {
+      totalCount: stores.length,
+      countByStoreStatus: countByStatus(stores, STORE_STATUSES, (store) => store.status),
+      countByApplicationStatus: countByStatus(
+        stores,
+        LATEST_APPLICATION_STATUSES,
+        getLatestApplicationStatus,
+      ),
+    };
+  });
+  server.addRoute("POST /stores", ({ user, body }) => {
+    const store =
+      server.stores.get(body.id) ?? server.addStore(user, createStoreRequestSchema.parse(body));
+    if (store.ownerId !== user.id) throw new HttpError("ID_CONFLICT");
+    return store;
+  });
+  server.addRoute("PUT /stores", ({ user, body }) => {
+    const { id, revision, ...fields } = updateStoreRequestSchema.parse(body);
+    const store = getWritableStore(user, id);
+    if (areStoreFieldsEqual(store, fields)) return store;
+    if (store.revision !== revision) throw new HttpError("REVISION_CONFLICT");
+    return server.updateStore(id, { ...fields, revision: revision + 1 });
+  });
+  server.addRoute("DELETE /stores/:id", ({ user, params }) => {
+    server.deleteStore(getWritableStore(user, params.id, getDeletionError).id);
+  });
+
+  server.addRoute("POST /stores/:id/photos", ({ user, params, body }) => {
+    const { photoPaths } = getWritableStore(user, params.id);
+    const path = buildPhotoPath(params.id, body.id);
+    if (!photoPaths.includes(path)) {
+      if (photoPaths.length >= MAX_PHOTO_COUNT) throw new HttpError("PHOTO_LIMIT_EXCEEDED");
+      server.addPhoto(params.id, body.id);
+    }
+    return { id: body.id, path };
+  });
+  server.addRoute("DELETE /stores/:id/photos/:photoId", ({ user, params }) => {
+    const { photoPaths } = getWritableStore(user, params.id);
+    server.updateStore(params.id, {
+      photoPaths: photoPaths.filter((path) => !path.endsWith(params.photoId)),
+    });
+  });
+
+  server.addRoute(
+    "POST /stores/:id/applications",
+    ({ user, params, body }) =>
+      getVisibleStore(user, params.id).applications.find(({ id }) => id === body.id) ??
+      server.submitApplication(getWritableStore(user, params.id).id, body),
+  );
+  server.addRoute("GET /applications/:id", ({ params }) => {
+    const application = getApplication(params.id);
+    const { applications } = server.stores.get(application.storeId);
+    return {
+      ...application,
+      priorApplications: applications.filter(({ version }) => version < application.version),
+    };
+  });
+  server.addRoute("POST /applications/:id/withdraw", ({ params }) => {
+    const application = getApplication(params.id);
+    const { status, storeId, approverName, decidedAt } = application;
+    if (decidedAt)
+      throw new HttpError("APPLICATION_ALREADY_DECIDED", { status, approverName, decidedAt });
+    return status === "withdrawn" ? application : server.closeApplication(storeId, "withdrawn");
+  });
+}

@@ -1,0 +1,24 @@
+/** Passing the same adapters to a second `renderApp` simulates a restart on the same phone. */
+export function createMemoryAdapters() {
+  let serializedTokens: string | null = null;
+  const sourceUriByFileName = new Map<string, string>();
+  return {
+    tokenStorage: {
+      readTokens: async () => serializedTokens,
+      async writeTokens(value: string) {
+        serializedTokens = value;
+      },
+    },
+    photoStorage: {
+      async saveFile(fileName: string, sourceUri: string) {
+        sourceUriByFileName.set(fileName, sourceUri);
+      },
+      getFileUri: async (fileName: string) => sourceUriByFileName.get(fileName) ?? null,
+      getUploadPart: async (fileName: string) => sourceUriByFileName.get(fileName) ?? null,
+      async deleteFile(fileName: string) {
+        sourceUriByFileName.delete(fileName);
+      },
+      listFileNames: async () => [...sourceUriByFileName.keys()],
+    },
+  };
+}

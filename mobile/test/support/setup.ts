@@ -1,0 +1,38 @@
+import { setMaxListeners } from "node:events";
+import { AppState } from "react-native";
+import { addAppStateListener } from "./fake-device";
+import { resetPhone } from "./reset-phone";
+
+process.env.EXPO_PUBLIC_API_URL = "https://api.awning.test";
+
+// A session's AbortSignal has more listeners than Node's default warning threshold of 10.
+setMaxListeners(100);
+
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./fake-async-storage").fakeAsyncStorage,
+);
+jest.mock("@react-native-community/netinfo", () => require("./fake-device").fakeNetInfo);
+jest.mock("expo-image-picker", () => require("./fake-photos").fakeImagePicker);
+jest.mock("expo-image-manipulator", () => require("./fake-photos").fakeImageManipulator);
+jest.mock("socket.io-client", () => ({ io: jest.fn() }));
+
+// jest-expo's mock returns no random bytes, which would make every UUID identical.
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+}));
+
+// Without a layout engine FlashList measures a height of 0 and renders no rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(AppState, "addEventListener").mockImplementation(addAppStateListener);
+  resetPhone();
+});

@@ -1,0 +1,166 @@
+import { randomUUID } from "node:crypto";
+import { act, renderHook } from "@testing-library/react-native";
+import { AdaptersContext } from "../../src/adapters/adapters";
+import { useImageSource } from "../../src/hooks/useImageSource";
+import { useIsOnline } from "../../src/hooks/useIsOnline";
+import { useLocalDrafts } from "../../src/hooks/useLocalDrafts";
+import { useOwnStores } from "../../src/hooks/useOwnStores";
+import { useProfile } from "../../src/hooks/useProfile";
+import { useSignOut } from "../../src/hooks/useSignOut";
+import { useStoreDetail } from "../../src/hooks/useStoreDetail";
+import { useStoreEditor } from "../../src/hooks/useStoreEditor";
+import { useUnsentDraftCount } from "../../src/hooks/useUnsentDraftCount";
+import { useSession } from "../../src/state/session";
+import { SyncProvider } from "../../src/sync/SyncProvider";
+import { setNetworkConnected } from "../support/fake-device";
+import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
+import { createFakeServer, createStoreFields } from "../support/fake-server";
+import { createMemoryAdapters } from "../support/memory-adapters";
+import { advanceTime, applyChange, storeSession } from "../support/render-app";
+
+let server;
+let user;
+
+beforeEach(() => {
+  server = createFakeServer();
+  user = server.addUser();
+});
+
+function SessionGate({ children }) {
+  return useSession((session) => session.status) === "loading" ? null : children;
+}
+
+function useStoreHooks(storeId) {
+  const detail = useStoreDetail(storeId);
+  return {
+    detail,
+    list: useOwnStores(),
+    editor: useStoreEditor(storeId, detail.store),
+    coverSource: useImageSource(detail.store?.coverPhotoPath ?? null, "thumbnail"),
+    localDrafts: useLocalDrafts().localDrafts,
+    unsentDraftCount: useUnsentDraftCount(),
+    profile: useProfile(),
+    isOnline: useIsOnline(),
+    signOut: useSignOut(),
+  };
+}
+
+async function renderStoreHooks(storeId) {
+  const adapters = createMemoryAdapters();
+  await storeSession(server, user, adapters);
+  const view = renderHook(useStoreHooks, {
+    initialProps: storeId,
+    wrapper: ({ children }) => (
+      <AdaptersContext value={adapters}>
+        <SyncProvider>
+          <SessionGate>{children}</SessionGate>
+        </SyncProvider>
+      </AdaptersContext>
+    ),
+  });
+  await advanceTime();
+  await advanceTime();
+  return view;
+}
+
+it("shows a store from its form, through the queue, to the server", async () => {
+  const storeId = randomUUID();
+  const { result } = await renderStoreHooks(storeId);
+  await applyChange(() => setNetworkConnected(false));
+  setPickedPhotos([createPickedPhoto(), createPickedPhoto()]);
+  await act(() => result.current.editor.addPhotos("library"));
+  expect(result.current).toMatchObject({
+    isOnline: false,
+    editor: { hasUnsavedChanges: true, remainingPhotoCount: 7 },
+    localDrafts: [{ storeId, base: null }],
+    unsentDraftCount: 1,
+  });
+
+  await act(() => result.current.editor.saveStore(createStoreFields()));
+  expect(result.current).toMatchObject({
+    list: { stores: [{ id: storeId, photoCount: 2, syncState: { label: "Waiting to upload" } }] },
+    detail: { isUnavailable: false, store: { hasQueuedDraft: true, photoCount: 2 } },
+    coverSource: { uri: expect.stringMatching(/^file:/) },
+    localDrafts: [],
+    unsentDraftCount: 1,
+  });
+
+  await applyChange(() => setNetworkConnected(true));
+  const { photoPaths } = server.stores.get(storeId);
+  expect(result.current).toMatchObject({
+    detail: { store: { photoPaths, syncState: { label: "Ready to submit" } } },
+    coverSource: {
+      uri: `https://api.awning.test${photoPaths[0]}?size=thumbnail`,
+      headers: { Authorization: expect.stringMatching(/^Bearer /) },
+    },
+    unsentDraftCount: 0,
+  });
+});
+
+it("opens a store offline from its list item and counts its unloaded photos", async () => {
+  const { id } = server.addStore(user);
+  const [coverPath] = [server.addPhoto(id), server.addPhoto(id), server.addPhoto(id)];
+  const { result, rerender } = await renderStoreHooks(randomUUID());
+  await applyChange(() => setNetworkConnected(false));
+  rerender(id);
+
+  expect(result.current.detail.store).toMatchObject({
+    id,
+    isDetailLoaded: false,
+    photoPaths: [coverPath],
+    unloadedPhotoCount: 2,
+  });
+  expect(result.current.editor.remainingPhotoCount).toBe(6);
+});
+
+it("reports an open store as unavailable after a transfer", async () => {
+  const { id } = server.addStore(user);
+  const { result } = await renderStoreHooks(id);
+  await applyChange(() => server.transferStore(id, server.addUser()));
+
+  expect(result.current.detail).toMatchObject({ store: null, isUnavailable: true });
+  expect(result.current.list.stores).toEqual([]);
+});
+
+it("keeps the identity of the list items that did not change", async () => {
+  const stores = [server.addStore(user), server.addStore(user), server.addStore(user)];
+  const { result } = await renderStoreHooks(stores[0].id);
+  await applyChange(() => server.updateStore(stores[1].id, { status: "closed" }));
+  const previousItems = result.current.list.stores;
+  await applyChange(() => server.addPhoto(stores[0].id));
+  await applyChange(() => result.current.list.refetch());
+
+  expect(result.current.list.stores.filter((item) => !previousItems.includes(item))).toMatchObject([
+    { id: stores[0].id },
+  ]);
+});
+
+it("does not report a failed first download as an empty list", async () => {
+  server.failRequests("GET /stores", "FORBIDDEN", { count: Infinity });
+  const { result } = await renderStoreHooks(randomUUID());
+
+  expect(result.current.list).toMatchObject({ isLoaded: false, error: { code: "FORBIDDEN" } });
+});
+
+it("keeps the stores and their age when a refresh fails", async () => {
+  const { id } = server.addStore(user);
+  const { result } = await renderStoreHooks(id);
+  const { syncedAt } = result.current.list;
+  await applyChange(() => server.setReachable(false));
+  await applyChange(() => result.current.list.refetch());
+
+  expect(result.current.list).toMatchObject({
+    stores: [{ id }],
+    syncedAt,
+    error: expect.any(Error),
+  });
+});
+
+it("keeps signed-in hooks working in the renders after sign-out", async () => {
+  const { result } = await renderStoreHooks(server.addStore(user).id);
+  server.clearRequests();
+  await applyChange(() => result.current.signOut());
+
+  expect(result.current.profile.id).toBe(user.id);
+  expect(server.getRequests()).toMatchObject([{ route: "POST /auth/logout" }]);
+});
