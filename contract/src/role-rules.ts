@@ -28,3 +28,8 @@ export function getDefaultMetricScope(user: UserRoles): MetricScope {
   if (canManageTeam(user)) return "team";
   return canDecideApplications(user) && !canOwnStores(user) ? "company" : "own";
 }
+
+/** True if a leader may transfer stores to this member of their team. */
+export function canReceiveStores(member: UserRoles & { active: boolean }): boolean {
+  return member.active && canOwnStores(member);
+}
