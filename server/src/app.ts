@@ -1,0 +1,57 @@
+import { cors } from "hono/cors";
+import packageJson from "../package.json" with { type: "json" };
+import { applicationRoutes } from "./applications/routes";
+import { createAuthRoutes } from "./auth/routes";
+import { createNotFoundError } from "./http/api-error";
+import { handleError } from "./http/error-handler";
+import { healthRoutes } from "./http/health-routes";
+import { logRequest } from "./http/middleware";
+import { createRouter, SECURITY_SCHEME_NAME, type Router } from "./http/routing";
+import { metricRoutes } from "./metrics/routes";
+import { notificationRoutes } from "./notifications/routes";
+import type { Services } from "./services";
+import { photoRoutes } from "./stores/photo-routes";
+import { storeRoutes } from "./stores/routes";
+import { transferRoutes } from "./transfers/routes";
+import { userRoutes } from "./users/routes";
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export function createApp(services: Services, allowedOrigins: string[]): Router {
+  const app = createRouter();
+  app.use((context, next) => {
+    context.set("services", services);
+    // Defaults: a header of the handler's response replaces them.
+    context.env.outgoing.setHeader("Cache-Control", "no-store");
+    context.env.outgoing.setHeader("X-Content-Type-Options", "nosniff");
+    return next();
+  });
+  app.use(logRequest);
+  if (allowedOrigins.length > 0) {
+    app.use(cors({ origin: allowedOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
+  }
+  app.onError(handleError);
+  app.notFound((context) =>
+    handleError(createNotFoundError(`Route ${context.req.method} ${context.req.path}`), context),
+  );
+
+  app.route("/", healthRoutes);
+  app.route("/", createAuthRoutes());
+  app.route("/", userRoutes);
+  app.route("/", storeRoutes);
+  app.route("/", photoRoutes);
+  app.route("/", applicationRoutes);
+  app.route("/", transferRoutes);
+  app.route("/", notificationRoutes);
+  app.route("/", metricRoutes);
+
+  app.openAPIRegistry.registerComponent("securitySchemes", SECURITY_SCHEME_NAME, {
+    type: "http",
+    scheme: "bearer",
+  });
+  app.doc31("/openapi.json", {
+    openapi: "3.1.0",
+    info: { title: "Awning API", version: packageJson.version },
+  });
+  return app;
+}

@@ -1,0 +1,91 @@
+import type { Application, DecisionRequest } from "@awning/contract";
+import { sql } from "kysely";
+import { CURRENT_TIME } from "../database/expressions";
+import type { Session, UserTransactionContext } from "../database/session";
+import type { Database } from "../database/tables";
+import { ApiError, createNotFoundError } from "../http/api-error";
+import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
+import type { StoreReference } from "../stores/events";
+import { APPLICATION_COLUMNS } from "../stores/selections";
+import { getApplication } from "./queries";
+import { assertApplicationPending, recordTransition } from "./transitions";
+
+type LockedApplication = { ownerId: string; teamId: string } & Pick<
+  Application,
+  "submitterId" | "status" | "version" | "approverId" | "approverName" | "decidedAt"
+>;
+
+const NOTIFICATION_TITLE_SUFFIXES = {
+  returned: "was returned for changes",
+  rejected: "was rejected",
+};
+
+async function lockApplication(transaction: Database, id: string): Promise<LockedApplication> {
+  const { rows } = await sql<LockedApplication>`
+    select owner_id as "ownerId", team_id as "teamId", submitter_id as "submitterId", status,
+      version, approver_id as "approverId", approver_name as "approverName",
+      format_timestamp(decided_at) as "decidedAt"
+    from lock_application_for_decision(${id})`.execute(transaction);
+  if (!rows[0]) throw createNotFoundError(`applicationId ${id}`);
+  return rows[0];
+}
+
+/** Notifies the owner and their leader if `application` was returned or rejected. */
+export async function notifyDecision(
+  context: UserTransactionContext,
+  store: StoreReference,
+  { id, status, reason, snapshot }: Application,
+): Promise<void> {
+  if (status !== "returned" && status !== "rejected") return;
+  await createNotifications(context, await getOwnerAndLeaderIds(context.transaction, store), {
+    type: status,
+    title: `${snapshot.name} ${NOTIFICATION_TITLE_SUFFIXES[status]}`,
+    body: `${context.actor.name}: ${reason ?? ""}`,
+    storeId: store.id,
+    applicationId: id,
+  });
+}
+
+export function decideApplication(
+  session: Session,
+  applicationId: string,
+  { decision, reason, version }: DecisionRequest,
+): Promise<Application> {
+  return session.runTransaction(async (context) => {
+    const { transaction, actor } = context;
+    const locked = await lockApplication(transaction, applicationId);
+    if (
+      locked.approverId === actor.id &&
+      locked.status === decision &&
+      locked.version === version
+    ) {
+      return getApplication(transaction, applicationId);
+    }
+    if (actor.id === locked.submitterId || actor.id === locked.ownerId) {
+      const message = `userId ${actor.id} submitted applicationId ${applicationId} or owns its store`;
+      throw new ApiError("SELF_APPROVAL", message);
+    }
+    assertApplicationPending(applicationId, locked);
+    if (version !== locked.version) {
+      const message = `version ${version} differs from the application's version ${locked.version}`;
+      throw new ApiError("APPLICATION_VERSION_MISMATCH", message);
+    }
+
+    const application = await transaction
+      .updateTable("applications")
+      .set({
+        status: decision,
+        reason,
+        approver_id: actor.id,
+        approver_name: actor.name,
+        decided_at: CURRENT_TIME,
+      })
+      .where("id", "=", applicationId)
+      .returning(APPLICATION_COLUMNS)
+      .executeTakeFirstOrThrow();
+    const store = { id: application.storeId, ownerId: locked.ownerId, teamId: locked.teamId };
+    await recordTransition(context, store, application);
+    await notifyDecision(context, store, application);
+    return application;
+  });
+}

@@ -1,0 +1,99 @@
+import {
+  applicationDetailSchema,
+  applicationPageSchema,
+  applicationSchema,
+  approvalListQuerySchema,
+  canDecideApplications,
+  decisionRequestSchema,
+  idParamsSchema,
+  submitApplicationRequestSchema,
+} from "@awning/contract";
+import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
+import { decideApplication } from "./decision";
+import { submitApplication, withdrawApplication } from "./owner-operations";
+import { getApplicationDetail, listApprovals } from "./queries";
+
+export const applicationRoutes = createRouter();
+
+applicationRoutes.openapi(
+  defineRoute({
+    method: "post",
+    path: "/stores/{id}/applications",
+    summary: "Submit a store for approval",
+    request: {
+      params: idParamsSchema,
+      body: { ...describeJsonBody(submitApplicationRequestSchema), required: false },
+    },
+    responses: {
+      200: describeJsonResponse(applicationSchema, "The store has an application with this id"),
+      201: describeJsonResponse(applicationSchema, "Submitted"),
+    },
+  }),
+  async (context) => {
+    const storeId = context.req.valid("param").id;
+    const applicationId = context.req.valid("json").id;
+    const result = await submitApplication(context.get("session"), storeId, applicationId);
+    return context.json(result.value, result.isCreated ? 201 : 200);
+  },
+);
+
+applicationRoutes.openapi(
+  defineRoute({
+    method: "get",
+    path: "/applications/{id}",
+    summary: "Get an application and its earlier versions",
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(applicationDetailSchema, "The application") },
+  }),
+  async (context) => {
+    const { id } = context.req.valid("param");
+    return context.json(await getApplicationDetail(context.get("session"), id), 200);
+  },
+);
+
+applicationRoutes.openapi(
+  defineRoute({
+    method: "post",
+    path: "/applications/{id}/withdraw",
+    summary: "Withdraw a pending application",
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(applicationSchema, "The withdrawn application") },
+  }),
+  async (context) => {
+    const { id } = context.req.valid("param");
+    return context.json(await withdrawApplication(context.get("session"), id), 200);
+  },
+);
+
+applicationRoutes.openapi(
+  defineRoute(
+    {
+      method: "post",
+      path: "/applications/{id}/decision",
+      summary: "Approve, return or reject a pending application",
+      request: { params: idParamsSchema, body: describeJsonBody(decisionRequestSchema) },
+      responses: { 200: describeJsonResponse(applicationSchema, "The decided application") },
+    },
+    canDecideApplications,
+  ),
+  async (context) => {
+    const { id } = context.req.valid("param");
+    const request = context.req.valid("json");
+    return context.json(await decideApplication(context.get("session"), id, request), 200);
+  },
+);
+
+applicationRoutes.openapi(
+  defineRoute(
+    {
+      method: "get",
+      path: "/approvals",
+      summary: "List the applications that the approver may decide, or has decided",
+      request: { query: approvalListQuerySchema },
+      responses: { 200: describeJsonResponse(applicationPageSchema, "A page, oldest first") },
+    },
+    canDecideApplications,
+  ),
+  async (context) =>
+    context.json(await listApprovals(context.get("session"), context.req.valid("query")), 200),
+);

@@ -1,0 +1,55 @@
+import { LOCKOUT_MINUTES, MAX_FAILED_LOGIN_COUNT, type LoginRequest } from "@awning/contract";
+import { verify } from "@node-rs/argon2";
+import { sql } from "kysely";
+import type { Database } from "../database/tables";
+import { ApiError } from "../http/api-error";
+import { hashPassword } from "./passwords";
+
+export const IS_ACCOUNT_LOCKED = sql<boolean>`coalesce(locked_until > now(), false)`;
+export const UNLOCKED_ACCOUNT_VALUES = { failed_login_count: 0, locked_until: null };
+
+const IS_LAST_ATTEMPT = sql`failed_login_count + 1 >= ${MAX_FAILED_LOGIN_COUNT}`;
+const FAILED_ATTEMPT_VALUES = {
+  failed_login_count: sql<number>`case when ${IS_LAST_ATTEMPT} then 0 else failed_login_count + 1 end`,
+  locked_until: sql<Date | null>`case when ${IS_LAST_ATTEMPT}
+    then now() + make_interval(mins => ${LOCKOUT_MINUTES}) end`,
+};
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError("INVALID_CREDENTIALS", "username or password is incorrect");
+}
+
+/** Checks a password, applies the lockout rule and returns the account's id. */
+export async function verifyCredentials(
+  systemDatabase: Database,
+  table: "users" | "administrators",
+  { username, password }: LoginRequest,
+): Promise<string> {
+  const account = await systemDatabase
+    .selectFrom(table)
+    .select(["id", "password_hash"])
+    .where("username", "=", username)
+    .executeTakeFirst();
+  if (!account) {
+    // Takes as long as a verification, so the response time does not reveal an unknown username.
+    await hashPassword(password);
+    throw createInvalidCredentialsError();
+  }
+  const isCorrect = await verify(account.password_hash, password);
+  // The lock is tested in the UPDATE, so concurrent attempts cannot exceed the limit.
+  const updatedAccount = await systemDatabase
+    .updateTable(table)
+    .set(isCorrect ? UNLOCKED_ACCOUNT_VALUES : FAILED_ATTEMPT_VALUES)
+    .where("id", "=", account.id)
+    .where(IS_ACCOUNT_LOCKED, "=", false)
+    .returning("password_hash")
+    .executeTakeFirst();
+  if (!updatedAccount) {
+    const message = `The account is locked after ${MAX_FAILED_LOGIN_COUNT} failed sign-ins`;
+    throw new ApiError("ACCOUNT_LOCKED", message);
+  }
+  if (!isCorrect || updatedAccount.password_hash !== account.password_hash) {
+    throw createInvalidCredentialsError();
+  }
+  return account.id;
+}

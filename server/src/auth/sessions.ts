@@ -1,0 +1,104 @@
+import type { ChangePasswordRequest, LoginRequest, LoginResponse } from "@awning/contract";
+import { verify } from "@node-rs/argon2";
+import { Session } from "../database/session";
+import { generateToken, hashToken } from "../database/tokens";
+import { runSystemTransaction, type TransactionContext } from "../database/transaction";
+import { ApiError } from "../http/api-error";
+import type { Services } from "../services";
+import { UNLOCKED_ACCOUNT_VALUES, verifyCredentials } from "./credentials";
+import { hashPassword } from "./passwords";
+import { getProfile } from "./profile-query";
+
+/** Starts a session for an authenticated user. Throws ACCOUNT_DEACTIVATED if they are inactive. */
+export async function createSession(services: Services, userId: string): Promise<LoginResponse> {
+  const token = generateToken();
+  const tokenHash = hashToken(token);
+  const { numInsertedOrUpdatedRows } = await services.systemDatabase
+    .insertInto("sessions")
+    .columns(["token_hash", "user_id"])
+    .expression((builder) =>
+      builder
+        .selectFrom("users")
+        .select([builder.val(tokenHash).as("token_hash"), "id"])
+        .where("id", "=", userId)
+        .where("active", "=", true),
+    )
+    .executeTakeFirst();
+  if (!numInsertedOrUpdatedRows) {
+    throw new ApiError("ACCOUNT_DEACTIVATED", `userId ${userId} is deactivated`);
+  }
+  return { token, user: await getProfile(new Session(services, tokenHash)) };
+}
+
+export async function signInWithPassword(
+  services: Services,
+  request: LoginRequest,
+): Promise<LoginResponse> {
+  const userId = await verifyCredentials(services.systemDatabase, "users", request);
+  return createSession(services, userId);
+}
+
+export async function revokeSession(session: Session): Promise<void> {
+  const actor = await session.getActor();
+  await runSystemTransaction(session.services, async ({ transaction, publishMessage }) => {
+    await transaction.deleteFrom("sessions").where("token_hash", "=", session.tokenHash).execute();
+    publishMessage({ kind: "accountChanged", userId: actor.id });
+  });
+}
+
+/** Stores `passwordHash`, unlocks the user and revokes every session except `keptTokenHash`. */
+export async function replaceUserPassword(
+  { transaction, publishMessage }: TransactionContext,
+  userId: string,
+  passwordHash: string,
+  keptTokenHash: string | null,
+): Promise<void> {
+  await transaction
+    .updateTable("users")
+    .set({ password_hash: passwordHash, ...UNLOCKED_ACCOUNT_VALUES })
+    .where("id", "=", userId)
+    .execute();
+  await transaction
+    .deleteFrom("sessions")
+    .where("user_id", "=", userId)
+    .where("token_hash", "is distinct from", keptTokenHash)
+    .execute();
+  publishMessage({ kind: "accountChanged", userId });
+}
+
+export async function changePassword(
+  session: Session,
+  request: ChangePasswordRequest,
+): Promise<void> {
+  const actor = await session.getActor();
+  const passwordHash = await hashPassword(request.new);
+  await runSystemTransaction(session.services, async (context) => {
+    // The row lock keeps a concurrent reset from being overwritten by the old password's holder.
+    const user = await context.transaction
+      .selectFrom("users")
+      .select("password_hash")
+      .where("id", "=", actor.id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (!(await verify(user.password_hash, request.current))) {
+      throw new ApiError("INVALID_CREDENTIALS", "current is not the account's password");
+    }
+    await replaceUserPassword(context, actor.id, passwordHash, session.tokenHash);
+  });
+}
+
+export async function deleteExpiredSessions({ systemDatabase }: Services): Promise<void> {
+  await systemDatabase
+    .deleteFrom("sessions")
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom("unexpired_sessions")
+            .select("token_hash")
+            .whereRef("unexpired_sessions.token_hash", "=", "sessions.token_hash"),
+        ),
+      ),
+    )
+    .execute();
+}

@@ -1,0 +1,70 @@
+import type { Context, HonoRequest, MiddlewareHandler, Next } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { Session, type Actor } from "../database/session";
+import { hashToken } from "../database/tokens";
+import { ApiError } from "./api-error";
+import type { HttpEnvironment } from "./environment";
+
+/** Allowance for multipart boundaries, headers and text fields. */
+export const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
+export type AuthorizationRule = (actor: Actor, request: HonoRequest) => boolean;
+
+/** Logs the path without its query string, which may hold search text or a sign-in code. */
+export async function logRequest(context: Context<HttpEnvironment>, next: Next): Promise<void> {
+  const startTime = performance.now();
+  await next();
+  const { logger } = context.get("services");
+  const { method, path } = context.req;
+  const { status } = context.res;
+  const entry = { method, path, status, durationMs: Math.round(performance.now() - startTime) };
+  if (status >= 500) logger.error({ ...entry, err: context.error }, "Request failed");
+  else logger.info(entry, "Request completed");
+}
+
+export function requireSession(
+  isAuthorized?: AuthorizationRule,
+): MiddlewareHandler<HttpEnvironment> {
+  return async (context, next) => {
+    const token = /^Bearer +(\S+)$/i.exec(context.req.header("authorization") ?? "")?.[1];
+    if (!token)
+      throw new ApiError("SESSION_EXPIRED", "The Authorization header has no Bearer token");
+    const session = new Session(
+      context.get("services"),
+      hashToken(token),
+      isAuthorized && ((actor) => isAuthorized(actor, context.req)),
+    );
+    context.set("session", session);
+    await next();
+    // The handler's first statement authenticates, which saves a round trip. If none ran, as after
+    // a validation error, authenticate now: 401 and 403 take precedence over that response.
+    if (context.res.status < 500) await session.getActor();
+  };
+}
+
+/** Authenticates before the handler runs, so that a large body is read only for a signed-in user. */
+export async function authenticateEagerly(
+  context: Context<HttpEnvironment>,
+  next: Next,
+): Promise<void> {
+  await context.get("session").getActor();
+  await next();
+}
+
+export function limitBodySize(maxBytes: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw new ApiError("PAYLOAD_TOO_LARGE", `The request body exceeds ${maxBytes} bytes`);
+    },
+  });
+}
+
+/** Many clients send a Content-Type with an empty body, which must count as an absent body. */
+export async function ignoreEmptyBody(context: Context, next: Next): Promise<void> {
+  const { headers } = context.req.raw;
+  if (!headers.has("transfer-encoding") && Number(headers.get("content-length")) === 0) {
+    headers.delete("content-type");
+  }
+  await next();
+}

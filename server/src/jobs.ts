@@ -1,0 +1,46 @@
+import { Cron } from "croner";
+import { notifyOverdueApplications } from "./applications/overdue-job";
+import { deleteExpiredSessions } from "./auth/sessions";
+import type { SocketServer } from "./realtime/socket-server";
+import type { Services } from "./services";
+
+interface Job {
+  name: string;
+  cronPattern: string;
+  run: () => Promise<void>;
+}
+
+/**
+ * Runs each job now and on its schedule. Every job is safe to run in several processes at once.
+ * Returns a function that stops the schedules and waits for the runs in progress.
+ */
+export function startJobs(services: Services, socketServer: SocketServer): () => Promise<void> {
+  const jobs: Job[] = [
+    {
+      name: "overdue-applications",
+      cronPattern: "* * * * *",
+      run: () => notifyOverdueApplications(services),
+    },
+    {
+      name: "expired-sessions",
+      cronPattern: "@hourly",
+      run: () => deleteExpiredSessions(services).then(socketServer.revalidateAllSockets),
+    },
+  ];
+  const latestRunByName = new Map<string, Promise<void>>();
+  const schedules = jobs.map(({ name, cronPattern, run }) => {
+    const schedule = new Cron(cronPattern, { protect: true }, () => {
+      const completion = run().catch((error: unknown) => {
+        services.logger.error({ job: name, err: error }, "Job failed");
+      });
+      latestRunByName.set(name, completion);
+      return completion;
+    });
+    void schedule.trigger();
+    return schedule;
+  });
+  return async () => {
+    for (const schedule of schedules) schedule.stop();
+    await Promise.all(latestRunByName.values());
+  };
+}

@@ -1,0 +1,92 @@
+import type {
+  MarkNotificationsReadRequest,
+  Notification,
+  Page,
+  PageQuery,
+  RegisterDeviceRequest,
+} from "@awning/contract";
+import { sql } from "kysely";
+import {
+  CURRENT_TIME,
+  CURRENT_USER_ID,
+  equalsAny,
+  formatTimestamp,
+  queryBuilder,
+} from "../database/expressions";
+import { readPage, type PageOrder } from "../database/pagination";
+import type { Session } from "../database/session";
+import { runSystemTransaction } from "../database/transaction";
+
+const NOTIFICATION_QUERY = queryBuilder
+  .selectFrom("notifications")
+  .select([
+    "id",
+    "user_id as userId",
+    "type",
+    "title",
+    "body",
+    "store_id as storeId",
+    "application_id as applicationId",
+    "read",
+    formatTimestamp("created_at").as("createdAt"),
+  ])
+  .where("user_id", "=", CURRENT_USER_ID);
+
+const PAGE_ORDER: PageOrder<Notification> = {
+  direction: "desc",
+  timestamp: { column: "created_at", getValue: (notification) => notification.createdAt },
+};
+
+export function listNotifications(
+  session: Session,
+  pageQuery: PageQuery,
+): Promise<Page<Notification>> {
+  return readPage(session, NOTIFICATION_QUERY, PAGE_ORDER, pageQuery);
+}
+
+export function markNotificationsRead(
+  session: Session,
+  { ids }: MarkNotificationsReadRequest,
+): Promise<void> {
+  return session.runTransaction(async ({ transaction, actor }) => {
+    const query = transaction
+      .updateTable("notifications")
+      .set({ read: true })
+      .where("user_id", "=", actor.id)
+      .where(sql<boolean>`not read`);
+    await (ids ? query.where(equalsAny("id", ids)) : query).execute();
+  });
+}
+
+/** Binds `token` to this session. It replaces the token's previous user and the session's previous token. */
+export async function registerDevice(
+  session: Session,
+  { token, platform }: RegisterDeviceRequest,
+): Promise<void> {
+  const actor = await session.getActor();
+  await runSystemTransaction(session.services, async ({ transaction }) => {
+    const lockedSession = await transaction
+      .selectFrom("sessions")
+      .select("token_hash")
+      .where("token_hash", "=", session.tokenHash)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    // A concurrent sign-out revoked the session, which also removes its device token.
+    if (!lockedSession) return;
+    await transaction
+      .deleteFrom("device_tokens")
+      .where("session_token_hash", "=", session.tokenHash)
+      .execute();
+    const values = {
+      user_id: actor.id,
+      session_token_hash: session.tokenHash,
+      platform,
+      updated_at: CURRENT_TIME,
+    };
+    await transaction
+      .insertInto("device_tokens")
+      .values({ token, ...values })
+      .onConflict((conflict) => conflict.column("token").doUpdateSet(values))
+      .execute();
+  });
+}

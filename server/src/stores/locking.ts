@@ -1,0 +1,71 @@
+import {
+  getLatestApplicationStatus,
+  type ErrorCode,
+  type StoreState,
+  type StoreSummary,
+} from "@awning/contract";
+import { equalsAny } from "../database/expressions";
+import type { UserTransactionContext } from "../database/session";
+import type { Database } from "../database/tables";
+import { ApiError, createNotFoundError } from "../http/api-error";
+import { STORE_WITH_PHOTOS_QUERY } from "./selections";
+
+export type LockedStore = StoreSummary & { photoPaths: string[] };
+
+/**
+ * Locks all of `storeIds`, or throws NOT_FOUND or FORBIDDEN. Every write calls this first and
+ * reads child rows in a later statement, whose snapshot includes the previous lock holder's commit.
+ */
+export async function lockStores(
+  transaction: Database,
+  storeIds: string[],
+): Promise<LockedStore[]> {
+  const hasRequestedId = equalsAny("id", storeIds);
+  // Lock in id order: concurrent transfers deadlock otherwise.
+  const query = STORE_WITH_PHOTOS_QUERY.where(hasRequestedId).orderBy("id").forNoKeyUpdate();
+  const { rows: stores } = await transaction.executeQuery(query);
+  if (stores.length === storeIds.length) return stores;
+
+  const visibleStores = await transaction
+    .selectFrom("stores")
+    .select("id")
+    .where(hasRequestedId)
+    .execute();
+  const findMissingId = (rows: { id: string }[]): string | undefined =>
+    storeIds.find((storeId) => !rows.some((row) => row.id === storeId));
+  const invisibleId = findMissingId(visibleStores);
+  if (invisibleId) throw createNotFoundError(`storeId ${invisibleId}`);
+  throw new ApiError(
+    "FORBIDDEN",
+    `storeId ${String(findMissingId(stores))} is read-only for this user`,
+  );
+}
+
+export async function lockStore(transaction: Database, storeId: string): Promise<LockedStore> {
+  const [store] = await lockStores(transaction, [storeId]);
+  return store as LockedStore;
+}
+
+export async function lockOwnStore(
+  { transaction, actor }: UserTransactionContext,
+  storeId: string,
+): Promise<LockedStore> {
+  const store = await lockStore(transaction, storeId);
+  if (store.ownerId !== actor.id) {
+    throw new ApiError("FORBIDDEN", `userId ${actor.id} does not own storeId ${storeId}`);
+  }
+  return store;
+}
+
+/** Throws the error code that `getError` returns for `store`, if any. */
+export function assertStoreRule(
+  store: LockedStore,
+  getError: (store: StoreState) => ErrorCode | null,
+): void {
+  const code = getError(store);
+  if (code === null) return;
+  throw new ApiError(
+    code,
+    `storeId ${store.id} has status ${store.status} and application status ${getLatestApplicationStatus(store)}`,
+  );
+}

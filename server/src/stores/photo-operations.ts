@@ -1,0 +1,144 @@
+import {
+  buildPhotoPath,
+  getModificationError,
+  getPhotoId,
+  MAX_PHOTO_COUNT,
+  MAX_PHOTO_DIMENSION,
+  THUMBNAIL_DIMENSION,
+  type Photo,
+} from "@awning/contract";
+import { equalsAny, queryBuilder } from "../database/expressions";
+import type { Session, UserTransactionContext } from "../database/session";
+import type { Tables } from "../database/tables";
+import type { IdempotentResult } from "../database/transaction";
+import type { FileStorage } from "../file-storage/file-storage";
+import { convertImage } from "../file-storage/images";
+import { ApiError } from "../http/api-error";
+import { publishStoreUpdate } from "./events";
+import { assertStoreRule, lockOwnStore, type LockedStore } from "./locking";
+
+type PhotoRow = Tables["photos"];
+type PhotoFileColumns = Pick<PhotoRow, "file_id" | "thumbnail_file_id">;
+
+export async function writePhotoFiles(
+  fileStorage: FileStorage,
+  content: Uint8Array,
+): Promise<PhotoFileColumns> {
+  const image = await convertImage(content, MAX_PHOTO_DIMENSION);
+  const thumbnail = await convertImage(image, THUMBNAIL_DIMENSION);
+  const [fileId, thumbnailFileId] = await Promise.all([
+    fileStorage.writeFile(image),
+    fileStorage.writeFile(thumbnail),
+  ]);
+  return { file_id: fileId, thumbnail_file_id: thumbnailFileId };
+}
+
+function getFileIds(photo: PhotoFileColumns): string[] {
+  return [photo.file_id, photo.thumbnail_file_id];
+}
+
+async function setPhotoPaths(
+  context: UserTransactionContext,
+  store: LockedStore,
+  photoPaths: string[],
+): Promise<void> {
+  await context.transaction
+    .updateTable("stores")
+    .set({ photo_paths: photoPaths })
+    .where("id", "=", store.id)
+    .execute();
+  publishStoreUpdate(context, store);
+}
+
+/** Returns false if the store already has a photo with this id. */
+async function insertPhoto(context: UserTransactionContext, photo: PhotoRow): Promise<boolean> {
+  const { transaction } = context;
+  const store = await lockOwnStore(context, photo.store_id);
+  const existingPhoto = await transaction
+    .selectFrom("photos")
+    .select("store_id")
+    .where("id", "=", photo.id)
+    .executeTakeFirst();
+  if (existingPhoto?.store_id === store.id) return false;
+
+  assertStoreRule(store, getModificationError);
+  if (store.photoCount >= MAX_PHOTO_COUNT) {
+    throw new ApiError(
+      "PHOTO_LIMIT_EXCEEDED",
+      `photoCount ${store.photoCount + 1} exceeds MAX_PHOTO_COUNT ${MAX_PHOTO_COUNT} for storeId ${store.id}`,
+    );
+  }
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto("photos")
+    .values(photo)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (!numInsertedOrUpdatedRows) {
+    throw new ApiError("ID_CONFLICT", `id ${photo.id} belongs to another store's photo`);
+  }
+  await setPhotoPaths(context, store, [...store.photoPaths, photo.path]);
+  return true;
+}
+
+export async function addPhoto(
+  session: Session,
+  storeId: string,
+  photoId: string,
+  content: Uint8Array,
+): Promise<IdempotentResult<Photo>> {
+  const { fileStorage } = session.services;
+  const path = buildPhotoPath(storeId, photoId);
+  const files = await writePhotoFiles(fileStorage, content);
+  const isCreated = await session
+    .runTransaction((context) =>
+      insertPhoto(context, { id: photoId, store_id: storeId, path, ...files }),
+    )
+    .catch(async (error: unknown) => {
+      // After a connection failure the commit may have succeeded, so the files must stay.
+      const isRolledBack = error instanceof ApiError && error.code !== "DATABASE_UNAVAILABLE";
+      if (isRolledBack) await fileStorage.deleteFiles(getFileIds(files));
+      throw error;
+    });
+  if (!isCreated) await fileStorage.deleteFiles(getFileIds(files));
+  return { value: { id: photoId, path }, isCreated };
+}
+
+/** Deletes rows and files. The delete policy on `photos` skips those that a snapshot lists. */
+export async function deleteUnreferencedPhotos(
+  { transaction, services, runAfterCommit }: UserTransactionContext,
+  photoPaths: string[],
+): Promise<void> {
+  const deletedPhotos = await transaction
+    .deleteFrom("photos")
+    .where(equalsAny("id", photoPaths.map(getPhotoId)))
+    .returning(["file_id", "thumbnail_file_id"])
+    .execute();
+  runAfterCommit(() => services.fileStorage.deleteFiles(deletedPhotos.flatMap(getFileIds)));
+}
+
+export function removePhoto(session: Session, storeId: string, photoId: string): Promise<void> {
+  return session.runTransaction(async (context) => {
+    const store = await lockOwnStore(context, storeId);
+    const removedPath = buildPhotoPath(storeId, photoId);
+    if (!store.photoPaths.includes(removedPath)) return;
+    assertStoreRule(store, getModificationError);
+    const remainingPaths = store.photoPaths.filter((path) => path !== removedPath);
+    await setPhotoPaths(context, store, remainingPaths);
+    await deleteUnreferencedPhotos(context, [removedPath]);
+  });
+}
+
+export async function readPhoto(
+  session: Session,
+  storeId: string,
+  photoId: string,
+  size: "thumbnail" | undefined,
+): Promise<Buffer> {
+  const query = queryBuilder
+    .selectFrom("photos")
+    .select(size === "thumbnail" ? "thumbnail_file_id as fileId" : "file_id as fileId")
+    .where("id", "=", photoId)
+    .where("store_id", "=", storeId);
+  const { fileId } = await session.readRow(query, `photoId ${photoId}`);
+  return session.services.fileStorage.readFile(fileId);
+}

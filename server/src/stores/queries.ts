@@ -1,0 +1,90 @@
+import {
+  LATEST_APPLICATION_STATUSES,
+  STORE_STATUSES,
+  type Page,
+  type StoreCounts,
+  type StoreDetail,
+  type StoreFilterQuery,
+  type StoreListQuery,
+  type StoreSummary,
+} from "@awning/contract";
+import { expressionBuilder, type Expression, type SqlBool } from "kysely";
+import {
+  buildSearchCondition,
+  CURRENT_USER_ID,
+  equalsAny,
+  LED_TEAM_ID,
+  queryBuilder,
+} from "../database/expressions";
+import { readPage, type PageOrder } from "../database/pagination";
+import type { Session } from "../database/session";
+import type { Tables } from "../database/tables";
+import { STORE_DETAIL_QUERY, STORE_SUMMARY_QUERY } from "./selections";
+
+const PAGE_ORDERS: Record<StoreListQuery["order"], PageOrder<StoreSummary>> = {
+  id: { direction: "asc" },
+  updatedAt: {
+    direction: "desc",
+    timestamp: { column: "updated_at", getValue: (store) => store.updatedAt },
+  },
+};
+
+const STATUS_COUNT_QUERY = queryBuilder
+  .selectFrom("stores")
+  .select((builder) => [
+    "status",
+    "latest_application_status as applicationStatus",
+    builder.fn.countAll<number>().as("storeCount"),
+  ])
+  .groupBy(["status", "latest_application_status"]);
+
+function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
+  const builder = expressionBuilder<Tables, "stores">();
+  // The policy alone would be correct, but only this condition selects an index range.
+  const conditions: Expression<SqlBool>[] = [
+    filter.scope === "team"
+      ? builder("team_id", "=", LED_TEAM_ID)
+      : builder("owner_id", "=", CURRENT_USER_ID),
+  ];
+  if (filter.ownerId) conditions.push(builder("owner_id", "=", filter.ownerId));
+  if (filter.status?.length) conditions.push(equalsAny("status", filter.status));
+  if (filter.application?.length) {
+    conditions.push(equalsAny("latest_application_status", filter.application));
+  }
+  if (filter.q) conditions.push(buildSearchCondition("search_text", filter.q));
+  return builder.and(conditions);
+}
+
+export function listStores(
+  session: Session,
+  listQuery: StoreListQuery,
+): Promise<Page<StoreSummary>> {
+  const query = STORE_SUMMARY_QUERY.where(buildFilterCondition(listQuery));
+  return readPage(session, query, PAGE_ORDERS[listQuery.order], listQuery);
+}
+
+function createZeroCounts<Key extends string>(keys: readonly Key[]): Record<Key, number> {
+  return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
+}
+
+export async function countStores(
+  session: Session,
+  filter: StoreFilterQuery,
+): Promise<StoreCounts> {
+  const rows = await session.readRows(STATUS_COUNT_QUERY.where(buildFilterCondition(filter)));
+  const counts: StoreCounts = {
+    totalCount: 0,
+    countByStoreStatus: createZeroCounts(STORE_STATUSES),
+    countByApplicationStatus: createZeroCounts(LATEST_APPLICATION_STATUSES),
+  };
+  for (const { status, applicationStatus, storeCount } of rows) {
+    counts.totalCount += storeCount;
+    counts.countByStoreStatus[status] += storeCount;
+    counts.countByApplicationStatus[applicationStatus] += storeCount;
+  }
+  return counts;
+}
+
+export function getStoreDetail(session: Session, storeId: string): Promise<StoreDetail> {
+  return session.readRow(STORE_DETAIL_QUERY.where("id", "=", storeId), `storeId ${storeId}`);
+}

@@ -1,0 +1,121 @@
+import {
+  canManageTeam,
+  canOwnStores,
+  configSchema,
+  createStoreRequestSchema,
+  idParamsSchema,
+  storeCountsSchema,
+  storeDetailSchema,
+  storeFilterQuerySchema,
+  storeListQuerySchema,
+  storePageSchema,
+  updateStoreRequestSchema,
+} from "@awning/contract";
+import type { AuthorizationRule } from "../http/middleware";
+import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
+import { getConfig } from "./lookup-values";
+import { createStore, deleteStore, updateStore } from "./operations";
+import { countStores, getStoreDetail, listStores } from "./queries";
+
+const canUseStoreScope: AuthorizationRule = (actor, request) =>
+  request.query("scope") !== "team" || canManageTeam(actor);
+
+export const storeRoutes = createRouter();
+
+storeRoutes.openapi(
+  defineRoute({
+    method: "get",
+    path: "/config",
+    summary: "Get the company time zone and the current categories and districts",
+    responses: { 200: describeJsonResponse(configSchema, "The configuration") },
+  }),
+  async (context) => context.json(await getConfig(context.get("session")), 200),
+);
+
+storeRoutes.openapi(
+  defineRoute(
+    {
+      method: "get",
+      path: "/stores",
+      summary: "List the user's or the team's stores",
+      request: { query: storeListQuerySchema },
+      responses: { 200: describeJsonResponse(storePageSchema, "A page of stores") },
+    },
+    canUseStoreScope,
+  ),
+  async (context) =>
+    context.json(await listStores(context.get("session"), context.req.valid("query")), 200),
+);
+
+storeRoutes.openapi(
+  defineRoute(
+    {
+      method: "get",
+      path: "/stores/counts",
+      summary: "Count the stores that match a filter, by status",
+      request: { query: storeFilterQuerySchema },
+      responses: { 200: describeJsonResponse(storeCountsSchema, "The counts") },
+    },
+    canUseStoreScope,
+  ),
+  async (context) =>
+    context.json(await countStores(context.get("session"), context.req.valid("query")), 200),
+);
+
+storeRoutes.openapi(
+  defineRoute({
+    method: "get",
+    path: "/stores/{id}",
+    summary: "Get a store with its applications and timeline",
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(storeDetailSchema, "The store") },
+  }),
+  async (context) =>
+    context.json(await getStoreDetail(context.get("session"), context.req.valid("param").id), 200),
+);
+
+storeRoutes.openapi(
+  defineRoute(
+    {
+      method: "post",
+      path: "/stores",
+      summary: "Create a draft store",
+      request: { body: describeJsonBody(createStoreRequestSchema) },
+      responses: {
+        200: describeJsonResponse(storeDetailSchema, "The user already owns a store with this id"),
+        201: describeJsonResponse(storeDetailSchema, "Created"),
+      },
+    },
+    canOwnStores,
+  ),
+  async (context) => {
+    const result = await createStore(context.get("session"), context.req.valid("json"));
+    return context.json(result.value, result.isCreated ? 201 : 200);
+  },
+);
+
+storeRoutes.openapi(
+  defineRoute({
+    method: "put",
+    path: "/stores",
+    summary: "Replace a store's fields",
+    request: { body: describeJsonBody(updateStoreRequestSchema) },
+    responses: { 200: describeJsonResponse(storeDetailSchema, "The store") },
+  }),
+  async (context) =>
+    context.json(await updateStore(context.get("session"), context.req.valid("json")), 200),
+);
+
+storeRoutes.openapi(
+  defineRoute({
+    method: "delete",
+    path: "/stores/{id}",
+    summary: "Delete a store that was never submitted",
+    request: { params: idParamsSchema },
+    responses: { 204: { description: "Deleted" } },
+  }),
+  async (context) => {
+    await deleteStore(context.get("session"), context.req.valid("param").id);
+    return context.body(null, 204);
+  },
+);

@@ -1,0 +1,43 @@
+import { canManageTeam, idParamsSchema, userListSchema } from "@awning/contract";
+import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
+import { createRouter, defineRoute, describeJsonResponse } from "../http/routing";
+import { listActiveUsers, listTeamMembers, readAvatar } from "./queries";
+
+export const userRoutes = createRouter();
+
+userRoutes.openapi(
+  defineRoute({
+    method: "get",
+    path: "/directory",
+    summary: "List active staff",
+    responses: { 200: describeJsonResponse(userListSchema, "Ordered by team, then by name") },
+  }),
+  async (context) => context.json({ items: await listActiveUsers(context.get("session")) }, 200),
+);
+
+userRoutes.openapi(
+  defineRoute(
+    {
+      method: "get",
+      path: "/team/members",
+      summary: "List the leader's team, deactivated members included",
+      responses: { 200: describeJsonResponse(userListSchema, "Ordered by name") },
+    },
+    canManageTeam,
+  ),
+  async (context) => context.json({ items: await listTeamMembers(context.get("session")) }, 200),
+);
+
+userRoutes.openapi(
+  defineRoute({
+    method: "get",
+    path: "/users/{id}/avatar",
+    summary: "Get a user's avatar",
+    request: { params: idParamsSchema },
+    responses: { 200: JPEG_RESPONSE },
+  }),
+  async (context) => {
+    const content = await readAvatar(context.get("session"), context.req.valid("param").id);
+    return createJpegResponse(content, "private, no-cache");
+  },
+);
