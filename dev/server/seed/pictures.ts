@@ -1,0 +1,70 @@
+import type { StoreFields } from "@awning/contract";
+import sharp from "sharp";
+import { getCyclicElement } from "./store-fields";
+
+const ACCENT_COLORS = ["#b5452f", "#2b7468", "#2d5d8f", "#94465f", "#b07d1a", "#477538", "#5b5189"];
+const WALL_COLORS = ["#e9dcc7", "#d8e2e6", "#e6d3cf", "#dfe3d0"];
+
+function escapeXml(text: string): string {
+  return text.replace(/[<&]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function repeatShape(count: number, drawShape: (index: number) => string): string {
+  return Array.from({ length: count }, (_, index) => drawShape(index)).join("");
+}
+
+function drawText(text: string, y: number, fontSize: number, color: string): string {
+  return `<text x="400" y="${y}" font-size="${fontSize}" fill="${color}" font-family="sans-serif"
+    font-weight="bold" text-anchor="middle">${escapeXml(text)}</text>`;
+}
+
+function drawStorefront(fields: StoreFields, accentColor: string): string {
+  const awning = repeatShape(
+    9,
+    (index) =>
+      `<path d="M${85 + index * 70} 170h70v70a35 35 0 0 1-70 0z" fill="${index % 2 ? "#fffaf0" : accentColor}"/>`,
+  );
+  return `<rect y="530" width="800" height="70" fill="#9aa1a6"/>
+    <rect x="100" y="70" width="600" height="460" fill="#39424a"/>
+    ${drawText(fields.name, 135, 38, "#fffaf0")}
+    <rect x="130" y="230" width="350" height="240" fill="#bfdbe6"/>
+    <path d="M200 470l130-240h50L250 470z" fill="#d9ebf1"/>
+    <rect x="520" y="230" width="150" height="300" fill="#bfdbe6"/>
+    <rect x="535" y="370" width="10" height="60" fill="#39424a"/>${awning}`;
+}
+
+function drawInterior(storeIndex: number, accentColor: string): string {
+  const goods = repeatShape(30, (index) => {
+    const height = 45 + ((index * 13 + storeIndex * 7) % 35);
+    const y = 150 + Math.floor(index / 10) * 120 - height;
+    const color = getCyclicElement(ACCENT_COLORS, index * index + storeIndex);
+    return `<rect x="${95 + (index % 10) * 62}" y="${y}" width="48" height="${height}" rx="6" fill="${color}"/>`;
+  });
+  const shelves = repeatShape(
+    3,
+    (index) => `<rect x="70" y="${150 + index * 120}" width="660" height="14" fill="#8a6a4b"/>`,
+  );
+  return `${goods}${shelves}<rect y="470" width="800" height="130" fill="${accentColor}"/>
+    <rect y="455" width="800" height="22" fill="#fffaf0"/>`;
+}
+
+function drawLicence(fields: StoreFields): string {
+  return `<rect x="90" y="70" width="620" height="460" fill="#fffdf5" stroke="#b08d3c" stroke-width="10"/>
+    ${drawText("BUSINESS LICENCE", 170, 42, "#8a2b22")}${drawText(fields.name, 260, 30, "#222")}
+    ${drawText(fields.licenceNo ?? "", 310, 24, "#444")}${drawText(fields.address, 355, 20, "#444")}
+    <circle cx="600" cy="440" r="52" fill="none" stroke="#c0392b" stroke-width="6"/>`;
+}
+
+/** Returns JPEG drawings of the storefront, the interior and, if it has one, the licence. */
+export function drawStorePictures(fields: StoreFields, storeIndex: number): Promise<Buffer[]> {
+  const accentColor = getCyclicElement(ACCENT_COLORS, storeIndex);
+  const scenes = [drawStorefront(fields, accentColor), drawInterior(storeIndex, accentColor)];
+  if (fields.licenceNo) scenes.push(drawLicence(fields));
+  const background = `<rect width="800" height="600" fill="${getCyclicElement(WALL_COLORS, storeIndex)}"/>`;
+  return Promise.all(
+    scenes.map((scene) => {
+      const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">${background}${scene}</svg>`;
+      return sharp(Buffer.from(svg)).jpeg().toBuffer();
+    }),
+  );
+}

@@ -1,0 +1,81 @@
+import { sql } from "kysely";
+import { createSession, revokeSession } from "../../../server/src/auth/sessions";
+import { Session } from "../../../server/src/database/session";
+import type { Database } from "../../../server/src/database/tables";
+import { hashToken } from "../../../server/src/database/tokens";
+import { runSystemTransaction } from "../../../server/src/database/transaction";
+import type { Services } from "../../../server/src/services";
+import { changeStoreStatus } from "../../../server/src/stores/status-operations";
+import { transferStores } from "../../../server/src/transfers/operations";
+import { seedStaff, type SeededStaff } from "./staff";
+import { CATEGORIES, DISTRICTS } from "./store-fields";
+import { STORE_PLANS } from "./store-plans";
+import { generateStore, insertStore, type GeneratedStore } from "./stores";
+
+async function seedLookupValues(database: Database): Promise<void> {
+  await database
+    .insertInto("lookup_values")
+    .values([
+      ...CATEGORIES.map((name) => ({ kind: "category" as const, name })),
+      ...DISTRICTS.map((name) => ({ kind: "district" as const, name })),
+    ])
+    .execute();
+}
+
+async function seedTransfersAndStatusChanges(
+  services: Services,
+  { users, administratorId }: SeededStaff,
+  stores: GeneratedStore[],
+): Promise<void> {
+  const { token } = await createSession(services, users.leader1.id);
+  const leaderSession = new Session(services, hashToken(token));
+  for (const { id, statusChange, transferTargetUsername } of stores) {
+    if (statusChange) {
+      await changeStoreStatus(services, { storeId: id, administratorId, ...statusChange });
+    }
+    if (transferTargetUsername) {
+      const toUserId = users[transferTargetUsername].id;
+      const reason = "This street moves to a new route.";
+      await transferStores(leaderSession, { storeIds: [id], toUserId, reason });
+    }
+  }
+  await revokeSession(leaderSession);
+}
+
+/** Operations record the current time. This moves those times to follow the events' own. */
+async function backdateRecords(database: Database): Promise<void> {
+  await sql`
+    update application_events set at = submitted_at + interval '2 hours'
+    from applications where applications.id = application_id and to_status = 'withdrawn';
+    update transfers set at = at - interval '2 days';
+    update store_status_events set at = at - interval '3 days';
+    update notifications set created_at = coalesce(
+      (select decided_at from applications where applications.id = application_id),
+      (select at from transfers where transfers.store_id = notifications.store_id),
+      (select at from store_status_events events where events.store_id = notifications.store_id));
+    update notifications set read = created_at < now() - interval '30 hours';
+    update stores set updated_at = greatest(
+      created_at,
+      (select max(at) from application_events where store_id = stores.id),
+      (select max(at) from transfers where store_id = stores.id),
+      (select max(at) from store_status_events where store_id = stores.id))`.execute(database);
+}
+
+/** Fills a database that has no users with invented data. */
+export async function seedDatabaseOnce(services: Services): Promise<void> {
+  const { systemDatabase, fileStorage } = services;
+  if (await systemDatabase.selectFrom("users").select("id").limit(1).executeTakeFirst()) return;
+  console.log("Seeding the development database…");
+
+  const stores = await Promise.all(
+    STORE_PLANS.map((plan, index) => generateStore(fileStorage, plan, index)),
+  );
+  const staff = await runSystemTransaction(services, async (context) => {
+    await seedLookupValues(context.transaction);
+    const seededStaff = await seedStaff(context.transaction);
+    for (const store of stores) await insertStore(context, seededStaff, store);
+    return seededStaff;
+  });
+  await seedTransfersAndStatusChanges(services, staff, stores);
+  await backdateRecords(systemDatabase);
+}

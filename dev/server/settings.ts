@@ -1,0 +1,32 @@
+import { loadEnvironment, parseSettings, type Settings } from "../../server/src/settings";
+import { getDevDatabaseUrl } from "./database";
+
+export const DEV_TIME_ZONE = "Asia/Shanghai";
+const DEFAULT_APP_PORT = 8081;
+
+export interface DevSettings {
+  server: Settings;
+  appPort: number;
+  /** The origins of the web preview; the first is the one to print. */
+  appOrigins: [string, ...string[]];
+}
+
+export function loadDevSettings(lanAddress: string | null): DevSettings {
+  const environment = loadEnvironment();
+  const { HOST: host = lanAddress ? "0.0.0.0" : "127.0.0.1", PORT: port = "3000" } = environment;
+  const appPort = Number(environment.APP_PORT ?? DEFAULT_APP_PORT);
+  const appOrigins: DevSettings["appOrigins"] = [
+    `http://localhost:${appPort}`,
+    `http://${lanAddress ?? "127.0.0.1"}:${appPort}`,
+  ];
+  const server = parseSettings({
+    DATABASE_URL: getDevDatabaseUrl(),
+    COMPANY_TIME_ZONE: DEV_TIME_ZONE,
+    UPLOAD_DIRECTORY: ".data/uploads",
+    PUBLIC_URL: `http://${lanAddress ?? host}:${port}`,
+    HOST: host,
+    LOG_LEVEL: "warn",
+    ...environment,
+  });
+  return { server, appPort, appOrigins };
+}
