@@ -1,6 +1,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { type ReactElement, type Ref, useId, useImperativeHandle, useRef, useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
+import { type SelectOption, usePickerOptions } from "../../hooks/usePickerOptions";
 import { createThemedStyles } from "../../theme/theme";
 import { TEXT_STYLES } from "../../theme/typography";
 import { AppText } from "./AppText";
@@ -10,11 +11,6 @@ import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 
-export interface SelectOption {
-  value: string;
-  label: string;
-}
-
 export interface SelectFieldProps extends FieldProps {
   /** A string is both value and label. */
   options: readonly (SelectOption | string)[];
@@ -23,10 +19,6 @@ export interface SelectFieldProps extends FieldProps {
   onChange: (value: string) => void;
   placeholder?: string;
   ref?: Ref<{ focus: () => void }>;
-}
-
-function normalizeOption(option: SelectOption | string): SelectOption {
-  return typeof option === "string" ? { value: option, label: option } : option;
 }
 
 /** Opens the platform's picker: a dialog on Android, a wheel in a sheet on iOS. */
@@ -58,15 +50,13 @@ export function SelectField({
     focus: () => (Platform.OS === "ios" ? activateField() : pickerRef.current?.focus()),
   }));
 
-  // A picker without an item for `value` shows its first item as selected.
-  const listedOptions = options.map(normalizeOption);
-  const listedOption = listedOptions.find((option) => option.value === value);
-  const selectedOption = listedOption ?? { value, label: value || placeholder };
+  const pickerOptions = usePickerOptions(options, value, placeholder);
+  const valueLabel = pickerOptions.find((option) => option.value === value)?.label;
   const pickerProps = {
     "aria-label": label,
     selectedValue: value,
     onValueChange: (nextValue: string) => onChange(nextValue),
-    children: (listedOption ? listedOptions : [selectedOption, ...listedOptions]).map((option) => (
+    children: pickerOptions.map((option) => (
       <Picker.Item key={option.value} value={option.value} label={option.label} />
     )),
   };
@@ -75,11 +65,11 @@ export function SelectField({
     <View aria-hidden style={styles.valueLine}>
       <AppText
         variant="fieldValue"
-        color={listedOption || value ? "primary" : "tertiary"}
+        color={valueLabel === placeholder ? "tertiary" : "primary"}
         numberOfLines={2}
         style={styles.value}
       >
-        {selectedOption.label}
+        {valueLabel}
       </AppText>
       <Icon name="chevron-down" />
     </View>
@@ -91,7 +81,7 @@ export function SelectField({
         <>
           <ScalePressable
             aria-label={label}
-            aria-valuetext={selectedOption.label}
+            aria-valuetext={valueLabel}
             accessibilityHint={message}
             onPress={activateField}
             style={styles.trigger}
