@@ -90,5 +90,5 @@ export async function seedStaff(database: Database): Promise<SeededStaff> {
     .values({ username: "admin", password_hash: await hashAccountPassword("admin") })
     .returning("id")
     .executeTakeFirstOrThrow();
-  return { users: users as SeededStaff["users"], administratorId: administrator.id };
+  return { users, administratorId: administrator.id };
 }
