@@ -1,9 +1,13 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
 import { useReducedMotion } from "../../src/hooks/useReducedMotion";
 
-// Puts the tabs below a screen that a link opened, so that the system back action reaches Home.
-export const unstable_settings = { anchor: "(tabs)" };
+export const unstable_settings = {
+  // Puts the tabs below a screen that a link opened, so that the system back action reaches Home.
+  anchor: "(tabs)",
+  screenErrorBoundary: ScreenErrorBoundary,
+};
 
 /** The root layout admits only a signed-in user to the routes of this directory. */
 export default function SignedInLayout(): ReactElement {

@@ -104,7 +104,7 @@ export const DARK_PALETTE: Palette = {
     info: "#8cc3ec",
     error: "#ff8f8f",
     neutral: "#a39d92",
-    rose: "#e592ad",
+    rose: "#eda3bb",
     orange: "#f0a06a",
     onBrand: "#1c1a17",
     onAction: "#1c1a17",

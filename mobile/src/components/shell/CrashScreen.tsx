@@ -2,13 +2,22 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { EmptyState } from "../ui/EmptyState";
+import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollScreen } from "../ui/ScrollScreen";
 
-/** Replaces the app after an error in rendering. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+/** Replaces one screen after an error in rendering. The user can still leave it. */
+export function ScreenErrorBoundary(boundaryProps: ErrorBoundaryProps): ReactElement {
+  return <CrashScreen {...boundaryProps} header={<ScreenHeader />} />;
+}
+
+/** Replaces the whole app after an error outside a screen. */
+export function CrashScreen({
+  retry,
+  header,
+}: ErrorBoundaryProps & { header?: ReactElement }): ReactElement {
   useEffect(() => hideSplashScreen(), []);
   return (
-    <ScrollScreen>
+    <ScrollScreen header={header}>
       <EmptyState
         icon="alert-triangle"
         variant="error"
