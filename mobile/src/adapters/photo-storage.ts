@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-/** Durable storage for the JPEG files of photos that are not uploaded yet. */
+/** Durable storage for the files of photos that are not uploaded yet. */
 export interface PhotoStorage {
   /** Takes ownership of the temporary file at `sourceUri`. */
   saveFile(fileName: string, sourceUri: string): Promise<void>;

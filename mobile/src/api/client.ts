@@ -24,6 +24,8 @@ export interface ApiRequest<Result> {
   body?: unknown;
   schema: z.ZodType<Result>;
   signal?: AbortSignal;
+  /** For a large body: the timeout counts only the time without progress. */
+  isLargeTransfer?: boolean;
 }
 
 export interface ApiClient {
@@ -45,8 +47,8 @@ export function getAuthorizationHeaders(token: string): Record<string, string> {
 }
 
 async function fetchResponse(
-  { method = "GET", path, params, body }: ApiRequest<unknown>,
-  token: string | undefined,
+  { method = "GET", path, params, body, isLargeTransfer }: ApiRequest<unknown>,
+  { baseUrl, token }: { baseUrl: string; token: string | undefined },
   signals: AbortSignal[],
 ): Promise<AxiosResponse<unknown>> {
   const controller = new AbortController();
@@ -60,21 +62,22 @@ async function fetchResponse(
     if (signal.aborted) abortRequest();
     signal.addEventListener("abort", abortRequest);
   }
-  const isUpload = body instanceof FormData;
-  const url = getApiUrl(path);
   try {
     return await axios.request<unknown>({
       method,
-      url,
+      url: baseUrl + path,
       params,
       data: body,
       headers: {
         ...(token !== undefined && getAuthorizationHeaders(token)),
-        ...(isUpload && { "Content-Type": "multipart/form-data" }),
+        ...(body instanceof FormData && { "Content-Type": "multipart/form-data" }),
       },
       signal: controller.signal,
       validateStatus: null,
-      onUploadProgress: isUpload ? restartTimeout : undefined,
+      ...(isLargeTransfer && {
+        onUploadProgress: restartTimeout,
+        onDownloadProgress: restartTimeout,
+      }),
     });
   } catch {
     // The axios error is not kept as `cause`, because it holds the Authorization header.
@@ -106,11 +109,12 @@ function parseResponse<Result>(
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
+  const connection = { baseUrl: getApiUrl(), token: options.token };
   return {
     async sendRequest(request) {
       const signals = [options.signal, request.signal].filter((signal) => signal !== undefined);
       try {
-        const result = parseResponse(await fetchResponse(request, options.token, signals), request);
+        const result = parseResponse(await fetchResponse(request, connection, signals), request);
         options.onReachabilityResult(true);
         return result;
       } catch (error) {

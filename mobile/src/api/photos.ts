@@ -11,7 +11,13 @@ export async function uploadPhoto(
   body.append("id", photoId);
   body.append("file", file);
   const path = `/stores/${storeId}/photos`;
-  await apiClient.sendRequest({ method: "POST", path, body, schema: photoSchema });
+  await apiClient.sendRequest({
+    method: "POST",
+    path,
+    body,
+    schema: photoSchema,
+    isLargeTransfer: true,
+  });
 }
 
 export function deletePhoto(apiClient: ApiClient, storeId: string, photoId: string): Promise<void> {

@@ -25,6 +25,7 @@ export async function fetchAllOwnStores(
       params: { order: "id", limit: MAX_PAGE_SIZE, cursor },
       schema: storePageSchema,
       signal,
+      isLargeTransfer: true,
     });
     stores.push(...page.items);
     cursor = page.nextCursor;

@@ -1,7 +1,7 @@
 import type { SocketEventName } from "@awning/contract";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { queryKeys } from "../api/query-keys";
 import { isTransientApiError } from "../api/api-error";
+import { queryKeys } from "../api/query-keys";
 import { createCoalescedTask, waitForDelay } from "../lib/tasks";
 import type { StoreCache } from "./cache/store-cache";
 import { addResumeListener } from "./connectivity";
@@ -12,6 +12,8 @@ import type { LiveSocket } from "./socket";
 const MAX_CONCURRENT_STORE_FETCH_COUNT = 4;
 const BURST_DELAY_MS = 200;
 const MIN_INVALIDATION_INTERVAL_MS = 300;
+/** A request that always fails beside one that succeeds makes the app resume again and again. */
+const MIN_RESUME_INTERVAL_MS = 3_000;
 
 const EVENT_NAMES_BY_QUERY_KEY: [QueryKey, SocketEventName[]][] = [
   [queryKeys.profile, ["application:updated", "notification:created"]],
@@ -73,12 +75,9 @@ function createStoreEventHandler({
 export function applyLiveUpdates(options: LiveUpdateOptions): void {
   const { socket, queryClient, storeCache, signal } = options;
 
-  function createInvalidator(queryKey?: QueryKey): () => void {
+  function createInvalidator(minIntervalMs: number, queryKey?: QueryKey): () => void {
     return createCoalescedTask(() =>
-      Promise.all([
-        restartQueries(queryClient, { queryKey }),
-        waitForDelay(MIN_INVALIDATION_INTERVAL_MS, signal),
-      ]),
+      Promise.all([restartQueries(queryClient, { queryKey }), waitForDelay(minIntervalMs, signal)]),
     );
   }
 
@@ -90,12 +89,12 @@ export function applyLiveUpdates(options: LiveUpdateOptions): void {
   });
 
   for (const [queryKey, eventNames] of EVENT_NAMES_BY_QUERY_KEY) {
-    const invalidateResource = createInvalidator(queryKey);
+    const invalidateResource = createInvalidator(MIN_INVALIDATION_INTERVAL_MS, queryKey);
     for (const eventName of eventNames) socket.on(eventName, invalidateResource);
   }
 
-  const invalidateAll = createInvalidator();
+  const invalidateAll = createInvalidator(MIN_INVALIDATION_INTERVAL_MS);
   socket.on("connect", invalidateAll);
   socket.on("sync:required", invalidateAll);
-  addResumeListener(invalidateAll, signal);
+  addResumeListener(createInvalidator(MIN_RESUME_INTERVAL_MS), signal);
 }

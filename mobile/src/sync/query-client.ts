@@ -2,6 +2,8 @@ import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { isTransientApiError } from "../api/api-error";
 
 const MAX_QUERY_RETRY_COUNT = 2;
+/** The app stays online while the server returns errors, so no reconnect would refetch. */
+export const FAILED_QUERY_REFETCH_INTERVAL_MS = 15_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -11,6 +13,8 @@ export function createQueryClient(): QueryClient {
       queries: {
         networkMode: "always",
         refetchOnWindowFocus: false,
+        refetchInterval: ({ state }) =>
+          isTransientApiError(state.error) && FAILED_QUERY_REFETCH_INTERVAL_MS,
         retry: (retryCount, error) =>
           retryCount < MAX_QUERY_RETRY_COUNT && isTransientApiError(error),
       },

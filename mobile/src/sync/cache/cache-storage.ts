@@ -4,7 +4,7 @@ import { createMutex } from "../../lib/tasks";
 const CACHE_KEY_PREFIX = "awning/cache/";
 /** Increment when the layout of an entry changes. Entries of other versions are deleted. */
 const CACHE_FORMAT_VERSION = 1;
-/** Android's AsyncStorage holds 6 MB. The remainder is for drafts and SQLite's overhead. */
+/** Android's AsyncStorage holds 6 MB by default. The rest is for drafts and SQLite's overhead. */
 const MAX_CACHE_BYTES = 4.5 * 1024 * 1024;
 /** Android cannot read back an entry of about 2 MB. */
 const MAX_ENTRY_BYTES = 1024 * 1024;
@@ -89,7 +89,11 @@ async function readEntries(keyPrefix: string): Promise<Map<string, MeasuredEntry
 /** Loads one user's cache entries as unparsed text. Nothing is written after `signal` aborts. */
 export async function loadCacheStorage(userId: string, signal: AbortSignal): Promise<CacheStorage> {
   const keyPrefix = `${CACHE_KEY_PREFIX}v${CACHE_FORMAT_VERSION}/${userId}/`;
-  const entries = await readEntries(keyPrefix);
+  const entries = await readEntries(keyPrefix).catch(async () => {
+    // An unreadable cache must not lock the user out of their drafts.
+    await clearCacheStorage();
+    return new Map<string, MeasuredEntry>();
+  });
   const runExclusive = createMutex();
 
   async function removeEntries(names: string[]): Promise<void> {

@@ -1,9 +1,11 @@
 import { storeDetailSchema, type StoreDetail, type StoreSummary } from "@awning/contract";
 import { queryOptions, type QueryClient } from "@tanstack/react-query";
+import { isTransientApiError } from "../../api/api-error";
 import type { ApiClient } from "../../api/client";
 import { queryKeys } from "../../api/query-keys";
 import type { ApiQueryOptions } from "../../api/query-options";
 import { fetchStore } from "../../api/stores";
+import { FAILED_QUERY_REFETCH_INTERVAL_MS } from "../query-client";
 import type { QueryPersistence } from "./query-persistence";
 import { indexStores, mergeStores, selectLatestStore, type StoreList } from "./store-list";
 import { downloadStoreList } from "./store-list-download";
@@ -58,12 +60,15 @@ export function createStoreCache({
   let lastSequence = 0;
   let listSequence = 0;
   let isFullDownloadRequired = false;
+  /** Unlike the query's own error, it is not cleared when a single store is updated. */
+  let listError: unknown = null;
 
   const listQueryOptions: ApiQueryOptions<StoreList> = queryOptions<StoreList>({
     queryKey: queryKeys.ownStores,
     queryFn: ({ signal }) => fetchList(signal),
     staleTime: Infinity,
     gcTime: Infinity,
+    refetchInterval: () => isTransientApiError(listError) && FAILED_QUERY_REFETCH_INTERVAL_MS,
     // Merging here is atomic with the cache update, which merging in queryFn would not be.
     structuralSharing: (cached, received) =>
       mergeList(cached as StoreList | undefined, received as StoreList),
@@ -97,11 +102,12 @@ export function createStoreCache({
 
   async function fetchList(signal: AbortSignal): Promise<StoreList> {
     const sequence = ++lastSequence;
-    const list = await downloadStoreList(
-      apiClient,
-      isFullDownloadRequired ? undefined : getList(),
-      signal,
-    );
+    const cachedList = isFullDownloadRequired ? undefined : getList();
+    const list = await downloadStoreList(apiClient, cachedList, signal).catch((error: unknown) => {
+      listError = error;
+      throw error;
+    });
+    listError = null;
     isFullDownloadRequired = false;
     listSequence = sequence;
     for (const [storeId, override] of overrides) {

@@ -67,7 +67,7 @@ export function applyEdit(
     savedAt,
     base,
     fields,
-    photoChanges: draft?.photoChanges ?? [],
+    photoChanges: draft ? clearFailures(draft).photoChanges : [],
     isDeleted: false,
     sentRequest: draft?.sentRequest ?? null,
     failure: null,

@@ -1,4 +1,4 @@
-import type { StoreFields, StoreSummary } from "@awning/contract";
+import { areStoreFieldsEqual, type StoreFields, type StoreSummary } from "@awning/contract";
 import { createMutex, ignoreError } from "../../lib/tasks";
 import { addFormPhotos, type AddPhotosResult } from "../photos/form-photos";
 import type { PhotoSource } from "../photos/photo-picker";
@@ -55,6 +55,8 @@ export function openFormSession(
     initialValues: currentValues,
     isResumed: resumedDraft !== undefined,
     autosaveValues(formValues) {
+      // A form also reports unchanged values, which must not recreate a saved or discarded draft.
+      if (areStoreFieldsEqual(formValues, currentValues)) return;
       const values = { ...formValues };
       currentValues = values;
       // The values are still in the form, and Save reports a storage failure.

@@ -1,11 +1,18 @@
 import { MAX_PHOTO_DIMENSION } from "@awning/contract";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
+import type { PickedPhoto } from "./photo-picker";
 
-const JPEG_QUALITY = 0.8;
+const COMPRESSION_QUALITY = 0.8;
+const TRANSPARENT_MIME_TYPES = ["image/png", "image/webp", "image/gif"];
 
-/** Resolves to the URI of a temporary upright JPEG of at most MAX_PHOTO_DIMENSION on each side. */
-export async function compressPhoto(sourceUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
+/**
+ * Resolves to the URI of a temporary upright JPEG of at most MAX_PHOTO_DIMENSION on each side. A
+ * source that may be transparent becomes WebP instead: the JPEG encoder would turn transparency
+ * black, whereas the server turns it white.
+ */
+export async function compressPhoto({ uri, mimeType = "" }: PickedPhoto): Promise<string> {
+  const format = TRANSPARENT_MIME_TYPES.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const context = ImageManipulator.manipulate(uri);
   let image: ImageRef | undefined;
   try {
     // Decoding applies the EXIF orientation, which the picker's width and height may not reflect.
@@ -19,7 +26,7 @@ export async function compressPhoto(sourceUri: string): Promise<string> {
       image.release();
       image = resizedImage;
     }
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await image.saveAsync({ format, compress: COMPRESSION_QUALITY })).uri;
   } finally {
     // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
     image?.release();

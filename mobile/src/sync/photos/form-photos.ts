@@ -30,21 +30,21 @@ async function importPhotos(
   let addedCount = 0;
   try {
     // One at a time: several decoded photos at once exhaust a 2 GB phone.
-    for (const { uri, fileSize } of await getPhotos()) {
+    for (const photo of await getPhotos()) {
       if (addedCount >= maxCount) {
         messages.add(getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED"));
         break;
       }
-      const isTooLarge = (fileSize ?? 0) > MAX_PHOTO_BYTES;
-      const jpegUri = isTooLarge ? undefined : await compressPhoto(uri).catch(ignoreError);
-      if (!jpegUri) {
+      const isTooLarge = (photo.fileSize ?? 0) > MAX_PHOTO_BYTES;
+      const compressedUri = isTooLarge ? undefined : await compressPhoto(photo).catch(ignoreError);
+      if (!compressedUri) {
         messages.add(
           getErrorCodeMessage(isTooLarge ? "PAYLOAD_TOO_LARGE" : "UNSUPPORTED_MEDIA_TYPE"),
         );
         continue;
       }
       const photoId = createId();
-      await photoFiles.savePhoto(photoId, jpegUri);
+      await photoFiles.savePhoto(photoId, compressedUri);
       await updateLocalDraft(localDrafts, baseline, (draft) => ({
         addedPhotoIds: [...draft.addedPhotoIds, photoId],
       }));

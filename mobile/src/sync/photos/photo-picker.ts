@@ -1,7 +1,7 @@
 import * as ImagePicker from "expo-image-picker";
 
 export type PhotoSource = "camera" | "library";
-export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, "uri" | "fileSize">;
+export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, "uri" | "fileSize" | "mimeType">;
 
 /** At full quality, a high-resolution camera exceeds MAX_PHOTO_BYTES. */
 const CAMERA_QUALITY = 0.8;
