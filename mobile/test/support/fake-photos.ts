@@ -56,5 +56,5 @@ function createManipulatorContext(uri: string) {
 
 export const fakeImageManipulator = {
   ImageManipulator: { manipulate: createManipulatorContext },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
 };

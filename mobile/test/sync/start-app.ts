@@ -7,6 +7,7 @@ import { createSessionManager } from "../../src/sync/session-manager";
 import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
 import { createFakeServer, createStoreFields } from "../support/fake-server";
 import { createMemoryAdapters } from "../support/memory-adapters";
+import { resetPhone } from "../support/reset-phone";
 
 let stopApp = () => {};
 afterEach(() => stopApp());
@@ -17,6 +18,9 @@ export function advanceTime(durationMs = 1_000) {
 
 /** Runs the sync layer without React, signed in as a new user. `seedServer` runs before sign-in. */
 export async function startApp(seedServer = undefined) {
+  stopApp();
+  jest.clearAllTimers();
+  resetPhone();
   const server = createFakeServer();
   const user = server.addUser();
   const adapters = createMemoryAdapters();
@@ -85,6 +89,12 @@ export async function startApp(seedServer = undefined) {
   await advanceTime();
   server.clearRequests();
   return { app, server, user, ...seedResult };
+}
+
+export function seedStores(storeCount: number, overrides = {}) {
+  return (server, user) => ({
+    storeIds: Array.from({ length: storeCount }, () => server.addStore(user, overrides).id),
+  });
 }
 
 export function seedOneStore(server, user) {

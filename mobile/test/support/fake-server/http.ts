@@ -35,7 +35,7 @@ function parseBody(data) {
 }
 
 /** Replaces axios's transport, so the app's own client, validation and timeouts still run. */
-export function createHttpServer({ authenticateToken, isReachable }) {
+export function createHttpServer({ authenticateToken, isReachable, getLatencyMs }) {
   const routes = [];
   const requests = [];
   const failureRules = new Set<{
@@ -95,6 +95,7 @@ export function createHttpServer({ authenticateToken, isReachable }) {
     responseGates.delete(request.route);
     const response = await runHandler(definition, request);
     if (failure === "lateResponse") return waitForAbort(config.signal);
+    if (getLatencyMs() > 0) await new Promise((resolve) => setTimeout(resolve, getLatencyMs()));
     if (gate) await Promise.race([gate, waitForAbort(config.signal)]);
     if (failure === "lostResponse") throw new Error("Network Error");
     return response;

@@ -15,6 +15,7 @@ export function createFakeServer() {
 
   const connectionOptions = {
     isReachable: () => isServerReachable && isNetworkConnected(),
+    getLatencyMs: () => server.latencyMs,
     authenticateToken(token: string) {
       const user = records.users.get(records.userIdByToken.get(token));
       if (!user) throw new HttpError("SESSION_EXPIRED");
@@ -34,6 +35,8 @@ export function createFakeServer() {
       categories: ["Café", "Grocery", "Restaurant"],
       districts: ["Harbour", "Old Town", "Riverside"],
     },
+    /** The time between handling a request and responding to it. */
+    latencyMs: 0,
     /** While false, changes to records emit no socket event. */
     isEmittingEvents: true,
     /** False: the phone has a network, but the server does not respond. */

@@ -1,0 +1,50 @@
+import axios from "axios";
+import { NetworkError, TimeoutError } from "../../src/api/api-error";
+import { createApiClient } from "../../src/api/client";
+import { uploadPhoto } from "../../src/api/photos";
+
+function sendUpload(adapter) {
+  axios.defaults.adapter = adapter;
+  const onReachabilityResult = jest.fn();
+  const apiClient = createApiClient({ token: "secret-token", onReachabilityResult });
+  const errorPromise = uploadPhoto(apiClient, "store-id", "photo-id", "file").catch(
+    (error) => error,
+  );
+  return { errorPromise, onReachabilityResult };
+}
+
+it("times an upload out after 15 s without progress, however long it has run", async () => {
+  let reportProgress;
+  const { errorPromise, onReachabilityResult } = sendUpload(({ signal, onUploadProgress }) => {
+    reportProgress = onUploadProgress;
+    return new Promise((_, reject) => signal.addEventListener("abort", reject));
+  });
+  for (let index = 0; index < 5; index += 1) {
+    await jest.advanceTimersByTimeAsync(14_000);
+    reportProgress();
+  }
+  expect(onReachabilityResult).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(await errorPromise).toBeInstanceOf(TimeoutError);
+});
+
+it("treats a proxy's 502 page as offline", async () => {
+  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({
+    status: 502,
+    data: "<html>",
+  }));
+
+  expect(await errorPromise).toBeInstanceOf(NetworkError);
+  expect(onReachabilityResult).toHaveBeenCalledWith(false);
+});
+
+it("treats a proxy's 413 page as a permanent refusal", async () => {
+  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({
+    status: 413,
+    data: "<html>",
+  }));
+
+  expect(await errorPromise).toMatchObject({ code: "PAYLOAD_TOO_LARGE" });
+  expect(onReachabilityResult).toHaveBeenCalledWith(true);
+});
