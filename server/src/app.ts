@@ -1,6 +1,7 @@
 import { cors } from "hono/cors";
 import packageJson from "../package.json" with { type: "json" };
 import { applicationRoutes } from "./applications/routes";
+import { articleRoutes } from "./articles/routes";
 import { createAuthRoutes } from "./auth/routes";
 import { createNotFoundError } from "./http/api-error";
 import { handleError } from "./http/error-handler";
@@ -44,6 +45,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   app.route("/", transferRoutes);
   app.route("/", notificationRoutes);
   app.route("/", metricRoutes);
+  app.route("/", articleRoutes);
 
   app.openAPIRegistry.registerComponent("securitySchemes", SECURITY_SCHEME_NAME, {
     type: "http",

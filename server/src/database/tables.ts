@@ -1,6 +1,7 @@
 import type {
   ApplicationStatus,
   ApplicationSummary,
+  Article,
   LatestApplicationStatus,
   NotificationType,
   Role,
@@ -60,6 +61,18 @@ export interface Tables {
     roles: Role[];
   };
   administrators: AccountColumns;
+  administrator_sessions: { token_hash: string; administrator_id: string; expires_at: Timestamp };
+  articles: {
+    id: Generated<string>;
+    published_at: Timestamp;
+    category: string;
+    title: string;
+    search_text: string;
+    kind: Article["kind"];
+    markdown: string | null;
+    html: string | null;
+    file_id: string | null;
+  };
   lookup_values: { kind: LookupKind; name: string; is_retired: Generated<boolean> };
   stores: {
     id: string;
