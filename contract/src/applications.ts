@@ -45,6 +45,11 @@ export const applicationDetailSchema = applicationSchema
   .meta({ id: "ApplicationDetail" });
 export type ApplicationDetail = z.infer<typeof applicationDetailSchema>;
 
+export const applicationOutcomeSchema = applicationSchema
+  .pick({ status: true, approverId: true, approverName: true, decidedAt: true })
+  .meta({ id: "ApplicationOutcome" });
+export type ApplicationOutcome = z.infer<typeof applicationOutcomeSchema>;
+
 export const applicationPageSchema = createPageSchema(applicationSchema);
 
 export const submitApplicationRequestSchema = z.object({ id: idSchema.optional() });

@@ -1,5 +1,6 @@
 import { cors } from "hono/cors";
 import packageJson from "../package.json" with { type: "json" };
+import { outcomeRoutes } from "./applications/outcome-routes";
 import { applicationRoutes } from "./applications/routes";
 import { articleRoutes } from "./articles/routes";
 import { createAuthRoutes } from "./auth/routes";
@@ -42,6 +43,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   app.route("/", storeRoutes);
   app.route("/", photoRoutes);
   app.route("/", applicationRoutes);
+  app.route("/", outcomeRoutes);
   app.route("/", transferRoutes);
   app.route("/", notificationRoutes);
   app.route("/", metricRoutes);

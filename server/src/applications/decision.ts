@@ -20,7 +20,10 @@ const NOTIFICATION_TITLE_SUFFIXES = {
   rejected: "was rejected",
 };
 
-async function lockApplication(transaction: Database, id: string): Promise<LockedApplication> {
+export async function lockApplication(
+  transaction: Database,
+  id: string,
+): Promise<LockedApplication> {
   const { rows } = await sql<LockedApplication>`
     select owner_id as "ownerId", team_id as "teamId", submitter_id as "submitterId", status,
       version, approver_id as "approverId", approver_name as "approverName",
