@@ -8,19 +8,9 @@ import type { Services } from "../../../server/src/services";
 import { changeStoreStatus } from "../../../server/src/stores/status-operations";
 import { transferStores } from "../../../server/src/transfers/operations";
 import { seedStaff, type SeededStaff } from "./staff";
-import { CATEGORIES, DISTRICTS } from "./store-fields";
+import { LOOKUP_ROWS } from "./store-fields";
 import { STORE_PLANS } from "./store-plans";
 import { generateStore, insertStore, type GeneratedStore } from "./stores";
-
-async function seedLookupValues(database: Database): Promise<void> {
-  await database
-    .insertInto("lookup_values")
-    .values([
-      ...CATEGORIES.map((name) => ({ kind: "category" as const, name })),
-      ...DISTRICTS.map((name) => ({ kind: "district" as const, name })),
-    ])
-    .execute();
-}
 
 async function seedTransfersAndStatusChanges(
   services: Services,
@@ -71,7 +61,7 @@ export async function seedDatabaseOnce(services: Services): Promise<void> {
     STORE_PLANS.map((plan, index) => generateStore(fileStorage, plan, index)),
   );
   const staff = await runSystemTransaction(services, async (context) => {
-    await seedLookupValues(context.transaction);
+    await context.transaction.insertInto("lookup_values").values(LOOKUP_ROWS).execute();
     const seededStaff = await seedStaff(context.transaction);
     for (const store of stores) await insertStore(context, seededStaff, store);
     return seededStaff;

@@ -28,8 +28,13 @@ const STREETS =
     ",",
   );
 
-export const CATEGORIES = [...new Set(STORE_TYPES.map((type) => type.category))];
-export const DISTRICTS = ["Riverside", "Old Town", "Harbour", "North Gate", "University"];
+const CATEGORIES = [...new Set(STORE_TYPES.map((type) => type.category))];
+const DISTRICTS = ["Riverside", "Old Town", "Harbour", "North Gate", "University"];
+
+export const LOOKUP_ROWS = [
+  ...CATEGORIES.map((name) => ({ kind: "category" as const, name })),
+  ...DISTRICTS.map((name) => ({ kind: "district" as const, name })),
+];
 
 /** Returns the element at `index`, wrapping around. */
 export function getCyclicElement<Element>(elements: readonly Element[], index: number): Element {
@@ -44,7 +49,7 @@ export function generateStoreFields(index: number): StoreFields {
     name: `${getCyclicElement(NAME_PREFIXES, index)} ${noun}`,
     category,
     contactName: getCyclicElement(CONTACT_NAMES, index),
-    contactPhone: `1380000${serialNumber}`,
+    contactPhone: `138${serialNumber.padStart(8, "0")}`,
     address: `${((index * 37) % 180) + 12} ${getCyclicElement(STREETS, index)}`,
     district: getCyclicElement(DISTRICTS, index),
     licenceNo: index % 9 === 8 ? null : `9131 0000 TEST ${serialNumber}`,
