@@ -137,6 +137,9 @@ export const AVATAR_COLORS = [
 
 export const MARK_COLORS = { stripe: MARIGOLD, base: WHITE };
 
+/** The photo viewer is dark in both schemes. */
+export const VIEWER_COLORS = { background: "#000000", control: addAlpha("#2a2622", 0.85) };
+
 export const LIGHT_SHADOWS = {
   card: `0 6px 18px ${addAlpha(NAVY, 0.08)}, 0 1px 2px ${addAlpha(NAVY, 0.05)}`,
   cardBottom: `0 12px 14px -6px ${addAlpha(NAVY, 0.08)}`,

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { ForegroundColor } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/theme";
 import { Badge } from "./Badge";
 import { Icon, type IconName } from "./Icon";
@@ -12,6 +13,7 @@ interface IconButtonProps {
   onPress: () => void;
   badgeCount?: number;
   variant?: "raised" | "plain";
+  color?: ForegroundColor;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,6 +24,7 @@ export function IconButton({
   onPress,
   badgeCount = 0,
   variant = "raised",
+  color,
   isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
@@ -34,7 +37,7 @@ export function IconButton({
       style={[styles.target, isDisabled && styles.disabled, style]}
     >
       <View style={[styles.circle, variant === "raised" && styles.raised]}>
-        <Icon name={icon} />
+        <Icon name={icon} color={color} />
       </View>
       <Badge count={badgeCount} />
     </ScalePressable>

@@ -1,0 +1,61 @@
+import { useIsFocused } from "expo-router";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { SPACING } from "../../theme/dimensions";
+import { ScalePressable } from "../ui/ScalePressable";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+import { PhotoViewer } from "./PhotoViewer";
+
+export interface PhotoGridProps {
+  photoPaths: readonly string[];
+  /** Empty tiles for photos whose paths have not loaded. */
+  placeholderCount?: number;
+  /** Drawn over a photo's tile. */
+  renderOverlay?: (path: string, index: number) => ReactNode;
+  lastTile?: ReactNode;
+}
+
+/** Thumbnails in three columns. A tap opens the viewer. */
+export function PhotoGrid({
+  photoPaths,
+  placeholderCount = 0,
+  renderOverlay,
+  lastTile,
+}: PhotoGridProps): ReactElement {
+  const isFocused = useIsFocused();
+  // The viewer keeps the paths that it opened with, so that a live update does not shift its pages.
+  const [selection, setSelection] = useState<{
+    photoPaths: readonly string[];
+    initialIndex: number;
+  } | null>(null);
+
+  function openViewer(initialIndex: number): void {
+    Keyboard.dismiss();
+    setSelection({ photoPaths, initialIndex });
+  }
+
+  return (
+    <View style={styles.grid}>
+      {photoPaths.map((path, index) => (
+        <View key={path} style={styles.cell}>
+          <ScalePressable aria-label={`View photo ${index + 1}`} onPress={() => openViewer(index)}>
+            <PhotoThumbnail path={path} />
+          </ScalePressable>
+          {renderOverlay?.(path, index)}
+        </View>
+      ))}
+      {Array.from({ length: placeholderCount }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <PhotoThumbnail path={null} />
+        </View>
+      ))}
+      {lastTile ? <View style={styles.cell}>{lastTile}</View> : null}
+      {selection && isFocused && <PhotoViewer {...selection} onClose={() => setSelection(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
+  cell: { width: "33.33%", padding: SPACING.xs },
+});

@@ -1,0 +1,116 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useState } from "react";
+import { Animated, Modal, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useReducedMotion } from "../../hooks/useReducedMotion";
+import type { Size } from "../../lib/zoom";
+import { VIEWER_COLORS } from "../../theme/colors";
+import { TRANSITION_DURATION_MS } from "../../theme/motion";
+import { createViewerController, type ViewerState } from "./viewer-controller";
+import { createViewerGestures } from "./viewer-gestures";
+import { ViewerControls } from "./ViewerControls";
+import { ViewerPhoto } from "./ViewerPhoto";
+
+interface PhotoViewerProps {
+  /** Must not change while the viewer is mounted. */
+  photoPaths: readonly string[];
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** A full-screen viewer. The system back action and Escape call `onClose`. */
+export function PhotoViewer(props: PhotoViewerProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label="Photo viewer"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? "none" : "fade"}
+      onRequestClose={props.onClose}
+    >
+      <StatusBar style="light" />
+      <SafeAreaProvider style={styles.viewer} onAccessibilityEscape={props.onClose}>
+        <PhotoPager
+          key={width}
+          viewport={{ width, height }}
+          durationMs={isMotionReduced ? 0 : TRANSITION_DURATION_MS}
+          {...props}
+        />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+interface PhotoPagerProps extends PhotoViewerProps {
+  viewport: Size;
+  durationMs: number;
+}
+
+function PhotoPager({
+  photoPaths,
+  initialIndex,
+  viewport,
+  durationMs,
+  onClose,
+}: PhotoPagerProps): ReactElement {
+  const photoCount = photoPaths.length;
+  const [state, setState] = useState<ViewerState>({ index: initialIndex, scale: 1 });
+  const [lastLoad, setLastLoad] = useState<{ index: number; status: "loaded" | "failed" }>();
+  const [controller] = useState(() =>
+    createViewerController({ viewport, photoCount, initialIndex, durationMs, onChange: setState }),
+  );
+  const [gestureHandlers] = useState(() => createViewerGestures(controller, viewport));
+  const { pageOffset, scale, x, y } = controller.animatedValues;
+  const zoomStyle = { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+
+  function renderPage(path: string, index: number): ReactElement | null {
+    if (Math.abs(index - state.index) > 1) return null;
+    return (
+      <View key={path} style={[styles.page, { left: index * viewport.width }]}>
+        <Animated.View style={[styles.layer, zoomStyle]}>
+          <ViewerPhoto
+            path={path}
+            isCurrent={index === state.index}
+            onLoad={(size) => {
+              controller.setImageSize(size);
+              setLastLoad({ index, status: "loaded" });
+            }}
+            onError={() => setLastLoad({ index, status: "failed" })}
+          />
+        </Animated.View>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <View collapsable={false} style={styles.surface} {...gestureHandlers}>
+        <Animated.View style={[styles.layer, { transform: [{ translateX: pageOffset }] }]}>
+          {photoPaths.map(renderPage)}
+        </Animated.View>
+      </View>
+      <ViewerControls
+        {...state}
+        controller={controller}
+        photoCount={photoCount}
+        loadStatus={lastLoad?.index === state.index ? lastLoad.status : "loading"}
+        onClose={onClose}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { backgroundColor: VIEWER_COLORS.background },
+  surface: {
+    flex: 1,
+    overflow: "hidden",
+    // A browser would otherwise take a pinch for its own zoom.
+    ...Platform.select({ web: { touchAction: "none" } }),
+  },
+  layer: { flex: 1, pointerEvents: "none" },
+  page: { position: "absolute", width: "100%", height: "100%", overflow: "hidden" },
+});
