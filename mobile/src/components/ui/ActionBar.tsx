@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useInsetStyles } from "../../hooks/useInsetStyles";
 import { createThemedStyles } from "../../theme/theme";
-import { AppText } from "./AppText";
 import { ButtonRow } from "./ButtonRow";
+import { DisabledReason } from "./DisabledReason";
 
 interface ActionBarProps {
   /** Shown above the buttons. */
@@ -18,11 +18,7 @@ export function ActionBar({ disabledReason, children }: ActionBarProps): ReactEl
   return (
     <View style={[styles.bar, insetStyles.bottom]}>
       <View style={styles.content}>
-        {disabledReason ? (
-          <AppText aria-live="polite" variant="label" color="secondary">
-            {disabledReason}
-          </AppText>
-        ) : null}
+        {disabledReason ? <DisabledReason>{disabledReason}</DisabledReason> : null}
         <ButtonRow>{children}</ButtonRow>
       </View>
     </View>
