@@ -57,8 +57,10 @@ export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 export const authMethodsSchema = z.object({ isCompanySignInEnabled: z.boolean() });
 export type AuthMethods = z.infer<typeof authMethodsSchema>;
 
+/** The app's route to which company sign-in returns. */
+export const APP_REDIRECT_PATH = "company-sign-in";
 /** The release app's return address for company sign-in. */
-export const APP_REDIRECT_URI = "awning://company-sign-in";
+export const APP_REDIRECT_URI = `awning://${APP_REDIRECT_PATH}`;
 
 export const COMPANY_SIGN_IN_ERRORS = [
   "OIDC_CANCELLED",
@@ -75,6 +77,14 @@ export const companySignInQuerySchema = z.object({
     .regex(/^[\w-]{43}$/)
     .meta({ description: "PKCE S256 challenge: the base64url SHA-256 of codeVerifier." }),
 });
+export type CompanySignInQuery = z.infer<typeof companySignInQuerySchema>;
+
+/** The query parameters with which the server redirects to the app. */
+export const companySignInResultSchema = z.union([
+  z.object({ code: z.string() }),
+  z.object({ error: z.enum(COMPANY_SIGN_IN_ERRORS) }),
+]);
+export type CompanySignInResult = z.infer<typeof companySignInResultSchema>;
 
 export const companySignInExchangeRequestSchema = z.object({
   code: z.string().min(1).max(200),

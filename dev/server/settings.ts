@@ -1,3 +1,4 @@
+import { APP_REDIRECT_PATH, APP_REDIRECT_URI } from "@awning/contract";
 import { loadEnvironment, parseSettings, type Settings } from "../../server/src/settings";
 import { getDevDatabaseUrl } from "./database";
 
@@ -9,6 +10,12 @@ export interface DevSettings {
   appPort: number;
   /** The origins of the web preview; the first is the one to print. */
   appOrigins: [string, ...string[]];
+}
+
+/** Returns the company sign-in return addresses of the web preview and of Expo Go. */
+function getPreviewRedirectUris(appOrigin: string): string[] {
+  const { host } = new URL(appOrigin);
+  return [`${appOrigin}/${APP_REDIRECT_PATH}`, `exp://${host}/--/${APP_REDIRECT_PATH}`];
 }
 
 export function loadDevSettings(lanAddress: string | null): DevSettings {
@@ -25,6 +32,7 @@ export function loadDevSettings(lanAddress: string | null): DevSettings {
     UPLOAD_DIRECTORY: ".data/uploads",
     PUBLIC_URL: `http://${lanAddress ?? host}:${port}`,
     HOST: host,
+    APP_REDIRECT_URIS: [APP_REDIRECT_URI, ...appOrigins.flatMap(getPreviewRedirectUris)].join(","),
     LOG_LEVEL: "warn",
     ...environment,
   });

@@ -3,6 +3,7 @@ import packageJson from "../package.json" with { type: "json" };
 import { outcomeRoutes } from "./applications/outcome-routes";
 import { applicationRoutes } from "./applications/routes";
 import { articleRoutes } from "./articles/routes";
+import { createCompanySignInRoutes } from "./auth/company/routes";
 import { createAuthRoutes } from "./auth/routes";
 import { createNotFoundError } from "./http/api-error";
 import { handleError } from "./http/error-handler";
@@ -39,6 +40,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
 
   app.route("/", healthRoutes);
   app.route("/", createAuthRoutes());
+  app.route("/", createCompanySignInRoutes(services));
   app.route("/", userRoutes);
   app.route("/", storeRoutes);
   app.route("/", photoRoutes);

@@ -1,5 +1,6 @@
 import { Cron } from "croner";
 import { notifyOverdueApplications } from "./applications/overdue-job";
+import { deleteExpiredSignInState } from "./auth/company/sign-in-state";
 import { deleteExpiredSessions } from "./auth/sessions";
 import type { SocketServer } from "./realtime/socket-server";
 import type { Services } from "./services";
@@ -20,6 +21,11 @@ export function startJobs(services: Services, socketServer: SocketServer): () =>
       name: "overdue-applications",
       cronPattern: "* * * * *",
       run: () => notifyOverdueApplications(services),
+    },
+    {
+      name: "expired-company-sign-ins",
+      cronPattern: "@hourly",
+      run: () => deleteExpiredSignInState(services.systemDatabase),
     },
     {
       name: "expired-sessions",

@@ -32,6 +32,7 @@ export interface AwningServer {
   services: Services;
   /** An entry point may add routes until it calls `listen`. */
   app: Router;
+  httpServer: HttpServer;
   io: SocketServer["io"];
   listen: () => Promise<void>;
   /** Lets requests in progress finish, then releases the port, the jobs and the database. */
@@ -80,6 +81,7 @@ export async function createServer(
   return {
     services,
     app,
+    httpServer,
     io: socketServer.io,
     listen: async () => {
       await bindPort(httpServer, settings);

@@ -26,6 +26,7 @@ export interface Settings {
 
 export type Environment = Record<string, string | undefined>;
 
+const SECURE_URL_PATTERN = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 const OIDC_SETTING_NAMES = ["OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET"] as const;
 
 function isIanaTimeZone(timeZone: string): boolean {
@@ -67,7 +68,10 @@ const environmentSchema = z
       .default(APP_REDIRECT_URI)
       .transform((text) => text.split(/[\s,]+/).filter(Boolean))
       .refine((uris) => uris.every((uri) => URL.canParse(uri)), "must be comma-separated URIs"),
-    OIDC_ISSUER: z.url({ protocol: /^https?$/, error: "must be the provider's URL" }).optional(),
+    OIDC_ISSUER: z
+      .url({ protocol: /^https?$/, error: "must be the provider's URL" })
+      .regex(SECURE_URL_PATTERN, "must use https, unless its host is loopback")
+      .optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     LOG_LEVEL: z

@@ -51,6 +51,20 @@ export interface Tables {
     roles: Role[];
     active: Generated<boolean>;
   };
+  company_sign_in_attempts: {
+    state_hash: string;
+    nonce: string;
+    provider_code_verifier: string;
+    app_code_challenge: string;
+    app_redirect_uri: string;
+    expires_at: Timestamp;
+  };
+  company_sign_in_codes: {
+    code_hash: string;
+    user_id: string;
+    app_code_challenge: string;
+    expires_at: Timestamp;
+  };
   sessions: { token_hash: string; user_id: string; last_used_at: Timestamp };
   unexpired_sessions: {
     token_hash: string;
