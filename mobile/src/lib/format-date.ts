@@ -18,6 +18,13 @@ export function formatDateTime(timestamp: Timestamp, nowMs: number): string {
   return `${formatDay(timestamp, nowMs)} ${format(timestamp, "HH:mm")}`;
 }
 
+/** Like `formatDateTime`, but a time of today is only "10:24". */
+export function formatShortDateTime(timestamp: Timestamp, nowMs: number): string {
+  return differenceInCalendarDays(nowMs, timestamp) === 0
+    ? format(timestamp, "HH:mm")
+    : formatDateTime(timestamp, nowMs);
+}
+
 /** Returns "Thursday 7 January". */
 export function formatLongDate(timestamp: Timestamp): string {
   return format(timestamp, "EEEE d MMMM");

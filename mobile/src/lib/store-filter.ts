@@ -20,6 +20,20 @@ export const EMPTY_STORE_FILTER: StoreFilter = {
   storeStatuses: [],
 };
 
+/** The values of the `filter` parameter of /stores. */
+export const STORE_FILTER_PRESETS = {
+  all: EMPTY_STORE_FILTER,
+  needsFixing: { ...EMPTY_STORE_FILTER, requiresResubmission: true },
+  pending: { ...EMPTY_STORE_FILTER, applicationStatuses: ["pending"] },
+  notSubmitted: { ...EMPTY_STORE_FILTER, applicationStatuses: ["none"] },
+} satisfies Record<string, StoreFilter>;
+
+export type StoreFilterPreset = keyof typeof STORE_FILTER_PRESETS;
+
+export function isStoreFilterPreset(name: unknown): name is StoreFilterPreset {
+  return typeof name === "string" && Object.hasOwn(STORE_FILTER_PRESETS, name);
+}
+
 export function countApplicationFilters(filter: StoreFilter): number {
   return filter.applicationStatuses.length + Number(filter.requiresResubmission);
 }

@@ -19,7 +19,7 @@ const SYNC_STATE_COLORS: Record<StoreSyncState["kind"], ForegroundColor> = {
   savedNotSubmitted: "warning",
 };
 
-function getSyncNote(state: StoreSyncState): StoreNote {
+export function getSyncNote(state: StoreSyncState): StoreNote {
   const hasOnlyUnsentPhotos =
     state.kind === "waiting" && state.uploadedPhotoCount === 0 && state.totalPhotoCount > 0;
   return {

@@ -1,0 +1,65 @@
+import { type ReactElement, useDeferredValue } from "react";
+import { OwnStoreList } from "../../../src/components/store-list/OwnStoreList";
+import { SortOrderSection } from "../../../src/components/store-list/SortOrderSection";
+import { StatusFilterChips } from "../../../src/components/store-list/StatusFilterChips";
+import { StoreFilterButton } from "../../../src/components/store-list/StoreFilterButton";
+import { StoreListFallback } from "../../../src/components/store-list/StoreListFallback";
+import { StoreListNotices } from "../../../src/components/store-list/StoreListNotices";
+import { IconButton } from "../../../src/components/ui/IconButton";
+import { Screen } from "../../../src/components/ui/Screen";
+import { ScreenBlock } from "../../../src/components/ui/ScreenBlock";
+import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
+import { SearchField } from "../../../src/components/ui/SearchField";
+import { useStoreCriteria } from "../../../src/hooks/useStoreCriteria";
+import { useStoreList } from "../../../src/hooks/useStoreList";
+import type { StoreFilter } from "../../../src/lib/store-filter";
+import { openNewStoreForm } from "../../../src/lib/store-navigation";
+
+export default function MyStoresScreen(): ReactElement {
+  const [criteria, changeCriteria] = useStoreCriteria();
+  // The field and the chips respond first, and a further keystroke interrupts the list's render.
+  const listCriteria = useDeferredValue(criteria);
+  const list = useStoreList(listCriteria);
+  const hasControls = !list.isLoaded || !list.isEmpty;
+  const filterProps = {
+    filter: criteria.filter,
+    counts: list.counts,
+    onChange: (filter: StoreFilter) => changeCriteria({ filter }),
+  };
+
+  const actions = (
+    <>
+      {hasControls && (
+        <StoreFilterButton {...filterProps} resultCount={list.matchCount}>
+          <SortOrderSection
+            sortOrder={criteria.sortOrder}
+            onChange={(sortOrder) => changeCriteria({ sortOrder })}
+          />
+        </StoreFilterButton>
+      )}
+      <IconButton icon="plus" label="Add store" onPress={openNewStoreForm} />
+    </>
+  );
+  return (
+    <Screen header={<ScreenHeader variant="tab" title="My Stores" actions={actions} />}>
+      <ScreenBlock>
+        {hasControls && (
+          <>
+            <SearchField
+              label="Search stores"
+              placeholder="Name, contact, phone or address"
+              value={criteria.query}
+              onChangeText={(query) => changeCriteria({ query })}
+            />
+            <StatusFilterChips {...filterProps} />
+          </>
+        )}
+        <StoreListNotices list={list} />
+      </ScreenBlock>
+      <OwnStoreList
+        list={list}
+        footer={<StoreListFallback list={list} criteria={listCriteria} onChange={changeCriteria} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { canDecideApplications, canManageTeam, canOwnStores, type Profile } from "@awning/contract";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useProfile } from "../../hooks/useProfile";
+import type { ColorVariant } from "../../theme/colors";
+import { SPACING } from "../../theme/dimensions";
+import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { ScalePressable } from "../ui/ScalePressable";
+
+/** Below this ratio of window width to font scale, "Notifications" does not fit a third. */
+const MIN_WIDTH_FOR_THREE_COLUMNS = 310;
+
+interface Tile {
+  label: string;
+  icon: IconName;
+  variant: ColorVariant;
+  href: string;
+  isHidden?: boolean;
+  badge?: { count: number; description: string };
+}
+
+function getTiles(profile: Profile): Tile[] {
+  const tiles: Tile[] = [
+    {
+      label: "My Stores",
+      icon: "shopping-bag",
+      variant: "brand",
+      href: "/stores?filter=all",
+      isHidden: !canOwnStores(profile),
+    },
+    {
+      label: "Team Stores",
+      icon: "users",
+      variant: "info",
+      href: "/team-stores",
+      isHidden: !canManageTeam(profile),
+    },
+    {
+      label: "Approvals",
+      icon: "check-square",
+      variant: "success",
+      href: "/approvals",
+      isHidden: !canDecideApplications(profile),
+      badge: { count: profile.pendingApprovalCount, description: "pending" },
+    },
+    { label: "Data Overview", icon: "bar-chart-2", variant: "rose", href: "/data" },
+    {
+      label: "Notifications",
+      icon: "bell",
+      variant: "orange",
+      href: "/notifications",
+      badge: { count: profile.unreadNotificationCount, description: "unread" },
+    },
+    { label: "Me", icon: "user", variant: "neutral", href: "/me" },
+  ];
+  return tiles.filter((tile) => !tile.isHidden);
+}
+
+export function HomeTiles(): ReactElement {
+  const tiles = getTiles(useProfile());
+  const { width, fontScale } = useWindowDimensions();
+  // Three columns would leave the fourth tile alone on its line.
+  const hasTwoColumns = tiles.length === 4 || width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS;
+  return (
+    <Card style={styles.grid}>
+      {tiles.map(({ label, icon, variant, href, badge }) => (
+        <ScalePressable
+          key={label}
+          aria-label={badge?.count ? `${label}, ${badge.count} ${badge.description}` : label}
+          onPress={() => router.navigate(href)}
+          style={[styles.tile, hasTwoColumns ? styles.half : styles.third]}
+        >
+          <IconTile icon={icon} variant={variant} size="large" badgeCount={badge?.count} />
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </ScalePressable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", padding: SPACING.sm },
+  tile: { alignItems: "center", gap: 6, paddingVertical: 7 },
+  half: { width: "50%" },
+  third: { width: "33.33%" },
+  label: { textAlign: "center" },
+});

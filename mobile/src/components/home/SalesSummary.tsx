@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useNow } from "../../hooks/useNow";
+import type { useOwnStores } from "../../hooks/useOwnStores";
+import { formatCount } from "../../lib/format-text";
+import { EMPTY_STORE_FILTER } from "../../lib/store-filter";
+import { openMyStores } from "../../lib/store-navigation";
+import { filterStores } from "../../lib/store-search";
+import { DataAgeNote } from "../ui/DataAgeNote";
+import { InlineNotice } from "../ui/InlineNotice";
+import { SummaryCard } from "../ui/SummaryCard";
+import { TextButton } from "../ui/TextButton";
+import { SummaryFigure } from "./SummaryFigure";
+
+export function SalesSummary({
+  ownStores,
+}: {
+  ownStores: ReturnType<typeof useOwnStores>;
+}): ReactElement {
+  const { stores, isLoaded, syncedAt, error, refetch } = ownStores;
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+  const counts = isLoaded ? filterStores(stores, EMPTY_STORE_FILTER, nowMs).counts : undefined;
+  return (
+    <>
+      <SummaryCard>
+        <SummaryFigure
+          variant="headline"
+          label="Waiting for approval"
+          count={counts?.countByApplicationStatus.pending}
+          suffix={`of ${formatCount(stores.length, "store")}`}
+          onPress={() => openMyStores("pending")}
+        />
+        <SummaryFigure
+          variant="half"
+          label="Needs fixing"
+          count={counts?.resubmissionCount}
+          onPress={() => openMyStores("needsFixing")}
+        />
+        <SummaryFigure
+          variant="half"
+          label="Not submitted"
+          count={counts?.countByApplicationStatus.none}
+          onPress={() => openMyStores("notSubmitted")}
+        />
+      </SummaryCard>
+      {error && syncedAt === null && (
+        <InlineNotice variant="error" icon="alert-circle" message="Couldn't load your stores.">
+          <TextButton label="Try again" onPress={refetch} />
+        </InlineNotice>
+      )}
+      {(error !== null || !isOnline) && syncedAt !== null && (
+        <DataAgeNote updatedAtMs={syncedAt} onRetry={isOnline ? refetch : undefined} />
+      )}
+    </>
+  );
+}

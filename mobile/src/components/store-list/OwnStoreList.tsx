@@ -1,0 +1,70 @@
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, useLayoutEffect, useRef } from "react";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useNow } from "../../hooks/useNow";
+import type { StoreListState } from "../../hooks/useStoreList";
+import { formatShortDateTime } from "../../lib/format-date";
+import { openStore } from "../../lib/store-navigation";
+import type { LocalDraft } from "../../sync/drafts/draft-schemas";
+import type { StoreListItem } from "../../sync/drafts/store-view";
+import { CardList, type CardListRef, type CardListSection } from "../ui/CardList";
+import { LocalDraftRow } from "./LocalDraftRow";
+import { StoreRow } from "./StoreRow";
+
+type Entry = StoreListItem | LocalDraft;
+
+/** A store and its unfinished edit share an id. */
+function getEntryKey(entry: Entry): string {
+  return "id" in entry ? entry.id : `localDraft:${entry.storeId}`;
+}
+
+interface OwnStoreListProps {
+  list: StoreListState;
+  footer: ReactElement;
+}
+
+/** Lists the work that the server does not have yet, then the other stores. */
+export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement {
+  const { stores, localDrafts, highlightedStoreIds, criteriaKey, syncedAt } = list;
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+  const listRef = useRef<CardListRef<Entry>>(null);
+  useScrollToTop(listRef);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteriaKey]);
+
+  const localEntries = [...stores.filter((store) => store.hasQueuedDraft), ...localDrafts];
+  const sections: CardListSection<Entry>[] = [
+    { title: "On this phone", detail: localEntries.length, items: localEntries },
+    {
+      title: localEntries.length > 0 || !isOnline ? "Stores" : undefined,
+      detail: syncedAt === null ? undefined : `Updated ${formatShortDateTime(syncedAt, nowMs)}`,
+      items: stores.filter((store) => !store.hasQueuedDraft),
+    },
+  ];
+
+  function renderRow(entry: Entry): ReactElement {
+    if (!("id" in entry)) return <LocalDraftRow draft={entry} />;
+    return (
+      <StoreRow
+        store={entry}
+        isHighlighted={highlightedStoreIds.has(entry.id)}
+        onPress={openStore}
+      />
+    );
+  }
+
+  return (
+    <CardList
+      ref={listRef}
+      testID="own-store-list"
+      sections={sections}
+      getKey={getEntryKey}
+      renderRow={renderRow}
+      onRefresh={list.refreshList}
+      ListFooterComponent={footer}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+import type { StoreFilterPreset } from "./store-filter";
+
+// Unlike `push`, `navigate` opens one screen for a double tap.
+
+export function openStore(storeId: string): void {
+  router.navigate(`/stores/${storeId}`);
+}
+
+export function openNewStoreForm(): void {
+  router.navigate("/stores/new");
+}
+
+export function openMyStores(preset: StoreFilterPreset): void {
+  router.navigate(`/stores?filter=${preset}`);
+}

@@ -1,0 +1,45 @@
+import type { StoreSummary } from "@awning/contract";
+
+export const STORE_SORT_ORDERS = ["lastChange", "name", "longestWait"] as const;
+export type StoreSortOrder = (typeof STORE_SORT_ORDERS)[number];
+
+type StoreComparator = (left: StoreSummary, right: StoreSummary) => number;
+
+/** ISO 8601 times in UTC sort as text. */
+function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+function compareLastChange(left: StoreSummary, right: StoreSummary): number {
+  return compareText(right.updatedAt, left.updatedAt) || compareText(left.id, right.id);
+}
+
+function getPendingSince({ latestApplication }: StoreSummary): string | null {
+  return latestApplication?.status === "pending" ? latestApplication.submittedAt : null;
+}
+
+function compareWait(left: StoreSummary, right: StoreSummary): number {
+  const leftTime = getPendingSince(left);
+  const rightTime = getPendingSince(right);
+  if (leftTime && rightTime) return compareText(leftTime, rightTime);
+  return Number(leftTime === null) - Number(rightTime === null);
+}
+
+function createComparator(sortOrder: StoreSortOrder): StoreComparator {
+  if (sortOrder === "lastChange") return compareLastChange;
+  if (sortOrder === "longestWait") return compareWait;
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return (left, right) => collator.compare(left.name, right.name);
+}
+
+/** Returns a sorted copy. Ties, and stores that are not waiting, are ordered by last change. */
+export function sortStores<Store extends StoreSummary>(
+  stores: readonly Store[],
+  sortOrder: StoreSortOrder,
+): Store[] {
+  const compareStores = createComparator(sortOrder);
+  return [...stores].sort(
+    (left, right) => compareStores(left, right) || compareLastChange(left, right),
+  );
+}
