@@ -1,4 +1,5 @@
 import { createContext, use } from "react";
+import type { DocumentView } from "./document-view";
 import type { PhotoStorage } from "./photo-storage";
 import type { TokenStorage } from "./token-storage";
 
@@ -6,6 +7,7 @@ import type { TokenStorage } from "./token-storage";
 export interface Adapters {
   tokenStorage: TokenStorage;
   photoStorage: PhotoStorage;
+  DocumentView: DocumentView;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -1,8 +1,11 @@
+import { DeviceDocumentView } from "../../src/adapters/DeviceDocumentView";
+
 /** Passing the same adapters to a second `renderApp` simulates a restart on the same phone. */
 export function createMemoryAdapters() {
   let serializedTokens: string | null = null;
   const sourceUriByFileName = new Map<string, string>();
   return {
+    DocumentView: DeviceDocumentView,
     tokenStorage: {
       readTokens: async () => serializedTokens,
       async writeTokens(value: string) {

@@ -1,0 +1,49 @@
+import { type ReactElement, useImperativeHandle, useRef } from "react";
+import { StyleSheet } from "react-native";
+import { WebView, type WebViewNavigation } from "react-native-webview";
+import type { DocumentViewProps } from "./document-view";
+
+export function DeviceDocumentView({
+  title,
+  source,
+  onLinkPress,
+  onMessage,
+  onError,
+  ref,
+}: DocumentViewProps): ReactElement {
+  const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({
+    postMessage: (message) => webViewRef.current?.postMessage(message),
+  }));
+
+  // iOS also asks before the first load, with the normalised address of `source`.
+  function shouldStartLoad({ url }: WebViewNavigation): boolean {
+    if (url === ("uri" in source ? new URL(source.uri).href : "about:blank")) return true;
+    onLinkPress(url);
+    return false;
+  }
+
+  return (
+    <WebView
+      ref={webViewRef}
+      aria-label={title}
+      source={source}
+      javaScriptEnabled={"uri" in source}
+      // The library passes any address outside this list to the system, whatever its scheme.
+      originWhitelist={["*"]}
+      onShouldStartLoadWithRequest={shouldStartLoad}
+      allowsLinkPreview={false}
+      // Only Android would scale text, so the page applies the system's font scale itself.
+      textZoom={100}
+      onMessage={onMessage && (({ nativeEvent }) => onMessage(nativeEvent.data))}
+      onError={onError}
+      onHttpError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+      style={styles.webView}
+    />
+  );
+}
+
+// The default white background would flash in the dark theme.
+const styles = StyleSheet.create({ webView: { backgroundColor: "transparent" } });
