@@ -12,6 +12,10 @@ export const userSchema = z
     phone: z.string(),
     email: z.string(),
     avatarUrl: z.string().nullable(),
+    avatarVersion: z
+      .string()
+      .nullable()
+      .meta({ description: "Changes with the image at avatarUrl. For use in a cache key." }),
     teamId: idSchema,
     teamName: z.string(),
     roles: z.array(z.enum(ROLES)),

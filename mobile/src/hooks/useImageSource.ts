@@ -13,8 +13,9 @@ export function useImageSource(path: string | null, size?: "thumbnail"): ImageSo
   return useMemo(() => {
     if (!path) return null;
     if (localUri) return { uri: localUri };
+    const separator = path.includes("?") ? "&" : "?";
     return {
-      uri: getApiUrl(size ? `${path}?size=${size}` : path),
+      uri: getApiUrl(size ? `${path}${separator}size=${size}` : path),
       headers: getAuthorizationHeaders(token),
     };
   }, [path, size, localUri, token]);

@@ -14,6 +14,7 @@ export const USER_QUERY = queryBuilder
     "email",
     sql<string | null>`case when avatar_file_id is not null
       then '/users/' || users.id || '/avatar' end`.as("avatarUrl"),
+    "avatar_file_id as avatarVersion",
     "users.team_id as teamId",
     "teams.name as teamName",
     "users.roles",

@@ -48,6 +48,7 @@ export function createRecords(emitChange) {
       phone: "13900000000",
       email: `user${userNumber}@awning.test`,
       avatarUrl: null,
+      avatarVersion: null,
       teamId: TEAM_ID,
       teamName: "East",
       roles: ["sales"],

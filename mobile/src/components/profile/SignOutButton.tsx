@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from "react";
+import { useSignOut } from "../../hooks/useSignOut";
+import { useUnsentDraftCount } from "../../hooks/useUnsentDraftCount";
+import { formatCount } from "../../lib/format-text";
+import { Button } from "../ui/Button";
+import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+
+function getConfirmationMessage(unsentDraftCount: number): string {
+  if (unsentDraftCount === 0) return "You'll need a connection to sign in again.";
+  const subject = formatCount(unsentDraftCount, "draft is", "drafts are");
+  return `${subject} not uploaded yet. Drafts stay on this phone and will be here when you sign in again.`;
+}
+
+export function SignOutButton(): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unsentDraftCount = useUnsentDraftCount();
+  const signOut = useSignOut();
+  return (
+    <>
+      <Button
+        variant="destructive"
+        icon="log-out"
+        label="Sign Out"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title="Sign out?"
+        message={getConfirmationMessage(unsentDraftCount)}
+        confirmLabel="Sign out"
+        isDestructive
+        onConfirm={signOut}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
