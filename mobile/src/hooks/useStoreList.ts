@@ -1,3 +1,4 @@
+import { getModificationError } from "@awning/contract";
 import { useMemo, useState } from "react";
 import { countActiveFilters, type StoreFilterCounts } from "../lib/store-filter";
 import { createSearchPredicate, filterStores } from "../lib/store-search";
@@ -12,11 +13,17 @@ import { useStableOrder } from "./useStableOrder";
 import type { StoreCriteria } from "./useStoreCriteria";
 import { useTabEntryCount } from "./useTabEntryCount";
 
+export interface UnfinishedForm {
+  draft: LocalDraft;
+  /** False if the form edits a store that is now locked or no longer the user's. */
+  isResumable: boolean;
+}
+
 export interface StoreListState {
   /** The stores to show, in order. One that stopped matching stays until the order is reset. */
   stores: StoreListItem[];
-  /** The unfinished forms that match the query. They have no status, so a filter hides them. */
-  localDrafts: LocalDraft[];
+  /** The forms that match the query. They have no status, so a filter hides them. */
+  unfinishedForms: UnfinishedForm[];
   highlightedStoreIds: ReadonlySet<string>;
   /** Stores that left the user's list while the screen had focus. */
   removedStoreCount: number;
@@ -32,6 +39,12 @@ export interface StoreListState {
   error: Error | null;
   /** Downloads the list, then resets the order and the highlights. */
   refreshList: () => Promise<void>;
+}
+
+function createUnfinishedForm(draft: LocalDraft, stores: StoreListItem[]): UnfinishedForm {
+  if (!draft.base) return { draft, isResumable: true };
+  const store = stores.find(({ id }) => id === draft.storeId);
+  return { draft, isResumable: store !== undefined && getModificationError(store) === null };
 }
 
 /** Applies `criteria` to the stores on this phone. Live changes never reorder the result. */
@@ -69,8 +82,9 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
 
   return {
     stores,
-    localDrafts:
-      countActiveFilters(filter) > 0 ? [] : allDrafts.filter(({ values }) => matchesQuery(values)),
+    unfinishedForms: allDrafts
+      .filter(({ values }) => countActiveFilters(filter) === 0 && matchesQuery(values))
+      .map((draft) => createUnfinishedForm(draft, allStores)),
     highlightedStoreIds,
     removedStoreCount,
     counts: isLoaded ? counts : undefined,

@@ -1,31 +1,53 @@
 import { buildPhotoPath } from "@awning/contract";
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
-import type { LocalDraft } from "../../sync/drafts/draft-schemas";
+import { memo, type ReactElement, useState } from "react";
+import { useLocalDrafts } from "../../hooks/useLocalDrafts";
+import type { UnfinishedForm } from "../../hooks/useStoreList";
 import { Avatar } from "../ui/Avatar";
+import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { ListRow } from "../ui/ListRow";
 import { StatusChip } from "../ui/StatusChip";
 
-/** A form on which the user has not pressed Save. A press resumes it. */
+/** A form on which the user has not pressed Save. A press resumes it, or offers to discard it. */
 export const LocalDraftRow = memo(function LocalDraftRow({
   draft,
-}: {
-  draft: LocalDraft;
-}): ReactElement {
+  isResumable,
+}: UnfinishedForm): ReactElement {
   const { storeId, base, values } = draft;
+  const { discardLocalDraft } = useLocalDrafts();
+  // An id, not a flag: the list can recycle this row for another draft.
+  const [confirmingStoreId, setConfirmingStoreId] = useState<string | null>(null);
   const [photoId] = draft.addedPhotoIds;
   const name = values.name.trim() || (base?.fields.name ?? "Unnamed store");
   const imagePath = photoId ? buildPhotoPath(storeId, photoId) : null;
+  const resumeNote = base ? "Tap to continue editing" : "Tap to continue";
+
+  function openDraft(): void {
+    if (!isResumable) setConfirmingStoreId(storeId);
+    else router.navigate(base ? `/stores/${storeId}/edit` : `/stores/new?draftId=${storeId}`);
+  }
+
   return (
-    <ListRow
-      title={name}
-      subtitle={values.district || "No district yet"}
-      note={base ? "Tap to continue editing" : "Tap to continue"}
-      leading={<Avatar id={storeId} name={name} imagePath={imagePath} />}
-      chips={<StatusChip label="Unfinished" />}
-      onPress={() =>
-        router.navigate(base ? `/stores/${storeId}/edit` : `/stores/new?draftId=${storeId}`)
-      }
-    />
+    <>
+      <ListRow
+        title={name}
+        subtitle={values.district || "No district yet"}
+        note={isResumable ? resumeNote : "Can't be edited now"}
+        noteColor={isResumable ? "secondary" : "error"}
+        leading={<Avatar id={storeId} name={name} imagePath={imagePath} />}
+        chips={<StatusChip label="Unfinished" />}
+        onPress={openDraft}
+      />
+      <ConfirmationSheet
+        isOpen={confirmingStoreId === storeId}
+        title="Discard your changes?"
+        message={`${name} was submitted, transferred, suspended or closed after you started editing, so these changes can't be saved now.`}
+        confirmLabel="Discard"
+        cancelLabel="Keep"
+        isDestructive
+        onConfirm={() => discardLocalDraft(storeId)}
+        onClose={() => setConfirmingStoreId(null)}
+      />
+    </>
   );
 });

@@ -2,20 +2,19 @@ import { useScrollToTop } from "expo-router";
 import { type ReactElement, useLayoutEffect, useRef } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
-import type { StoreListState } from "../../hooks/useStoreList";
+import type { StoreListState, UnfinishedForm } from "../../hooks/useStoreList";
 import { formatShortDateTime } from "../../lib/format-date";
 import { openStore } from "../../lib/store-navigation";
-import type { LocalDraft } from "../../sync/drafts/draft-schemas";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { CardList, type CardListRef, type CardListSection } from "../ui/CardList";
 import { LocalDraftRow } from "./LocalDraftRow";
 import { StoreRow } from "./StoreRow";
 
-type Entry = StoreListItem | LocalDraft;
+type Entry = StoreListItem | UnfinishedForm;
 
 /** A store and its unfinished edit share an id. */
 function getEntryKey(entry: Entry): string {
-  return "id" in entry ? entry.id : `localDraft:${entry.storeId}`;
+  return "id" in entry ? entry.id : `localDraft:${entry.draft.storeId}`;
 }
 
 interface OwnStoreListProps {
@@ -25,7 +24,7 @@ interface OwnStoreListProps {
 
 /** Lists the work that the server does not have yet, then the other stores. */
 export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement {
-  const { stores, localDrafts, highlightedStoreIds, criteriaKey, syncedAt } = list;
+  const { stores, unfinishedForms, highlightedStoreIds, criteriaKey, syncedAt } = list;
   const isOnline = useIsOnline();
   const nowMs = useNow();
   const listRef = useRef<CardListRef<Entry>>(null);
@@ -35,7 +34,7 @@ export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteriaKey]);
 
-  const localEntries = [...stores.filter((store) => store.hasQueuedDraft), ...localDrafts];
+  const localEntries = [...stores.filter((store) => store.hasQueuedDraft), ...unfinishedForms];
   const sections: CardListSection<Entry>[] = [
     { title: "On this phone", detail: localEntries.length, items: localEntries },
     {
@@ -46,7 +45,7 @@ export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement 
   ];
 
   function renderRow(entry: Entry): ReactElement {
-    if (!("id" in entry)) return <LocalDraftRow draft={entry} />;
+    if (!("id" in entry)) return <LocalDraftRow {...entry} />;
     return (
       <StoreRow
         store={entry}

@@ -35,7 +35,7 @@ export function StoreListFallback({
       />
     );
   }
-  if (list.stores.length + list.localDrafts.length > 0) return null;
+  if (list.stores.length + list.unfinishedForms.length > 0) return null;
 
   const hasFilter = countActiveFilters(criteria.filter) > 0;
   const filterMessage = criteria.query.trim()

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
+import { RevealChipContext } from "./FilterChipGroup";
 import { ScalePressable } from "./ScalePressable";
 
 interface FilterChipProps {
@@ -21,6 +22,14 @@ export function FilterChip({
   role = "radio",
 }: FilterChipProps): ReactElement {
   const styles = useStyles();
+  const chipRef = useRef<View>(null);
+  const revealChip = use(RevealChipContext);
+
+  // A link can select a chip that is outside the viewport.
+  useEffect(() => {
+    if (isSelected && chipRef.current) revealChip?.(chipRef.current);
+  }, [isSelected, revealChip]);
+
   return (
     <ScalePressable
       role={role}
@@ -29,7 +38,7 @@ export function FilterChip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View ref={chipRef} style={[styles.chip, isSelected && styles.selected]}>
         <AppText variant="bodyStrong" color={isSelected ? "onBrand" : "primary"}>
           {label}
         </AppText>

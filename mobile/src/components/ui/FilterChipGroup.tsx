@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "../../hooks/useReducedMotion";
 import { SIZES, SPACING } from "../../theme/dimensions";
+
+/** Scrolls a chip to the middle of its group. Null in a group that wraps. */
+export const RevealChipContext = createContext<((chip: View) => void) | null>(null);
 
 interface FilterChipGroupProps {
   /** For screen readers. */
@@ -15,20 +19,36 @@ export function FilterChipGroup({
   layout = "scroll",
   children,
 }: FilterChipGroupProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const groupRef = useRef<View>(null);
+  const viewportWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
+  const animated = !useReducedMotion();
+  const revealChip = useCallback(
+    (chip: View) => {
+      if (!groupRef.current) return;
+      chip.measureLayout(groupRef.current, (left, _top, width) => {
+        const x = Math.max(0, left - (viewportWidth - width) / 2);
+        scrollViewRef.current?.scrollTo({ x, animated });
+      });
+    },
+    [viewportWidth, animated],
+  );
+
   const group = (
-    <View role="group" aria-label={label} style={[styles.group, styles[layout]]}>
+    <View ref={groupRef} role="group" aria-label={label} style={[styles.group, styles[layout]]}>
       {children}
     </View>
   );
   if (layout === "wrap") return group;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
     >
-      {group}
+      <RevealChipContext value={revealChip}>{group}</RevealChipContext>
     </ScrollView>
   );
 }
