@@ -18,7 +18,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: "σ",
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
-const APOSTROPHE_PATTERN = /[`´ʹʻʼ‘’‛′｀]/g;
+const APOSTROPHE_PATTERN = /[`´ʹʻʼ‘’‛′｀\u1fef\u1ffd]/g;
+const QUOTATION_MARK_PATTERN = /[“”„«»]/g;
 const ACCENT_PATTERN = /[\u0300-\u036f]|[\u064b-\u0655]/g;
 const MIN_PHONE_QUERY_LENGTH = 7;
 
@@ -29,16 +30,19 @@ export interface SearchQuery {
   phoneDigits: string | null;
 }
 
-/** Removes differences of case, width, apostrophe style and accents. */
+/**
+ * Removes differences of case, width, quote style and accents. The result stays decomposed, so a
+ * part of a text also matches when it ends inside a Hangul syllable or before a kana voicing mark.
+ */
 export function normalizeSearchText(text: string): string {
   return text
     .replace(APOSTROPHE_PATTERN, "'")
+    .replace(QUOTATION_MARK_PATTERN, '"')
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENT_PATTERN, "")
     .replace(INVISIBLE_CHARACTER_PATTERN, "")
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .normalize("NFC");
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
 /** The server persists this value in `stores.search_text`: a change here needs a data migration. */
