@@ -2,6 +2,7 @@ import { Cron } from "croner";
 import { notifyOverdueApplications } from "./applications/overdue-job";
 import { deleteExpiredSignInState } from "./auth/company/sign-in-state";
 import { deleteExpiredSessions } from "./auth/sessions";
+import { deleteOrphanedFiles } from "./file-storage/orphaned-files";
 import type { SocketServer } from "./realtime/socket-server";
 import type { Services } from "./services";
 
@@ -16,7 +17,13 @@ interface Job {
  * Returns a function that stops the schedules and waits for the runs in progress.
  */
 export function startJobs(services: Services, socketServer: SocketServer): () => Promise<void> {
+  const stopController = new AbortController();
   const jobs: Job[] = [
+    {
+      name: "orphaned-files",
+      cronPattern: "@daily",
+      run: () => deleteOrphanedFiles(services, stopController.signal),
+    },
     {
       name: "overdue-applications",
       cronPattern: "* * * * *",
@@ -46,6 +53,7 @@ export function startJobs(services: Services, socketServer: SocketServer): () =>
     return schedule;
   });
   return async () => {
+    stopController.abort();
     for (const schedule of schedules) schedule.stop();
     await Promise.all(latestRunByName.values());
   };

@@ -5,7 +5,8 @@ import type { Logger } from "pino";
 import { createApp } from "./app";
 import { migrateDatabase } from "./database/migrate";
 import { createDatabase } from "./database/pool";
-import { FileStorage } from "./file-storage/file-storage";
+import { FileStorage, prepareUploadDirectory } from "./file-storage/file-storage";
+import { readDatabaseFingerprint } from "./file-storage/orphaned-files";
 import type { Router } from "./http/routing";
 import { startJobs } from "./jobs";
 import { createLogger } from "./logger";
@@ -58,15 +59,17 @@ export async function createServer(
   { pushSender, allowedOrigins = [], logger = createLogger(settings.logLevel) }: ServerOptions = {},
 ): Promise<AwningServer> {
   await migrateDatabase(settings.databaseUrl, logger);
-  const fileStorage = new FileStorage(settings.uploadDirectory);
-  await fileStorage.prepareDirectory();
+  await prepareUploadDirectory(settings.uploadDirectory);
+  const systemDatabase = createDatabase("system", settings, logger);
+  const databaseFingerprint = await readDatabaseFingerprint(systemDatabase);
+  const fileStorage = new FileStorage(settings.uploadDirectory, databaseFingerprint);
   const services: Services = {
     settings,
     logger,
     fileStorage,
     pushSender,
     requestDatabase: createDatabase("request", settings, logger),
-    systemDatabase: createDatabase("system", settings, logger),
+    systemDatabase,
   };
   const app = createApp(services, allowedOrigins);
   const handleRequest = getRequestListener(app.fetch);

@@ -1,0 +1,80 @@
+import { readdir } from "node:fs/promises";
+import { CompiledQuery } from "kysely";
+import { changeStoreStatus } from "../../src/stores/status-operations";
+
+export function getIds(records: { id: string }[]) {
+  return records.map((record) => record.id);
+}
+
+export async function queryRows(database, text: string, ...parameters: unknown[]) {
+  return (await database.executeQuery(CompiledQuery.raw(text, parameters))).rows;
+}
+
+/** Follows `nextCursor` from `path`, which must have a query string. Returns each page's items. */
+export async function readAllPages(user, path: string) {
+  const pages = [];
+  let cursor = "";
+  do {
+    const { body } = await user.api.get(`${path}&cursor=${cursor}`);
+    pages.push(body.items);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return pages;
+}
+
+export async function listItems(user, path: string) {
+  return (await user.api.get(path)).body.items;
+}
+
+export function deactivateUser(server, user) {
+  return queryRows(server.database, "update users set active = false where id = $1", user.id);
+}
+
+export async function applyStatusAction(server, storeId: string, action, reason = "Under review.") {
+  const { id: administratorId } = await server.createAdministrator();
+  await changeStoreStatus(server.services, { storeId, action, reason, administratorId });
+}
+
+/** Creates and submits a store of `owner`, and returns the application after the decision. */
+export async function createDecidedApplication(owner, approver, decision: string, fields = {}) {
+  return approver.api.decideApplication(await owner.api.createPendingApplication(fields), decision);
+}
+
+/** Inserts drafts that share one timestamp, and returns their ids. */
+export async function insertStores(server, owner, storeCount: number, createdAt = new Date()) {
+  const rows = await queryRows(
+    server.database,
+    `insert into stores (id, owner_id, creator_id, team_id, owner_name, created_at, updated_at,
+       search_text, name, category, contact_name, contact_phone, address, district)
+     select gen_random_uuid(), $1, $1, $2, $3, $4, $4, 'kiosk', 'Kiosk ' || number, 'Grocery',
+       'Zhou Min', '13800000142', '18 Canal Street', 'Harbour'
+     from generate_series(1, $5) number returning id`,
+    ...[owner.id, owner.teamId, owner.name, createdAt, storeCount],
+  );
+  return getIds(rows);
+}
+
+export function setApplicationAge(server, application, interval: string) {
+  const text = "update applications set submitted_at = now() - $2::interval where id = $1";
+  return queryRows(server.database, text, application.id, interval);
+}
+
+export async function listUploadedFileNames(server) {
+  const options = { recursive: true, withFileTypes: true } as const;
+  const entries = await readdir(server.services.settings.uploadDirectory, options);
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name)
+    .toSorted();
+}
+
+/** Returns every row of every table, and the names of the uploaded files. */
+export async function readServerState(server) {
+  const state = { files: await listUploadedFileNames(server) };
+  const tableQuery = "select tablename from pg_tables where schemaname = 'public'";
+  for (const { tablename } of await queryRows(server.database, tableQuery)) {
+    const rowQuery = `select table_row::text from ${tablename} table_row order by 1`;
+    state[tablename] = await queryRows(server.database, rowQuery);
+  }
+  return state;
+}
