@@ -1,5 +1,12 @@
-import type { LatestApplicationStatus, StoreStatus } from "@awning/contract";
+import {
+  getWaitingHours,
+  isOverdue,
+  type LatestApplicationStatus,
+  type StoreStatus,
+} from "@awning/contract";
 import type { ColorVariant } from "../theme/colors";
+import { formatHours } from "./format-date";
+import { joinDetails } from "./format-text";
 
 export const APPLICATION_STATUS_LABELS: Record<LatestApplicationStatus, string> = {
   none: "Not submitted",
@@ -32,3 +39,11 @@ export const STORE_STATUS_VARIANTS: Record<StoreStatus, ColorVariant> = {
   suspended: "error",
   closed: "neutral",
 };
+
+/** Returns "Waiting 3 h" or "Waiting 26 h · overdue". */
+export function formatWaitingTime(submittedAt: string, nowMs: number): string {
+  return joinDetails(
+    `Waiting ${formatHours(getWaitingHours(submittedAt, nowMs))}`,
+    isOverdue(submittedAt, nowMs) && "overdue",
+  );
+}

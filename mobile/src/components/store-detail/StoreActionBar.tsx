@@ -1,0 +1,90 @@
+import {
+  getAllowedActions,
+  getChangesSinceApproval,
+  getLatestApplicationStatus,
+  type StoreAction,
+} from "@awning/contract";
+import { type ReactElement, useState } from "react";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useStoreActions } from "../../hooks/useStoreActions";
+import type { StoreView } from "../../sync/drafts/store-view";
+import { ActionBar } from "../ui/ActionBar";
+import { Button, type ButtonProps } from "../ui/Button";
+import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+import { getSubmitConfirmation } from "./submit-confirmation";
+
+function getDisabledReason(store: StoreView, isOnline: boolean): string | null {
+  const isPending = getLatestApplicationStatus(store) === "pending";
+  if (!isOnline) return `You need a connection to ${isPending ? "withdraw" : "submit"}.`;
+  if (isPending || !store.hasQueuedDraft) return null;
+  return store.syncState?.kind === "failed"
+    ? "Fix the upload problem above before you submit."
+    : "You can submit when the upload has finished.";
+}
+
+interface StoreActionBarProps {
+  store: StoreView;
+  hasUnfinishedEdit: boolean;
+  onEdit: () => void;
+}
+
+/** The owner's actions. Mount it again when the store's status changes, which closes its sheets. */
+export function StoreActionBar({
+  store,
+  hasUnfinishedEdit,
+  onEdit,
+}: StoreActionBarProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  const { submitStore, withdrawStore } = useStoreActions(store.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const actions = getAllowedActions(store, getChangesSinceApproval(store) !== null);
+  if (actions.length === 0) return null;
+
+  const application = store.latestApplication;
+  const disabledReason = getDisabledReason(store, isOnline);
+  const isDisabled = disabledReason !== null;
+  const submitConfirmation = getSubmitConfirmation(store, hasUnfinishedEdit);
+  const openSheet = (): void => setIsConfirming(true);
+  const sheetProps = { isOpen: isConfirming, onClose: () => setIsConfirming(false) };
+  const buttons: Record<StoreAction, ButtonProps> = {
+    edit: { label: "Edit", onPress: onEdit },
+    editAndResubmit: { label: "Edit and resubmit", onPress: onEdit },
+    submit: {
+      label: "Submit application",
+      isDisabled,
+      onPress: submitConfirmation ? openSheet : submitStore,
+    },
+    withdraw: { label: "Withdraw", variant: "neutral", isDisabled, onPress: openSheet },
+  };
+
+  return (
+    <DoubleTapGuard>
+      <ActionBar disabledReason={disabledReason}>
+        {actions
+          .map((action, index) => (
+            <Button
+              key={action}
+              variant={index === 0 ? "primary" : "neutral"}
+              {...buttons[action]}
+            />
+          ))
+          .reverse()}
+      </ActionBar>
+      {application?.status === "pending" ? (
+        <ConfirmationSheet
+          {...sheetProps}
+          title="Withdraw this application?"
+          message="It leaves the approvers' queue. You can then edit the store and submit it again."
+          confirmLabel="Withdraw application"
+          isDestructive
+          onConfirm={() => withdrawStore(application.id)}
+        />
+      ) : (
+        submitConfirmation && (
+          <ConfirmationSheet {...sheetProps} {...submitConfirmation} onConfirm={submitStore} />
+        )
+      )}
+    </DoubleTapGuard>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  getChangesSinceApproval,
+  getLatestApplicationStatus,
+  getModificationError,
+} from "@awning/contract";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { getErrorMessage } from "../../api/error-messages";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useLocalDraft } from "../../hooks/useLocalDraft";
+import { useProfile } from "../../hooks/useProfile";
+import { findLatestApplication } from "../../lib/store-history";
+import type { StoreView } from "../../sync/drafts/store-view";
+import { DetailRow } from "../ui/DetailRow";
+import { IconButton } from "../ui/IconButton";
+import { InlineNotice } from "../ui/InlineNotice";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { ScrollScreen } from "../ui/ScrollScreen";
+import { ApplicationStatusChip, StatusChip, StoreStatusChip } from "../ui/StatusChip";
+import { TextButton } from "../ui/TextButton";
+import { DiffSection } from "./DiffSection";
+import { StatusSummary } from "./StatusSummary";
+import { StoreActionBar } from "./StoreActionBar";
+import { StoreFieldRows } from "./StoreFieldRows";
+import { StoreIdentity } from "./StoreIdentity";
+import { StorePhotos } from "./StorePhotos";
+import { TimelineSection } from "./TimelineSection";
+import { UploadFailureNotices } from "./UploadFailureNotices";
+
+/** The scroll offset at which the first line of the name has passed under the header. */
+const NAME_SCROLL_OFFSET = 36;
+
+interface StoreDetailViewProps {
+  store: StoreView;
+  /** True if `store` holds only the values of a draft that the server refused. */
+  isUnavailable: boolean;
+  isFetching: boolean;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export function StoreDetailView({
+  store,
+  isUnavailable,
+  isFetching,
+  error,
+  refetch,
+}: StoreDetailViewProps): ReactElement {
+  const isOnline = useIsOnline();
+  const isOwner = useProfile().id === store.ownerId && !isUnavailable;
+  const canEdit = isOwner && getModificationError(store) === null;
+  const hasUnfinishedEdit = useLocalDraft(store.id) !== undefined && canEdit;
+  const [isNameHidden, setIsNameHidden] = useState(false);
+  const changesSinceApproval = findLatestApplication(store) && getChangesSinceApproval(store);
+  const openForm = (): void => router.navigate(`/stores/${store.id}/edit`);
+
+  const header = (
+    <ScreenHeader
+      title={isNameHidden ? store.name : undefined}
+      actions={canEdit && <IconButton icon="edit-2" label="Edit store" onPress={openForm} />}
+    />
+  );
+  const footer = isOwner && (
+    <StoreActionBar
+      key={`${store.status}/${getLatestApplicationStatus(store)}`}
+      store={store}
+      hasUnfinishedEdit={hasUnfinishedEdit}
+      onEdit={openForm}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      header={header}
+      footer={footer}
+      onRefresh={refetch}
+      onScroll={(event) => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+    >
+      <StoreIdentity storeId={store.id} name={store.name} coverPhotoPath={store.coverPhotoPath}>
+        {isUnavailable ? (
+          <StatusChip label="Only on this phone" />
+        ) : (
+          <>
+            <ApplicationStatusChip status={getLatestApplicationStatus(store)} />
+            <StoreStatusChip status={store.status} />
+          </>
+        )}
+      </StoreIdentity>
+      {error && isOnline && !isFetching && (
+        <InlineNotice
+          variant="warning"
+          icon="alert-triangle"
+          title="Couldn't refresh this store"
+          message={getErrorMessage(error)}
+        >
+          <TextButton label="Try again" onPress={refetch} />
+        </InlineNotice>
+      )}
+      {store.syncState?.kind === "failed" && (
+        <UploadFailureNotices store={store} syncState={store.syncState} />
+      )}
+      {!isUnavailable && <StatusSummary store={store} />}
+      {hasUnfinishedEdit && (
+        <InlineNotice icon="edit-2" message="You have an unfinished edit on this phone.">
+          <TextButton label="Continue editing" onPress={openForm} />
+        </InlineNotice>
+      )}
+      {changesSinceApproval && (
+        <DiffSection title="Changed since approval" diff={changesSinceApproval} />
+      )}
+      <StorePhotos store={store} />
+      <StoreFieldRows fields={store}>
+        {!isUnavailable && <DetailRow icon="briefcase" label="Owner" value={store.ownerName} />}
+      </StoreFieldRows>
+      {!isUnavailable && <TimelineSection store={store} isFetching={isFetching} />}
+    </ScrollScreen>
+  );
+}
