@@ -1,4 +1,4 @@
-import { openURL } from "expo-linking";
+import { openSettings, openURL } from "expo-linking";
 import { formatPhone } from "../lib/format-text";
 import { showToast } from "../state/toast";
 
@@ -19,4 +19,8 @@ export function openMailApp(email: string): void {
     `mailto:${email.split("@").map(encodeURIComponent).join("@")}`,
     `No mail app is set up. The address is ${email}.`,
   );
+}
+
+export function openAppSettings(): void {
+  openSettings().catch(() => showToast("Open your phone's Settings and choose Awning.", "info"));
 }

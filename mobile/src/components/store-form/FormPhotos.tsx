@@ -1,0 +1,166 @@
+import { MAX_PHOTO_COUNT } from "@awning/contract";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { getErrorMessage } from "../../api/error-messages";
+import { openAppSettings } from "../../hooks/external-links";
+import type { StoreEditor } from "../../hooks/useStoreEditor";
+import { formatCount } from "../../lib/format-text";
+import { showToast } from "../../state/toast";
+import type { AddPhotosResult } from "../../sync/photos/form-photos";
+import type { PhotoSource } from "../../sync/photos/photo-picker";
+import { VIEWER_COLORS } from "../../theme/colors";
+import { createThemedStyles } from "../../theme/theme";
+import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
+import { PhotoGrid } from "../photos/PhotoGrid";
+import { AppText } from "../ui/AppText";
+import { BottomSheet } from "../ui/BottomSheet";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { InlineNotice } from "../ui/InlineNotice";
+import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
+import { ScalePressable } from "../ui/ScalePressable";
+import { Section } from "../ui/Section";
+import { Spinner } from "../ui/Spinner";
+import { TextButton } from "../ui/TextButton";
+
+const DENIED_ACCESS_TEXTS: Record<PhotoSource, { title: string; message: string }> = {
+  camera: {
+    title: "Camera access is off",
+    message:
+      "To take photos, open Settings and allow Awning to use the camera. You can still save this store without photos.",
+  },
+  library: {
+    title: "Photo access is off",
+    message:
+      "To choose photos, open Settings and allow Awning to access your photos. You can still save this store without them.",
+  },
+};
+
+interface FormPhotosProps {
+  editor: StoreEditor;
+  unloadedPhotoCount: number;
+}
+
+export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): ReactElement {
+  const styles = useStyles();
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [lastResult, setLastResult] = useState<AddPhotosResult & { source: PhotoSource }>();
+  const { photoPaths, remainingPhotoCount, isAddingPhotos } = editor;
+
+  function addPhotos(source: PhotoSource): void {
+    setIsChoosingSource(false);
+    setLastResult(undefined);
+    void editor.addPhotos(source).then((result) => setLastResult({ ...result, source }));
+  }
+
+  function removePhoto(path: string): void {
+    setLastResult(undefined);
+    editor.removePhoto(path).catch((error: unknown) => showToast(getErrorMessage(error), "error"));
+  }
+
+  function renderRemoveButton(path: string, index: number): ReactElement {
+    return (
+      <View style={styles.removeButton}>
+        {/* After a removal the next photo's button moves under the finger. */}
+        <DoubleTapGuard key={index}>
+          <ScalePressable
+            aria-label={`Remove photo ${index + 1}`}
+            onPress={() => removePhoto(path)}
+            style={styles.removeTarget}
+          >
+            <View style={styles.removeCircle}>
+              <Icon name="x" size={16} color="white" />
+            </View>
+          </ScalePressable>
+        </DoubleTapGuard>
+      </View>
+    );
+  }
+
+  const addTile = remainingPhotoCount > 0 && (
+    <ScalePressable
+      aria-label="Add photo"
+      aria-busy={isAddingPhotos}
+      disabled={isAddingPhotos}
+      onPress={() => setIsChoosingSource(true)}
+      style={styles.addTile}
+    >
+      {isAddingPhotos ? <Spinner /> : <Icon name="camera" size={22} color="brand" />}
+      <AppText
+        variant="bodyStrong"
+        color="brand"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.addLabel}
+      >
+        {isAddingPhotos ? "Adding…" : "Add photo"}
+      </AppText>
+    </ScalePressable>
+  );
+
+  return (
+    <>
+      <Section
+        title="Photos"
+        detail={`${photoPaths.length + unloadedPhotoCount} of ${MAX_PHOTO_COUNT}`}
+      >
+        <PhotoGrid
+          photoPaths={photoPaths}
+          placeholderCount={unloadedPhotoCount}
+          renderOverlay={renderRemoveButton}
+          lastTile={addTile}
+        />
+      </Section>
+      {lastResult?.isPermissionDenied && (
+        <InlineNotice variant="warning" icon="lock" {...DENIED_ACCESS_TEXTS[lastResult.source]}>
+          <TextButton label="Open Settings" onPress={openAppSettings} />
+        </InlineNotice>
+      )}
+      {lastResult?.errorMessage ? (
+        <InlineNotice variant="error" icon="alert-circle" message={lastResult.errorMessage} />
+      ) : null}
+      <BottomSheet
+        isOpen={isChoosingSource}
+        title="Add photo"
+        onClose={() => setIsChoosingSource(false)}
+      >
+        <RowGroup>
+          <ListRow
+            title="Take photo"
+            leading={<IconTile icon="camera" />}
+            onPress={() => addPhotos("camera")}
+          />
+          <ListRow
+            title="Choose from library"
+            subtitle={`Up to ${formatCount(remainingPhotoCount, "photo")}`}
+            leading={<IconTile icon="image" />}
+            onPress={() => addPhotos("library")}
+          />
+        </RowGroup>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ tints, radii, sizes, spacing }) => ({
+  addTile: {
+    width: "100%",
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    borderRadius: radii.panel,
+    backgroundColor: tints.brand,
+  },
+  addLabel: { textAlign: "center" },
+  removeButton: { position: "absolute", top: 0, right: 0 },
+  removeTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 9 },
+  removeCircle: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+    backgroundColor: VIEWER_COLORS.control,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { APPLICATION_STATUS_LABELS, APPLICATION_STATUS_VARIANTS } from "../../lib/status-labels";
+import { findLatestApplication } from "../../lib/store-history";
+import type { StoreView } from "../../sync/drafts/store-view";
+import { RADII, SIZES, SPACING } from "../../theme/dimensions";
+import { InlineNotice } from "../ui/InlineNotice";
+import { SCROLL_VIEW_PROPS } from "../ui/scroll-view-props";
+
+/** Keeps the approver's reason in view. A long one scrolls, so that the form keeps most of the height. */
+export function PinnedReason({ store }: { store: StoreView }): ReactElement | null {
+  const application = store.latestApplication;
+  if (!application?.reason) return null;
+  const statusLabel = APPLICATION_STATUS_LABELS[application.status];
+  const approverName = findLatestApplication(store)?.approverName;
+  return (
+    <ScrollView
+      {...SCROLL_VIEW_PROPS}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      style={styles.container}
+    >
+      <InlineNotice
+        variant={APPLICATION_STATUS_VARIANTS[application.status]}
+        title={approverName ? `${statusLabel} by ${approverName}` : statusLabel}
+        message={application.reason}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: "24%",
+    marginHorizontal: SIZES.gutter,
+    marginBottom: SPACING.md,
+    borderRadius: RADII.panel,
+  },
+});
