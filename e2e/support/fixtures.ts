@@ -11,10 +11,14 @@ import {
 
 export { expect };
 
-export async function signIn(page: Page, { username, password }) {
+export async function submitCredentials(page: Page, { username, password }) {
   await page.getByLabel("Work username").fill(username);
   await page.getByLabel("Password", { exact: true }).fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
+}
+
+export async function signIn(page: Page, user) {
+  await submitCredentials(page, user);
   await expect(page.getByRole("heading", { name: "Home" })).toBeVisible();
 }
 

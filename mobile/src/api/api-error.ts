@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorDetails, ErrorResponse } from "@awning/contract";
+import type { CompanySignInError, ErrorCode, ErrorDetails, ErrorResponse } from "@awning/contract";
 
 /** The server refused the request with one of the contract's error codes. */
 export class ApiError extends Error {
@@ -20,6 +20,19 @@ export class NetworkError extends Error {
 
 export class TimeoutError extends NetworkError {
   override name = "TimeoutError";
+}
+
+export type AuthSessionErrorCode = CompanySignInError | "CODE_EXPIRED";
+
+/** Company sign-in returned from the browser without a valid code. */
+export class AuthSessionError extends Error {
+  override name = "AuthSessionError";
+  readonly code: AuthSessionErrorCode;
+
+  constructor(code: AuthSessionErrorCode) {
+    super(`Company sign-in ended with ${code}`);
+    this.code = code;
+  }
 }
 
 export const SESSION_END_CODES = ["SESSION_EXPIRED", "ACCOUNT_DEACTIVATED"] as const;

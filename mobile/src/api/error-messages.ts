@@ -5,7 +5,13 @@ import {
   type ErrorCode,
 } from "@awning/contract";
 import { StorageError } from "../lib/storage-error";
-import { ApiError, NetworkError, TimeoutError } from "./api-error";
+import {
+  ApiError,
+  AuthSessionError,
+  NetworkError,
+  TimeoutError,
+  type AuthSessionErrorCode,
+} from "./api-error";
 
 const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   VALIDATION_FAILED: "Some details weren't accepted. Check them and try again.",
@@ -34,6 +40,15 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   DATABASE_UNAVAILABLE: "The server is unavailable right now. Try again shortly.",
 };
 
+const MESSAGE_BY_AUTH_SESSION_ERROR_CODE: Record<AuthSessionErrorCode, string> = {
+  OIDC_CANCELLED: "Company sign-in was cancelled. Try again or use your password.",
+  OIDC_UNAVAILABLE:
+    "Company sign-in is unavailable right now. Use your password or try again later.",
+  ACCOUNT_NOT_FOUND: "Your company account isn't set up in Awning. Ask your administrator.",
+  ACCOUNT_DEACTIVATED: MESSAGE_BY_ERROR_CODE.ACCOUNT_DEACTIVATED,
+  CODE_EXPIRED: "Company sign-in took too long. Try again.",
+};
+
 export function getErrorCodeMessage(code: ErrorCode): string {
   return MESSAGE_BY_ERROR_CODE[code];
 }
@@ -41,6 +56,7 @@ export function getErrorCodeMessage(code: ErrorCode): string {
 /** Returns the text to show the user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return getErrorCodeMessage(error.code);
+  if (error instanceof AuthSessionError) return MESSAGE_BY_AUTH_SESSION_ERROR_CODE[error.code];
   if (error instanceof TimeoutError) return "The server took too long to answer. Try again.";
   if (error instanceof NetworkError) return "No network. Check your connection and try again.";
   if (error instanceof StorageError) {

@@ -22,6 +22,8 @@ jest.mock("socket.io-client", () => ({ io: jest.fn() }));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require("node:crypto").createHash(algorithm).update(text).digest(encoding),
 }));
 
 // Without a layout engine FlashList measures a height of 0 and renders no rows.

@@ -4,7 +4,10 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
+import { useCompanySignIn } from "../../hooks/useCompanySignIn";
+import { useIsCompanySignInEnabled } from "../../hooks/useIsCompanySignInEnabled";
 import { useSignIn } from "../../hooks/useSignIn";
+import { ignoreError } from "../../lib/tasks";
 import { useSession } from "../../state/session";
 import { createThemedStyles } from "../../theme/theme";
 import { Button } from "../ui/Button";
@@ -14,6 +17,9 @@ import { InlineNotice } from "../ui/InlineNotice";
 export function SignInForm(): ReactElement {
   const styles = useStyles();
   const signIn = useSignIn();
+  const companySignIn = useCompanySignIn();
+  const isCompanySignInEnabled = useIsCompanySignInEnabled();
+  const latestAttempt = companySignIn.submittedAt > signIn.submittedAt ? companySignIn : signIn;
   const signOutReason = useSession((session) => session.signOutReason);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(loginRequestSchema),
@@ -27,10 +33,14 @@ export function SignInForm(): ReactElement {
 
   return (
     <View style={styles.form}>
-      {signIn.isError && (
-        <InlineNotice variant="error" icon="alert-circle" message={getErrorMessage(signIn.error)} />
+      {latestAttempt.isError && (
+        <InlineNotice
+          variant="error"
+          icon="alert-circle"
+          message={getErrorMessage(latestAttempt.error)}
+        />
       )}
-      {signIn.isIdle && signOutReason && (
+      {latestAttempt.isIdle && signOutReason && (
         <InlineNotice variant="warning" icon="info" message={getErrorCodeMessage(signOutReason)} />
       )}
       <FormTextField
@@ -52,6 +62,15 @@ export function SignInForm(): ReactElement {
         onSubmitEditing={() => void submitForm()}
       />
       <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
+      {isCompanySignInEnabled && (
+        <Button
+          label="Company sign-in"
+          variant="neutral"
+          icon="briefcase"
+          isDisabled={signIn.isPending}
+          onPress={() => companySignIn.mutateAsync().catch(ignoreError)}
+        />
+      )}
     </View>
   );
 }
