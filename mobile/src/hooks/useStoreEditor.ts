@@ -40,7 +40,7 @@ export function useStoreEditor(
   const { state } = runtime.localDrafts;
   const [session] = useState(() => openFormSession(runtime, storeId, store, presetValues));
   const hasUnsavedChanges = useStore(state, (drafts) => drafts.has(storeId));
-  const isAddingPhotos = useStore(state, (drafts) => drafts.get(storeId)?.isPickerOpen ?? false);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const photoPaths = useStore(
     state,
     useShallow((drafts) => {
@@ -58,7 +58,10 @@ export function useStoreEditor(
     isAddingPhotos,
     photoPaths,
     remainingPhotoCount,
-    addPhotos: (source) => session.addPhotos(source, remainingPhotoCount),
+    addPhotos(source) {
+      setIsAddingPhotos(true);
+      return session.addPhotos(source, remainingPhotoCount).finally(() => setIsAddingPhotos(false));
+    },
     removePhoto: (photoPath) => session.removePhoto(getPhotoId(photoPath)),
     async deleteStore() {
       if (store) await runtime.draftQueue.deleteStore(store);

@@ -60,6 +60,19 @@ it("is offline while the network is up and the server is down, and recovers by i
 });
 
 describe("responses out of order", () => {
+  it("does not let a slow response to an edit revive a transferred store", async () => {
+    const { app, server, storeId } = await startApp(seedOneStore);
+    const releaseResponse = server.delayResponse("PUT /stores");
+    await app.saveStore({ storeId, name: "Renamed" });
+    await advanceTime();
+    server.transferStore(storeId, server.addUser());
+    await advanceTime();
+    releaseResponse();
+    await advanceTime();
+
+    expect(app.listStores()).toEqual([]);
+  });
+
   it("does not let an older list overwrite, revive or drop a store", async () => {
     const { app, server, user, storeIds } = await startApp(seedStores(2));
     const releaseResponse = server.delayResponse("GET /stores");

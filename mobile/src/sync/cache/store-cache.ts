@@ -5,6 +5,7 @@ import type { ApiClient } from "../../api/client";
 import { queryKeys } from "../../api/query-keys";
 import type { ApiQueryOptions } from "../../api/query-options";
 import { fetchStore } from "../../api/stores";
+import { ignoreError } from "../../lib/tasks";
 import { FAILED_QUERY_REFETCH_INTERVAL_MS } from "../query-client";
 import type { QueryPersistence } from "./query-persistence";
 import { indexStores, mergeStores, selectLatestStore, type StoreList } from "./store-list";
@@ -22,8 +23,11 @@ export interface StoreCache {
   findStore(storeId: string): StoreSummary | undefined;
   /** Fetches one store into the list and its detail query. */
   refreshStore(storeId: string): Promise<StoreDetail | null>;
-  /** Applies the server's state after an upload (null after a deletion), and persists it. */
-  applyUploadResult(storeId: string, store: StoreDetail | null): Promise<void>;
+  /**
+   * Call it before sending a queued request. The returned function applies and persists the store
+   * in the response, which is null after a deletion.
+   */
+  beginUpload(storeId: string): (store: StoreDetail | null) => Promise<void>;
   /** Makes the next list fetch skip the incremental attempt. */
   requireFullDownload(): void;
 }
@@ -47,7 +51,8 @@ function getStoreSummary({
 /**
  * `updatedAt` orders two versions of a store. An absent store has no `updatedAt`, so the response
  * with the higher sequence number decides whether a store exists. A read takes its number when it
- * is sent, and a write when it is acknowledged.
+ * is sent, and a write when it is acknowledged. The server may handle overlapping requests in
+ * either order, so a store is fetched again whenever their responses disagree.
  */
 export function createStoreCache({
   userId,
@@ -110,8 +115,11 @@ export function createStoreCache({
     listError = null;
     isFullDownloadRequired = false;
     listSequence = sequence;
+    const storeById = indexStores(list.stores);
     for (const [storeId, override] of overrides) {
+      const isContradicted = storeById.has(storeId) !== (override.ownStore !== null);
       if (override.sequence < sequence) overrides.delete(storeId);
+      else if (isContradicted) refreshStore(storeId).catch(ignoreError);
     }
     return list;
   }
@@ -132,13 +140,21 @@ export function createStoreCache({
     persistence.deleteQuery(queryKey);
   }
 
-  /** Returns false if a later response contradicts `store`. */
-  function applyStore(storeId: string, store: StoreDetail | null, sequence: number): boolean {
+  /** Returns false if the response to a request sent after `sentSequence` contradicts `store`. */
+  function applyStore(
+    storeId: string,
+    store: StoreDetail | null,
+    sentSequence: number,
+    sequence = sentSequence,
+  ): boolean {
     const ownStore = store?.ownerId === userId ? getStoreSummary(store) : null;
     const override = overrides.get(storeId);
     const latestSequence = override?.sequence ?? listSequence;
     const isListed = Boolean(override ? override.ownStore : findListedStore(storeId));
-    if (sequence < latestSequence && (isListed ? !ownStore : (ownStore ?? override))) return false;
+    const isContradicted =
+      isListed !== (ownStore !== null) ||
+      (override !== undefined && !getDetail(storeId) !== !store);
+    if (sentSequence < latestSequence && isContradicted) return false;
 
     overrides.set(storeId, { sequence: Math.max(sequence, latestSequence), ownStore });
     // Setting the list runs mergeList, which applies the override.
@@ -150,9 +166,7 @@ export function createStoreCache({
   async function refreshStore(storeId: string): Promise<StoreDetail | null> {
     const sequence = ++lastSequence;
     const store = await fetchStore(apiClient, storeId);
-    if (applyStore(storeId, store, sequence)) return store;
-    const laterDetail = overrides.has(storeId) ? getDetail(storeId) : undefined;
-    return laterDetail === undefined ? refreshStore(storeId) : laterDetail;
+    return applyStore(storeId, store, sequence) ? store : refreshStore(storeId);
   }
 
   return {
@@ -160,10 +174,13 @@ export function createStoreCache({
     getDetailQueryOptions,
     refreshStore,
     findStore: (storeId) => findListedStore(storeId) ?? getDetail(storeId) ?? undefined,
-    applyUploadResult(storeId, store) {
-      applyStore(storeId, store, ++lastSequence);
-      if (store) markStoreSaved(queryClient, store);
-      return persistence.flushWrites();
+    beginUpload(storeId) {
+      const sequence = ++lastSequence;
+      return async (store) => {
+        if (!applyStore(storeId, store, sequence, ++lastSequence)) await refreshStore(storeId);
+        if (store) markStoreSaved(queryClient, store);
+        await persistence.flushWrites();
+      };
     },
     requireFullDownload() {
       isFullDownloadRequired = true;

@@ -57,8 +57,9 @@ export async function sendDraftRequest(
   request: DraftRequest,
 ): Promise<RequestResult> {
   const { storeCache } = options;
+  const applyResponse = storeCache.beginUpload(storeId);
   const { failureCode, store } = await callApi(options, storeId, request).catch(convertRefusal);
   if (failureCode) return { failureCode, store: await storeCache.refreshStore(storeId) };
-  if (store !== undefined) await storeCache.applyUploadResult(storeId, store);
+  if (store !== undefined) await applyResponse(store);
   return { store };
 }
