@@ -7,6 +7,7 @@ export const queryKeys = {
   storeMarks: ["storeMarks"],
   storeDetails: ["storeDetails"],
   applications: ["applications"],
+  applicationOutcomes: ["applicationOutcomes"],
   approvals: ["approvals"],
   teamStores: ["teamStores"],
   teamMembers: ["teamMembers"],

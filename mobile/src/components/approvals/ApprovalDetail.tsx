@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useApproval } from "../../hooks/useApproval";
+import { useProfile } from "../../hooks/useProfile";
+import { QueryState } from "../ui/QueryState";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { ScrollScreen } from "../ui/ScrollScreen";
+import { ApplicationReview } from "./ApplicationReview";
+import { DecisionBar } from "./DecisionBar";
+import { NextApplicationBar } from "./NextApplicationBar";
+import { OutcomeNotice } from "./OutcomeNotice";
+
+export function ApprovalDetail({ applicationId }: { applicationId: string }): ReactElement {
+  const userId = useProfile().id;
+  const query = useApproval(applicationId);
+  const { application, outcome } = query.data ?? {};
+  const header = (
+    <>
+      <ScreenHeader title="Application" />
+      {outcome && outcome.approverId !== userId && <OutcomeNotice outcome={outcome} />}
+    </>
+  );
+  const footer = application ? (
+    <DecisionBar application={application} />
+  ) : (
+    outcome && <NextApplicationBar />
+  );
+  return (
+    <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {() => application && <ApplicationReview application={application} />}
+      </QueryState>
+    </ScrollScreen>
+  );
+}

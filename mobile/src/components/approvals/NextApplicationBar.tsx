@@ -1,0 +1,24 @@
+import type { Application } from "@awning/contract";
+import type { ReactElement } from "react";
+import { useOpenNextApplication } from "../../hooks/useOpenNextApplication";
+import { useProfile } from "../../hooks/useProfile";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+
+/** Replaces the decision buttons of a closed application. */
+export function NextApplicationBar({ application }: { application?: Application }): ReactElement {
+  const openNextApplication = useOpenNextApplication(application);
+  const hasPendingApplications = useProfile().pendingApprovalCount > 0;
+  return (
+    <DoubleTapGuard>
+      <ActionBar>
+        <Button
+          variant="neutral"
+          label={hasPendingApplications ? "Next pending application" : "Back to Approvals"}
+          onPress={openNextApplication}
+        />
+      </ActionBar>
+    </DoubleTapGuard>
+  );
+}
