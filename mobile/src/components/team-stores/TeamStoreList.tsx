@@ -1,0 +1,63 @@
+import type { StoreSummary } from "@awning/contract";
+import { type ReactElement, useLayoutEffect, useRef } from "react";
+import type { TeamStoreCriteria } from "../../api/team";
+import { useTeamStores } from "../../hooks/useTeamStores";
+import { loadNextPage } from "../../lib/pagination";
+import { openStore } from "../../lib/store-navigation";
+import { StoreRow } from "../store-list/StoreRow";
+import { CardList, type CardListRef } from "../ui/CardList";
+import { NextPageButton } from "../ui/NextPageButton";
+import { QueryState } from "../ui/QueryState";
+import { SkeletonRows } from "../ui/SkeletonRows";
+
+interface TeamStoreListProps {
+  criteria: TeamStoreCriteria;
+  /** Undefined outside selection mode. */
+  selectedStores: StoreSummary[] | undefined;
+  onToggle: (store: StoreSummary) => void;
+  emptyState: ReactElement;
+}
+
+export function TeamStoreList({
+  criteria,
+  selectedStores,
+  onToggle,
+  emptyState,
+}: TeamStoreListProps): ReactElement {
+  const { query, stores, refreshStores } = useTeamStores(criteria);
+  const listRef = useRef<CardListRef<StoreSummary>>(null);
+  const criteriaKey = JSON.stringify(criteria);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteriaKey]);
+
+  function renderRow(store: StoreSummary): ReactElement {
+    const toggleStore = (): void => onToggle(store);
+    return (
+      <StoreRow
+        store={store}
+        isOwnerShown
+        isChecked={selectedStores?.some(({ id }) => id === store.id)}
+        onPress={selectedStores ? toggleStore : openStore}
+        onLongPress={toggleStore}
+      />
+    );
+  }
+
+  return (
+    <QueryState query={query} isEmpty={(items) => items.length === 0}>
+      {() => (
+        <CardList
+          ref={listRef}
+          sections={[{ items: stores }]}
+          getKey={({ id }) => id}
+          renderRow={renderRow}
+          onRefresh={refreshStores}
+          onEndReached={() => void loadNextPage(query)}
+          ListFooterComponent={<NextPageButton query={query} />}
+          ListEmptyComponent={query.isPlaceholderData ? <SkeletonRows /> : emptyState}
+        />
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,101 @@
+import { MAX_SEARCH_QUERY_LENGTH, MAX_TRANSFER_STORE_COUNT, normalizeText } from "@awning/contract";
+import { type ReactElement, useState } from "react";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useStoreSelection } from "../../hooks/useStoreSelection";
+import { useTeamStoreCounts } from "../../hooks/useTeamStoreCounts";
+import { EMPTY_STORE_FILTER } from "../../lib/store-filter";
+import { StatusFilterChips } from "../store-list/StatusFilterChips";
+import { StoreFilterButton } from "../store-list/StoreFilterButton";
+import { InlineNotice } from "../ui/InlineNotice";
+import { Screen } from "../ui/Screen";
+import { ScreenBlock } from "../ui/ScreenBlock";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { SearchField } from "../ui/SearchField";
+import { TextButton } from "../ui/TextButton";
+import { MemberSelector } from "./MemberSelector";
+import { TeamStoreList } from "./TeamStoreList";
+import { TeamStoresEmptyState } from "./TeamStoresEmptyState";
+import { TransferBar } from "./TransferBar";
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+function createSearchQuery(searchText: string): string {
+  return Array.from(normalizeText(searchText)).slice(0, MAX_SEARCH_QUERY_LENGTH).join("");
+}
+
+export function TeamStores(): ReactElement {
+  const isOnline = useIsOnline();
+  const [ownerId, setOwnerId] = useState("");
+  const [searchText, setSearchText] = useState("");
+  const [filter, setFilter] = useState(EMPTY_STORE_FILTER);
+  const criteria = {
+    ownerId,
+    q: useDebouncedValue(createSearchQuery(searchText), SEARCH_DEBOUNCE_MS),
+    status: filter.storeStatuses,
+    application: filter.applicationStatuses,
+  };
+  const { counts, resultCount } = useTeamStoreCounts(criteria);
+  const filterProps = { filter, counts, onChange: setFilter };
+  const { selection, resetSelection, endSelection, toggleStore, selectAllStores } =
+    useStoreSelection();
+
+  function clearFilters(): void {
+    setSearchText("");
+    setFilter(EMPTY_STORE_FILTER);
+  }
+
+  const actions = (
+    <>
+      {selection ? (
+        <TextButton
+          label="Select all"
+          isDisabled={!isOnline}
+          onPress={() => selectAllStores(criteria)}
+        />
+      ) : (
+        <TextButton label="Select" isDisabled={resultCount === 0} onPress={resetSelection} />
+      )}
+      <StoreFilterButton {...filterProps} resultCount={resultCount} />
+    </>
+  );
+  const header = selection ? (
+    <ScreenHeader
+      variant="close"
+      title={`${selection.stores.length} selected`}
+      actions={actions}
+      onBack={endSelection}
+    />
+  ) : (
+    <ScreenHeader title="Team Stores" actions={actions} />
+  );
+  return (
+    <Screen
+      header={header}
+      footer={selection && <TransferBar stores={selection.stores} onEndSelection={endSelection} />}
+    >
+      <ScreenBlock>
+        <MemberSelector value={ownerId} onChange={setOwnerId} />
+        <SearchField
+          label="Search team stores"
+          placeholder="Name, contact, phone or address"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <StatusFilterChips {...filterProps} />
+        {selection?.isTruncated && (
+          <InlineNotice
+            icon="info"
+            message={`Only the first ${MAX_TRANSFER_STORE_COUNT} are selected. Transfer them, then select the rest.`}
+          />
+        )}
+      </ScreenBlock>
+      <TeamStoreList
+        criteria={criteria}
+        selectedStores={selection?.stores}
+        onToggle={toggleStore}
+        emptyState={<TeamStoresEmptyState criteria={criteria} onClearFilters={clearFilters} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { StoreSummary } from "@awning/contract";
+import { hasErrorCode, NetworkError } from "../../api/api-error";
+import { getErrorMessage } from "../../api/error-messages";
+import { formatCount } from "../../lib/format-text";
+
+export const OFFLINE_TRANSFER_MESSAGE = "You need a connection to transfer.";
+
+/** Returns "2 stores from Lin Wei, 1 store from Ana Costa.", and a note on pending applications. */
+export function describeSelection(stores: StoreSummary[]): string {
+  const countByOwnerName = new Map<string, number>();
+  for (const { ownerName } of stores) {
+    countByOwnerName.set(ownerName, (countByOwnerName.get(ownerName) ?? 0) + 1);
+  }
+  const ownersText = [...countByOwnerName]
+    .map(([ownerName, storeCount]) => `${formatCount(storeCount, "store")} from ${ownerName}`)
+    .join(", ");
+  return stores.some((store) => store.latestApplication?.status === "pending")
+    ? `${ownersText}. Pending applications stay open and go to the new owner.`
+    : `${ownersText}.`;
+}
+
+export function describeSkippedStores(
+  targetName: string,
+  skippedCount: number,
+  remainingCount: number,
+): string {
+  return remainingCount === 0
+    ? `${targetName} already owns ${skippedCount === 1 ? "this store" : "these stores"}. Choose another member.`
+    : `${targetName} already owns ${skippedCount} of these, so only ${formatCount(remainingCount, "store")} will move.`;
+}
+
+export function getTransferErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) {
+    return "The server didn't confirm the transfer. It is safe to try again.";
+  }
+  if (hasErrorCode(error, "ALREADY_OWNER")) {
+    return "Nothing was transferred, because a store changed owner after you selected it.";
+  }
+  // FORBIDDEN: a leader who is also an approver still sees a pending store that left the team.
+  return hasErrorCode(error, "NOT_FOUND", "FORBIDDEN")
+    ? "Nothing was transferred, because a store was deleted or left your team. Clear the selection and choose again."
+    : getErrorMessage(error);
+}
