@@ -14,7 +14,7 @@ export const usernameSchema = createTextSchema({
 }).toLowerCase();
 
 /** Passwords are not trimmed. NFC makes composed and decomposed keyboard input hash equally. */
-function normalizePassword(password: string): string {
+export function normalizePassword(password: string): string {
   return password.normalize("NFC");
 }
 

@@ -12,6 +12,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output>
   extends
     FormFieldProps<Values, Output>,
     Omit<TextFieldProps, "value" | "onChangeText" | "onBlur" | "error" | "counter" | "ref"> {
+  /** Fields whose errors depend on this value. They are validated again when it changes. */
+  dependentNames?: FieldPath<Values>[];
   formatCounter?: (value: string) => string;
   /** Makes Return a "next" key that keeps the keyboard open. Call `form.setFocus` in it. */
   onNext?: () => void;
@@ -20,6 +22,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output>
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentNames,
   formatCounter,
   onNext,
   ...fieldProps
@@ -28,6 +31,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <Controller
       control={control}
       name={name}
+      rules={{ deps: dependentNames }}
       render={({ field, fieldState }) => {
         const value = (field.value as string | null | undefined) ?? "";
         return (
