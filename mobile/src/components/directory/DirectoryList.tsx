@@ -1,0 +1,59 @@
+import type { User } from "@awning/contract";
+import { useQuery } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { getDirectoryQueryOptions } from "../../api/directory";
+import { useApiClient } from "../../hooks/useApiClient";
+import { groupItems } from "../../lib/group-items";
+import { formatRoles } from "../../lib/role-labels";
+import type { CardListSection } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { ListRow } from "../ui/ListRow";
+import { SearchableList } from "../ui/SearchableList";
+import { UserAvatar } from "../ui/UserAvatar";
+import { PersonSheet } from "./PersonSheet";
+
+function getSearchText({ name, employeeNo, phone, email, teamName }: User): string {
+  // The domain is left out: everyone shares it, so its letters would match every person.
+  const [mailboxName] = email.split("@");
+  return [name, employeeNo, phone, mailboxName, teamName].join(" ");
+}
+
+function createTeamSections(users: User[]): CardListSection<User>[] {
+  return groupItems(users, (user) => user.teamName).map((group) => ({
+    ...group,
+    detail: group.items.length,
+  }));
+}
+
+export function DirectoryList(): ReactElement {
+  const query = useQuery(getDirectoryQueryOptions(useApiClient()));
+  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
+  const selectedUser = query.data?.items.find((user) => user.id === selectedUserId);
+  return (
+    <>
+      <SearchableList
+        query={query}
+        searchLabel="Search people"
+        searchPlaceholder="Name, team or phone"
+        getSearchText={getSearchText}
+        createSections={createTeamSections}
+        renderRow={(user) => (
+          <ListRow
+            title={user.name}
+            subtitle={formatRoles(user.roles)}
+            leading={<UserAvatar user={user} />}
+            onPress={() => setSelectedUserId(user.id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="users"
+            title="No people yet"
+            message="Colleagues appear here when your administrator adds them."
+          />
+        }
+      />
+      {selectedUser && <PersonSheet user={selectedUser} onClose={() => setSelectedUserId(null)} />}
+    </>
+  );
+}

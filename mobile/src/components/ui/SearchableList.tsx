@@ -1,0 +1,78 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { type ReactElement, useRef, useState } from "react";
+import { useSearchResults } from "../../hooks/useSearchResults";
+import { CardList, type CardListRef, type CardListSection } from "./CardList";
+import { EmptyState } from "./EmptyState";
+import { QueryState } from "./QueryState";
+import { ScreenBlock } from "./ScreenBlock";
+import { SearchField } from "./SearchField";
+
+interface SearchableListProps<Item> {
+  query: UseQueryResult<{ items: Item[] }>;
+  searchLabel: string;
+  searchPlaceholder: string;
+  /** Define it outside the component, so that it keeps its identity. */
+  getSearchText: (item: Item) => string;
+  createSections: (items: Item[], isSearching: boolean) => CardListSection<Item>[];
+  renderRow: (item: Item) => ReactElement;
+  /** Shown above the sections while the search field is empty. */
+  renderHeader?: (items: Item[]) => ReactElement;
+  emptyState: ReactElement;
+}
+
+/** Fills a `Screen` with a fully loaded list that is searched on the phone, offline too. */
+export function SearchableList<Item extends { id: string }>({
+  query,
+  searchLabel,
+  searchPlaceholder,
+  getSearchText,
+  createSections,
+  renderRow,
+  renderHeader,
+  emptyState,
+}: SearchableListProps<Item>): ReactElement {
+  const listRef = useRef<CardListRef<Item>>(null);
+  const [queryText, setQueryText] = useState("");
+  const results = useSearchResults(query.data?.items ?? [], getSearchText, queryText);
+  const isSearching = queryText.trim() !== "";
+
+  function changeQueryText(text: string): void {
+    setQueryText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const noMatchesState = (
+    <EmptyState
+      icon="search"
+      variant="neutral"
+      title="No matches"
+      message="Check the spelling or try fewer words."
+      action={{ label: "Show all", onPress: () => changeQueryText("") }}
+    />
+  );
+  return (
+    <>
+      <ScreenBlock>
+        <SearchField
+          label={searchLabel}
+          placeholder={searchPlaceholder}
+          value={queryText}
+          onChangeText={changeQueryText}
+        />
+      </ScreenBlock>
+      <QueryState query={query} isEmpty={({ items }) => items.length === 0}>
+        {({ items }) => (
+          <CardList
+            ref={listRef}
+            sections={createSections(results, isSearching)}
+            getKey={(item) => item.id}
+            renderRow={renderRow}
+            onRefresh={query.refetch}
+            ListHeaderComponent={items.length > 0 && !isSearching ? renderHeader?.(items) : null}
+            ListEmptyComponent={items.length > 0 ? noMatchesState : emptyState}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}
