@@ -91,6 +91,10 @@ export default defineConfig(
     rules: { "@typescript-eslint/explicit-function-return-type": "off" },
   },
   {
+    files: ["server/src/articles/pdf-viewer/static/*.js"],
+    languageOptions: { globals: globals.browser },
+  },
+  {
     // Jest, Babel and Expo load these files as CommonJS.
     files: ["mobile/**/*.js", "mobile/test/**/*.{ts,tsx}"],
     languageOptions: { globals: globals.jest },

@@ -6,6 +6,7 @@ export * from "./config";
 export * from "./errors";
 export * from "./metrics";
 export * from "./notifications";
+export * from "./pdf-viewer";
 export * from "./periods";
 export * from "./phone";
 export * from "./photos";

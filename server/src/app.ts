@@ -2,6 +2,7 @@ import { cors } from "hono/cors";
 import packageJson from "../package.json" with { type: "json" };
 import { outcomeRoutes } from "./applications/outcome-routes";
 import { applicationRoutes } from "./applications/routes";
+import { createPdfViewerRoutes } from "./articles/pdf-viewer/routes";
 import { articleRoutes } from "./articles/routes";
 import { createCompanySignInRoutes } from "./auth/company/routes";
 import { createAuthRoutes } from "./auth/routes";
@@ -50,6 +51,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   app.route("/", notificationRoutes);
   app.route("/", metricRoutes);
   app.route("/", articleRoutes);
+  app.route("/", createPdfViewerRoutes(allowedOrigins));
 
   app.openAPIRegistry.registerComponent("securitySchemes", SECURITY_SCHEME_NAME, {
     type: "http",
