@@ -7,6 +7,7 @@ import { runSystemTransaction } from "../../../server/src/database/transaction";
 import type { Services } from "../../../server/src/services";
 import { changeStoreStatus } from "../../../server/src/stores/status-operations";
 import { transferStores } from "../../../server/src/transfers/operations";
+import { seedArticles } from "./articles";
 import { seedStaff, type SeededStaff } from "./staff";
 import { LOOKUP_ROWS } from "./store-fields";
 import { STORE_PLANS } from "./store-plans";
@@ -68,4 +69,5 @@ export async function seedDatabaseOnce(services: Services): Promise<void> {
   });
   await seedTransfersAndStatusChanges(services, staff, stores);
   await backdateRecords(systemDatabase);
+  await seedArticles(services);
 }
