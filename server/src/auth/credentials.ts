@@ -19,12 +19,12 @@ function createInvalidCredentialsError(): ApiError {
   return new ApiError("INVALID_CREDENTIALS", "username or password is incorrect");
 }
 
-/** Checks a password, applies the lockout rule and returns the account's id. */
-export async function verifyCredentials(
+/** Checks a password and applies the lockout rule. Returns the hash that the password matched. */
+export async function authenticateAccount(
   systemDatabase: Database,
   table: "users" | "administrators",
   { username, password }: LoginRequest,
-): Promise<string> {
+): Promise<{ id: string; passwordHash: string }> {
   const account = await systemDatabase
     .selectFrom(table)
     .select(["id", "password_hash"])
@@ -51,5 +51,12 @@ export async function verifyCredentials(
   if (!isCorrect || updatedAccount.password_hash !== account.password_hash) {
     throw createInvalidCredentialsError();
   }
-  return account.id;
+  return { id: account.id, passwordHash: account.password_hash };
+}
+
+/** Like `authenticateAccount`, but returns only the account's id. */
+export async function verifyCredentials(
+  ...parameters: Parameters<typeof authenticateAccount>
+): Promise<string> {
+  return (await authenticateAccount(...parameters)).id;
 }

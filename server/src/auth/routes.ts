@@ -20,7 +20,6 @@ import { changePassword, revokeSession, signInWithPassword } from "./sessions";
 /** A function, unlike other routers, because each server has its own rate limit counters. */
 export function createAuthRoutes(): Router {
   const routes = createRouter();
-  const limitFailedAttempts = createSignInRateLimiter();
 
   routes.openapi(
     definePublicRoute({
@@ -38,7 +37,7 @@ export function createAuthRoutes(): Router {
       method: "post",
       path: "/auth/login",
       summary: "Sign in with a username and password",
-      middleware: limitFailedAttempts,
+      middleware: createSignInRateLimiter(),
       request: { body: describeJsonBody(loginRequestSchema) },
       responses: { 200: describeJsonResponse(loginResponseSchema, "A new session") },
     }),
@@ -54,7 +53,7 @@ export function createAuthRoutes(): Router {
       method: "post",
       path: "/auth/password",
       summary: "Change the password and revoke the user's other sessions",
-      middleware: limitFailedAttempts,
+      middleware: createSignInRateLimiter(),
       request: { body: describeJsonBody(changePasswordRequestSchema) },
       responses: { 204: { description: "Changed" } },
     }),

@@ -5,28 +5,38 @@ import { generateToken, hashToken } from "../database/tokens";
 import { runSystemTransaction, type TransactionContext } from "../database/transaction";
 import { ApiError } from "../http/api-error";
 import type { Services } from "../services";
-import { UNLOCKED_ACCOUNT_VALUES, verifyCredentials } from "./credentials";
+import { authenticateAccount, UNLOCKED_ACCOUNT_VALUES } from "./credentials";
 import { hashPassword } from "./passwords";
 import { getProfile } from "./profile-query";
 
-/** Starts a session for an authenticated user. Throws ACCOUNT_DEACTIVATED if they are inactive. */
-export async function createSession(services: Services, userId: string): Promise<LoginResponse> {
+/**
+ * Starts a session for an authenticated user. Fails if the user is deactivated, or if their
+ * password was replaced after the caller checked it against `verifiedPasswordHash`.
+ */
+export async function createSession(
+  services: Services,
+  userId: string,
+  verifiedPasswordHash?: string,
+): Promise<LoginResponse> {
   const token = generateToken();
   const tokenHash = hashToken(token);
-  const { numInsertedOrUpdatedRows } = await services.systemDatabase
-    .insertInto("sessions")
-    .columns(["token_hash", "user_id"])
-    .expression((builder) =>
-      builder
-        .selectFrom("users")
-        .select([builder.val(tokenHash).as("token_hash"), "id"])
-        .where("id", "=", userId)
-        .where("active", "=", true),
-    )
-    .executeTakeFirst();
-  if (!numInsertedOrUpdatedRows) {
-    throw new ApiError("ACCOUNT_DEACTIVATED", `userId ${userId} is deactivated`);
-  }
+  await runSystemTransaction(services, async ({ transaction }) => {
+    // With this lock, a concurrent password change is either seen here or revokes the new session.
+    const user = await transaction
+      .selectFrom("users")
+      .select(["active", "password_hash"])
+      .where("id", "=", userId)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    if (verifiedPasswordHash && verifiedPasswordHash !== user.password_hash) {
+      throw new ApiError("INVALID_CREDENTIALS", "password was replaced during sign-in");
+    }
+    if (!user.active) throw new ApiError("ACCOUNT_DEACTIVATED", `userId ${userId} is deactivated`);
+    await transaction
+      .insertInto("sessions")
+      .values({ token_hash: tokenHash, user_id: userId })
+      .execute();
+  });
   return { token, user: await getProfile(new Session(services, tokenHash)) };
 }
 
@@ -34,8 +44,8 @@ export async function signInWithPassword(
   services: Services,
   request: LoginRequest,
 ): Promise<LoginResponse> {
-  const userId = await verifyCredentials(services.systemDatabase, "users", request);
-  return createSession(services, userId);
+  const user = await authenticateAccount(services.systemDatabase, "users", request);
+  return createSession(services, user.id, user.passwordHash);
 }
 
 export async function revokeSession(session: Session): Promise<void> {
