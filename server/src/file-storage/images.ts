@@ -3,7 +3,8 @@ import sharp from "sharp";
 import { ApiError } from "../http/api-error";
 
 const MAX_PIXEL_COUNT = 120_000_000;
-const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
+/** The first 12 bytes of a JPEG, PNG or WebP file, in hexadecimal. */
+const ACCEPTED_SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const JPEG_QUALITY = 85;
 
 // Each image is processed once, so libvips's operation cache would only retain memory.
@@ -19,15 +20,18 @@ export async function convertImage(content: Uint8Array, maxDimension: number): P
     const message = `file size ${content.length} exceeds MAX_PHOTO_BYTES ${MAX_PHOTO_BYTES}`;
     throw new ApiError("PAYLOAD_TOO_LARGE", message);
   }
-  if (content.length === 0) throwUnsupportedImage();
+  // Checked first, because reading the metadata of an SVG, TIFF or HEIF file runs its parser.
+  const signature = Buffer.from(content.subarray(0, 12)).toString("hex");
+  if (!ACCEPTED_SIGNATURE_PATTERN.test(signature)) throwUnsupportedImage();
   // Phone cameras write JPEGs with harmless decoder warnings, which the default `failOn` refuses.
   const image = sharp(content, { failOn: "error", limitInputPixels: false, autoOrient: true });
-  const { format, width, height } = await image.metadata().catch(throwUnsupportedImage);
-  if (!ACCEPTED_FORMATS.includes(format)) throwUnsupportedImage();
+  const { space, width, height } = await image.metadata().catch(throwUnsupportedImage);
   if (width * height > MAX_PIXEL_COUNT) {
     const message = `image size ${width}x${height} exceeds MAX_PIXEL_COUNT ${MAX_PIXEL_COUNT}`;
     throw new ApiError("PAYLOAD_TOO_LARGE", message);
   }
+  // sharp applies a greyscale ICC profile only to 8-bit samples.
+  if (space === "grey16") image.pipelineColourspace("b-w");
   return image
     .resize(maxDimension, maxDimension, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "#ffffff" })
