@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { getModificationError, pickStoreFields, type Application } from "@awning/contract";
+import { sql } from "kysely";
 import type { Session } from "../database/session";
+import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
-import { ApiError } from "../http/api-error";
+import { ApiError, createNotFoundError } from "../http/api-error";
 import { assertStoreRule, lockOwnStore } from "../stores/locking";
 import { APPLICATION_COLUMNS } from "../stores/selections";
 import { findApplication, getApplication } from "./queries";
@@ -45,12 +47,25 @@ export function submitApplication(
   });
 }
 
+/** An approver can read an application whose store is hidden, and must get 403 for it, not 404. */
+async function getOwnStoreId(database: Database, applicationId: string): Promise<string> {
+  const application = await database
+    .selectFrom("applications")
+    .select(["store_id as storeId", sql<boolean>`is_store_owner(store_id)`.as("isOwner")])
+    .where("id", "=", applicationId)
+    .executeTakeFirst();
+  if (!application) throw createNotFoundError(`applicationId ${applicationId}`);
+  if (!application.isOwner) {
+    throw new ApiError("FORBIDDEN", `The user does not own storeId ${application.storeId}`);
+  }
+  return application.storeId;
+}
+
 export function withdrawApplication(session: Session, applicationId: string): Promise<Application> {
   return session.runTransaction(async (context) => {
     const { transaction } = context;
-    const { storeId } = await getApplication(transaction, applicationId);
-    const store = await lockOwnStore(context, storeId);
-    // Read again: a decision may have committed before the lock was acquired.
+    const store = await lockOwnStore(context, await getOwnStoreId(transaction, applicationId));
+    // Read under the lock: a decision may have committed before it was acquired.
     const currentApplication = await getApplication(transaction, applicationId);
     if (currentApplication.status === "withdrawn") return currentApplication;
     assertApplicationPending(applicationId, currentApplication);

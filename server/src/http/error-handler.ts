@@ -1,17 +1,19 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from "@awning/contract";
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
-import { ApiError } from "./api-error";
+import { ApiError, createValidationError } from "./api-error";
 import type { HttpEnvironment } from "./environment";
 
 const ERROR_CODE_BY_HTTP_STATUS: Partial<Record<number, ErrorCode>> = {
-  400: "VALIDATION_FAILED",
   403: "FORBIDDEN",
   415: "UNSUPPORTED_MEDIA_TYPE",
 };
 
 export function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof HTTPException && error.status === 400) {
+    return createValidationError({ body: error.message });
+  }
   const code = error instanceof HTTPException && ERROR_CODE_BY_HTTP_STATUS[error.status];
   return code
     ? new ApiError(code, error.message)
