@@ -51,7 +51,10 @@ it("takes a store from creation through return, transfer and approval", async ()
     (await salesperson.api.get("/notifications")).body,
   );
   expect(notifications.items.map(({ type }) => type)).toEqual(["transferred", "returned"]);
-  const metrics = metricsSchema.parse((await leader.api.get("/metrics?period=month")).body);
+  const date = new Date(store.latestApplication.decidedAt).toLocaleDateString("sv", {
+    timeZone: server.services.settings.companyTimeZone,
+  });
+  const metrics = metricsSchema.parse((await leader.api.get(`/metrics?date=${date}`)).body);
   expect(metrics.ranking[0]).toMatchObject({ userId: teammate.id, rank: 1, approvals: 1 });
   expect((await server.api.get("/openapi.json")).body.paths).toHaveProperty(["/stores/{id}"]);
 });

@@ -12,12 +12,12 @@ export const DEFAULT_STORE_FIELDS = {
 };
 
 /**
- * `get`, `post`, `put`, `delete` and `uploadPhoto` return `{ status, headers, body }` for any
- * status. The other methods arrange state: they return the body, and throw unless it is a 2xx.
+ * The methods up to `postDecision` return `{ status, headers, body }` for any status. The others
+ * arrange state: they return the body, and throw unless it is a 2xx. A `Blob` is sent unchanged.
  */
-export function createApiClient(baseUrl: string, token?: string) {
+export function createApiClient(baseUrl: string, token?: string, headers = {}) {
   async function sendRequest(method: string, path: string, body?: unknown) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(baseUrl + path, {
       method,
       redirect: "manual",
@@ -26,6 +26,7 @@ export function createApiClient(baseUrl: string, token?: string) {
         connection: "close",
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { "content-type": "application/json" }),
+        ...headers,
       },
       body: isJson ? JSON.stringify(body) : body,
     });
@@ -45,6 +46,7 @@ export function createApiClient(baseUrl: string, token?: string) {
   }
 
   const client = {
+    sendRequest,
     get: (path: string) => sendRequest("GET", path),
     post: (path: string, body?: unknown) => sendRequest("POST", path, body),
     put: (path: string, body: unknown) => sendRequest("PUT", path, body),
@@ -55,6 +57,8 @@ export function createApiClient(baseUrl: string, token?: string) {
       form.set("file", new Blob([content ?? (await createImage())]), "photo.jpg");
       return sendRequest("POST", `/stores/${storeId}/photos`, form);
     },
+    postDecision: ({ id, version }, request = {}) =>
+      client.post(`/applications/${id}/decision`, { decision: "approved", version, ...request }),
     getStore: (storeId: string) => getSuccessBody(client.get(`/stores/${storeId}`)),
     createStore: (fields = {}) =>
       getSuccessBody(
@@ -70,10 +74,10 @@ export function createApiClient(baseUrl: string, token?: string) {
       client.submitStore((await client.createStore(fields)).id),
     withdrawApplication: ({ id }) => getSuccessBody(client.post(`/applications/${id}/withdraw`)),
     decideApplication: (
-      { id, version },
+      application,
       decision: string,
       reason = decision === "approved" ? undefined : "Licence photo is blurred.",
-    ) => getSuccessBody(client.post(`/applications/${id}/decision`, { decision, reason, version })),
+    ) => getSuccessBody(client.postDecision(application, { decision, reason })),
     transferStores: (storeIds: string[], toUserId: string, reason?: string) =>
       getSuccessBody(client.post("/transfers", { storeIds, toUserId, reason })),
   };

@@ -26,6 +26,20 @@ export async function listItems(user, path: string) {
   return (await user.api.get(path)).body.items;
 }
 
+export async function listIds(user, path: string) {
+  return getIds(await listItems(user, path));
+}
+
+/** Returns the recipient of each notification about the application, in id order. */
+export async function listRecipientIds(server, applicationId: string) {
+  const text = "select user_id as id from notifications where application_id = $1 order by 1";
+  return getIds(await queryRows(server.database, text, applicationId));
+}
+
+export function runConcurrently(taskCount: number, runTask: (index: number) => Promise<unknown>) {
+  return Promise.all(Array.from({ length: taskCount }, (_, index) => runTask(index)));
+}
+
 export function deactivateUser(server, user) {
   return queryRows(server.database, "update users set active = false where id = $1", user.id);
 }
@@ -70,11 +84,10 @@ export async function listUploadedFileNames(server) {
 
 /** Returns every row of every table, and the names of the uploaded files. */
 export async function readServerState(server) {
-  const state = { files: await listUploadedFileNames(server) };
   const tableQuery = "select tablename from pg_tables where schemaname = 'public'";
-  for (const { tablename } of await queryRows(server.database, tableQuery)) {
-    const rowQuery = `select table_row::text from ${tablename} table_row order by 1`;
-    state[tablename] = await queryRows(server.database, rowQuery);
-  }
-  return state;
+  const columns = (await queryRows(server.database, tableQuery)).map(
+    ({ tablename: table }) => `array(select ${table}::text from ${table} order by 1) as ${table}`,
+  );
+  const [rowsByTable] = await queryRows(server.database, `select ${columns}`);
+  return { ...rowsByTable, files: await listUploadedFileNames(server) };
 }

@@ -19,6 +19,7 @@ export async function startTestServer({
     return {
       url,
       services,
+      variables: environment.variables,
       /** Kysely without row-level security. */
       database: services.systemDatabase,
       /** A client without a token. */
