@@ -9,6 +9,7 @@ import { useLiveStoreChanges } from "./useLiveStoreChanges";
 import { useLocalDrafts } from "./useLocalDrafts";
 import { useNow } from "./useNow";
 import { useOwnStores } from "./useOwnStores";
+import { useSearchIndexing } from "./useSearchIndexing";
 import { useStableOrder } from "./useStableOrder";
 import type { StoreCriteria } from "./useStoreCriteria";
 import { useTabEntryCount } from "./useTabEntryCount";
@@ -55,6 +56,7 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
   const nowMs = useNow();
   const entryCount = useTabEntryCount();
   const [refreshCount, setRefreshCount] = useState(0);
+  useSearchIndexing(allStores);
 
   const sortedStores = useMemo(() => sortStores(allStores, sortOrder), [allStores, sortOrder]);
   const matchesQuery = useMemo(() => createSearchPredicate(query), [query]);

@@ -12,3 +12,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** Replaces line breaks and runs of spaces with one space, for a truncated preview. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ");
+}

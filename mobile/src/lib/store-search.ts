@@ -22,6 +22,13 @@ function getSearchText(fields: StoreFields): string {
   return searchText;
 }
 
+/** Caches the search text of at most `maxCount` further stores, and returns their number. */
+export function cacheSearchTexts(stores: readonly StoreFields[], maxCount: number): number {
+  const batch = stores.filter((store) => !searchTextByFields.has(store)).slice(0, maxCount);
+  batch.forEach(getSearchText);
+  return batch.length;
+}
+
 export function createSearchPredicate(query: string): (fields: StoreFields) => boolean {
   const searchQuery = parseSearchQuery(query);
   if (searchQuery.words.length === 0) return () => true;

@@ -5,6 +5,7 @@ import { useProfile } from "../../hooks/useProfile";
 import { Button } from "../ui/Button";
 import { SummaryCard } from "../ui/SummaryCard";
 import { HomeTiles } from "./HomeTiles";
+import { OldestApplications } from "./OldestApplications";
 import { SummaryFigure } from "./SummaryFigure";
 
 function openApprovalQueue(): void {
@@ -38,6 +39,7 @@ export function ApproverHome(): ReactElement {
         />
       )}
       <HomeTiles />
+      <OldestApplications />
     </>
   );
 }

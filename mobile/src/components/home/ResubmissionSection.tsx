@@ -1,17 +1,18 @@
 import { getLatestApplicationStatus, requiresResubmission } from "@awning/contract";
 import { memo, type ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
+import { collapseWhitespace } from "../../lib/format-text";
 import { openMyStores, openStore } from "../../lib/store-navigation";
 import { sortStores } from "../../lib/store-sort";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { getSyncNote } from "../store-list/store-note";
 import { UNSEEN_CHANGE_LABEL } from "../store-list/StoreRow";
 import { Avatar } from "../ui/Avatar";
-import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { Section } from "../ui/Section";
 import { ApplicationStatusChip } from "../ui/StatusChip";
+import { NoTasksRow } from "./NoTasksRow";
 
 const MAX_ROW_COUNT = 5;
 
@@ -24,7 +25,7 @@ const ResubmissionRow = memo(function ResubmissionRow({
   return (
     <ListRow
       title={store.name}
-      subtitle={store.latestApplication?.reason}
+      subtitle={collapseWhitespace(store.latestApplication?.reason ?? "")}
       note={note?.text}
       noteColor={note?.color}
       leading={<Avatar id={store.id} name={store.name} imagePath={store.coverPhotoPath} />}
@@ -56,11 +57,7 @@ export function ResubmissionSection({ stores }: { stores: StoreListItem[] }): Re
           />
         )}
         {matches.length === 0 && (
-          <ListRow
-            title="Nothing to fix"
-            subtitle="Returned and rejected stores appear here."
-            leading={<IconTile icon="check" variant="success" />}
-          />
+          <NoTasksRow title="Nothing to fix" subtitle="Returned and rejected stores appear here." />
         )}
       </RowGroup>
     </Section>

@@ -28,7 +28,7 @@ export function SalesSummary({
           variant="headline"
           label="Waiting for approval"
           count={counts?.countByApplicationStatus.pending}
-          suffix={`of ${formatCount(stores.length, "store")}`}
+          suffix={stores.length > 0 ? `of ${formatCount(stores.length, "store")}` : "stores"}
           onPress={() => openMyStores("pending")}
         />
         <SummaryFigure

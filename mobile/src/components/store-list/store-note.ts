@@ -1,7 +1,10 @@
-import { getWaitingHours, isOverdue, isStoreReadOnly } from "@awning/contract";
-import { formatHours } from "../../lib/format-date";
-import { formatCount, joinDetails } from "../../lib/format-text";
-import { APPLICATION_STATUS_VARIANTS, STORE_STATUS_VARIANTS } from "../../lib/status-labels";
+import { isOverdue, isStoreReadOnly } from "@awning/contract";
+import { collapseWhitespace, formatCount } from "../../lib/format-text";
+import {
+  APPLICATION_STATUS_VARIANTS,
+  formatWaitingTime,
+  STORE_STATUS_VARIANTS,
+} from "../../lib/status-labels";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import type { StoreSyncState } from "../../sync/drafts/sync-state";
 import type { ForegroundColor } from "../../theme/colors";
@@ -31,7 +34,7 @@ export function getSyncNote(state: StoreSyncState): StoreNote {
 }
 
 function getReasonNote(reason: string | null, color: ForegroundColor): StoreNote | null {
-  return reason ? { text: reason.replace(/\s+/g, " "), color } : null;
+  return reason ? { text: collapseWhitespace(reason), color } : null;
 }
 
 /** Returns a row's third line: the upload state, else the reason for a status, else the wait. */
@@ -45,12 +48,11 @@ export function getStoreNote(store: StoreListItem, nowMs: number): StoreNote | n
     case "returned":
     case "rejected":
       return getReasonNote(application.reason, APPLICATION_STATUS_VARIANTS[application.status]);
-    case "pending": {
-      const waitingText = `Waiting ${formatHours(getWaitingHours(application.submittedAt, nowMs))}`;
-      return isOverdue(application.submittedAt, nowMs)
-        ? { text: joinDetails(waitingText, "overdue"), color: "error" }
-        : { text: waitingText, color: "secondary" };
-    }
+    case "pending":
+      return {
+        text: formatWaitingTime(application.submittedAt, nowMs),
+        color: isOverdue(application.submittedAt, nowMs) ? "error" : "secondary",
+      };
     default:
       return null;
   }

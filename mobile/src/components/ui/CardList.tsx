@@ -77,6 +77,8 @@ export function CardList<Item>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       refreshControl={refreshControl}
+      // The default on phones. The browser's is 500, which renders more rows per keystroke.
+      drawDistance={250}
       // By default the list anchors to a visible row, which hides rows that a filter adds above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SIZES.gutter, paddingBottom: insets.bottom }}
