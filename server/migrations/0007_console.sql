@@ -5,3 +5,7 @@ CREATE TABLE administrator_sessions (
 );
 
 ALTER TABLE administrator_sessions ENABLE ROW LEVEL SECURITY;
+
+-- Names that differ only in case would be indistinguishable in the app's pickers.
+CREATE UNIQUE INDEX teams_lower_name_key ON teams (lower(name));
+CREATE UNIQUE INDEX lookup_values_lower_name_key ON lookup_values (kind, lower(name));
