@@ -1,5 +1,6 @@
 import { cors } from "hono/cors";
 import packageJson from "../package.json" with { type: "json" };
+import { createAdminRoutes } from "./admin/routes";
 import { outcomeRoutes } from "./applications/outcome-routes";
 import { applicationRoutes } from "./applications/routes";
 import { createPdfViewerRoutes } from "./articles/pdf-viewer/routes";
@@ -52,6 +53,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   app.route("/", metricRoutes);
   app.route("/", articleRoutes);
   app.route("/", createPdfViewerRoutes(allowedOrigins));
+  app.route("/admin", createAdminRoutes(services.settings));
 
   app.openAPIRegistry.registerComponent("securitySchemes", SECURITY_SCHEME_NAME, {
     type: "http",

@@ -1,0 +1,25 @@
+import type { Context } from "hono";
+import type { HttpEnvironment } from "../http/environment";
+import type { Administrator } from "./administrators";
+
+/** The result of an action, shown once on the page that it redirects to. */
+export interface Notice {
+  message: string;
+  credentials?: { username: string; password: string };
+}
+
+export interface RejectedForm {
+  values: Record<string, unknown>;
+  errors: Record<string, string>;
+}
+
+export type AdminEnvironment = HttpEnvironment & {
+  Variables: {
+    /** Set by `requireAdministrator`. */
+    administrator: Administrator;
+    notice?: Notice;
+    rejectedForm?: RejectedForm;
+  };
+};
+
+export type AdminContext = Context<AdminEnvironment>;

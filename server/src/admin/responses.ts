@@ -1,0 +1,19 @@
+import type { JSX } from "hono/jsx/jsx-runtime";
+import { consumeNotice, saveNotice } from "./cookies";
+import type { AdminContext, Notice } from "./environment";
+
+export async function renderPage(context: AdminContext, page: JSX.Element): Promise<Response> {
+  context.set("notice", await consumeNotice(context));
+  return context.render(page);
+}
+
+/** Ends an action with a redirect, so that reloading the result does not repeat the action. */
+export async function redirectWithNotice(
+  context: AdminContext,
+  path: string,
+  message: string,
+  credentials?: Notice["credentials"],
+): Promise<Response> {
+  await saveNotice(context, { message, credentials });
+  return context.redirect(path, 303);
+}
