@@ -1,22 +1,28 @@
 import type { ReactElement } from "react";
 import { useApproval } from "../../hooks/useApproval";
+import { useNow } from "../../hooks/useNow";
 import { useProfile } from "../../hooks/useProfile";
+import { EmptyState } from "../ui/EmptyState";
 import { QueryState } from "../ui/QueryState";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollScreen } from "../ui/ScrollScreen";
 import { ApplicationReview } from "./ApplicationReview";
+import { describeOutcome } from "./decision-text";
 import { DecisionBar } from "./DecisionBar";
 import { NextApplicationBar } from "./NextApplicationBar";
 import { OutcomeNotice } from "./OutcomeNotice";
 
 export function ApprovalDetail({ applicationId }: { applicationId: string }): ReactElement {
   const userId = useProfile().id;
+  const nowMs = useNow();
   const query = useApproval(applicationId);
   const { application, outcome } = query.data ?? {};
   const header = (
     <>
       <ScreenHeader title="Application" />
-      {outcome && outcome.approverId !== userId && <OutcomeNotice outcome={outcome} />}
+      {application && outcome && outcome.approverId !== userId && (
+        <OutcomeNotice outcome={outcome} />
+      )}
     </>
   );
   const footer = application ? (
@@ -27,7 +33,15 @@ export function ApprovalDetail({ applicationId }: { applicationId: string }): Re
   return (
     <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
       <QueryState query={query}>
-        {() => application && <ApplicationReview application={application} />}
+        {() =>
+          application ? (
+            <ApplicationReview application={application} />
+          ) : (
+            outcome && (
+              <EmptyState icon="archive" variant="neutral" {...describeOutcome(outcome, nowMs)} />
+            )
+          )
+        }
       </QueryState>
     </ScrollScreen>
   );

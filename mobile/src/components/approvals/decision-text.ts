@@ -1,7 +1,11 @@
+import type { ApplicationOutcome } from "@awning/contract";
 import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
+import { formatDateTime } from "../../lib/format-date";
+import { joinDetails } from "../../lib/format-text";
+import { APPLICATION_STATUS_LABELS } from "../../lib/status-labels";
 
-export const ALREADY_DECIDED_MESSAGE = "Already decided by another approver";
+const ALREADY_DECIDED_MESSAGE = "Already decided by another approver";
 export const OFFLINE_DECISION_MESSAGE = "You need a connection to decide.";
 
 export function getDecisionErrorMessage(error: unknown): string {
@@ -9,4 +13,19 @@ export function getDecisionErrorMessage(error: unknown): string {
   return hasErrorCode(error, "APPLICATION_ALREADY_DECIDED")
     ? ALREADY_DECIDED_MESSAGE
     : getErrorMessage(error);
+}
+
+/** Describes a withdrawal or another approver's decision. */
+export function describeOutcome(
+  { status, approverName, decidedAt }: ApplicationOutcome,
+  nowMs: number,
+): { title: string; message: string } {
+  if (!approverName || !decidedAt) {
+    return { title: "This application was withdrawn", message: "It no longer needs a decision." };
+  }
+  const decisionText = `${APPLICATION_STATUS_LABELS[status]} by ${approverName}`;
+  return {
+    title: ALREADY_DECIDED_MESSAGE,
+    message: joinDetails(decisionText, formatDateTime(decidedAt, nowMs)),
+  };
 }

@@ -1,14 +1,15 @@
 import type { StoreSummary } from "@awning/contract";
-import { type ReactElement, useLayoutEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import type { TeamStoreCriteria } from "../../api/team";
 import { useTeamStores } from "../../hooks/useTeamStores";
 import { loadNextPage } from "../../lib/pagination";
 import { openStore } from "../../lib/store-navigation";
 import { StoreRow } from "../store-list/StoreRow";
-import { CardList, type CardListRef } from "../ui/CardList";
+import { CardList } from "../ui/CardList";
 import { NextPageButton } from "../ui/NextPageButton";
 import { QueryState } from "../ui/QueryState";
 import { SkeletonRows } from "../ui/SkeletonRows";
+import { useScrollReset } from "../ui/useScrollReset";
 
 interface TeamStoreListProps {
   criteria: TeamStoreCriteria;
@@ -25,11 +26,7 @@ export function TeamStoreList({
   emptyState,
 }: TeamStoreListProps): ReactElement {
   const { query, stores, refreshStores } = useTeamStores(criteria);
-  const listRef = useRef<CardListRef<StoreSummary>>(null);
-  const criteriaKey = JSON.stringify(criteria);
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [criteriaKey]);
+  const listRef = useScrollReset<StoreSummary>(JSON.stringify(criteria));
 
   function renderRow(store: StoreSummary): ReactElement {
     const toggleStore = (): void => onToggle(store);

@@ -1,6 +1,7 @@
 import { MAX_SEARCH_QUERY_LENGTH, MAX_TRANSFER_STORE_COUNT, normalizeText } from "@awning/contract";
 import { type ReactElement, useState } from "react";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useStoreSelection } from "../../hooks/useStoreSelection";
 import { useTeamStoreCounts } from "../../hooks/useTeamStoreCounts";
@@ -26,6 +27,7 @@ function createSearchQuery(searchText: string): string {
 
 export function TeamStores(): ReactElement {
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [ownerId, setOwnerId] = useState("");
   const [searchText, setSearchText] = useState("");
   const [filter, setFilter] = useState(EMPTY_STORE_FILTER);
@@ -75,7 +77,8 @@ export function TeamStores(): ReactElement {
       footer={selection && <TransferBar stores={selection.stores} onEndSelection={endSelection} />}
     >
       <ScreenBlock>
-        <MemberSelector value={ownerId} onChange={setOwnerId} />
+        {/* With the keyboard open, a small phone would have no room left for results. */}
+        {!isKeyboardVisible && <MemberSelector value={ownerId} onChange={setOwnerId} />}
         <SearchField
           label="Search team stores"
           placeholder="Name, contact, phone or address"
