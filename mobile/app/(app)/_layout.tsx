@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
+import { BrowserStackScreen } from "../../src/components/shell/BrowserStackScreen";
 import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
 import { useReducedMotion } from "../../src/hooks/useReducedMotion";
 
@@ -12,6 +14,15 @@ export const unstable_settings = {
 /** The root layout admits only a signed-in user to the routes of this directory. */
 export default function SignedInLayout(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  if (Platform.OS === "web") {
+    return (
+      <Stack
+        // Only this presentation keeps the covered screen in the layout.
+        screenOptions={{ headerShown: false, presentation: "transparentModal" }}
+        screenLayout={({ children }) => <BrowserStackScreen>{children}</BrowserStackScreen>}
+      />
+    );
+  }
   return (
     <Stack
       screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "ios_from_right" }}

@@ -1,0 +1,16 @@
+import { useIsFocused } from "expo-router";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+/**
+ * Hides a covered screen but keeps its layout. The browser's stack would use `display: none`, under
+ * which FlashList measures every row as 0 high, renders all of them and loses its scroll offset.
+ */
+export function BrowserStackScreen({ children }: PropsWithChildren): ReactElement {
+  return <View style={useIsFocused() ? styles.visible : styles.hidden}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { flex: 1, visibility: "hidden" },
+});
