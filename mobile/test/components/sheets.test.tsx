@@ -106,7 +106,7 @@ describe("BottomSheet", () => {
   });
 });
 
-it("keeps a ConfirmationSheet open after a failure and closes it after a success", async () => {
+it("keeps a ConfirmationSheet open after a double tap or a failure, and closes it on success", async () => {
   const onConfirm = jest.fn().mockRejectedValueOnce(new Error("request failed"));
   const onClose = jest.fn();
   await renderComponent(() => (
@@ -121,6 +121,11 @@ it("keeps a ConfirmationSheet open after a failure and closes it after a success
   ));
 
   await pressButton("Delete");
+  expect(onConfirm).not.toHaveBeenCalled();
+
+  await act(() => jest.runOnlyPendingTimersAsync());
+  await pressButton("Delete");
+  expect(onConfirm).toHaveBeenCalledTimes(1);
   expect(onClose).not.toHaveBeenCalled();
 
   await pressButton("Delete");

@@ -3,6 +3,7 @@ import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 interface ConfirmationSheetProps {
   isOpen: boolean;
@@ -32,14 +33,16 @@ export function ConfirmationSheet({
   }
 
   const footer = (
-    <ButtonRow>
-      <Button variant="neutral" label={cancelLabel} onPress={onClose} />
-      <Button
-        variant={isDestructive ? "destructive" : "primary"}
-        label={confirmLabel}
-        onPress={confirmAction}
-      />
-    </ButtonRow>
+    <DoubleTapGuard>
+      <ButtonRow>
+        <Button variant="neutral" label={cancelLabel} onPress={onClose} />
+        <Button
+          variant={isDestructive ? "destructive" : "primary"}
+          label={confirmLabel}
+          onPress={confirmAction}
+        />
+      </ButtonRow>
+    </DoubleTapGuard>
   );
   return (
     <BottomSheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
