@@ -4,11 +4,13 @@ import { createStoreView, isAwaitingDeletion, type StoreView } from "../sync/dra
 import { useUserRuntime } from "../sync/sync-context";
 import { useLocalState } from "./useLocalState";
 
-interface StoreDetailResult {
+export interface StoreDetailResult {
   /** Available at once if the store is in the own-store list, in the queue or in the cache. */
   store: StoreView | null;
   /** True if the store was deleted or is no longer visible. A queued draft still gives a `store`. */
   isUnavailable: boolean;
+  /** When `store` last matched the server's, in epoch milliseconds; 0 if it never has. */
+  syncedAt: number;
   isFetching: boolean;
   error: Error | null;
   refetch: () => Promise<unknown>;
@@ -23,6 +25,7 @@ export function useStoreDetail(storeId: string): StoreDetailResult {
   const summary = list?.stores.find(({ id }) => id === storeId);
   const {
     data: detail,
+    dataUpdatedAt,
     isFetching,
     error,
     refetch,
@@ -32,5 +35,6 @@ export function useStoreDetail(storeId: string): StoreDetailResult {
     [storeId, summary, detail, localState],
   );
   const isUnavailable = (isOnServer && detail === null && !summary) || isAwaitingDeletion(draft);
-  return { store, isUnavailable, isFetching, error, refetch };
+  const syncedAt = Math.max(detail ? dataUpdatedAt : 0, (summary && list?.syncedAt) ?? 0);
+  return { store, isUnavailable, syncedAt, isFetching, error, refetch };
 }

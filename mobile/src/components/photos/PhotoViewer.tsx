@@ -64,12 +64,19 @@ function PhotoPager({
   );
   const [gestureHandlers] = useState(() => createViewerGestures(controller, viewport));
   const { pageOffset, scale, x, y } = controller.animatedValues;
+  const stripStyle = {
+    width: photoCount * viewport.width,
+    transform: [{ translateX: pageOffset }],
+  };
   const zoomStyle = { transform: [{ translateX: x }, { translateY: y }, { scale }] };
 
   function renderPage(path: string, index: number): ReactElement | null {
     if (Math.abs(index - state.index) > 1) return null;
     return (
-      <View key={path} style={[styles.page, { left: index * viewport.width }]}>
+      <View
+        key={path}
+        style={[styles.page, { left: index * viewport.width, width: viewport.width }]}
+      >
         <Animated.View style={[styles.layer, zoomStyle]}>
           <ViewerPhoto
             path={path}
@@ -88,7 +95,7 @@ function PhotoPager({
   return (
     <>
       <View collapsable={false} style={styles.surface} {...gestureHandlers}>
-        <Animated.View style={[styles.layer, { transform: [{ translateX: pageOffset }] }]}>
+        <Animated.View style={[styles.layer, stripStyle]}>
           {photoPaths.map(renderPage)}
         </Animated.View>
       </View>
@@ -112,5 +119,5 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { touchAction: "none" } }),
   },
   layer: { flex: 1, pointerEvents: "none" },
-  page: { position: "absolute", width: "100%", height: "100%", overflow: "hidden" },
+  page: { position: "absolute", height: "100%", overflow: "hidden" },
 });

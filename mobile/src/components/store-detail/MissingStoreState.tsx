@@ -1,14 +1,13 @@
+import { canOwnStores } from "@awning/contract";
 import type { ReactElement } from "react";
+import { useProfile } from "../../hooks/useProfile";
+import type { StoreDetailResult } from "../../hooks/useStoreDetail";
 import { navigateBack } from "../../lib/navigation";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";
 import { SkeletonRows } from "../ui/SkeletonRows";
 
-interface MissingStoreStateProps {
-  isUnavailable: boolean;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-}
+type MissingStoreStateProps = Pick<StoreDetailResult, "isUnavailable" | "error" | "refetch">;
 
 /** Replaces a store that is loading, failed to load or is no longer visible to the user. */
 export function MissingStoreState({
@@ -16,6 +15,9 @@ export function MissingStoreState({
   error,
   refetch,
 }: MissingStoreStateProps): ReactElement {
+  const message = canOwnStores(useProfile())
+    ? "It was transferred to someone else or deleted."
+    : "You can see a store only while its application is waiting for approval.";
   if (!isUnavailable)
     return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
   return (
@@ -23,7 +25,7 @@ export function MissingStoreState({
       icon="eye-off"
       variant="neutral"
       title="This store is no longer available"
-      message="It was transferred to someone else or deleted."
+      message={message}
       action={{ label: "Go back", onPress: navigateBack }}
     />
   );

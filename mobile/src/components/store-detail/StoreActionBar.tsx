@@ -19,7 +19,7 @@ function getDisabledReason(store: StoreView, isOnline: boolean): string | null {
   if (!isOnline) return `You need a connection to ${isPending ? "withdraw" : "submit"}.`;
   if (isPending || !store.hasQueuedDraft) return null;
   return store.syncState?.kind === "failed"
-    ? "Fix the upload problem above before you submit."
+    ? "Fix the upload problem before you submit."
     : "You can submit when the upload has finished.";
 }
 
@@ -59,7 +59,7 @@ export function StoreActionBar({
   };
 
   return (
-    <DoubleTapGuard>
+    <DoubleTapGuard key={actions.join()}>
       <ActionBar disabledReason={disabledReason}>
         {actions
           .map((action, index) => (

@@ -5,12 +5,13 @@ import {
 } from "@awning/contract";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { getErrorMessage } from "../../api/error-messages";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLocalDraft } from "../../hooks/useLocalDraft";
 import { useProfile } from "../../hooks/useProfile";
+import type { StoreDetailResult } from "../../hooks/useStoreDetail";
 import { findLatestApplication } from "../../lib/store-history";
 import type { StoreView } from "../../sync/drafts/store-view";
+import { DataAgeNote } from "../ui/DataAgeNote";
 import { DetailRow } from "../ui/DetailRow";
 import { IconButton } from "../ui/IconButton";
 import { InlineNotice } from "../ui/InlineNotice";
@@ -30,18 +31,12 @@ import { UploadFailureNotices } from "./UploadFailureNotices";
 /** The scroll offset at which the first line of the name has passed under the header. */
 const NAME_SCROLL_OFFSET = 36;
 
-interface StoreDetailViewProps {
-  store: StoreView;
-  /** True if `store` holds only the values of a draft that the server refused. */
-  isUnavailable: boolean;
-  isFetching: boolean;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-}
+type StoreDetailViewProps = StoreDetailResult & { store: StoreView };
 
 export function StoreDetailView({
   store,
   isUnavailable,
+  syncedAt,
   isFetching,
   error,
   refetch,
@@ -52,6 +47,7 @@ export function StoreDetailView({
   const hasUnfinishedEdit = useLocalDraft(store.id) !== undefined && canEdit;
   const [isNameHidden, setIsNameHidden] = useState(false);
   const changesSinceApproval = findLatestApplication(store) && getChangesSinceApproval(store);
+  const hasRefreshFailed = error !== null && isOnline && !isFetching;
   const openForm = (): void => router.navigate(`/stores/${store.id}/edit`);
 
   const header = (
@@ -86,15 +82,8 @@ export function StoreDetailView({
           </>
         )}
       </StoreIdentity>
-      {error && isOnline && !isFetching && (
-        <InlineNotice
-          variant="warning"
-          icon="alert-triangle"
-          title="Couldn't refresh this store"
-          message={getErrorMessage(error)}
-        >
-          <TextButton label="Try again" onPress={refetch} />
-        </InlineNotice>
+      {syncedAt > 0 && (hasRefreshFailed || !isOnline) && (
+        <DataAgeNote updatedAtMs={syncedAt} onRetry={hasRefreshFailed ? refetch : undefined} />
       )}
       {store.syncState?.kind === "failed" && (
         <UploadFailureNotices store={store} syncState={store.syncState} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { findLatestApplication } from "../../lib/store-history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -31,5 +32,14 @@ export function TimelineSection({
     );
   }
 
-  return <Section title="Timeline">{renderContent()}</Section>;
+  const isOutdated =
+    store.isDetailLoaded && store.latestApplication !== null && !findLatestApplication(store);
+  return (
+    <Section
+      title="Timeline"
+      detail={isOutdated && !isFetching ? "Latest entries not loaded" : undefined}
+    >
+      {renderContent()}
+    </Section>
+  );
 }
