@@ -5,7 +5,11 @@ import { createDeviceAdapters } from "@awning/mobile/src/adapters/device-adapter
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createBrowserAdapters } from "./adapters/browser-adapters";
+import { connectFakePushGateway } from "./adapters/push-connection";
 
-const adapters = Platform.OS === "web" ? createBrowserAdapters() : createDeviceAdapters();
+const adapters = {
+  ...(Platform.OS === "web" ? createBrowserAdapters() : createDeviceAdapters()),
+  pushGateway: connectFakePushGateway(),
+};
 
 registerRootComponent(() => <App adapters={adapters} />);

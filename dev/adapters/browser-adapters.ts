@@ -1,4 +1,5 @@
 import type { Adapters } from "@awning/mobile/src/adapters/adapters";
+import { createBrowserNotificationPresenter } from "./browser-notification-presenter";
 import { createBrowserPhotoStorage } from "./browser-photo-storage";
 import { createBrowserTokenStorage } from "./browser-token-storage";
 import { BrowserDocumentView } from "./BrowserDocumentView";
@@ -8,5 +9,6 @@ export function createBrowserAdapters(): Adapters {
     tokenStorage: createBrowserTokenStorage(),
     photoStorage: createBrowserPhotoStorage(),
     DocumentView: BrowserDocumentView,
+    notificationPresenter: createBrowserNotificationPresenter(),
   };
 }

@@ -1,5 +1,6 @@
 import { createServer, type AwningServer } from "../../server/src/server";
 import type { Settings } from "../../server/src/settings";
+import { createFakePushSender } from "./fake-push-sender";
 import { createLocalOidcSettings, mountLocalProvider } from "./oidc/mount-provider";
 
 /** Returns the production server with the development fakes passed in. */
@@ -8,7 +9,9 @@ export async function createDevServer(
   allowedOrigins: string[],
 ): Promise<AwningServer> {
   const oidc = settings.oidc ?? createLocalOidcSettings(settings);
-  const server = await createServer({ ...settings, oidc }, { allowedOrigins });
+  const pushSender = createFakePushSender();
+  const server = await createServer({ ...settings, oidc }, { allowedOrigins, pushSender });
+  pushSender.acceptDevices(server);
   if (!settings.oidc) mountLocalProvider(server, oidc);
   return server;
 }

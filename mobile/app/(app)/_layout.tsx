@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { BrowserStackScreen } from "../../src/components/shell/BrowserStackScreen";
 import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
+import { usePushNotifications } from "../../src/hooks/usePushNotifications";
 import { useReducedMotion } from "../../src/hooks/useReducedMotion";
 
 export const unstable_settings = {
@@ -14,6 +15,7 @@ export const unstable_settings = {
 /** The root layout admits only a signed-in user to the routes of this directory. */
 export default function SignedInLayout(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  usePushNotifications();
   if (Platform.OS === "web") {
     return (
       <Stack

@@ -1,6 +1,8 @@
 import { createContext, use } from "react";
 import type { DocumentView } from "./document-view";
+import type { NotificationPresenter } from "./notification-presenter";
 import type { PhotoStorage } from "./photo-storage";
+import type { PushGateway } from "./push-gateway";
 import type { TokenStorage } from "./token-storage";
 
 /** The platform services that an entry point passes to `<App>`. */
@@ -8,6 +10,9 @@ export interface Adapters {
   tokenStorage: TokenStorage;
   photoStorage: PhotoStorage;
   DocumentView: DocumentView;
+  notificationPresenter: NotificationPresenter;
+  /** Without it the app asks for no notification permission, and badges follow the socket alone. */
+  pushGateway?: PushGateway;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -1,5 +1,6 @@
 import type { Adapters } from "./adapters";
 import { DeviceDocumentView } from "./DeviceDocumentView";
+import { createSystemNotificationPresenter } from "./notification-presenter";
 import { createFilePhotoStorage } from "./photo-storage";
 import { createSecureTokenStorage } from "./token-storage";
 
@@ -8,5 +9,6 @@ export function createDeviceAdapters(): Adapters {
     tokenStorage: createSecureTokenStorage(),
     photoStorage: createFilePhotoStorage(),
     DocumentView: DeviceDocumentView,
+    notificationPresenter: createSystemNotificationPresenter(),
   };
 }

@@ -13,15 +13,20 @@ export function formatDay(timestamp: Timestamp, nowMs: number): string {
   return format(timestamp, isSameYear(timestamp, nowMs) ? "d MMM" : "d MMM yyyy");
 }
 
+/** Returns "10:24". */
+export function formatTime(timestamp: Timestamp): string {
+  return format(timestamp, "HH:mm");
+}
+
 /** Returns "today 10:24", "yesterday 17:02" or "5 Jan 14:30". */
 export function formatDateTime(timestamp: Timestamp, nowMs: number): string {
-  return `${formatDay(timestamp, nowMs)} ${format(timestamp, "HH:mm")}`;
+  return `${formatDay(timestamp, nowMs)} ${formatTime(timestamp)}`;
 }
 
 /** Like `formatDateTime`, but a time of today is only "10:24". */
 export function formatShortDateTime(timestamp: Timestamp, nowMs: number): string {
   return differenceInCalendarDays(nowMs, timestamp) === 0
-    ? format(timestamp, "HH:mm")
+    ? formatTime(timestamp)
     : formatDateTime(timestamp, nowMs);
 }
 

@@ -1,4 +1,5 @@
 import { DeviceDocumentView } from "../../src/adapters/DeviceDocumentView";
+import { createSystemNotificationPresenter } from "../../src/adapters/notification-presenter";
 
 /** Passing the same adapters to a second `renderApp` simulates a restart on the same phone. */
 export function createMemoryAdapters() {
@@ -6,6 +7,7 @@ export function createMemoryAdapters() {
   const sourceUriByFileName = new Map<string, string>();
   return {
     DocumentView: DeviceDocumentView,
+    notificationPresenter: createSystemNotificationPresenter(),
     tokenStorage: {
       readTokens: async () => serializedTokens,
       async writeTokens(value: string) {

@@ -15,6 +15,7 @@ jest.mock(
 jest.mock("@react-native-community/netinfo", () => require("./fake-device").fakeNetInfo);
 jest.mock("expo-image-picker", () => require("./fake-photos").fakeImagePicker);
 jest.mock("expo-image-manipulator", () => require("./fake-photos").fakeImageManipulator);
+jest.mock("expo-notifications", () => require("./fake-notifications").fakeNotifications);
 jest.mock("react-native-webview", () => require("./fake-web-view"));
 jest.mock("socket.io-client", () => ({ io: jest.fn() }));
 
