@@ -82,6 +82,8 @@ export function createDatabase(
     query_timeout: QUERY_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // Detects a silently dropped idle connection before a request uses it. Linux's default is 2 h.
+    keepAliveInitialDelayMillis: 10_000,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; its type says void
     onConnect: async (client) => {
       // Without its own listener, a checked-out client's error event terminates the process.
