@@ -1,6 +1,8 @@
+import { once } from "node:events";
+import { Agent, request as createRequest } from "node:http";
 import { errorResponseSchema, MAX_JSON_BODY_BYTES } from "@awning/contract";
 import fc from "fast-check";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 import { createDevServer } from "../../dev/server/create-dev-server";
 import { expectError, expectInvalidFields } from "./support/assertions";
 import { createImage } from "./support/images";
@@ -127,6 +129,18 @@ it.each(["a Content-Length", "chunked encoding"])(
     expect(await postPaddedBody(MAX_JSON_BODY_BYTES + 1)).toBe(413);
   },
 );
+
+it("serves the next request on a keep-alive connection after a 413", async () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  async function postLogin(byteCount) {
+    const options = { method: "POST", agent, headers: { "content-type": "application/json" } };
+    const request = createRequest(`${server.url}/auth/login`, options).end("{}".padEnd(byteCount));
+    const [response] = await once(request, "response");
+    return response.resume().statusCode;
+  }
+  expect(await Promise.all([2 * MAX_JSON_BODY_BYTES, 2].map(postLogin))).toEqual([413, 400]);
+});
 
 it("returns an uncacheable JSON error for an unknown route, and allows no other origin", async () => {
   const response = await fetch(`${server.url}/unknown`, {

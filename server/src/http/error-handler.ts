@@ -21,6 +21,10 @@ export function convertToApiError(error: Error): ApiError {
 }
 
 export function handleError(error: Error, context: Context<HttpEnvironment>): Response {
-  const { code, message, details } = convertToApiError(error);
+  // A connection lost during an upload is routine on a mobile network, not a server error.
+  const isUploadAborted = error === context.env.incoming.errored;
+  const { code, message, details } = isUploadAborted
+    ? createValidationError({ body: "The connection closed before the end of the body" })
+    : convertToApiError(error);
   return context.json({ code, message, details }, HTTP_STATUS_BY_ERROR_CODE[code]);
 }

@@ -52,12 +52,22 @@ export async function authenticateEagerly(
 }
 
 export function limitBodySize(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const createError = (): ApiError =>
+    new ApiError("PAYLOAD_TOO_LARGE", `The request body exceeds ${maxBytes} bytes`);
+  // `bodyLimit` opens the body as a stream. The server cannot discard the unread part of that
+  // stream, so the connection cannot serve another request.
+  const limitChunkedBody = bodyLimit({
     maxSize: maxBytes,
-    onError: () => {
-      throw new ApiError("PAYLOAD_TOO_LARGE", `The request body exceeds ${maxBytes} bytes`);
+    onError: (context) => {
+      context.header("Connection", "close");
+      throw createError();
     },
   });
+  return (context, next) => {
+    if (context.req.header("transfer-encoding")) return limitChunkedBody(context, next);
+    if (Number(context.req.header("content-length")) > maxBytes) throw createError();
+    return next();
+  };
 }
 
 /** Many clients send a Content-Type with an empty body, which must count as an absent body. */
