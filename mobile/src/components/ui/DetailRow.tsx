@@ -33,5 +33,5 @@ export function DetailRow({ icon, label, value, onPress }: DetailRowProps): Reac
 const styles = StyleSheet.create({
   row: { minHeight: 48, gap: 10 },
   label: { maxWidth: "45%" },
-  value: { flex: 1, textAlign: "right" },
+  value: { flex: 1, minWidth: 0, textAlign: "right" },
 });
