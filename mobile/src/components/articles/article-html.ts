@@ -60,6 +60,8 @@ function createStyleSheet({ theme, fontScale, bottomInset }: ArticleAppearance):
 /** Returns a complete page. `article.body` is HTML, in which the server has escaped the text. */
 export function createArticleHtml(article: Article, appearance: ArticleAppearance): string {
   const title = escapeHtml(article.title);
+  // A wide table scrolls sideways, which a keyboard can do only if the table takes focus.
+  const body = (article.body ?? "").replaceAll("<table>", '<table tabindex="0">');
   return `<!doctype html>
     <html lang="en">
       <head>
@@ -70,13 +72,13 @@ export function createArticleHtml(article: Article, appearance: ArticleAppearanc
         <style>${createStyleSheet(appearance)}</style>
       </head>
       <body>
-        <article>
+        <main>
           <header>
             <h1>${title}</h1>
             <p>Published ${format(article.publishedAt, "d MMMM yyyy")}</p>
           </header>
-          ${article.body ?? ""}
-        </article>
+          ${body}
+        </main>
       </body>
     </html>`;
 }

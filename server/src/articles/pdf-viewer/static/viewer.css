@@ -8,3 +8,11 @@
   inset: 0;
   overflow: auto;
 }
+
+/* Lets the last page scroll to the top. Otherwise "Next page" would not move the final slides. */
+.page:last-child::before {
+  content: "";
+  position: absolute;
+  width: 1px;
+  height: 100vh;
+}
