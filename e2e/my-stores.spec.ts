@@ -1,17 +1,5 @@
-import type { Page } from "@playwright/test";
 import { expect, signIn, test } from "./support/fixtures";
-
-function getList(page: Page) {
-  return page.getByTestId("own-store-list");
-}
-
-function getRow(page: Page, name: string) {
-  return getList(page).getByRole("button", { name });
-}
-
-function selectTab(page: Page, name: string) {
-  return page.getByRole("tab", { name }).click();
-}
+import { getStoreRow, openMyStores } from "./support/store-pages";
 
 test("acceptance check 1: a new salesperson sees No stores yet with a New store button", async ({
   staff,
@@ -22,7 +10,7 @@ test("acceptance check 1: a new salesperson sees No stores yet with a New store 
   await page.getByRole("button", { name: "My Stores" }).click();
 
   await expect(page.getByRole("heading", { name: "No stores yet" })).toBeVisible();
-  await getList(page).getByRole("button", { name: "New store" }).click();
+  await page.getByTestId("own-store-list").getByRole("button", { name: "New store" }).click();
   await expect(page).toHaveURL("/stores/new");
 });
 
@@ -67,10 +55,12 @@ test("a decision changes Home and the row with no gesture", async ({
   await expect(page.getByRole("button", { name: "Notifications, 1 unread" })).toHaveCount(2);
 
   await pendingFigure.click();
-  await expect(getRow(page, "Fresh Mart")).toContainText("Pending");
+  await expect(getStoreRow(page, "Fresh Mart")).toContainText("Pending");
   await approver.api.decideApplication(secondApplication, "approved");
 
-  await expect(getRow(page, "Fresh Mart")).toHaveAccessibleName(/Status changed.*Approved Active/);
+  await expect(getStoreRow(page, "Fresh Mart")).toHaveAccessibleName(
+    /Status changed.*Approved Active/,
+  );
   await expect(page.getByRole("radio", { name: "Pending, 0" })).toBeChecked();
 });
 
@@ -89,8 +79,8 @@ test("catches up on a decision that was made while the socket was down", async (
   });
   await page.reload();
   await signIn(page, salesperson);
-  await selectTab(page, "My Stores");
-  await expect(getRow(page, "Fresh Mart")).toContainText("Pending");
+  await openMyStores(page);
+  await expect(getStoreRow(page, "Fresh Mart")).toContainText("Pending");
   await expect.poll(() => sockets.length).toBeGreaterThan(0);
 
   isSocketBlocked = true;
@@ -98,7 +88,9 @@ test("catches up on a decision that was made while the socket was down", async (
   await approver.api.decideApplication(application, "rejected", "The licence has expired.");
   isSocketBlocked = false;
 
-  await expect(getRow(page, "Fresh Mart")).toHaveAccessibleName(/licence has expired.*Rejected/);
+  await expect(getStoreRow(page, "Fresh Mart")).toHaveAccessibleName(
+    /licence has expired.*Rejected/,
+  );
 });
 
 test("Back keeps the query, filter and scroll offset, and a new query starts at the top", async ({
@@ -119,9 +111,9 @@ test("Back keeps the query, filter and scroll offset, and a new query starts at 
   await page.getByRole("radio", { name: "Name" }).click();
   await page.getByRole("button", { name: "Show 30 stores" }).click();
   await searchField.fill("noodle");
-  await getRow(page, "Noodle Bar 12").hover();
+  await getStoreRow(page, "Noodle Bar 12").hover();
   await page.mouse.wheel(0, 1000);
-  const row = getRow(page, "Noodle Bar 27");
+  const row = getStoreRow(page, "Noodle Bar 27");
   await row.click({ trial: true });
   const expectedBox = await row.boundingBox();
 
@@ -133,5 +125,5 @@ test("Back keeps the query, filter and scroll offset, and a new query starts at 
   await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 
   await searchField.fill("noodle bar");
-  await expect(getRow(page, "Noodle Bar 10")).toBeInViewport({ ratio: 1 });
+  await expect(getStoreRow(page, "Noodle Bar 10")).toBeInViewport({ ratio: 1 });
 });

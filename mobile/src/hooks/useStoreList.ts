@@ -66,9 +66,9 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
   );
 
   const criteriaKey = JSON.stringify(criteria);
-  const downloadKey = [isLoaded, refreshCount].join();
-  const stores = useStableOrder(matches, [criteriaKey, downloadKey, entryCount].join(), allStores);
-  const { changedStoreIds, removedStoreCount } = useLiveStoreChanges(allStores, downloadKey);
+  const resetKey = [criteriaKey, isLoaded, refreshCount, entryCount].join();
+  const stores = useStableOrder(matches, resetKey, allStores);
+  const { changedStoreIds, removedStoreCount } = useLiveStoreChanges(allStores, resetKey);
 
   const highlightedStoreIds = useMemo(() => {
     if (stores.length === matches.length) return changedStoreIds;

@@ -1,12 +1,13 @@
 import { useScrollToTop } from "expo-router";
-import { type ReactElement, useLayoutEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import type { StoreListState, UnfinishedForm } from "../../hooks/useStoreList";
 import { formatShortDateTime } from "../../lib/format-date";
 import { openStore } from "../../lib/store-navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
-import { CardList, type CardListRef, type CardListSection } from "../ui/CardList";
+import { CardList, type CardListSection } from "../ui/CardList";
+import { useScrollReset } from "../ui/useScrollReset";
 import { LocalDraftRow } from "./LocalDraftRow";
 import { StoreRow } from "./StoreRow";
 
@@ -27,12 +28,8 @@ export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement 
   const { stores, unfinishedForms, highlightedStoreIds, criteriaKey, syncedAt } = list;
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const listRef = useRef<CardListRef<Entry>>(null);
+  const listRef = useScrollReset<Entry>(criteriaKey);
   useScrollToTop(listRef);
-
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [criteriaKey]);
 
   const localEntries = [...stores.filter((store) => store.hasQueuedDraft), ...unfinishedForms];
   const sections: CardListSection<Entry>[] = [
