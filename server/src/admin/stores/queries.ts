@@ -1,6 +1,7 @@
 import { storeStatusSchema, type StoreDetail, type StoreSummary } from "@awning/contract";
+import { sql } from "kysely";
 import type * as z from "zod";
-import { buildSearchCondition } from "../../database/expressions";
+import { buildSearchCondition, queryBuilder } from "../../database/expressions";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
 import { createNotFoundError } from "../../http/api-error";
@@ -17,13 +18,15 @@ export function searchStores(
   database: Database,
   { q, status, page }: StoreFilter,
 ): Promise<NumberedPage<StoreSummary>> {
-  let query = STORE_SUMMARY_QUERY.orderBy("updated_at", "desc").orderBy("id");
-  if (q) query = query.where(buildSearchCondition("search_text", q));
-  if (status) query = query.where("status", "=", status);
-  return readNumberedPage(
-    page,
-    async (offset, limit) => (await database.executeQuery(query.offset(offset).limit(limit))).rows,
-  );
+  const order = sql`updated_at desc, id`;
+  let idQuery = queryBuilder.selectFrom("stores").select("id").orderBy(order);
+  if (q) idQuery = idQuery.where(buildSearchCondition("search_text", q));
+  if (status) idQuery = idQuery.where("status", "=", status);
+  return readNumberedPage(page, async (offset, limit) => {
+    // Selecting the ids first formats the columns of one page, not of every match.
+    const query = STORE_SUMMARY_QUERY.where("id", "in", idQuery.offset(offset).limit(limit));
+    return (await database.executeQuery(query.orderBy(order))).rows;
+  });
 }
 
 export async function getStore(database: Database, storeId: string): Promise<StoreDetail> {
