@@ -11,6 +11,7 @@ const CONTENT_TYPE_BY_MODULE_PATH = {
   "./assets/content.css": "text/css; charset=utf-8",
   "./assets/forms.css": "text/css; charset=utf-8",
   "./assets/forms.js": "text/javascript; charset=utf-8",
+  "./assets/chevron.svg": "image/svg+xml",
   "./assets/icon.svg": "image/svg+xml",
   "@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf": "font/ttf",
   "@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf": "font/ttf",

@@ -79,18 +79,10 @@ textarea {
   outline-offset: -1px;
 }
 
-/* Two gradients draw the arrow, so that it takes the theme's text colour. */
 select {
   padding-right: 32px;
   appearance: none;
-  background-image:
-    linear-gradient(45deg, transparent 50%, currentcolor 50%),
-    linear-gradient(135deg, currentcolor 50%, transparent 50%);
-  background-position:
-    right 19px center,
-    right 14px center;
-  background-size: 5px 5px;
-  background-repeat: no-repeat;
+  background: var(--field-fill) url("chevron.svg") right 12px center / 16px no-repeat;
   text-overflow: ellipsis;
 }
 

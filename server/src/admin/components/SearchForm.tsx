@@ -26,7 +26,7 @@ export function SearchForm({
         name="status"
         label="Status"
         value={filter.status}
-        emptyLabel="Any status"
+        emptyLabel="All"
         options={options}
       />
       <button class="button">Search</button>

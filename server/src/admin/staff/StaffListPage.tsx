@@ -36,7 +36,7 @@ export function StaffListPage({ page, filter, teamOptions }: StaffListPageProps)
           name="teamId"
           label="Team"
           value={filter.teamId}
-          emptyLabel="Any team"
+          emptyLabel="All"
           options={teamOptions}
         />
       </SearchForm>
