@@ -1,12 +1,10 @@
-import { execFile, spawn } from "node:child_process";
-import { once } from "node:events";
-import { promisify } from "node:util";
 import { MAX_FAILED_LOGIN_COUNT } from "@awning/contract";
 import { expect, it, onTestFinished } from "vitest";
 import devAccounts from "../../dev/accounts.json" with { type: "json" };
 import { buildStaffForm, createConsoleClient, getGeneratedPassword } from "./admin/console-client";
 import { createApiClient } from "./support/api-client";
-import { expectError, waitForAssertion } from "./support/assertions";
+import { expectError } from "./support/assertions";
+import { startChildProcess } from "./support/child-process";
 import { createDecidedApplication, listItems } from "./support/records";
 import { createTestEnvironment } from "./support/test-environment";
 
@@ -17,27 +15,19 @@ async function createEmptyInstallation() {
 }
 
 async function startProductionServer(variables) {
-  const child = spawn(process.execPath, ["--import", "tsx", "server/src/main.ts"], {
-    env: variables,
-    stdio: "inherit",
-  });
-  const exit = once(child, "exit");
-  onTestFinished(async () => {
-    child.kill();
-    await exit;
-  });
-  await waitForAssertion(() => createApiClient(variables.PUBLIC_URL).get("/health"));
+  const child = startChildProcess("npm", ["start"], { ...variables, LOG_LEVEL: "info" });
+  onTestFinished(() => child.stop());
+  await child.waitForOutput("Server listening");
 }
 
-async function runCreateAdministrator(variables, ...commandArguments: string[]) {
-  const nodeArguments = [
-    "--import",
-    "tsx",
-    "server/src/create-administrator.ts",
-    ...commandArguments,
-  ];
-  const { stdout } = await promisify(execFile)(process.execPath, nodeArguments, { env: variables });
-  return /Username: (?<username>.+)\nPassword: (?<password>.+)/.exec(stdout).groups;
+function runAdminCreate(variables, argument: string) {
+  return startChildProcess("npm", ["run", "admin:create", "--", argument], variables).completion;
+}
+
+async function createAdministrator(variables, username: string) {
+  const result = await runAdminCreate(variables, username);
+  expect(result.exitCode, result.stderr).toBe(0);
+  return /Username: (?<username>.+)\nPassword: (?<password>.+)/.exec(result.stdout).groups;
 }
 
 it("runs a company from an empty database through the production entry", async () => {
@@ -52,7 +42,7 @@ it("runs a company from an empty database through the production entry", async (
   }
   expect((await admin.openPage("/admin")).html).toContain("There is no administrator yet");
 
-  const overview = await admin.signIn(await runCreateAdministrator(variables, "operator"));
+  const overview = await admin.signIn(await createAdministrator(variables, "operator"));
   expect(overview.html).toContain("Set up Awning");
   expect((await admin.openPage("/admin/staff/new")).html).toContain("Add a team first");
   const teamList = await admin.submitForm("/admin/teams", { name: "East" });
@@ -88,7 +78,7 @@ it("runs a company from an empty database through the production entry", async (
 
 it("creates an administrator before the first start, and resets a locked one", async () => {
   const variables = await createEmptyInstallation();
-  const firstCredentials = await runCreateAdministrator(variables, " Operator");
+  const firstCredentials = await createAdministrator(variables, " Operator");
   await startProductionServer(variables);
   const admin = createConsoleClient(variables.PUBLIC_URL);
   expect((await admin.signIn(firstCredentials)).path).toBe("/admin");
@@ -96,7 +86,7 @@ it("creates an administrator before the first start, and resets a locked one", a
     await admin.signIn({ username: "operator", password: "incorrect-1" });
   }
 
-  const secondCredentials = await runCreateAdministrator(variables, "operator");
+  const secondCredentials = await createAdministrator(variables, "operator");
 
   expect((await admin.openPage("/admin")).path).toBe("/admin/sign-in");
   expect((await admin.signIn(firstCredentials)).status).toBe(401);
@@ -104,8 +94,8 @@ it("creates an administrator before the first start, and resets a locked one", a
 });
 
 it("prints the usage of admin:create for an argument that is not a username", async () => {
-  await expect(runCreateAdministrator({}, "--help")).rejects.toMatchObject({
-    code: 1,
+  expect(await runAdminCreate({}, "--help")).toMatchObject({
+    exitCode: 1,
     stderr: expect.stringContaining("Usage: npm run admin:create -- USERNAME"),
   });
 });
