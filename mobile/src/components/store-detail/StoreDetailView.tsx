@@ -4,9 +4,9 @@ import {
   getModificationError,
 } from "@awning/contract";
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useLocalDraft } from "../../hooks/useLocalDraft";
+import { useLocalDraft } from "../../hooks/useLocalDrafts";
 import { useProfile } from "../../hooks/useProfile";
 import type { StoreDetailResult } from "../../hooks/useStoreDetail";
 import { findLatestApplication } from "../../lib/store-history";
@@ -48,6 +48,8 @@ export function StoreDetailView({
   const [isNameHidden, setIsNameHidden] = useState(false);
   const changesSinceApproval = findLatestApplication(store) && getChangesSinceApproval(store);
   const hasRefreshFailed = error !== null && isOnline && !isFetching;
+  // The timeline is below the fold, so the first frame does not wait for it.
+  const isTimelineShown = useDeferredValue(!isUnavailable, false);
   const openForm = (): void => router.navigate(`/stores/${store.id}/edit`);
 
   const header = (
@@ -101,7 +103,7 @@ export function StoreDetailView({
       <StoreFieldRows fields={store}>
         {!isUnavailable && <DetailRow icon="briefcase" label="Owner" value={store.ownerName} />}
       </StoreFieldRows>
-      {!isUnavailable && <TimelineSection store={store} isFetching={isFetching} />}
+      {isTimelineShown && <TimelineSection store={store} isFetching={isFetching} />}
     </ScrollScreen>
   );
 }

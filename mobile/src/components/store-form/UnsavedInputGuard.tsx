@@ -3,7 +3,7 @@ import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useLocalDraft } from "../../hooks/useLocalDraft";
+import { useLocalDraft } from "../../hooks/useLocalDrafts";
 import type { StoreEditor } from "../../hooks/useStoreEditor";
 import type { StoreForm } from "../../hooks/useStoreForm";
 import type { StoreFormValues } from "../../sync/drafts/draft-schemas";
