@@ -19,6 +19,8 @@ test("acceptance check 4: a rejection reaches the owner and the leader as a push
     [salesperson, leader, approver].map((user) => openApp(user)),
   );
   await expect.poll(() => queryRows(server.database, "select from device_tokens")).toHaveLength(3);
+  // A banner does not expire while the pointer is over it.
+  for (const page of [ownerPage, leaderPage]) await page.mouse.move(195, 50);
 
   await getButton(approverPage, "Approvals, 1 pending").click();
   await approverPage.getByRole("button", { name: "Corner Pharmacy" }).click();

@@ -17,6 +17,13 @@ const BANNER_HTML = `<!doctype html><html lang="en"><title>Push notification</ti
 </style>
 <button><small>Awning · now</small><strong></strong><span></span></button>`;
 
+function scheduleRemoval(frame: HTMLIFrameElement): void {
+  setTimeout(() => {
+    if (frame.contentDocument?.querySelector("button:hover")) scheduleRemoval(frame);
+    else frame.remove();
+  }, DISPLAY_DURATION_MS);
+}
+
 /** A frame keeps the banner out of the app's document, as a system notification is. */
 function createBanner({ title, body }: PushMessage, onPress: () => void): HTMLIFrameElement {
   const frame = document.createElement("iframe");
@@ -27,7 +34,7 @@ function createBanner({ title, body }: PushMessage, onPress: () => void): HTMLIF
     frame.contentDocument?.querySelector("strong")?.append(title);
     frame.contentDocument?.querySelector("span")?.append(body);
     frame.contentDocument?.addEventListener("click", onPress);
-    setTimeout(() => frame.remove(), DISPLAY_DURATION_MS);
+    scheduleRemoval(frame);
   });
   return frame;
 }
