@@ -1,9 +1,8 @@
 import { createReadStream } from "node:fs";
-import { stat } from "node:fs/promises";
 import { ReadableStream } from "node:stream/web";
 import { MAX_PDF_BYTES } from "@awning/contract";
 import type { FileStorage } from "../file-storage/file-storage";
-import { ApiError, createNotFoundError } from "../http/api-error";
+import { ApiError } from "../http/api-error";
 
 /** PDF readers accept the header anywhere in this many leading bytes. */
 const PDF_HEADER_RANGE_BYTES = 1024;
@@ -28,12 +27,8 @@ export async function createPdfResponse(
   fileStorage: FileStorage,
   fileId: string,
 ): Promise<Response> {
-  const filePath = fileStorage.getFilePath(fileId);
-  const { size } = await stat(filePath).catch((error: unknown) => {
-    const isMissing = (error as NodeJS.ErrnoException).code === "ENOENT";
-    throw isMissing ? createNotFoundError(`fileId ${fileId}`) : error;
-  });
-  return new Response(ReadableStream.from(readChunks(filePath)), {
+  const size = await fileStorage.getSizeBytes(fileId);
+  return new Response(ReadableStream.from(readChunks(fileStorage.getFilePath(fileId))), {
     headers: { "Content-Type": "application/pdf", "Content-Length": String(size) },
   });
 }

@@ -72,6 +72,13 @@ export class FileStorage {
     return content;
   }
 
+  /** Throws NOT_FOUND if the file was deleted after its row was read. */
+  async getSizeBytes(fileId: string): Promise<number> {
+    const stats = await stat(this.getFilePath(fileId)).catch(ignoreMissingFile);
+    if (!stats) throw createNotFoundError(`fileId ${fileId}`);
+    return stats.size;
+  }
+
   /** Returns null if the file does not exist. */
   async getModificationTimeMs(fileId: string): Promise<number | null> {
     return (await stat(this.getFilePath(fileId)).catch(ignoreMissingFile))?.mtimeMs ?? null;
