@@ -5,6 +5,7 @@ import { WEB_BUILD_API_URL } from "../dev/server/web-build";
 import { createArticle } from "../server/src/articles/operations";
 import { expect, signIn, test } from "./support/fixtures";
 import { createColoredPdf, createPasswordProtectedPdf } from "./support/pdf-files";
+import { getButton } from "./support/store-pages";
 
 const NEW_PASSWORD = "harbour-walk-42";
 const CATEGORY = "Guides";
@@ -14,10 +15,6 @@ const PAGE_COLORS = [
   [204, 204, 255],
   [255, 255, 204],
 ];
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function openFromMe(page: Page, rowName: string) {
   await page.getByRole("tab", { name: "Me", exact: true }).click();

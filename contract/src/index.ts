@@ -10,6 +10,7 @@ export * from "./pdf-viewer";
 export * from "./periods";
 export * from "./phone";
 export * from "./photos";
+export * from "./role-labels";
 export * from "./role-rules";
 export * from "./search";
 export * from "./snapshot";

@@ -1,10 +1,9 @@
-import type { User } from "@awning/contract";
+import { formatRoles, type User } from "@awning/contract";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { getDirectoryQueryOptions } from "../../api/directory";
 import { useApiClient } from "../../hooks/useApiClient";
 import { groupItems } from "../../lib/group-items";
-import { formatRoles } from "../../lib/role-labels";
 import type { CardListSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { ListRow } from "../ui/ListRow";

@@ -1,7 +1,6 @@
-import type { User } from "@awning/contract";
+import { formatRoles, type User } from "@awning/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatRoles } from "../../lib/role-labels";
 import { SPACING } from "../../theme/dimensions";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";

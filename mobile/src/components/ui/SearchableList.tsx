@@ -1,11 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useSearchResults } from "../../hooks/useSearchResults";
-import { CardList, type CardListRef, type CardListSection } from "./CardList";
+import { CardList, type CardListSection } from "./CardList";
 import { EmptyState } from "./EmptyState";
 import { QueryState } from "./QueryState";
 import { ScreenBlock } from "./ScreenBlock";
 import { SearchField } from "./SearchField";
+import { useScrollReset } from "./useScrollReset";
 
 interface SearchableListProps<Item> {
   query: UseQueryResult<{ items: Item[] }>;
@@ -31,15 +32,10 @@ export function SearchableList<Item extends { id: string }>({
   renderHeader,
   emptyState,
 }: SearchableListProps<Item>): ReactElement {
-  const listRef = useRef<CardListRef<Item>>(null);
   const [queryText, setQueryText] = useState("");
+  const listRef = useScrollReset<Item>(queryText);
   const results = useSearchResults(query.data?.items ?? [], getSearchText, queryText);
   const isSearching = queryText.trim() !== "";
-
-  function changeQueryText(text: string): void {
-    setQueryText(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   const noMatchesState = (
     <EmptyState
@@ -47,7 +43,7 @@ export function SearchableList<Item extends { id: string }>({
       variant="neutral"
       title="No matches"
       message="Check the spelling or try fewer words."
-      action={{ label: "Show all", onPress: () => changeQueryText("") }}
+      action={{ label: "Show all", onPress: () => setQueryText("") }}
     />
   );
   return (
@@ -57,7 +53,7 @@ export function SearchableList<Item extends { id: string }>({
           label={searchLabel}
           placeholder={searchPlaceholder}
           value={queryText}
-          onChangeText={changeQueryText}
+          onChangeText={setQueryText}
         />
       </ScreenBlock>
       <QueryState query={query} isEmpty={({ items }) => items.length === 0}>

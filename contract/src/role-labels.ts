@@ -1,6 +1,6 @@
-import { ROLES, type Role } from "@awning/contract";
+import { ROLES, type Role } from "./users";
 
-const ROLE_LABELS: Record<Role, string> = {
+export const ROLE_LABELS: Record<Role, string> = {
   sales: "Salesperson",
   leader: "Team leader",
   approver: "Approver",
