@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import {
   buildPhotoPath,
   getModificationError,
@@ -7,6 +8,7 @@ import {
   THUMBNAIL_DIMENSION,
   type Photo,
 } from "@awning/contract";
+import pLimit from "p-limit";
 import { equalsAny, queryBuilder } from "../database/expressions";
 import type { Session, UserTransactionContext } from "../database/session";
 import type { Tables } from "../database/tables";
@@ -19,6 +21,9 @@ import { assertStoreRule, lockOwnStore, type LockedStore } from "./locking";
 
 type PhotoRow = Tables["photos"];
 type PhotoFileColumns = Pick<PhotoRow, "file_id" | "thumbnail_file_id">;
+
+/** Bounds memory, and leaves one of libuv's four threads for file reads and password hashing. */
+const limitConversions = pLimit(3);
 
 export async function writePhotoFiles(
   fileStorage: FileStorage,
@@ -84,11 +89,13 @@ export async function addPhoto(
   session: Session,
   storeId: string,
   photoId: string,
-  content: Uint8Array,
+  uploadedFilePath: string,
 ): Promise<IdempotentResult<Photo>> {
   const { fileStorage } = session.services;
   const path = buildPhotoPath(storeId, photoId);
-  const files = await writePhotoFiles(fileStorage, content);
+  const files = await limitConversions(async () =>
+    writePhotoFiles(fileStorage, await readFile(uploadedFilePath)),
+  );
   const isCreated = await session
     .runTransaction((context) =>
       insertPhoto(context, { id: photoId, store_id: storeId, path, ...files }),

@@ -1,4 +1,5 @@
 import {
+  getFieldErrors,
   idParamsSchema,
   idSchema,
   MAX_PHOTO_BYTES,
@@ -7,15 +8,31 @@ import {
   photoSchema,
 } from "@awning/contract";
 import * as z from "zod";
+import { createValidationError } from "../http/api-error";
 import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
 import { authenticateEagerly, limitBodySize, MULTIPART_OVERHEAD_BYTES } from "../http/middleware";
+import { runWithMultipartForm, type MultipartForm } from "../http/multipart";
 import { createRouter, defineRoute, describeJsonResponse } from "../http/routing";
 import { addPhoto, readPhoto, removePhoto } from "./photo-operations";
 
 const photoFormSchema = z.object({
   id: idSchema,
-  file: z.instanceof(File).meta({ type: "string", format: "binary" }),
+  file: z.string("Expected a file part").meta({ format: "binary" }),
 });
+
+/** JSON Schema, because the router would buffer the body in order to apply a zod schema. */
+const PHOTO_FORM_CONTENT = {
+  "multipart/form-data": {
+    schema: z.toJSONSchema(photoFormSchema, { target: "openapi-3.0" }) as object,
+  },
+};
+
+function parsePhotoForm({ fields, file }: MultipartForm): z.infer<typeof photoFormSchema> {
+  const filePath = file?.fieldName === "file" ? file.path : undefined;
+  const { data, error } = photoFormSchema.safeParse({ id: fields.get("id"), file: filePath });
+  if (error) throw createValidationError(getFieldErrors(error));
+  return data;
+}
 
 export const photoRoutes = createRouter();
 
@@ -27,7 +44,7 @@ photoRoutes.openapi(
     middleware: [authenticateEagerly, limitBodySize(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)],
     request: {
       params: idParamsSchema,
-      body: { required: true, content: { "multipart/form-data": { schema: photoFormSchema } } },
+      body: { required: true, content: PHOTO_FORM_CONTENT },
     },
     responses: {
       200: describeJsonResponse(photoSchema, "The store already has a photo with this id"),
@@ -36,9 +53,10 @@ photoRoutes.openapi(
   }),
   async (context) => {
     const storeId = context.req.valid("param").id;
-    const { id, file } = context.req.valid("form");
-    const content = new Uint8Array(await file.arrayBuffer());
-    const result = await addPhoto(context.get("session"), storeId, id, content);
+    const result = await runWithMultipartForm(context.req.raw, (form) => {
+      const { id, file: filePath } = parsePhotoForm(form);
+      return addPhoto(context.get("session"), storeId, id, filePath);
+    });
     return context.json(result.value, result.isCreated ? 201 : 200);
   },
 );
