@@ -131,3 +131,25 @@ GRANT SELECT (id, name, employee_no, phone, email, avatar_file_id, team_id, role
 CREATE POLICY staff_select ON teams FOR SELECT USING ((SELECT get_user_id()) IS NOT NULL);
 CREATE POLICY staff_select ON users FOR SELECT
   USING (team_id = (SELECT get_team_id()) OR (active AND (SELECT get_user_id()) IS NOT NULL));
+
+-- One row, whose version changes with anything that the staff directory shows.
+CREATE TABLE directory_version (version uuid PRIMARY KEY DEFAULT gen_random_uuid());
+INSERT INTO directory_version DEFAULT VALUES;
+ALTER TABLE directory_version ENABLE ROW LEVEL SECURITY;
+GRANT SELECT ON directory_version TO awning_app;
+CREATE POLICY staff_select ON directory_version FOR SELECT
+  USING ((SELECT get_user_id()) IS NOT NULL);
+
+CREATE FUNCTION replace_directory_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE directory_version SET version = DEFAULT;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER replace_directory_version
+AFTER INSERT OR DELETE
+  OR UPDATE OF name, employee_no, phone, email, avatar_file_id, team_id, roles, active ON users
+EXECUTE FUNCTION replace_directory_version();
+
+CREATE TRIGGER replace_directory_version AFTER UPDATE OF name ON teams
+EXECUTE FUNCTION replace_directory_version();

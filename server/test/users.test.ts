@@ -38,3 +38,17 @@ it("serves an avatar at avatarUrl, and 404 for a user without one", async () => 
   expect([response.headers.get("content-type"), response.body]).toEqual(["image/jpeg", content]);
   expectError(await user.api.get(`/users/${salesperson.id}/avatar`), "NOT_FOUND");
 });
+
+it("serves a current directory after a user or a team changes", async () => {
+  const findEntry = async () =>
+    (await listItems(salesperson, "/directory")).find(({ id }) => id === teammate.id);
+  const renameRow = (table, id, name) =>
+    server.database.updateTable(table).set({ name }).where("id", "=", id).execute();
+  expect(await findEntry()).toMatchObject({ name: teammate.name });
+  await renameRow("users", teammate.id, "Ana Silva");
+  expect(await findEntry()).toMatchObject({ name: "Ana Silva" });
+  await renameRow("teams", teammate.teamId, "Harbour");
+  expect(await findEntry()).toMatchObject({ teamName: "Harbour" });
+  await deactivateUser(server, teammate);
+  expect(await findEntry()).toBeUndefined();
+});

@@ -74,6 +74,7 @@ export interface Tables {
     active: boolean;
     roles: Role[];
   };
+  directory_version: { version: string };
   administrators: AccountColumns;
   administrator_sessions: { token_hash: string; administrator_id: string; expires_at: Timestamp };
   articles: {

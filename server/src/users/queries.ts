@@ -3,14 +3,7 @@ import { USER_QUERY } from "../auth/profile-query";
 import { LED_TEAM_ID, queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
 
-const DIRECTORY_QUERY = USER_QUERY.where("users.active", "=", true)
-  .orderBy("teams.name")
-  .orderBy("users.name");
 const TEAM_MEMBER_QUERY = USER_QUERY.where("users.team_id", "=", LED_TEAM_ID).orderBy("users.name");
-
-export function listActiveUsers(session: Session): Promise<User[]> {
-  return session.readRows(DIRECTORY_QUERY);
-}
 
 export function listTeamMembers(session: Session): Promise<User[]> {
   return session.readRows(TEAM_MEMBER_QUERY);

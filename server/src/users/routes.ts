@@ -1,7 +1,8 @@
 import { canManageTeam, idParamsSchema, userListSchema } from "@awning/contract";
 import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
 import { createRouter, defineRoute, describeJsonResponse } from "../http/routing";
-import { listActiveUsers, listTeamMembers, readAvatar } from "./queries";
+import { readDirectoryJson } from "./directory";
+import { listTeamMembers, readAvatar } from "./queries";
 
 export const userRoutes = createRouter();
 
@@ -12,7 +13,11 @@ userRoutes.openapi(
     summary: "List active staff",
     responses: { 200: describeJsonResponse(userListSchema, "Ordered by team, then by name") },
   }),
-  async (context) => context.json({ items: await listActiveUsers(context.get("session")) }, 200),
+  async (context) => {
+    const headers = { "Content-Type": "application/json" };
+    // The router's types accept only `context.json`, which would serialise again.
+    return new Response(await readDirectoryJson(context.get("session")), { headers }) as never;
+  },
 );
 
 userRoutes.openapi(
