@@ -18,6 +18,9 @@ CREATE TABLE stores (
   status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'active', 'suspended', 'closed')),
   latest_application_status text NOT NULL DEFAULT 'none',
   search_text text NOT NULL,
+  -- Null if search_text is too long for an index entry.
+  indexed_search_text text
+    GENERATED ALWAYS AS (CASE WHEN octet_length(search_text) <= 1000 THEN search_text END) STORED,
   owner_name text NOT NULL,
   name text NOT NULL,
   category text NOT NULL,
@@ -32,10 +35,15 @@ CREATE TABLE stores (
   -- The cascade moves a user's stores with the user and keeps owner_name current.
   CONSTRAINT stores_owner_fkey FOREIGN KEY (owner_id, team_id, owner_name)
     REFERENCES users (id, team_id, name) ON UPDATE CASCADE
-);
-CREATE INDEX ON stores (owner_id, updated_at, id);
+)
+-- Index-only scans need a current visibility map.
+WITH (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005);
+CREATE INDEX ON stores (owner_id, updated_at, id)
+  INCLUDE (team_id, status, latest_application_status);
 CREATE INDEX ON stores (owner_id, id);
-CREATE INDEX ON stores (team_id, updated_at, id) INCLUDE (owner_id, status, latest_application_status);
+-- Covers every list filter, because a team's rows are spread over thousands of heap pages.
+CREATE INDEX ON stores (team_id, updated_at, id)
+  INCLUDE (owner_id, status, latest_application_status, indexed_search_text);
 CREATE INDEX ON stores (team_id, id);
 
 -- A row exists while stores.photo_paths or an application's snapshot lists its path.

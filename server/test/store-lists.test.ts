@@ -118,3 +118,12 @@ it("finds the same stores as matchesSearchQuery, by their edited names", async (
     { seed: 1, numRuns: 100, examples: [["%"], ["_"], ["\\"], ["sunrise"], ["138-0000-0142"]] },
   );
 });
+
+it("saves and finds a store whose search text is too long for an index entry", async () => {
+  const createText = (length, firstCodePoint) =>
+    String.fromCodePoint(...Array.from({ length }, (_, index) => firstCodePoint + index * 29));
+  const address = createText(200, 0xac01);
+  const store = await salesperson.api.createStore({ address, name: createText(50, 0xc501) });
+  const query = encodeURIComponent(address.slice(-3));
+  expect(await listIds(leader, `/stores?scope=team&q=${query}`)).toEqual([store.id]);
+});

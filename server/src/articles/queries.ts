@@ -22,7 +22,7 @@ export function listArticles(
 ): Promise<Article[]> {
   let query = ARTICLE_QUERY.select(sql<null>`null`.as("body"));
   if (category) query = query.where("category", "=", category);
-  if (q) query = query.where(buildSearchCondition("search_text", q));
+  if (q) query = query.where(buildSearchCondition(q));
   return session.readRows(query);
 }
 

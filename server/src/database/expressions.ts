@@ -43,11 +43,14 @@ function buildSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
-/** The SQL form of `matchesSearchQuery`. `column` holds normalised search text. */
-export function buildSearchCondition(column: string, query: string): RawBuilder<boolean> {
+/** The SQL form of `matchesSearchQuery`. `searchText` is normalised search text. */
+export function buildSearchCondition(
+  query: string,
+  searchText = sql.ref("search_text"),
+): RawBuilder<boolean> {
   const { words, phoneDigits } = parseSearchQuery(query);
-  const wordCondition = sql<boolean>`${sql.ref(column)} like all(${words.map(buildSubstringPattern)})`;
+  const wordCondition = sql<boolean>`${searchText} like all(${words.map(buildSubstringPattern)})`;
   return phoneDigits === null
     ? wordCondition
-    : sql`(${wordCondition} or ${sql.ref(column)} like ${buildSubstringPattern(phoneDigits)})`;
+    : sql`(${wordCondition} or ${searchText} like ${buildSubstringPattern(phoneDigits)})`;
 }

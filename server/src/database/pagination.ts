@@ -27,12 +27,12 @@ function encodeCursor<Item extends { id: string }>(item: Item, order: PageOrder<
   return Buffer.from(keys.join(" ")).toString("base64url");
 }
 
-export async function readPage<Table extends keyof Tables, Item extends { id: string }>(
-  session: Session,
-  query: SelectQueryBuilder<Tables, Table, Item>,
-  order: PageOrder<NoInfer<Item>>,
+/** Orders `query` and limits it to a page plus one row, which shows whether a next page exists. */
+export function paginateQuery<Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  order: PageOrder<never>,
   { cursor, limit }: PageQuery,
-): Promise<Page<Item>> {
+): SelectQueryBuilder<Tables, Table, Row> {
   const { direction, timestamp } = order;
   const columns = (timestamp ? [timestamp.column, "id"] : ["id"]).map((name) => sql.ref(name));
   let pageQuery = columns.reduce((builder, column) => builder.orderBy(column, direction), query);
@@ -41,8 +41,17 @@ export async function readPage<Table extends keyof Tables, Item extends { id: st
     const operator = direction === "asc" ? ">" : "<";
     pageQuery = pageQuery.where(sql`(${sql.join(columns)})`, operator, sql`(${sql.join(keys)})`);
   }
-  // The extra row shows whether a next page exists.
-  const rows = await session.readRows<Item>(pageQuery.limit(limit + 1));
+  return pageQuery.limit(limit + 1);
+}
+
+export async function readPage<Table extends keyof Tables, Item extends { id: string }>(
+  session: Session,
+  query: SelectQueryBuilder<Tables, Table, Item>,
+  order: PageOrder<NoInfer<Item>>,
+  pageQuery: PageQuery,
+): Promise<Page<Item>> {
+  const { limit } = pageQuery;
+  const rows = await session.readRows<Item>(paginateQuery(query, order, pageQuery));
   const lastItem = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),

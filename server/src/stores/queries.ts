@@ -8,7 +8,7 @@ import {
   type StoreListQuery,
   type StoreSummary,
 } from "@awning/contract";
-import { expressionBuilder, type Expression, type SqlBool } from "kysely";
+import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
 import {
   buildSearchCondition,
   CURRENT_USER_ID,
@@ -16,7 +16,7 @@ import {
   LED_TEAM_ID,
   queryBuilder,
 } from "../database/expressions";
-import { readPage, type PageOrder } from "../database/pagination";
+import { paginateQuery, readPage, type PageOrder } from "../database/pagination";
 import type { Session } from "../database/session";
 import type { Tables } from "../database/tables";
 import { STORE_DETAIL_QUERY, STORE_SUMMARY_QUERY } from "./selections";
@@ -38,6 +38,12 @@ const STATUS_COUNT_QUERY = queryBuilder
   ])
   .groupBy(["status", "latest_application_status"]);
 
+/** Equals `search_text`, but reads the table only where the index does not hold that text. */
+const SEARCH_TEXT = sql`coalesce(indexed_search_text,
+  (select search_text from stores table_row where table_row.id = stores.id))`;
+
+const STORE_ID_QUERY = queryBuilder.selectFrom("stores").select("id");
+
 function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
   const builder = expressionBuilder<Tables, "stores">();
   // The policy alone would be correct, but only this condition selects an index range.
@@ -51,7 +57,7 @@ function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
   if (filter.application?.length) {
     conditions.push(equalsAny("latest_application_status", filter.application));
   }
-  if (filter.q) conditions.push(buildSearchCondition("search_text", filter.q));
+  if (filter.q) conditions.push(buildSearchCondition(filter.q, SEARCH_TEXT));
   return builder.and(conditions);
 }
 
@@ -59,8 +65,14 @@ export function listStores(
   session: Session,
   listQuery: StoreListQuery,
 ): Promise<Page<StoreSummary>> {
-  const query = STORE_SUMMARY_QUERY.where(buildFilterCondition(listQuery));
-  return readPage(session, query, PAGE_ORDERS[listQuery.order], listQuery);
+  const order = PAGE_ORDERS[listQuery.order];
+  let condition = buildFilterCondition(listQuery);
+  if (listQuery.q || listQuery.status || listQuery.application) {
+    // Most rows may fail the filter, so an index-only scan finds the page's ids first.
+    const idQuery = paginateQuery(STORE_ID_QUERY.where(condition), order, listQuery);
+    condition = sql`id = any(array${idQuery})`;
+  }
+  return readPage(session, STORE_SUMMARY_QUERY.where(condition), order, listQuery);
 }
 
 function createZeroCounts<Key extends string>(keys: readonly Key[]): Record<Key, number> {

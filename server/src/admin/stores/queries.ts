@@ -20,7 +20,7 @@ export function searchStores(
 ): Promise<NumberedPage<StoreSummary>> {
   const order = sql`updated_at desc, id`;
   let idQuery = queryBuilder.selectFrom("stores").select("id").orderBy(order);
-  if (q) idQuery = idQuery.where(buildSearchCondition("search_text", q));
+  if (q) idQuery = idQuery.where(buildSearchCondition(q));
   if (status) idQuery = idQuery.where("status", "=", status);
   return readNumberedPage(page, async (offset, limit) => {
     // Selecting the ids first formats the columns of one page, not of every match.
