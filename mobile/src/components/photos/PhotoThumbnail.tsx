@@ -16,7 +16,7 @@ export function PhotoThumbnail({ path }: { path: string | null }): ReactElement 
   if (hasFailedOffline && isOnline) setHasFailedOffline(false);
   return (
     <View aria-hidden style={styles.thumbnail}>
-      <Icon name="image" size={22} color="tertiary" />
+      <Icon name={isOnline ? "image" : "wifi-off"} size={22} color="tertiary" />
       {source && !hasFailedOffline && (
         <Image
           accessibilityLabel=""
