@@ -6,6 +6,12 @@ function getPushBanner(page) {
   return page.getByTitle("Push notification").contentFrame().getByRole("button");
 }
 
+/** Keeps a push banner from fading out, however long the test takes. */
+async function pauseAnimations(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Animation.setPlaybackRate", { playbackRate: 0 });
+}
+
 test("acceptance check 4: a rejection reaches the owner and the leader as a push and a notification", async ({
   server,
   staff,
@@ -19,8 +25,7 @@ test("acceptance check 4: a rejection reaches the owner and the leader as a push
     [salesperson, leader, approver].map((user) => openApp(user)),
   );
   await expect.poll(() => queryRows(server.database, "select from device_tokens")).toHaveLength(3);
-  // A banner does not expire while the pointer is over it.
-  for (const page of [ownerPage, leaderPage]) await page.mouse.move(195, 50);
+  await Promise.all([ownerPage, leaderPage].map(pauseAnimations));
 
   await getButton(approverPage, "Approvals, 1 pending").click();
   await approverPage.getByRole("button", { name: "Corner Pharmacy" }).click();

@@ -2,7 +2,7 @@ import type { PushMessage } from "@awning/contract";
 import type { NotificationPresenter } from "@awning/mobile/src/adapters/notification-presenter";
 import type { PushMessageHandler } from "@awning/mobile/src/adapters/push-gateway";
 
-const DISPLAY_DURATION_MS = 6_000;
+const FADE_OUT_TIMING = { delay: 6_000, duration: 180 };
 
 const FRAME_STYLE = `position: fixed; inset: 8px 0 auto; z-index: 1000; margin: auto; border: 0;
   width: min(100% - 16px, 420px); height: 84px; border-radius: 18px; background: #33363b;
@@ -17,13 +17,6 @@ const BANNER_HTML = `<!doctype html><html lang="en"><title>Push notification</ti
 </style>
 <button><small>Awning · now</small><strong></strong><span></span></button>`;
 
-function scheduleRemoval(frame: HTMLIFrameElement): void {
-  setTimeout(() => {
-    if (frame.contentDocument?.querySelector("button:hover")) scheduleRemoval(frame);
-    else frame.remove();
-  }, DISPLAY_DURATION_MS);
-}
-
 /** A frame keeps the banner out of the app's document, as a system notification is. */
 function createBanner({ title, body }: PushMessage, onPress: () => void): HTMLIFrameElement {
   const frame = document.createElement("iframe");
@@ -34,7 +27,7 @@ function createBanner({ title, body }: PushMessage, onPress: () => void): HTMLIF
     frame.contentDocument?.querySelector("strong")?.append(title);
     frame.contentDocument?.querySelector("span")?.append(body);
     frame.contentDocument?.addEventListener("click", onPress);
-    scheduleRemoval(frame);
+    frame.animate({ opacity: 0 }, FADE_OUT_TIMING).onfinish = () => frame.remove();
   });
   return frame;
 }
