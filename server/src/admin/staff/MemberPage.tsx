@@ -1,10 +1,9 @@
-import { LOCKOUT_MINUTES } from "@awning/contract";
+import { formatRoles, LOCKOUT_MINUTES } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { FieldOption } from "../components/Fields";
 import { Page } from "../components/Page";
 import { StatusChip } from "../components/StatusChip";
 import type { StaffMember } from "./queries";
-import { formatRoles } from "./role-labels";
 import { StaffForm } from "./StaffForm";
 
 const STATUS_DESCRIPTIONS: Record<StaffMember["status"], string> = {

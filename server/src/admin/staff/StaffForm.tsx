@@ -1,4 +1,4 @@
-import { ROLES } from "@awning/contract";
+import { ROLE_LABELS, ROLES, type Role } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import {
   Checkbox,
@@ -12,13 +12,18 @@ import { FormActions, FormCard } from "../components/Form";
 import { Avatar } from "./Avatar";
 import { AVATAR_RULE } from "./form-schema";
 import type { StaffMember } from "./queries";
-import { ROLE_LABELS } from "./role-labels";
 
 interface StaffFormProps {
   /** Absent for a new person. */
   member?: StaffMember;
   teamOptions: FieldOption[];
 }
+
+const ROLE_HINTS: Record<Role, string> = {
+  sales: "Registers stores and submits applications.",
+  leader: "Also sees and transfers the team's stores. One per team.",
+  approver: "Decides applications from every team.",
+};
 
 function getTeamHint(member: StaffMember): string {
   return member.roles.includes("leader")
@@ -71,7 +76,8 @@ export function StaffForm({ member, teamOptions }: StaffFormProps): JSX.Element 
             name="roles"
             value={role}
             isChecked={roles.includes(role)}
-            {...ROLE_LABELS[role]}
+            label={ROLE_LABELS[role]}
+            hint={ROLE_HINTS[role]}
           />
         ))}
       </CheckboxGroup>

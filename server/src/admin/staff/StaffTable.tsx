@@ -1,9 +1,9 @@
+import { formatRoles } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { StatusChip } from "../components/StatusChip";
 import { RowLink, Table, type Column, type EmptyText } from "../components/Table";
 import { Avatar } from "./Avatar";
 import type { StaffMember } from "./queries";
-import { formatRoles } from "./role-labels";
 
 const COLUMNS: Column<StaffMember>[] = [
   {
