@@ -1,3 +1,4 @@
+import { openAsBlob } from "node:fs";
 import { MAX_PHOTO_BYTES } from "@awning/contract";
 import sharp from "sharp";
 import { ApiError } from "../http/api-error";
@@ -14,17 +15,24 @@ function throwUnsupportedImage(): never {
   throw new ApiError("UNSUPPORTED_MEDIA_TYPE", "file is not a readable JPEG, PNG or WebP image");
 }
 
-/** Returns an upright sRGB JPEG without metadata, whose longer side is at most `maxDimension`. */
-export async function convertImage(content: Uint8Array, maxDimension: number): Promise<Buffer> {
-  if (content.length > MAX_PHOTO_BYTES) {
-    const message = `file size ${content.length} exceeds MAX_PHOTO_BYTES ${MAX_PHOTO_BYTES}`;
+/**
+ * Returns an upright sRGB JPEG without metadata, whose longer side is at most `maxDimension`.
+ * `source` is an image's content, or a file path, which sharp decodes without loading it whole.
+ */
+export async function convertImage(
+  source: Uint8Array | string,
+  maxDimension: number,
+): Promise<Buffer> {
+  const content = typeof source === "string" ? await openAsBlob(source) : new Blob([source]);
+  if (content.size > MAX_PHOTO_BYTES) {
+    const message = `file size ${content.size} exceeds MAX_PHOTO_BYTES ${MAX_PHOTO_BYTES}`;
     throw new ApiError("PAYLOAD_TOO_LARGE", message);
   }
   // Checked first, because reading the metadata of an SVG, TIFF or HEIF file runs its parser.
-  const signature = Buffer.from(content.subarray(0, 12)).toString("hex");
+  const signature = Buffer.from(await content.slice(0, 12).arrayBuffer()).toString("hex");
   if (!ACCEPTED_SIGNATURE_PATTERN.test(signature)) throwUnsupportedImage();
   // Phone cameras write JPEGs with harmless decoder warnings, which the default `failOn` refuses.
-  const image = sharp(content, { failOn: "error", limitInputPixels: false, autoOrient: true });
+  const image = sharp(source, { failOn: "error", limitInputPixels: false, autoOrient: true });
   const { space, width, height } = await image.metadata().catch(throwUnsupportedImage);
   if (width * height > MAX_PIXEL_COUNT) {
     const message = `image size ${width}x${height} exceeds MAX_PIXEL_COUNT ${MAX_PIXEL_COUNT}`;

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import {
   buildPhotoPath,
   getModificationError,
@@ -27,9 +26,9 @@ const limitConversions = pLimit(3);
 
 export async function writePhotoFiles(
   fileStorage: FileStorage,
-  content: Uint8Array,
+  source: Uint8Array | string,
 ): Promise<PhotoFileColumns> {
-  const image = await convertImage(content, MAX_PHOTO_DIMENSION);
+  const image = await convertImage(source, MAX_PHOTO_DIMENSION);
   const thumbnail = await convertImage(image, THUMBNAIL_DIMENSION);
   const [fileId, thumbnailFileId] = await Promise.all([
     fileStorage.writeFile(image),
@@ -93,9 +92,7 @@ export async function addPhoto(
 ): Promise<IdempotentResult<Photo>> {
   const { fileStorage } = session.services;
   const path = buildPhotoPath(storeId, photoId);
-  const files = await limitConversions(async () =>
-    writePhotoFiles(fileStorage, await readFile(uploadedFilePath)),
-  );
+  const files = await limitConversions(() => writePhotoFiles(fileStorage, uploadedFilePath));
   const isCreated = await session
     .runTransaction((context) =>
       insertPhoto(context, { id: photoId, store_id: storeId, path, ...files }),
