@@ -15,6 +15,8 @@ module.exports = {
   preset: "jest-expo",
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   testTimeout: 60_000,
+  // Local noon, so that no test crosses midnight in any time zone.
+  fakeTimers: { now: new Date(2027, 0, 7, 12).getTime() },
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
   // The browser build probes the global fetch on import, which jest-expo replaces with a stub.
   moduleNameMapper: { "^axios$": require.resolve("axios") },

@@ -1,45 +1,29 @@
-import path from "node:path";
-import { canManageTeam } from "@awning/contract";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useFonts } from "expo-font";
 import { router } from "expo-router";
-import { renderRouter } from "expo-router/testing-library";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { Text } from "react-native";
-import { AdaptersContext } from "../../src/adapters/adapters";
-import { RoleGuard } from "../../src/components/shell/RoleGuard";
 import { setNetworkConnected } from "../support/fake-device";
 import { createFakeServer } from "../support/fake-server";
-import { createMemoryAdapters } from "../support/memory-adapters";
-import { advanceTime, applyChange, storeSession } from "../support/render-app";
+import { pressButton } from "../support/interactions";
+import { applyChange, renderApp } from "../support/render-app";
 
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), useFonts: jest.fn() }));
 jest.mock("expo-splash-screen");
+jest.mock("../../src/components/directory/DirectoryList", () => ({
+  DirectoryList() {
+    throw new Error("render failed");
+  },
+}));
 
 beforeEach(() => {
   useFonts.mockReturnValue([true, null]);
   hideSplashScreen.mockClear();
 });
 
-function LeaderScreen() {
-  return (
-    <RoleGuard isAllowed={canManageTeam}>
-      <Text>Leader content</Text>
-    </RoleGuard>
-  );
-}
-
-/** Renders the real routes plus `overrides`. Without `roles` the app starts signed out. */
-async function openUrl(initialUrl, roles, overrides = { "(app)/leader": LeaderScreen }) {
+/** Without `roles` the app starts signed out. */
+function openUrl(initialUrl, roles) {
   const server = createFakeServer();
-  const adapters = createMemoryAdapters();
-  if (roles) await storeSession(server, server.addUser({ roles }), adapters);
-  renderRouter(
-    { appDir: path.join(__dirname, "../../app"), overrides },
-    { initialUrl, wrapper: (props) => <AdaptersContext value={adapters} {...props} /> },
-  );
-  await advanceTime();
-  await advanceTime();
+  return renderApp({ server, user: roles && server.addUser({ roles }), initialUrl });
 }
 
 function getHeading(name) {
@@ -47,14 +31,14 @@ function getHeading(name) {
 }
 
 it("sends a link to a signed-in route to Sign-in while signed out", async () => {
-  await openUrl("/leader");
+  await openUrl("/team-stores");
 
   expect(getHeading("Sign in")).toBeOnTheScreen();
 });
 
 it("opens a guarded route for its role, with Home below it", async () => {
-  await openUrl("/leader", ["leader"]);
-  expect(screen.getByText("Leader content")).toBeOnTheScreen();
+  await openUrl("/team-stores", ["leader"]);
+  expect(getHeading("Team Stores")).toBeOnTheScreen();
 
   await applyChange(() => router.back());
 
@@ -62,7 +46,7 @@ it("opens a guarded route for its role, with Home below it", async () => {
 });
 
 it("sends another role from a guarded route to Home", async () => {
-  await openUrl("/leader", ["sales"]);
+  await openUrl("/team-stores", ["sales"]);
 
   expect(getHeading("Home")).toBeOnTheScreen();
   expect(router.canGoBack()).toBe(false);
@@ -72,7 +56,7 @@ it.each([
   ["sales", "My Stores", 1],
   ["approver", "Home", 0],
 ])("opens /stores for the role %s on the tab %s", async (role, expectedTab, expectedTabCount) => {
-  await openUrl("/stores", [role], { "(app)/(tabs)/stores": () => null });
+  await openUrl("/stores", [role]);
 
   expect(screen.getByRole("tab", { name: expectedTab })).toBeSelected();
   expect(screen.queryAllByRole("tab", { name: "My Stores" })).toHaveLength(expectedTabCount);
@@ -84,7 +68,7 @@ it.each([
 ])("leaves an unknown address for the roles %j", async (roles, buttonName, expectedHeading) => {
   await openUrl("/unknown/address", roles);
 
-  await applyChange(() => fireEvent.press(screen.getByRole("button", { name: buttonName })));
+  await pressButton(buttonName);
 
   expect(getHeading(expectedHeading)).toBeOnTheScreen();
 });
@@ -110,13 +94,10 @@ it("hides the splash screen although a font failed to load", async () => {
 
 it("lets the user leave a screen that fails to render", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
-  const FailingScreen = jest.fn(() => {
-    throw new Error("render failed");
-  });
-  await openUrl("/failing", ["sales"], { "(app)/failing": FailingScreen });
+  await openUrl("/directory", ["sales"]);
   expect(getHeading("Something went wrong")).toBeOnTheScreen();
 
-  await applyChange(() => fireEvent.press(screen.getByRole("button", { name: "Back" })));
+  await pressButton("Back");
 
   expect(getHeading("Home")).toBeOnTheScreen();
   consoleError.mockRestore();
