@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 /** Holds one secret string: the serialised session tokens. */
@@ -8,12 +9,19 @@ export interface TokenStorage {
 }
 
 const STORAGE_KEY = "awning.tokens";
+/** iOS keeps keychain items after the app is deleted, but not this key. */
+const INSTALLATION_KEY = "awning/hasWrittenTokens";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createSecureTokenStorage(): TokenStorage {
   return {
-    readTokens: () => SecureStore.getItemAsync(STORAGE_KEY, OPTIONS),
-    writeTokens: (serializedTokens) =>
-      SecureStore.setItemAsync(STORAGE_KEY, serializedTokens, OPTIONS),
+    async readTokens() {
+      const serializedTokens = await SecureStore.getItemAsync(STORAGE_KEY, OPTIONS);
+      return (await AsyncStorage.getItem(INSTALLATION_KEY)) ? serializedTokens : null;
+    },
+    async writeTokens(serializedTokens) {
+      await SecureStore.setItemAsync(STORAGE_KEY, serializedTokens, OPTIONS);
+      await AsyncStorage.setItem(INSTALLATION_KEY, "true");
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import * as z from "zod";
 import type { TokenStorage } from "../adapters/token-storage";
 import { hasErrorCode, SESSION_END_CODES } from "../api/api-error";
@@ -9,6 +10,7 @@ import { createCoalescedTask, createMutex, ignoreError, waitForDelay } from "../
 import { addResumeListener, reportReachability } from "./connectivity";
 
 const READ_RETRY_DELAY_MS = 1_000;
+const MAX_FOREGROUND_READ_COUNT = 10;
 
 const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
 export type Credentials = z.infer<typeof credentialsSchema>;
@@ -25,15 +27,20 @@ export interface SessionTokens {
   replaceCredentials(credentials: Credentials | null): Promise<void>;
 }
 
-/** A failed read is retried: the keychain of a locked iPhone is unavailable, not empty. */
+/**
+ * A failed read is retried: the keychain of a locked iPhone is unavailable, not empty. A damaged
+ * Android keystore never recovers, so attempts in the foreground are limited.
+ */
 async function readStoredTokens(
   tokenStorage: TokenStorage,
   signal: AbortSignal,
 ): Promise<StoredTokens> {
+  let foregroundReadCount = 0;
   for (;;) {
     const text = await tokenStorage.readTokens().catch(ignoreError);
     if (signal.aborted) throw new Error("readTokens was aborted");
-    if (text !== undefined) {
+    if (AppState.currentState === "active") foregroundReadCount += 1;
+    if (text !== undefined || foregroundReadCount === MAX_FOREGROUND_READ_COUNT) {
       return parseJson(text, storedTokensSchema) ?? { credentials: null, tokensToRevoke: [] };
     }
     await waitForDelay(READ_RETRY_DELAY_MS, signal);

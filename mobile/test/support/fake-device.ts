@@ -1,4 +1,5 @@
 import { EventEmitter } from "node:events";
+import { AppState } from "react-native";
 
 const emitter = new EventEmitter().setMaxListeners(0);
 let isConnected = true;
@@ -28,10 +29,12 @@ export function setNetworkConnected(value: boolean) {
 }
 
 export function setAppState(appState: "active" | "background") {
+  AppState.currentState = appState;
   emitter.emit("change", appState);
 }
 
 export function resetDevice() {
   emitter.removeAllListeners();
+  AppState.currentState = "active";
   isConnected = true;
 }

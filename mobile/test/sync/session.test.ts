@@ -139,18 +139,39 @@ it("signs out offline at once, and revokes the token after a restart and a recon
   expect(await app.adapters.tokenStorage.readTokens()).not.toContain(token);
 });
 
-it("retries unreadable secure storage instead of signing out", async () => {
-  const { app } = await startApp();
-  const readTokens = jest
-    .spyOn(app.adapters.tokenStorage, "readTokens")
-    .mockRejectedValue(new Error("User interaction is not allowed"));
-  await app.restartApp();
-  await advanceTime(5_000);
-  expect(useSession.getState().status).toBe("loading");
+describe("unreadable secure storage", () => {
+  async function restartWithReadError(appState) {
+    const { app } = await startApp();
+    const readTokens = jest
+      .spyOn(app.adapters.tokenStorage, "readTokens")
+      .mockRejectedValue(new Error("readTokens failed"));
+    setAppState(appState);
+    await app.restartApp();
+    return { app, readTokens };
+  }
 
-  readTokens.mockRestore();
-  await advanceTime();
-  expect(useSession.getState().status).toBe("signedIn");
+  it.each([
+    ["active", 5_000],
+    ["background", 600_000],
+  ])("is retried while the app is %s for %i ms", async (appState, durationMs) => {
+    const { readTokens } = await restartWithReadError(appState);
+    await advanceTime(durationMs);
+    expect(useSession.getState().status).toBe("loading");
+
+    readTokens.mockRestore();
+    await advanceTime();
+    expect(useSession.getState().status).toBe("signedIn");
+  });
+
+  it("opens Sign-in if it persists in the foreground, and keeps the token for the next start", async () => {
+    const { app, readTokens } = await restartWithReadError("active");
+    await advanceTime(15_000);
+    expect(useSession.getState().status).toBe("signedOut");
+
+    readTokens.mockRestore();
+    await app.restartApp();
+    expect(useSession.getState().status).toBe("signedIn");
+  });
 });
 
 it("updates the profile and starts the list after sync:required grants the sales role", async () => {
