@@ -1,5 +1,5 @@
 import { errorResponseSchema, HTTP_STATUS_BY_ERROR_CODE } from "@awning/contract";
-import axios, { type AxiosResponse } from "axios";
+import axios, { type AxiosProgressEvent, type AxiosResponse } from "axios";
 import * as z from "zod";
 import {
   ApiError,
@@ -12,6 +12,8 @@ import {
 import { getApiUrl } from "./api-url";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** About the uplink of a weak 2G signal. */
+const MIN_UPLOAD_BYTES_PER_MS = 8;
 
 /** Matches a 204 response only. */
 export const noContentSchema = z.undefined();
@@ -54,9 +56,12 @@ async function fetchResponse(
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  function restartTimeout(): void {
+  const startTimeMs = Date.now();
+  function restartTimeout({ upload, loaded }: AxiosProgressEvent): void {
+    // Upload progress counts the bytes in the socket's send buffer, which can hold a whole photo.
+    const drainTimeMs = upload ? loaded / MIN_UPLOAD_BYTES_PER_MS - (Date.now() - startTimeMs) : 0;
     clearTimeout(timer);
-    timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + Math.max(0, drainTimeMs));
   }
   for (const signal of signals) {
     if (signal.aborted) abortRequest();
