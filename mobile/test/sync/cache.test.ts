@@ -172,3 +172,28 @@ describe("resynchronising a long list", () => {
     },
   );
 });
+
+it.each([1, 150])(
+  "returns to an earlier version after the server restores a backup, with %i stores",
+  async (storeCount) => {
+    const { app, server, storeIds } = await startApp(seedStores(storeCount));
+    const [storeId] = storeIds;
+    const backup = server.stores.get(storeId);
+    const { queryClient, storeCache } = app.runtime;
+    const detailObserver = new QueryObserver(
+      queryClient,
+      storeCache.getDetailQueryOptions(storeId),
+    );
+    detailObserver.subscribe(() => {});
+    server.submitApplication(storeId);
+    await advanceTime();
+    expect(app.findStore(storeId).latestApplication.status).toBe("pending");
+
+    server.stores.set(storeId, backup);
+    server.disconnectSockets();
+    await advanceTime(2_000);
+
+    expect(app.findStore(storeId).latestApplication).toBeNull();
+    expect(detailObserver.getCurrentResult().data).toEqual(backup);
+  },
+);

@@ -8,7 +8,13 @@ import { fetchStore } from "../../api/stores";
 import { ignoreError } from "../../lib/tasks";
 import { FAILED_QUERY_REFETCH_INTERVAL_MS } from "../query-client";
 import type { QueryPersistence } from "./query-persistence";
-import { indexStores, mergeStores, selectLatestStore, type StoreList } from "./store-list";
+import {
+  indexStores,
+  isNewerStore,
+  mergeStores,
+  selectLatestStore,
+  type StoreList,
+} from "./store-list";
 import { downloadStoreList } from "./store-list-download";
 import { markStatusChanges, markStoreSaved } from "./store-marks";
 
@@ -62,6 +68,8 @@ export function createStoreCache({
 }: StoreCacheOptions): StoreCache {
   /** The single-store responses that are later than the list's. */
   const overrides = new Map<string, { sequence: number; ownStore: StoreSummary | null }>();
+  /** Cached versions that the server lost, as when it restored a backup. */
+  const revertedStores = new WeakSet<StoreSummary>();
   let lastSequence = 0;
   let listSequence = 0;
   let isFullDownloadRequired = false;
@@ -107,8 +115,9 @@ export function createStoreCache({
 
   async function fetchList(signal: AbortSignal): Promise<StoreList> {
     const sequence = ++lastSequence;
-    const cachedList = isFullDownloadRequired ? undefined : getList();
-    const list = await downloadStoreList(apiClient, cachedList, signal).catch((error: unknown) => {
+    const cachedList = getList();
+    const baseList = isFullDownloadRequired ? undefined : cachedList;
+    const list = await downloadStoreList(apiClient, baseList, signal).catch((error: unknown) => {
       listError = error;
       throw error;
     });
@@ -121,11 +130,24 @@ export function createStoreCache({
       if (override.sequence < sequence) overrides.delete(storeId);
       else if (isContradicted) refreshStore(storeId).catch(ignoreError);
     }
+    for (const cachedStore of cachedList?.stores ?? []) {
+      const store = storeById.get(cachedStore.id) ?? cachedStore;
+      if (store !== cachedStore && isNewerStore(cachedStore, store)) revertStore(cachedStore);
+    }
     return list;
   }
 
+  /** Lets an older version replace `store`, which was cached before the list was requested. */
+  function revertStore(store: StoreSummary): void {
+    const { queryKey } = getDetailQueryOptions(store.id);
+    revertedStores.add(store);
+    queryClient.setQueryData(queryKey, null);
+    void queryClient.invalidateQueries({ queryKey });
+  }
+
   function mergeList(cachedList: StoreList | undefined, receivedList: StoreList): StoreList {
-    const stores = mergeStores(cachedList?.stores, receivedList.stores, overrides);
+    const cachedStores = cachedList?.stores.filter((store) => !revertedStores.has(store));
+    const stores = mergeStores(cachedStores, receivedList.stores, overrides);
     if (cachedList) {
       const storeById = indexStores(stores);
       markStatusChanges(queryClient, cachedList.stores, storeById);

@@ -20,6 +20,10 @@ async function downloadChanges(
   const oldestStore = recentStores.at(-1);
   if (!oldestStore || Date.parse(oldestStore.updatedAt) > list.maxUpdatedAt) return null;
 
+  const maxUpdatedAt = getMaxUpdatedAt(recentStores);
+  // The latest known change is missing, as after the server restores a backup.
+  if (maxUpdatedAt < getMaxUpdatedAt(list.stores)) return null;
+
   const storeById = indexStores(list.stores);
   if (storeById.get(oldestStore.id)?.updatedAt !== oldestStore.updatedAt) return null;
   for (const store of recentStores) storeById.set(store.id, store);
@@ -29,7 +33,7 @@ async function downloadChanges(
     stores: [...storeById.values()],
     syncedAt: Date.now(),
     downloadedAt: list.downloadedAt,
-    maxUpdatedAt: getMaxUpdatedAt(recentStores),
+    maxUpdatedAt,
   };
 }
 
