@@ -59,5 +59,9 @@ export function createBrowserPhotoStorage(): PhotoStorage {
       const keys = await runTransaction("readonly", (files) => files.getAllKeys());
       return keys.filter((key) => typeof key === "string");
     },
+    deleteTemporaryFile(uri) {
+      URL.revokeObjectURL(uri);
+      return Promise.resolve();
+    },
   };
 }

@@ -11,6 +11,8 @@ export interface PhotoStorage {
   /** Succeeds if the file is missing. */
   deleteFile(fileName: string): Promise<void>;
   listFileNames(): Promise<string[]>;
+  /** Deletes the copy that the picker made of a photo. */
+  deleteTemporaryFile(uri: string): Promise<void>;
 }
 
 /**
@@ -43,5 +45,10 @@ export function createFilePhotoStorage(): PhotoStorage {
     },
     listFileNames: () =>
       Promise.resolve(directory.exists ? directory.list().map((entry) => entry.name) : []),
+    deleteTemporaryFile(uri) {
+      // For a file of unknown type, Android's picker returns the URI of the user's original.
+      if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+      return Promise.resolve();
+    },
   };
 }

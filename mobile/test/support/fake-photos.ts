@@ -37,16 +37,14 @@ export function resetImagePicker() {
 
 /** The URI of a saved image ends with its size and format, such as "1600x1200.jpeg". */
 function createManipulatorContext(uri: string) {
-  let scale = 1;
-  const size = sizeByUri.get(uri);
+  let size = sizeByUri.get(uri);
   return {
     resize({ width, height }) {
-      scale = width ? width / size.width : height / size.height;
+      size = { width, height };
     },
     async renderAsync() {
       if (!size) throw new Error(`Cannot decode uri ${uri}`);
-      const width = Math.round(size.width * scale);
-      const height = Math.round(size.height * scale);
+      const { width, height } = size;
       const saveAsync = async ({ format }) => ({ uri: `${uri}/${width}x${height}.${format}` });
       return { width, height, saveAsync, release() {} };
     },

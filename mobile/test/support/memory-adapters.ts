@@ -23,6 +23,7 @@ export function createMemoryAdapters() {
       async deleteFile(fileName: string) {
         sourceUriByFileName.delete(fileName);
       },
+      async deleteTemporaryFile() {},
       listFileNames: async () => [...sourceUriByFileName.keys()],
     },
   };

@@ -25,6 +25,7 @@ describe("picking", () => {
     [4000, 3000, "1600x1200.jpeg"],
     [3000, 4000, "1200x1600.jpeg"],
     [1600, 1600, "1600x1600.jpeg"],
+    [9000, 2, "1600x1.jpeg"],
     [640, 480, "640x480.jpeg"],
   ])("stores a %i x %i photo as %s", async (width, height, expectedSuffix) => {
     const { form, getFileUris } = await openNewForm();
@@ -58,6 +59,26 @@ describe("picking", () => {
       "A photo can be at most 10 MB. This file can't be read as a photo. You can add up to 9 photos.",
     );
     expect(getLocalDraft().addedPhotoIds).toHaveLength(2);
+  });
+
+  it("deletes the picker's copy of every photo, added or not", async () => {
+    const { app, form } = await openNewForm();
+    const deleteTemporaryFile = jest.spyOn(app.adapters.photoStorage, "deleteTemporaryFile");
+    const fileSizes = [MAX_PHOTO_BYTES + 1, 1, 1];
+    const photos = fileSizes.map((fileSize) => createPickedPhoto({ fileSize }));
+    setPickedPhotos(photos);
+    await form.addPhotos("library", 1);
+
+    expect(deleteTemporaryFile.mock.calls).toEqual(photos.map(({ uri }) => [uri]));
+  });
+
+  it("reports the denied storage permission that the camera needs on Android 9", async () => {
+    const { form, getLocalDraft } = await openNewForm();
+    const error = Object.assign(new Error(), { code: "ERR_USER_REJECTED_PERMISSIONS" });
+    fakeImagePicker.launchCameraAsync.mockRejectedValue(error);
+
+    expect((await form.addPhotos("camera", 9)).isPermissionDenied).toBe(true);
+    expect(getLocalDraft()).toBeUndefined();
   });
 
   it("reports denied camera access, and still saves", async () => {

@@ -18,10 +18,11 @@ export async function compressPhoto({ uri, mimeType = "" }: PickedPhoto): Promis
     // Decoding applies the EXIF orientation, which the picker's width and height may not reflect.
     image = await context.renderAsync();
     const { width, height } = image;
-    if (Math.max(width, height) > MAX_PHOTO_DIMENSION) {
-      context.resize(
-        width >= height ? { width: MAX_PHOTO_DIMENSION } : { height: MAX_PHOTO_DIMENSION },
-      );
+    const scale = MAX_PHOTO_DIMENSION / Math.max(width, height);
+    if (scale < 1) {
+      // An omitted side can become 0 on Android, and fractional on iOS, which blurs that edge.
+      const scaleLength = (length: number): number => Math.max(1, Math.round(length * scale));
+      context.resize({ width: scaleLength(width), height: scaleLength(height) });
       const resizedImage = await context.renderAsync();
       image.release();
       image = resizedImage;

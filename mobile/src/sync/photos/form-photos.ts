@@ -7,6 +7,7 @@ import { createFormBaseline, updateLocalDraft, type FormBaseline } from "../draf
 import { compressPhoto } from "./compress-photo";
 import {
   getPendingPhotos,
+  isPermissionError,
   pickPhotos,
   requestPhotoPermission,
   type PhotoSource,
@@ -28,9 +29,11 @@ async function importPhotos(
 ): Promise<string | null> {
   const messages = new Set<string>();
   let addedCount = 0;
+  let photos: PickedPhoto[] = [];
   try {
+    photos = await getPhotos();
     // One at a time: several decoded photos at once exhaust a 2 GB phone.
-    for (const photo of await getPhotos()) {
+    for (const photo of photos) {
       if (addedCount >= maxCount) {
         messages.add(getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED"));
         break;
@@ -51,6 +54,8 @@ async function importPhotos(
       addedCount += 1;
     }
   } finally {
+    // The copies are full-size, keep their GPS position and would outlast the session.
+    for (const { uri } of photos) photoFiles.deleteTemporaryFile(uri).catch(ignoreError);
     await updateLocalDraft(localDrafts, baseline, () => ({ isPickerOpen: false }));
   }
   return messages.size > 0 ? [...messages].join(" ") : null;
@@ -78,7 +83,8 @@ export async function addFormPhotos(
     );
     return { isPermissionDenied: false, errorMessage };
   } catch (error) {
-    return { isPermissionDenied: false, errorMessage: getErrorMessage(error) };
+    const isPermissionDenied = isPermissionError(error);
+    return { isPermissionDenied, errorMessage: isPermissionDenied ? null : getErrorMessage(error) };
   }
 }
 

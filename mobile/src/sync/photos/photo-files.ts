@@ -11,6 +11,7 @@ export interface PhotoFiles {
   savePhoto(photoId: string, sourceUri: string): Promise<void>;
   getUploadPart(photoId: string): Promise<Blob | null>;
   deletePhoto(photoId: string): Promise<void>;
+  deleteTemporaryFile(uri: string): Promise<void>;
 }
 
 export async function loadPhotoFiles(
@@ -50,6 +51,9 @@ export async function loadPhotoFiles(
     async deletePhoto(photoId) {
       uriState.setState((uris) => new Map([...uris].filter(([id]) => id !== photoId)), true);
       await photoStorage.deleteFile(getFileName(photoId));
+    },
+    async deleteTemporaryFile(uri) {
+      await photoStorage.deleteTemporaryFile(uri);
     },
   };
 }

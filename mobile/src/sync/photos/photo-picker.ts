@@ -1,10 +1,21 @@
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 
 export type PhotoSource = "camera" | "library";
 export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, "uri" | "fileSize" | "mimeType">;
 
-/** At full quality, a high-resolution camera exceeds MAX_PHOTO_BYTES. */
-const CAMERA_QUALITY = 0.8;
+/**
+ * At full quality, an iPhone's camera can exceed MAX_PHOTO_BYTES. Android reports the original's
+ * size at any quality, and a lower one would only decode and encode the full-size photo once more.
+ */
+const CAMERA_QUALITY = Platform.OS === "ios" ? 0.8 : 1;
+
+/** Android 9 and earlier also ask for storage access, when `pickPhotos` opens the camera. */
+export function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS"
+  );
+}
 
 export async function requestPhotoPermission(source: PhotoSource): Promise<boolean> {
   const permission = await (source === "camera"
