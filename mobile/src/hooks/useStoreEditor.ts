@@ -1,30 +1,22 @@
-import { getPhotoId, MAX_PHOTO_COUNT, type StoreFields } from "@awning/contract";
+import { getPhotoId, MAX_PHOTO_COUNT } from "@awning/contract";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 import type { StoreFormValues } from "../sync/drafts/draft-schemas";
-import { openFormSession } from "../sync/drafts/form-session";
+import { openFormSession, type FormSession } from "../sync/drafts/form-session";
 import { applyPhotoEdits, type StoreView } from "../sync/drafts/store-view";
 import type { AddPhotosResult } from "../sync/photos/form-photos";
 import type { PhotoSource } from "../sync/photos/photo-picker";
 import { useUserRuntime } from "../sync/sync-context";
 
-export interface StoreEditor {
-  /** The autosaved values if the form was left unfinished, else the store's or the preset ones. */
-  initialValues: StoreFormValues;
-  /** True if `initialValues` come from an unfinished form. */
-  isResumed: boolean;
-  hasUnsavedChanges: boolean;
+export interface StoreEditor extends Omit<FormSession, "addPhotos" | "removePhoto"> {
   photoPaths: string[];
   remainingPhotoCount: number;
   /** True while the picker is open or picked photos are being compressed. */
   isAddingPhotos: boolean;
-  autosaveValues: (values: StoreFormValues) => void;
   addPhotos: (source: PhotoSource) => Promise<AddPhotosResult>;
   removePhoto: (photoPath: string) => Promise<void>;
-  saveStore: (fields: StoreFields) => Promise<void>;
   deleteStore: () => Promise<void>;
-  discardChanges: () => Promise<void>;
 }
 
 /**
@@ -39,7 +31,6 @@ export function useStoreEditor(
   const runtime = useUserRuntime();
   const { state } = runtime.localDrafts;
   const [session] = useState(() => openFormSession(runtime, storeId, store, presetValues));
-  const hasUnsavedChanges = useStore(state, (drafts) => drafts.has(storeId));
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const photoPaths = useStore(
     state,
@@ -54,7 +45,6 @@ export function useStoreEditor(
 
   return {
     ...session,
-    hasUnsavedChanges,
     isAddingPhotos,
     photoPaths,
     remainingPhotoCount,

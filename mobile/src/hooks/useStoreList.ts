@@ -42,8 +42,12 @@ export interface StoreListState {
   refreshList: () => Promise<void>;
 }
 
-function createUnfinishedForm(draft: LocalDraft, stores: StoreListItem[]): UnfinishedForm {
-  if (!draft.base) return { draft, isResumable: true };
+function createUnfinishedForm(
+  draft: LocalDraft,
+  stores: StoreListItem[],
+  isLoaded: boolean,
+): UnfinishedForm {
+  if (!draft.base || !isLoaded) return { draft, isResumable: true };
   const store = stores.find(({ id }) => id === draft.storeId);
   return { draft, isResumable: store !== undefined && getModificationError(store) === null };
 }
@@ -86,7 +90,7 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
     stores,
     unfinishedForms: allDrafts
       .filter(({ values }) => countActiveFilters(filter) === 0 && matchesQuery(values))
-      .map((draft) => createUnfinishedForm(draft, allStores)),
+      .map((draft) => createUnfinishedForm(draft, allStores, isLoaded)),
     highlightedStoreIds,
     removedStoreCount,
     counts: isLoaded ? counts : undefined,

@@ -5,6 +5,7 @@ import { RefreshControl } from "react-native";
 import * as storeNote from "../../src/components/store-list/store-note";
 import { ListRow } from "../../src/components/ui/ListRow";
 import { THEMES } from "../../src/theme/theme";
+import { fakeAsyncStorage } from "../support/fake-async-storage";
 import { setAppState, setNetworkConnected } from "../support/fake-device";
 import { createFakeServer } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
@@ -374,6 +375,33 @@ describe("On this phone", () => {
     await pressButton("Discard");
 
     expect(screen.getByText("No stores yet")).toBeOnTheScreen();
+  });
+
+  it("does not offer to discard an unfinished edit while the list is not loaded", async () => {
+    const app = await openUrl(`/stores/${addStore("North Tea")}/edit`);
+    await enterText("Store name", "South Tea");
+    await fakeAsyncStorage.multiRemove(fakeAsyncStorage.findKeys("/list/"));
+    failListRequests();
+    await app.restartApp("/stores");
+
+    await pressButton(/South Tea/);
+
+    expect(screen.getByLabelText("Store name")).toHaveDisplayValue("South Tea");
+  });
+
+  it("claims no status for a queued edit of a store that was transferred", async () => {
+    const storeId = addStore("North Tea", "approved");
+    const app = await openUrl(`/stores/${storeId}/edit`);
+    await applyChange(() => setNetworkConnected(false));
+    await enterText("Store name", "South Tea");
+    await pressButton("Save");
+    server.transferStore(storeId, server.addUser());
+    await applyChange(() => setNetworkConnected(true));
+
+    await app.restartApp("/stores");
+
+    expect(getButton(/South Tea/)).toHaveTextContent(/Only on this phone/);
+    expect(getButton(/South Tea/)).not.toHaveTextContent(/Not submitted|Draft/);
   });
 
   it("lists a store that was saved offline until it has uploaded", async () => {

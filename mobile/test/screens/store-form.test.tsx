@@ -158,6 +158,19 @@ describe("unsaved input", () => {
     expect(app.getPathname()).toBe("/");
   });
 
+  it("does not ask when a resumed edit is undone after the store changed elsewhere", async () => {
+    const { id, name } = server.addStore(user);
+    const app = await renderEditForm(id);
+    await enterText("Store name", "Jade Flowers");
+    await applyChange(() => server.updateStore(id, { address: "4 Mill Lane", revision: 2 }));
+    await app.restartApp(`/stores/${id}/edit`);
+    await enterText("Store name", name);
+
+    await pressButton("Back");
+
+    expect(screen.queryByText("Leave without saving?")).toBeNull();
+  });
+
   it("stays in the form when storage is full, on Save and on back", async () => {
     await renderNewForm();
     fakeAsyncStorage.capacityBytes = 0;

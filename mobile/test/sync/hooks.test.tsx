@@ -71,7 +71,7 @@ it("shows a store from its form, through the queue, to the server", async () => 
   await act(() => result.current.editor.addPhotos("library"));
   expect(result.current).toMatchObject({
     isOnline: false,
-    editor: { hasUnsavedChanges: true, remainingPhotoCount: 7 },
+    editor: { remainingPhotoCount: 7 },
     localDrafts: [{ storeId, base: null }],
     unsentDraftCount: 1,
   });

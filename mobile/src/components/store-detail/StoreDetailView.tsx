@@ -11,13 +11,13 @@ import { useProfile } from "../../hooks/useProfile";
 import type { StoreDetailResult } from "../../hooks/useStoreDetail";
 import { findLatestApplication } from "../../lib/store-history";
 import type { StoreView } from "../../sync/drafts/store-view";
+import { StoreChips } from "../store-list/StoreChips";
 import { DataAgeNote } from "../ui/DataAgeNote";
 import { DetailRow } from "../ui/DetailRow";
 import { IconButton } from "../ui/IconButton";
 import { InlineNotice } from "../ui/InlineNotice";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollScreen } from "../ui/ScrollScreen";
-import { ApplicationStatusChip, StatusChip, StoreStatusChip } from "../ui/StatusChip";
 import { TextButton } from "../ui/TextButton";
 import { DiffSection } from "./DiffSection";
 import { StatusSummary } from "./StatusSummary";
@@ -49,7 +49,7 @@ export function StoreDetailView({
   const changesSinceApproval = findLatestApplication(store) && getChangesSinceApproval(store);
   const hasRefreshFailed = error !== null && isOnline && !isFetching;
   // The timeline is below the fold, so the first frame does not wait for it.
-  const isTimelineShown = useDeferredValue(!isUnavailable, false);
+  const isTimelineShown = useDeferredValue(!store.isStatusUnknown, false);
   const openForm = (): void => router.navigate(`/stores/${store.id}/edit`);
 
   const header = (
@@ -75,14 +75,7 @@ export function StoreDetailView({
       onScroll={(event) => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
     >
       <StoreIdentity storeId={store.id} name={store.name} coverPhotoPath={store.coverPhotoPath}>
-        {isUnavailable ? (
-          <StatusChip label="Only on this phone" />
-        ) : (
-          <>
-            <ApplicationStatusChip status={getLatestApplicationStatus(store)} />
-            <StoreStatusChip status={store.status} />
-          </>
-        )}
+        <StoreChips store={store} />
       </StoreIdentity>
       {syncedAt > 0 && (hasRefreshFailed || !isOnline) && (
         <DataAgeNote updatedAtMs={syncedAt} onRetry={hasRefreshFailed ? refetch : undefined} />
@@ -90,7 +83,7 @@ export function StoreDetailView({
       {store.syncState?.kind === "failed" && (
         <UploadFailureNotices store={store} syncState={store.syncState} />
       )}
-      {!isUnavailable && <StatusSummary store={store} />}
+      {!store.isStatusUnknown && <StatusSummary store={store} />}
       {hasUnfinishedEdit && (
         <InlineNotice icon="edit-2" message="You have an unfinished edit on this phone.">
           <TextButton label="Continue editing" onPress={openForm} />

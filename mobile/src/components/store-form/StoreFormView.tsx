@@ -14,7 +14,6 @@ import { useStoreFormActions } from "../../hooks/useStoreFormActions";
 import { playHaptic } from "../../lib/haptics";
 import { findLatestApplication } from "../../lib/store-history";
 import type { StoreFormValues } from "../../sync/drafts/draft-schemas";
-import { createFormBaseline } from "../../sync/drafts/local-drafts";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { SPACING } from "../../theme/dimensions";
 import { InertView } from "../ui/InertView";
@@ -55,9 +54,6 @@ export function StoreFormView({
   const actions = useStoreFormActions(storeId, editor);
   const { setScrollView, setContentView, setFieldView, scrollToField } =
     useFieldScroll<StoreFieldName>();
-  const [baselineValues] = useState(
-    () => createFormBaseline(storeId, store, undefined, presetValues).values,
-  );
   const [isResubmitting] = useState(
     () => store !== null && getAllowedActions(store, false).includes("editAndResubmit"),
   );
@@ -99,10 +95,7 @@ export function StoreFormView({
           )}
         </InertView>
       </View>
-      <UnsavedInputGuard
-        {...{ storeId, form, editor, baselineValues }}
-        isEnabled={!actions.isBusy}
-      />
+      <UnsavedInputGuard {...{ storeId, form, editor }} isEnabled={!actions.isBusy} />
     </ScrollScreen>
   );
 }

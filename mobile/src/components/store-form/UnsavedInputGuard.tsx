@@ -6,7 +6,6 @@ import { useWatch } from "react-hook-form";
 import { useLocalDraft } from "../../hooks/useLocalDrafts";
 import type { StoreEditor } from "../../hooks/useStoreEditor";
 import type { StoreForm } from "../../hooks/useStoreForm";
-import type { StoreFormValues } from "../../sync/drafts/draft-schemas";
 import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
@@ -16,8 +15,6 @@ interface UnsavedInputGuardProps {
   storeId: string;
   form: StoreForm;
   editor: StoreEditor;
-  /** The form's values before any input. */
-  baselineValues: StoreFormValues;
   isEnabled: boolean;
 }
 
@@ -25,8 +22,7 @@ interface UnsavedInputGuardProps {
 export function UnsavedInputGuard({
   storeId,
   form,
-  editor,
-  baselineValues,
+  editor: { baselineValues, discardChanges },
   isEnabled,
 }: UnsavedInputGuardProps): ReactElement {
   const navigation = useNavigation();
@@ -46,7 +42,7 @@ export function UnsavedInputGuard({
   }
 
   async function discardInput(): Promise<void> {
-    await editor.discardChanges();
+    await discardChanges();
     leaveScreen();
   }
 

@@ -1,12 +1,11 @@
-import { getLatestApplicationStatus } from "@awning/contract";
 import { memo, type ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { joinDetails } from "../../lib/format-text";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
-import { ApplicationStatusChip, StoreStatusChip } from "../ui/StatusChip";
 import { getStoreNote } from "./store-note";
+import { StoreChips } from "./StoreChips";
 
 export const UNSEEN_CHANGE_LABEL = "Status changed";
 
@@ -41,12 +40,7 @@ export const StoreRow = memo(function StoreRow({
       leading={
         <Avatar id={id} name={name} imagePath={store.coverPhotoPath} isChecked={isChecked} />
       }
-      chips={
-        <>
-          <ApplicationStatusChip status={getLatestApplicationStatus(store)} />
-          <StoreStatusChip status={store.status} />
-        </>
-      }
+      chips={<StoreChips store={store} />}
       dotLabel={store.hasUnseenChange ? UNSEEN_CHANGE_LABEL : undefined}
       isHighlighted={isHighlighted}
       isChecked={isChecked}

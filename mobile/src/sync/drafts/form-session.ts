@@ -15,8 +15,10 @@ import {
 
 /** The operations of one open store form. Writes reject with StorageError. */
 export interface FormSession {
+  /** The autosaved values if the form was left unfinished, else `baselineValues`. */
   initialValues: StoreFormValues;
-  isResumed: boolean;
+  /** The values before any input. */
+  baselineValues: StoreFormValues;
   autosaveValues: (values: StoreFormValues) => void;
   addPhotos: (source: PhotoSource, maxCount: number) => Promise<AddPhotosResult>;
   removePhoto: (photoId: string) => Promise<void>;
@@ -53,7 +55,7 @@ export function openFormSession(
 
   return {
     initialValues: currentValues,
-    isResumed: resumedDraft !== undefined,
+    baselineValues: baseline.values,
     autosaveValues(formValues) {
       // A form also reports unchanged values, which must not recreate a saved or discarded draft.
       if (areStoreFieldsEqual(formValues, currentValues)) return;

@@ -21,6 +21,8 @@ export interface StoreListItem extends StoreSummary {
   hasQueuedDraft?: boolean;
   /** True if the status changed since the user last opened the store. */
   hasUnseenChange?: boolean;
+  /** True for a queued edit of a store that is not loaded or no longer visible. */
+  isStatusUnknown?: boolean;
 }
 
 export interface StoreView extends StoreListItem, StoreDetail {
@@ -70,13 +72,14 @@ function getCoverPaths(store: StoreSummary): string[] {
 }
 
 /** Represents a draft whose store is not on the server yet, or is no longer visible there. */
-function createLocalStore(draft: QueuedDraft, { owner }: LocalState): StoreDetail {
+function createLocalStore(draft: QueuedDraft, { owner }: LocalState): StoreDetail & StoreListItem {
   return {
     ...draft.fields,
     id: draft.storeId,
     ownerId: owner.id,
     ownerName: owner.name,
     teamId: owner.teamId,
+    isStatusUnknown: draft.base !== null,
     status: "draft",
     statusReason: null,
     revision: draft.base?.revision ?? FIRST_REVISION,
