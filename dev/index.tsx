@@ -1,14 +1,22 @@
 // Fast Refresh on the web requires this to be the first import.
 import "@expo/metro-runtime";
 import { App } from "@awning/mobile/App";
-import { createDeviceAdapters } from "@awning/mobile/src/adapters/device-adapters";
+import type * as DeviceAdapters from "@awning/mobile/src/adapters/device-adapters";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createBrowserAdapters } from "./adapters/browser-adapters";
 import { connectFakePushGateway } from "./adapters/push-connection";
 
+/** Loaded on demand, because importing expo-notifications in a browser logs a warning. */
+function loadDeviceAdapters(): typeof DeviceAdapters {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the entry must be synchronous
+  return require("@awning/mobile/src/adapters/device-adapters") as typeof DeviceAdapters;
+}
+
 const adapters = {
-  ...(Platform.OS === "web" ? createBrowserAdapters() : createDeviceAdapters()),
+  ...(Platform.OS === "web"
+    ? createBrowserAdapters()
+    : loadDeviceAdapters().createDeviceAdapters()),
   pushGateway: connectFakePushGateway(),
 };
 
