@@ -3,6 +3,7 @@ import sharp from "sharp";
 import { getCyclicElement } from "./store-fields";
 
 const ACCENT_COLORS = ["#b5452f", "#2b7468", "#2d5d8f", "#94465f", "#b07d1a", "#477538", "#5b5189"];
+const TRIM_COLORS = ["#f0b545", "#e58f7a", "#8fc7b1", "#39424a", "#86b6dc"];
 const WALL_COLORS = ["#e9dcc7", "#d8e2e6", "#e6d3cf", "#dfe3d0"];
 
 function escapeXml(text: string): string {
@@ -18,19 +19,28 @@ function drawText(text: string, y: number, fontSize: number, color: string): str
     font-weight="bold" text-anchor="middle">${escapeXml(text)}</text>`;
 }
 
-function drawStorefront(fields: StoreFields, accentColor: string): string {
-  const awning = repeatShape(
+function drawAwning(stripeColor: string): string {
+  return repeatShape(
     9,
     (index) =>
-      `<path d="M${85 + index * 70} 170h70v70a35 35 0 0 1-70 0z" fill="${index % 2 ? "#fffaf0" : accentColor}"/>`,
+      `<path d="M${85 + index * 70} 170h70v70a35 35 0 0 1-70 0z" fill="${index % 2 ? "#fffaf0" : stripeColor}"/>`,
   );
-  return `<rect y="530" width="800" height="70" fill="#9aa1a6"/>
-    <rect x="100" y="70" width="600" height="460" fill="#39424a"/>
-    ${drawText(fields.name, 135, 38, "#fffaf0")}
-    <rect x="130" y="230" width="350" height="240" fill="#bfdbe6"/>
-    <path d="M200 470l130-240h50L250 470z" fill="#d9ebf1"/>
-    <rect x="520" y="230" width="150" height="300" fill="#bfdbe6"/>
-    <rect x="535" y="370" width="10" height="60" fill="#39424a"/>${awning}`;
+}
+
+function drawStorefront(fields: StoreFields, storeIndex: number, accentColor: string): string {
+  const trimColor = getCyclicElement(TRIM_COLORS, storeIndex);
+  const glassColor = storeIndex % 4 === 0 ? "#ffe9b8" : "#cfe6ee";
+  const [windowX, doorX] = storeIndex % 2 ? [350, 160] : [160, 510];
+  const hasAwning = storeIndex % 3 !== 2;
+  const radius = hasAwning ? 6 : 65;
+  return `<rect x="100" y="40" width="600" height="490" fill="${accentColor}"/>
+    ${drawText(fields.name, 122, 38, "#fffaf0")}
+    <rect x="${windowX}" y="230" width="290" height="220" rx="${radius}" fill="${glassColor}"/>
+    <path d="M${windowX + 70} 450l110-220h45l-110 220z" fill="#fff" opacity="0.4"/>
+    <rect x="${doorX}" y="230" width="130" height="370" rx="${radius}" fill="${glassColor}"/>
+    <rect x="${doorX + 15}" y="370" width="10" height="60" fill="#39424a"/>
+    <rect y="530" width="800" height="70" fill="#9aa1a6"/>
+    ${hasAwning ? drawAwning(trimColor) : `<rect x="85" y="165" width="630" height="26" fill="${trimColor}"/>`}`;
 }
 
 function drawInterior(storeIndex: number, accentColor: string): string {
@@ -58,7 +68,10 @@ function drawLicence(fields: StoreFields): string {
 /** Returns JPEG drawings of the storefront, the interior and, if it has one, the licence. */
 export function drawStorePictures(fields: StoreFields, storeIndex: number): Promise<Buffer[]> {
   const accentColor = getCyclicElement(ACCENT_COLORS, storeIndex);
-  const scenes = [drawStorefront(fields, accentColor), drawInterior(storeIndex, accentColor)];
+  const scenes = [
+    drawStorefront(fields, storeIndex, accentColor),
+    drawInterior(storeIndex, accentColor),
+  ];
   if (fields.licenceNo) scenes.push(drawLicence(fields));
   const background = `<rect width="800" height="600" fill="${getCyclicElement(WALL_COLORS, storeIndex)}"/>`;
   return Promise.all(
