@@ -180,7 +180,7 @@ describe("Directory", () => {
     server.addUser({ name: "欧阳明", teamName: "West", phone: "", email: "" });
   });
 
-  it("groups people by team and searches by name, team and phone", async () => {
+  it("groups people by team and searches by name, team, phone and e-mail", async () => {
     await renderDirectory();
 
     for (const [queryText, expectedHeadings] of [
@@ -189,6 +189,8 @@ describe("Directory", () => {
       ["阳", ["West"]],
       ["east", ["East"]],
       ["138-0000 0142", ["Risk"]],
+      ["Tomas@awning.test ", ["Risk"]],
+      ["awning", ["No matches"]],
       ["%", ["No matches"]],
     ]) {
       await enterText("Search people", queryText);

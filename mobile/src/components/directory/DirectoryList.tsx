@@ -11,10 +11,13 @@ import { SearchableList } from "../ui/SearchableList";
 import { UserAvatar } from "../ui/UserAvatar";
 import { PersonSheet } from "./PersonSheet";
 
+/** Everyone shares the domain, so its letters would match every person. */
+function removeEmailDomain(text: string): string {
+  return text.replace(/@\S*/g, "@");
+}
+
 function getSearchText({ name, employeeNo, phone, email, teamName }: User): string {
-  // The domain is left out: everyone shares it, so its letters would match every person.
-  const [mailboxName] = email.split("@");
-  return [name, employeeNo, phone, mailboxName, teamName].join(" ");
+  return [name, employeeNo, phone, removeEmailDomain(email), teamName].join(" ");
 }
 
 function createTeamSections(users: User[]): CardListSection<User>[] {
@@ -33,8 +36,9 @@ export function DirectoryList(): ReactElement {
       <SearchableList
         query={query}
         searchLabel="Search people"
-        searchPlaceholder="Name, team or phone"
+        searchPlaceholder="Name, team, phone or e-mail"
         getSearchText={getSearchText}
+        normalizeQuery={removeEmailDomain}
         createSections={createTeamSections}
         renderRow={(user) => (
           <ListRow

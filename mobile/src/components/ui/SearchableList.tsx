@@ -14,6 +14,7 @@ interface SearchableListProps<Item> {
   searchPlaceholder: string;
   /** Define it outside the component, so that it keeps its identity. */
   getSearchText: (item: Item) => string;
+  normalizeQuery?: (queryText: string) => string;
   createSections: (items: Item[], isSearching: boolean) => CardListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
   /** Shown above the sections while the search field is empty. */
@@ -27,6 +28,7 @@ export function SearchableList<Item extends { id: string }>({
   searchLabel,
   searchPlaceholder,
   getSearchText,
+  normalizeQuery,
   createSections,
   renderRow,
   renderHeader,
@@ -34,7 +36,11 @@ export function SearchableList<Item extends { id: string }>({
 }: SearchableListProps<Item>): ReactElement {
   const [queryText, setQueryText] = useState("");
   const listRef = useScrollReset<Item>(queryText);
-  const results = useSearchResults(query.data?.items ?? [], getSearchText, queryText);
+  const results = useSearchResults(
+    query.data?.items ?? [],
+    getSearchText,
+    normalizeQuery?.(queryText) ?? queryText,
+  );
   const isSearching = queryText.trim() !== "";
 
   const noMatchesState = (
