@@ -12,6 +12,7 @@ export interface PhotoGridProps {
   placeholderCount?: number;
   /** Drawn over a photo's tile. */
   renderOverlay?: (path: string, index: number) => ReactNode;
+  /** Fills the rest of the last line. */
   lastTile?: ReactNode;
 }
 
@@ -49,7 +50,7 @@ export function PhotoGrid({
           <PhotoThumbnail path={null} />
         </View>
       ))}
-      {lastTile ? <View style={styles.cell}>{lastTile}</View> : null}
+      {lastTile ? <View style={[styles.cell, styles.lastCell]}>{lastTile}</View> : null}
       {selection && isFocused && <PhotoViewer {...selection} onClose={() => setSelection(null)} />}
     </View>
   );
@@ -58,4 +59,5 @@ export function PhotoGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
   cell: { width: "33.33%", padding: SPACING.xs },
+  lastCell: { flexGrow: 1 },
 });

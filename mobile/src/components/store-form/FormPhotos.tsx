@@ -10,9 +10,7 @@ import type { AddPhotosResult } from "../../sync/photos/form-photos";
 import type { PhotoSource } from "../../sync/photos/photo-picker";
 import { VIEWER_COLORS } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/theme";
-import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
 import { PhotoGrid } from "../photos/PhotoGrid";
-import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { Icon } from "../ui/Icon";
@@ -22,8 +20,8 @@ import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Section } from "../ui/Section";
-import { Spinner } from "../ui/Spinner";
 import { TextButton } from "../ui/TextButton";
+import { AddPhotoTile } from "./AddPhotoTile";
 
 const DENIED_ACCESS_TEXTS: Record<PhotoSource, { title: string; message: string }> = {
   camera: {
@@ -80,23 +78,7 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
   }
 
   const addTile = remainingPhotoCount > 0 && (
-    <ScalePressable
-      aria-label="Add photo"
-      aria-busy={isAddingPhotos}
-      disabled={isAddingPhotos}
-      onPress={() => setIsChoosingSource(true)}
-      style={styles.addTile}
-    >
-      {isAddingPhotos ? <Spinner /> : <Icon name="camera" size={22} color="brand" />}
-      <AppText
-        variant="bodyStrong"
-        color="brand"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.addLabel}
-      >
-        {isAddingPhotos ? "Adding…" : "Add photo"}
-      </AppText>
-    </ScalePressable>
+    <AddPhotoTile isBusy={isAddingPhotos} onPress={() => setIsChoosingSource(true)} />
   );
 
   return (
@@ -143,17 +125,7 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
   );
 }
 
-const useStyles = createThemedStyles(({ tints, radii, sizes, spacing }) => ({
-  addTile: {
-    width: "100%",
-    aspectRatio: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.xs,
-    borderRadius: radii.panel,
-    backgroundColor: tints.brand,
-  },
-  addLabel: { textAlign: "center" },
+const useStyles = createThemedStyles(({ radii, sizes }) => ({
   removeButton: { position: "absolute", top: 0, right: 0 },
   removeTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 9 },
   removeCircle: {
