@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useApproval } from "../../hooks/useApproval";
 import { useNow } from "../../hooks/useNow";
 import { useProfile } from "../../hooks/useProfile";
+import { useNameVisibility } from "../store-detail/useNameVisibility";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryState } from "../ui/QueryState";
 import { ScreenHeader } from "../ui/ScreenHeader";
@@ -17,9 +18,12 @@ export function ApprovalDetail({ applicationId }: { applicationId: string }): Re
   const nowMs = useNow();
   const query = useApproval(applicationId);
   const { application, outcome } = query.data ?? {};
+  const { isNameHidden, handleScroll } = useNameVisibility();
   const header = (
     <>
-      <ScreenHeader title="Application" />
+      <ScreenHeader
+        title={application && isNameHidden ? application.snapshot.name : "Application"}
+      />
       {application && outcome && outcome.approverId !== userId && (
         <OutcomeNotice outcome={outcome} />
       )}
@@ -31,7 +35,7 @@ export function ApprovalDetail({ applicationId }: { applicationId: string }): Re
     outcome && <NextApplicationBar />
   );
   return (
-    <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
+    <ScrollScreen header={header} footer={footer} onRefresh={query.refetch} onScroll={handleScroll}>
       <QueryState query={query}>
         {() =>
           application ? (

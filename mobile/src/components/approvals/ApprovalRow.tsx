@@ -18,12 +18,13 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
   const waitingTime = formatHours(
     getWaitingHours(submittedAt, decidedAt ? Date.parse(decidedAt) : nowMs),
   );
+  const versionText = version > 1 && `version ${version}`;
   const rowProps = {
     title: name,
     subtitle: joinDetails(
       submitterName,
       formatDateTime(submittedAt, nowMs),
-      version > 1 && `version ${version}`,
+      !decidedAt && versionText,
     ),
     leading: <Avatar id={storeId} name={name} imagePath={photoPaths[0]} />,
     onPress: () => router.navigate(`/approvals/${id}`),
@@ -33,7 +34,7 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
     return (
       <ListRow
         {...rowProps}
-        note={`Decided after ${waitingTime}`}
+        note={joinDetails(`Waited ${waitingTime}`, versionText)}
         chips={<ApplicationStatusChip status={status} />}
       />
     );

@@ -74,6 +74,7 @@ export function DecisionBar({ application }: { application: Application }): Reac
       </ActionBar>
       <ReasonSheet
         decision={sheetDecision}
+        storeName={application.snapshot.name}
         version={version}
         mutation={mutation}
         onClose={() => setSheetDecision(null)}

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { ignoreError } from "../../lib/tasks";
+import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
 import { InlineNotice } from "../ui/InlineNotice";
@@ -30,6 +31,7 @@ export type DecisionWithReason = keyof typeof SHEET_CONTENT;
 interface ReasonSheetProps {
   /** Null closes the sheet. The typed reason is kept. */
   decision: DecisionWithReason | null;
+  storeName: string;
   version: number;
   mutation: UseMutationResult<void, Error, DecisionRequest>;
   onClose: () => void;
@@ -37,6 +39,7 @@ interface ReasonSheetProps {
 
 export function ReasonSheet({
   decision,
+  storeName,
   version,
   mutation,
   onClose,
@@ -74,6 +77,7 @@ export function ReasonSheet({
           message={getDecisionErrorMessage(mutation.error)}
         />
       )}
+      <AppText color="secondary">{storeName}</AppText>
       <ReasonField control={control} name="reason" label="Reason" hint={hint} autoFocus />
     </BottomSheet>
   );

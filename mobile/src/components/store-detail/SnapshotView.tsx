@@ -24,7 +24,6 @@ export function SnapshotView({ application }: { application: ApplicationDetail }
         <StatusChip label={`Version ${version}`} />
       </StoreIdentity>
       <ApplicationSummaryCard application={application} />
-      {diff && <DiffSection title={`Changed since version ${version - 1}`} diff={diff} />}
       <PhotoSection photoPaths={snapshot.photoPaths} />
       <StoreFieldRows fields={snapshot}>
         <DetailRow
@@ -33,6 +32,7 @@ export function SnapshotView({ application }: { application: ApplicationDetail }
           value={joinDetails(submitterName, formatDateTime(submittedAt, nowMs))}
         />
       </StoreFieldRows>
+      {diff && <DiffSection title={`Changed since version ${version - 1}`} diff={diff} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import {
   getModificationError,
 } from "@awning/contract";
 import { router } from "expo-router";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLocalDraft } from "../../hooks/useLocalDrafts";
 import { useProfile } from "../../hooks/useProfile";
@@ -27,9 +27,7 @@ import { StoreIdentity } from "./StoreIdentity";
 import { StorePhotos } from "./StorePhotos";
 import { TimelineSection } from "./TimelineSection";
 import { UploadFailureNotices } from "./UploadFailureNotices";
-
-/** The scroll offset at which the first line of the name has passed under the header. */
-const NAME_SCROLL_OFFSET = 36;
+import { useNameVisibility } from "./useNameVisibility";
 
 type StoreDetailViewProps = StoreDetailResult & { store: StoreView };
 
@@ -45,7 +43,7 @@ export function StoreDetailView({
   const isOwner = useProfile().id === store.ownerId && !isUnavailable;
   const canEdit = isOwner && getModificationError(store) === null;
   const hasUnfinishedEdit = useLocalDraft(store.id) !== undefined && canEdit;
-  const [isNameHidden, setIsNameHidden] = useState(false);
+  const { isNameHidden, handleScroll } = useNameVisibility();
   const changesSinceApproval = findLatestApplication(store) && getChangesSinceApproval(store);
   const hasRefreshFailed = error !== null && isOnline && !isFetching;
   // The timeline is below the fold, so the first frame does not wait for it.
@@ -68,13 +66,13 @@ export function StoreDetailView({
   );
 
   return (
-    <ScrollScreen
-      header={header}
-      footer={footer}
-      onRefresh={refetch}
-      onScroll={(event) => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
-    >
-      <StoreIdentity storeId={store.id} name={store.name} coverPhotoPath={store.coverPhotoPath}>
+    <ScrollScreen header={header} footer={footer} onRefresh={refetch} onScroll={handleScroll}>
+      <StoreIdentity
+        storeId={store.id}
+        name={store.name}
+        coverPhotoPath={store.coverPhotoPath}
+        subtitle={isOwner || isUnavailable ? undefined : `Owned by ${store.ownerName}`}
+      >
         <StoreChips store={store} />
       </StoreIdentity>
       {syncedAt > 0 && (hasRefreshFailed || !isOnline) && (

@@ -10,6 +10,7 @@ const MAX_LARGE_NAME_LENGTH = 24;
 interface StoreIdentityProps {
   storeId: string;
   name: string;
+  subtitle?: string;
   coverPhotoPath?: string | null;
   /** Status chips. */
   children: ReactNode;
@@ -18,6 +19,7 @@ interface StoreIdentityProps {
 export function StoreIdentity({
   storeId,
   name,
+  subtitle,
   coverPhotoPath,
   children,
 }: StoreIdentityProps): ReactElement {
@@ -33,6 +35,7 @@ export function StoreIdentity({
         >
           {name}
         </AppText>
+        {subtitle ? <AppText color="secondary">{subtitle}</AppText> : null}
         <View role="group" aria-label="Status" style={styles.chips}>
           {children}
         </View>
