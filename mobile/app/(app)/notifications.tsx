@@ -10,7 +10,7 @@ export default function NotificationsScreen(): ReactElement {
   const { unreadNotificationCount } = useProfile();
   const markAllRead = useMarkAllNotificationsRead();
   const actions = unreadNotificationCount > 0 && (
-    <TextButton label="Mark all read" onPress={markAllRead} />
+    <TextButton isInHeader label="Mark all read" onPress={markAllRead} />
   );
   return (
     <Screen header={<ScreenHeader title="Notifications" actions={actions} />}>

@@ -22,6 +22,8 @@ import {
 
 export type TeamStoreCriteria = Omit<Required<StoreFilterQuery>, "scope">;
 
+export const TEAM_STORE_LISTS_KEY = [...queryKeys.teamStores, "list"];
+
 /** Omits empty criteria, which the server would reject or ignore. */
 function buildParams(criteria: TeamStoreCriteria): ApiRequest<unknown>["params"] {
   const entries = Object.entries(criteria)
@@ -46,7 +48,7 @@ export function getTeamStoresQueryOptions(
 ): PagedQueryOptions<StoreSummary> {
   const params = buildParams(criteria);
   return createPagedQueryOptions(apiClient, {
-    queryKey: [...queryKeys.teamStores, "list", params],
+    queryKey: [...TEAM_STORE_LISTS_KEY, params],
     path: "/stores",
     params,
     schema: storePageSchema,

@@ -1,17 +1,19 @@
-import type { TransferRequest } from "@awning/contract";
+import type { StoreSummary, TransferRequest, User } from "@awning/contract";
 import {
   hashKey,
   skipToken,
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 import { NetworkError } from "../api/api-error";
 import { queryKeys } from "../api/query-keys";
+import type { PagedData } from "../api/query-options";
 import { fetchStore } from "../api/stores";
-import { transferStores } from "../api/team";
+import { TEAM_STORE_LISTS_KEY, transferStores } from "../api/team";
 import { createId } from "../lib/create-id";
 import { useApiClient } from "./useApiClient";
 
@@ -23,6 +25,26 @@ const AFFECTED_QUERY_KEYS = [
   queryKeys.approvals,
   queryKeys.profile,
 ];
+
+/** Writes the new owner to the cached team lists, so that they are correct before their refetch. */
+function updateCachedOwners(
+  queryClient: QueryClient,
+  { storeIds, toUserId }: TransferRequest,
+): void {
+  const members = queryClient.getQueryData<{ items: User[] }>(queryKeys.teamMembers);
+  const owner = members?.items.find(({ id }) => id === toUserId);
+  if (!owner) return;
+  const updateStore = (store: StoreSummary): StoreSummary =>
+    storeIds.includes(store.id) ? { ...store, ownerId: owner.id, ownerName: owner.name } : store;
+  queryClient.setQueriesData<PagedData<StoreSummary>>(
+    { queryKey: TEAM_STORE_LISTS_KEY, type: "active" },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateStore) })),
+      },
+  );
+}
 
 /**
  * For one selection of stores: every attempt with the same stores and target sends the same
@@ -42,7 +64,10 @@ export function useTransferStores(
       batchIdByRequestKey.set(requestKey, batchId);
       return transferStores(apiClient, { ...request, batchId });
     },
-    onSuccess: (_, request) => onTransferred(request),
+    onSuccess: (_, request) => {
+      updateCachedOwners(queryClient, request);
+      onTransferred(request);
+    },
     onSettled: () => {
       for (const queryKey of AFFECTED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
     },

@@ -142,6 +142,5 @@ export const VIEWER_COLORS = { background: "#000000", control: addAlpha("#2a2622
 
 export const LIGHT_SHADOWS = {
   card: `0 6px 18px ${addAlpha(NAVY, 0.08)}, 0 1px 2px ${addAlpha(NAVY, 0.05)}`,
-  cardBottom: `0 12px 14px -6px ${addAlpha(NAVY, 0.08)}`,
   control: `0 2px 6px ${addAlpha(NAVY, 0.06)}, 0 1px 2px ${addAlpha(NAVY, 0.05)}`,
 };

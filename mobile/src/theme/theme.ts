@@ -29,7 +29,6 @@ export const THEMES: Record<ColorScheme, Theme> = {
     scheme: "light",
     elevations: {
       card: { boxShadow: LIGHT_SHADOWS.card },
-      cardBottom: { boxShadow: LIGHT_SHADOWS.cardBottom },
       control: { boxShadow: LIGHT_SHADOWS.control },
     },
   },
@@ -39,7 +38,6 @@ export const THEMES: Record<ColorScheme, Theme> = {
     scheme: "dark",
     elevations: {
       card: { borderWidth: 1, borderColor: DARK_PALETTE.colors.outline },
-      cardBottom: { borderBottomWidth: 1 },
       control: { borderWidth: 1, borderColor: DARK_PALETTE.colors.outline },
     },
   },

@@ -17,8 +17,10 @@ export const FONT_SOURCES = {
 export const MAX_FONT_SCALE = 2;
 /** For text in a container that cannot grow much: tab labels, badges, chips. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+/** A header's title and its text buttons share one line. */
+export const MAX_HEADER_FONT_SCALE = 1.15;
 /** Headings stop scaling at this size, so that their words still fit a 320 wide screen. */
-export const MAX_SCALED_FONT_SIZE = 36;
+export const MAX_SCALED_FONT_SIZE = 33;
 
 function createTextStyle(
   fontSize: number,

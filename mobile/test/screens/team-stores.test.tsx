@@ -107,6 +107,24 @@ describe("list", () => {
     expect(getStoreNames()).toEqual(["Store A", "Store C", "Store B"]);
   });
 
+  it("defers a new store while the list is scrolled, and shows it at the top", async () => {
+    const scrollList = (y) =>
+      applyChange(() =>
+        screen.UNSAFE_getByType(CardList).props.onScroll({ nativeEvent: { contentOffset: { y } } }),
+      );
+    await openTeamStores();
+
+    await scrollList(200);
+    await applyChange(() =>
+      server.submitApplication(server.addStore(target, { name: "Store D" }).id),
+    );
+    expect(screen.getByRole("radio", { name: "All, 4" })).toBeChecked();
+    expect(getStoreNames()).toEqual(["Store C", "Store B", "Store A"]);
+
+    await scrollList(0);
+    expect(getStoreNames()).toEqual(["Store D", "Store C", "Store B", "Store A"]);
+  });
+
   it("shows cached stores offline and disables Transfer", async () => {
     const app = await openTeamStores();
     await applyChange(() => setNetworkConnected(false));
@@ -169,6 +187,16 @@ describe("transfer", () => {
       { body: { reason: "Lin has left." } },
     ]);
     expect(screen.getByText("2 stores transferred to Ana Costa")).toBeOnTheScreen();
+    expect(getButton(/Store A/)).toHaveTextContent(/Ana Costa/);
+  });
+
+  it("shows the new owner with the toast, before the list is refetched", async () => {
+    await prepareTransfer("Store A");
+    server.failRequests("GET /stores", "timeout", { count: Infinity });
+
+    await pressButton("Transfer 1 store");
+
+    expect(screen.getByText("1 store transferred to Ana Costa")).toBeOnTheScreen();
     expect(getButton(/Store A/)).toHaveTextContent(/Ana Costa/);
   });
 

@@ -1,7 +1,7 @@
 import { canDecideApplications, canManageTeam, canOwnStores, type Profile } from "@awning/contract";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useProfile } from "../../hooks/useProfile";
 import type { ColorVariant } from "../../theme/colors";
 import { SPACING } from "../../theme/dimensions";
@@ -11,9 +11,11 @@ import { Card } from "../ui/Card";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ScalePressable } from "../ui/ScalePressable";
+import { useScaledWidth } from "../ui/useScaledWidth";
 
-/** Below this ratio of window width to font scale, "Notifications" does not fit a third. */
+/** The scaled widths from which the labels fit. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 310;
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
 
 interface Tile {
   label: string;
@@ -61,11 +63,15 @@ function getTiles(profile: Profile): Tile[] {
   return tiles.filter((tile) => !tile.isHidden);
 }
 
+function getColumnCount(tileCount: number, scaledWidth: number): number {
+  // Three columns would leave the fourth tile alone on its line.
+  if (tileCount === 4) return scaledWidth < MIN_WIDTH_FOR_FOUR_COLUMNS ? 2 : 4;
+  return scaledWidth < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
+}
+
 export function HomeTiles(): ReactElement {
   const tiles = getTiles(useProfile());
-  const { width, fontScale } = useWindowDimensions();
-  // Three columns would leave the fourth tile alone on its line.
-  const hasTwoColumns = tiles.length === 4 || width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS;
+  const columnCount = getColumnCount(tiles.length, useScaledWidth());
   return (
     <Card style={styles.grid}>
       {tiles.map(({ label, icon, variant, href, badge }) => (
@@ -73,11 +79,11 @@ export function HomeTiles(): ReactElement {
           key={label}
           aria-label={badge?.count ? `${label}, ${badge.count} ${badge.description}` : label}
           onPress={() => router.navigate(href)}
-          style={[styles.tile, hasTwoColumns ? styles.half : styles.third]}
+          style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
         >
           <IconTile icon={icon} variant={variant} size="large" badgeCount={badge?.count} />
           <AppText
-            variant="label"
+            variant={columnCount === 4 ? "tabLabel" : "label"}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
@@ -90,9 +96,12 @@ export function HomeTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", padding: SPACING.sm },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
   tile: { alignItems: "center", gap: 6, paddingVertical: 7 },
-  half: { width: "50%" },
-  third: { width: "33.33%" },
   label: { textAlign: "center" },
 });

@@ -1,11 +1,12 @@
 import type { MetricPeriod, Metrics } from "@awning/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatShortPeriod } from "../../lib/format-metrics";
 import { SPACING } from "../../theme/dimensions";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { SummaryCard, SummaryPanel } from "../ui/SummaryCard";
+import { useScaledWidth } from "../ui/useScaledWidth";
 import { MetricFigure } from "./MetricFigure";
 
 const GRID_METRIC_NAMES = [
@@ -15,7 +16,7 @@ const GRID_METRIC_NAMES = [
   "averageApprovalHours",
 ] as const;
 
-/** Below this ratio of window width to font scale, "Submissions" does not fit a half. */
+/** Below this scaled width, "Submissions" does not fit a half. */
 const MIN_WIDTH_FOR_TWO_COLUMNS = 260;
 
 interface MetricCardsProps {
@@ -24,8 +25,7 @@ interface MetricCardsProps {
 }
 
 export function MetricCards({ metrics, period }: MetricCardsProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cardStyle = width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS ? styles.full : styles.half;
+  const cardStyle = useScaledWidth() < MIN_WIDTH_FOR_TWO_COLUMNS ? styles.full : styles.half;
   const axisDates = [...metrics.trend.slice(0, 1), metrics].map(({ startDate }) => startDate);
   return (
     <View style={styles.cards}>

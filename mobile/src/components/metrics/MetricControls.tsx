@@ -17,6 +17,11 @@ const PERIOD_OPTIONS: { value: MetricPeriod; label: string }[] = [
   { value: "month", label: "Month" },
 ];
 
+const CURRENT_PERIOD_LABELS: Record<MetricPeriod, string> = {
+  day: "Today",
+  week: "This week",
+  month: "This month",
+};
 const SCOPE_LABELS: Record<MetricScope, string> = { own: "Mine", team: "Team", company: "Company" };
 
 interface MetricControlsProps {
@@ -40,7 +45,7 @@ function DateStepper({ selection }: MetricControlsProps): ReactElement {
         variant="heading"
         style={styles.date}
       >
-        {startDate ? formatPeriod(period, startDate) : `Current ${period}`}
+        {startDate ? formatPeriod(period, startDate) : CURRENT_PERIOD_LABELS[period]}
       </AppText>
       <IconButton
         icon="chevron-right"

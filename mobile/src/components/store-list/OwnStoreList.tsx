@@ -7,6 +7,7 @@ import { formatShortDateTime } from "../../lib/format-date";
 import { openStore } from "../../lib/store-navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { CardList, type CardListSection } from "../ui/CardList";
+import { useDeferredPrepend } from "../ui/useDeferredPrepend";
 import { useScrollReset } from "../ui/useScrollReset";
 import { LocalDraftRow } from "./LocalDraftRow";
 import { StoreRow } from "./StoreRow";
@@ -25,11 +26,12 @@ interface OwnStoreListProps {
 
 /** Lists the work that the server does not have yet, then the other stores. */
 export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement {
-  const { stores, unfinishedForms, highlightedStoreIds, criteriaKey, syncedAt } = list;
+  const { unfinishedForms, highlightedStoreIds, criteriaKey, syncedAt } = list;
   const isOnline = useIsOnline();
   const nowMs = useNow();
   const listRef = useScrollReset<Entry>(criteriaKey);
   useScrollToTop(listRef);
+  const { shownItems: stores, handleScroll } = useDeferredPrepend(list.stores, criteriaKey);
 
   const localEntries = [...stores.filter((store) => store.hasQueuedDraft), ...unfinishedForms];
   const sections: CardListSection<Entry>[] = [
@@ -60,6 +62,7 @@ export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement 
       getKey={getEntryKey}
       renderRow={renderRow}
       onRefresh={list.refreshList}
+      onScroll={handleScroll}
       ListFooterComponent={footer}
     />
   );

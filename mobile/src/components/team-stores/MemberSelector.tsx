@@ -14,6 +14,7 @@ export function MemberSelector(
   const userId = useProfile().id;
   return (
     <SelectField
+      variant="filter"
       label="Member"
       options={[ALL_MEMBERS_OPTION, ...createMemberOptions(members ?? [], userId)]}
       hint={isError && !members ? "Couldn't load your team's members." : null}

@@ -9,6 +9,7 @@ import { CardList } from "../ui/CardList";
 import { NextPageButton } from "../ui/NextPageButton";
 import { QueryState } from "../ui/QueryState";
 import { SkeletonRows } from "../ui/SkeletonRows";
+import { useDeferredPrepend } from "../ui/useDeferredPrepend";
 import { useScrollReset } from "../ui/useScrollReset";
 
 interface TeamStoreListProps {
@@ -26,7 +27,9 @@ export function TeamStoreList({
   emptyState,
 }: TeamStoreListProps): ReactElement {
   const { query, stores, refreshStores } = useTeamStores(criteria);
-  const listRef = useScrollReset<StoreSummary>(JSON.stringify(criteria));
+  const criteriaKey = JSON.stringify(criteria);
+  const listRef = useScrollReset<StoreSummary>(criteriaKey);
+  const { shownItems, handleScroll } = useDeferredPrepend(stores, criteriaKey);
 
   function renderRow(store: StoreSummary): ReactElement {
     const toggleStore = (): void => onToggle(store);
@@ -46,10 +49,11 @@ export function TeamStoreList({
       {() => (
         <CardList
           ref={listRef}
-          sections={[{ items: stores }]}
+          sections={[{ items: shownItems }]}
           getKey={({ id }) => id}
           renderRow={renderRow}
           onRefresh={refreshStores}
+          onScroll={handleScroll}
           onEndReached={() => void loadNextPage(query)}
           ListFooterComponent={<NextPageButton query={query} />}
           ListEmptyComponent={query.isPlaceholderData ? <SkeletonRows /> : emptyState}

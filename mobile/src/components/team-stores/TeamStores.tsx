@@ -51,12 +51,18 @@ export function TeamStores(): ReactElement {
     <>
       {selection ? (
         <TextButton
+          isInHeader
           label="Select all"
           isDisabled={!isOnline}
           onPress={() => selectAllStores(criteria)}
         />
       ) : (
-        <TextButton label="Select" isDisabled={resultCount === 0} onPress={resetSelection} />
+        <TextButton
+          isInHeader
+          label="Select"
+          isDisabled={resultCount === 0}
+          onPress={resetSelection}
+        />
       )}
       <StoreFilterButton {...filterProps} resultCount={resultCount} />
     </>

@@ -1,9 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
-import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRefreshControl } from "../../hooks/useRefreshControl";
-import { SIZES, SPACING } from "../../theme/dimensions";
+import { SIZES } from "../../theme/dimensions";
 import { CardCell } from "./CardCell";
 import { SCROLL_VIEW_PROPS } from "./scroll-view-props";
 import { SectionHeading } from "./SectionHeading";
@@ -61,11 +60,9 @@ export function CardList<Item>({
   function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement {
     if (cell.type === "heading") return <SectionHeading title={cell.title} detail={cell.detail} />;
     return (
-      <View style={cell.isLast && styles.sectionEnd}>
-        <CardCell isFirst={cell.isFirst} isLast={cell.isLast}>
-          {renderRow(cell.item)}
-        </CardCell>
-      </View>
+      <CardCell isFirst={cell.isFirst} isLast={cell.isLast}>
+        {renderRow(cell.item)}
+      </CardCell>
     );
   }
 
@@ -86,5 +83,3 @@ export function CardList<Item>({
     />
   );
 }
-
-const styles = StyleSheet.create({ sectionEnd: { paddingBottom: SPACING.lg } });

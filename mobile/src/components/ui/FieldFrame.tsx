@@ -13,7 +13,11 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** "filter" has its label inside a box that matches `SearchField`. */
+export type FieldVariant = "form" | "filter";
+
 interface FieldFrameProps extends FieldProps {
+  variant?: FieldVariant;
   /** The id of the hint or error, for the control's `aria-describedby`. */
   messageId: string;
   isFocused: boolean;
@@ -26,6 +30,7 @@ export function FieldFrame({
   counter,
   hint,
   error,
+  variant = "form",
   style,
   messageId,
   isFocused,
@@ -34,25 +39,34 @@ export function FieldFrame({
   const styles = useStyles();
   const message = error ?? hint;
   const hasError = Boolean(error);
+  const isFilter = variant === "filter";
   return (
     <View style={[styles.field, style]}>
-      <View style={styles.labelLine}>
-        <AppText aria-hidden variant="label" color="secondary" style={styles.label}>
-          {label}
-        </AppText>
-        {counter ? (
-          <AppText variant="label" color="secondary">
-            {counter}
+      {!isFilter && (
+        <View style={styles.labelLine}>
+          <AppText aria-hidden variant="label" color="secondary" style={styles.label}>
+            {label}
           </AppText>
-        ) : null}
-      </View>
+          {counter ? (
+            <AppText variant="label" color="secondary">
+              {counter}
+            </AppText>
+          ) : null}
+        </View>
+      )}
       <View
         style={[
           styles.box,
+          isFilter && styles.filterBox,
           (isFocused || hasError) && styles.emphasized,
           hasError && styles.invalid,
         ]}
       >
+        {isFilter && (
+          <AppText aria-hidden variant="bodyLarge" color="secondary" style={styles.filterLabel}>
+            {label}
+          </AppText>
+        )}
         {children}
       </View>
       {message ? (
@@ -84,6 +98,12 @@ const useStyles = createThemedStyles(({ colors, foregrounds, radii, sizes, spaci
     borderRadius: radii.control,
     backgroundColor: colors.fieldFill,
   },
+  filterBox: {
+    minHeight: sizes.touchTarget + 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceHigh,
+  },
+  filterLabel: { paddingLeft: spacing.md },
   emphasized: { padding: 0, borderWidth: 2, borderColor: foregrounds.brand },
   invalid: { borderColor: foregrounds.error },
 }));

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import type { ForegroundColor } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/theme";
 import type { TextVariant } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { RowContainer } from "./RowContainer";
+import { useScaledWidth } from "./useScaledWidth";
 
-/** Below this ratio of window width to font scale, `chips` leave the title too little room. */
+/** Below this scaled width, `chips` leave the title too little room. */
 const MIN_WIDTH_FOR_SIDE_CHIPS = 350;
 
 interface ListRowProps {
@@ -24,7 +25,7 @@ interface ListRowProps {
   chips?: ReactNode;
   /** Always at the right. A pressable row with neither this nor `chips` shows a chevron. */
   trailing?: ReactNode;
-  /** Shows a dot before the title, with this label for screen readers: "Unread". */
+  /** Shows a dot in the left margin, with this label for screen readers: "Unread". */
   dotLabel?: string;
   isHighlighted?: boolean;
   /** If defined, the row has the role of a check box. */
@@ -50,8 +51,8 @@ export function ListRow({
   onLongPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_CHIPS;
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_SIDE_CHIPS;
+  const maxLineCount = isNarrow ? 3 : 2;
   const hasChevron = onPress && !chips && trailing === undefined;
   return (
     <RowContainer
@@ -61,23 +62,19 @@ export function ListRow({
       onLongPress={onLongPress}
       style={[styles.row, isHighlighted && styles.highlighted]}
     >
+      {dotLabel ? <View accessible role="img" aria-label={dotLabel} style={styles.dot} /> : null}
       {leading}
       <View style={styles.lines}>
-        <View style={styles.titleLine}>
-          {dotLabel ? (
-            <View accessible role="img" aria-label={dotLabel} style={styles.dot} />
-          ) : null}
-          <AppText variant={titleVariant} color={titleColor} numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-        </View>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={maxLineCount}>
+          {title}
+        </AppText>
         {subtitle ? (
-          <AppText variant="subtitle" color="secondary" numberOfLines={2}>
+          <AppText variant="subtitle" color="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}
         {note ? (
-          <AppText variant="label" color={noteColor} numberOfLines={isNarrow ? 2 : 1}>
+          <AppText variant="label" color={noteColor} numberOfLines={maxLineCount - 1}>
             {note}
           </AppText>
         ) : null}
@@ -93,9 +90,14 @@ const useStyles = createThemedStyles(({ colors, tints, radii, sizes, spacing }) 
   row: { minHeight: sizes.listRow },
   highlighted: { backgroundColor: tints.brand },
   lines: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: 6 },
-  title: { flexShrink: 1 },
-  dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.brandFill },
+  dot: {
+    position: "absolute",
+    left: spacing.xs,
+    width: 8,
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.brandFill,
+  },
   sideChips: { alignItems: "flex-end", gap: spacing.xs },
   bottomChips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { navigateBack } from "../../lib/navigation";
 import { SIZES, SPACING } from "../../theme/dimensions";
+import { MAX_COMPACT_FONT_SCALE, MAX_HEADER_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
@@ -45,6 +46,7 @@ export function ScreenHeader({
               aria-level={1}
               variant={variant === "tab" ? "largeTitle" : "title"}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {title}
             </AppText>
@@ -53,7 +55,12 @@ export function ScreenHeader({
         {actions}
       </View>
       {subtitle ? (
-        <AppText color="secondary" numberOfLines={2} style={styles.subtitle}>
+        <AppText
+          color="secondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.subtitle}
+        >
           {subtitle}
         </AppText>
       ) : null}

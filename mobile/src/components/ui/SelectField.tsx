@@ -7,7 +7,7 @@ import { TEXT_STYLES } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
-import { FieldFrame, type FieldProps } from "./FieldFrame";
+import { FieldFrame, type FieldProps, type FieldVariant } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 
@@ -18,6 +18,7 @@ export interface SelectFieldProps extends FieldProps {
   value: string;
   onChange: (value: string) => void;
   placeholder?: string;
+  variant?: FieldVariant;
   ref?: Ref<{ focus: () => void }>;
 }
 

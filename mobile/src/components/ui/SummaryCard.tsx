@@ -51,5 +51,5 @@ const useStyles = createThemedStyles(({ colors, elevations, radii, spacing }) =>
   },
   headline: { width: "100%", paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   wide: { width: "100%" },
-  half: { flexBasis: "40%", flexGrow: 1 },
+  half: { flexBasis: "40%", flexGrow: 1, justifyContent: "space-between" },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { SIZES } from "../../theme/dimensions";
+import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { ScalePressable } from "./ScalePressable";
 
@@ -10,6 +11,7 @@ interface TextButtonProps {
   /** A returned promise blocks presses; its rejection becomes a toast. */
   onPress: () => unknown;
   isDisabled?: boolean;
+  isInHeader?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,6 +19,7 @@ export function TextButton({
   label,
   onPress,
   isDisabled = false,
+  isInHeader = false,
   style,
 }: TextButtonProps): ReactElement {
   const { isRunning, runAction } = useAsyncAction(onPress);
@@ -28,7 +31,11 @@ export function TextButton({
       onPress={runAction}
       style={[styles.button, style]}
     >
-      <AppText variant="bodyStrong" color={isInactive ? "tertiary" : "brand"}>
+      <AppText
+        variant="bodyStrong"
+        color={isInactive ? "tertiary" : "brand"}
+        maxFontSizeMultiplier={isInHeader ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
     </ScalePressable>
