@@ -1,5 +1,12 @@
 import * as z from "zod";
-import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from "./common";
+import {
+  createPageSchema,
+  createQueryParameterSchema,
+  idSchema,
+  optionalIdSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from "./common";
 import { storeSnapshotSchema } from "./snapshot";
 import { countCodePoints, createOptionalTextSchema } from "./text";
 
@@ -52,7 +59,7 @@ export type ApplicationOutcome = z.infer<typeof applicationOutcomeSchema>;
 
 export const applicationPageSchema = createPageSchema(applicationSchema);
 
-export const submitApplicationRequestSchema = z.object({ id: idSchema.optional() });
+export const submitApplicationRequestSchema = z.object({ id: optionalIdSchema });
 
 export const decisionRequestSchema = z
   .object({ decision: z.enum(DECISIONS), reason: optionalReasonSchema, version: z.int32().min(1) })
@@ -67,7 +74,7 @@ export const decisionRequestSchema = z
 export type DecisionRequest = z.infer<typeof decisionRequestSchema>;
 
 export const approvalListQuerySchema = pageQuerySchema.extend({
-  tab: z.enum(["pending", "done"]).default("pending"),
+  tab: createQueryParameterSchema(z.enum(["pending", "done"]).default("pending")),
 });
 export type ApprovalListQuery = z.infer<typeof approvalListQuerySchema>;
 export type ApprovalTab = ApprovalListQuery["tab"];

@@ -62,7 +62,7 @@ export const APP_REDIRECT_PATH = "company-sign-in";
 /** The release app's return address for company sign-in. */
 export const APP_REDIRECT_URI = `awning://${APP_REDIRECT_PATH}`;
 
-export const COMPANY_SIGN_IN_ERRORS = [
+const COMPANY_SIGN_IN_ERRORS = [
   "OIDC_CANCELLED",
   "OIDC_UNAVAILABLE",
   "ACCOUNT_NOT_FOUND",

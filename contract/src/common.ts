@@ -8,6 +8,10 @@ export const MAX_SEARCH_QUERY_LENGTH = 200;
 
 /** Lower-cased, so that ids compare equal as strings exactly when PostgreSQL finds them equal. */
 export const idSchema = z.guid().toLowerCase();
+export const optionalIdSchema = idSchema
+  .nullable()
+  .transform((id) => id ?? undefined)
+  .optional();
 export const timestampSchema = z.iso.datetime();
 export const idParamsSchema = z.object({ id: idSchema });
 export const searchQuerySchema = createTextSchema({
@@ -15,9 +19,18 @@ export const searchQuerySchema = createTextSchema({
   maxLength: MAX_SEARCH_QUERY_LENGTH,
 });
 
+/** An empty query parameter, as in `?date=`, counts as an absent one. */
+export function createQueryParameterSchema<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodPreprocess<Schema> {
+  return z.preprocess((value) => (value === "" ? undefined : value), schema);
+}
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  limit: createQueryParameterSchema(
+    z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  ),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { idSchema } from "./common";
+import { createQueryParameterSchema, idSchema } from "./common";
 
 export const METRIC_PERIODS = ["day", "week", "month"] as const;
 export type MetricPeriod = (typeof METRIC_PERIODS)[number];
@@ -10,16 +10,18 @@ export type MetricScope = z.infer<typeof metricScopeSchema>;
 export const TREND_PERIOD_COUNT = 7;
 
 export const metricsQuerySchema = z.object({
-  period: z.enum(METRIC_PERIODS).default("day"),
-  date: z.iso
-    .date()
-    .refine((date) => date >= "1970" && date < "9999", "Expected a year from 1970 to 9998")
-    .optional(),
-  scope: metricScopeSchema.optional(),
+  period: createQueryParameterSchema(z.enum(METRIC_PERIODS).default("day")),
+  date: createQueryParameterSchema(
+    z.iso
+      .date()
+      .refine((date) => date >= "1970" && date < "9999", "Expected a year from 1970 to 9998")
+      .optional(),
+  ),
+  scope: createQueryParameterSchema(metricScopeSchema.optional()),
 });
 export type MetricsQuery = z.infer<typeof metricsQuerySchema>;
 
-export const metricValuesSchema = z
+const metricValuesSchema = z
   .object({
     newStores: z.int(),
     submissions: z.int(),

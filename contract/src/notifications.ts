@@ -2,7 +2,7 @@ import * as z from "zod";
 import { createPageSchema, idSchema, MAX_PAGE_SIZE, timestampSchema } from "./common";
 import { createTextSchema } from "./text";
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: idSchema,
     userId: idSchema,
@@ -22,10 +22,10 @@ export const notificationPageSchema = createPageSchema(notificationSchema);
 
 export const markNotificationsReadRequestSchema = z
   .object({
-    ids: z.array(idSchema).max(MAX_PAGE_SIZE).optional(),
-    markAll: z.boolean().optional(),
+    ids: z.array(idSchema).max(MAX_PAGE_SIZE).nullish(),
+    markAll: z.boolean().nullish(),
   })
-  .refine(({ ids, markAll }) => (ids !== undefined) !== (markAll === true), {
+  .refine(({ ids, markAll }) => Boolean(ids) !== Boolean(markAll), {
     path: ["ids"],
     error: "Expected exactly one of ids and markAll: true",
   });

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { idSchema } from "./common";
+import { createQueryParameterSchema, idSchema } from "./common";
 
 export const MAX_PHOTO_COUNT = 9;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
@@ -8,7 +8,9 @@ export const MAX_PHOTO_DIMENSION = 1600;
 export const THUMBNAIL_DIMENSION = 320;
 
 export const photoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
-export const photoQuerySchema = z.object({ size: z.literal("thumbnail").optional() });
+export const photoQuerySchema = z.object({
+  size: createQueryParameterSchema(z.literal("thumbnail").optional()),
+});
 
 export const photoSchema = z.object({ id: idSchema, path: z.string() }).meta({ id: "Photo" });
 export type Photo = z.infer<typeof photoSchema>;

@@ -7,6 +7,7 @@ import {
 } from "./applications";
 import {
   createPageSchema,
+  createQueryParameterSchema,
   idSchema,
   pageQuerySchema,
   searchQuerySchema,
@@ -50,7 +51,7 @@ const timelineEntryBaseSchema = z.object({
   note: z.string().nullable(),
 });
 
-export const timelineEntrySchema = z
+const timelineEntrySchema = z
   .discriminatedUnion("kind", [
     timelineEntryBaseSchema.extend({
       kind: z.literal("application"),
@@ -113,8 +114,8 @@ function createCommaSeparatedSchema<const Value extends string>(
 }
 
 export const storeFilterQuerySchema = z.object({
-  scope: z.enum(["own", "team"]).default("own"),
-  ownerId: idSchema.optional(),
+  scope: createQueryParameterSchema(z.enum(["own", "team"]).default("own")),
+  ownerId: createQueryParameterSchema(idSchema.optional()),
   q: searchQuerySchema.optional(),
   status: createCommaSeparatedSchema(STORE_STATUSES).optional(),
   application: createCommaSeparatedSchema(LATEST_APPLICATION_STATUSES).optional(),
@@ -123,6 +124,6 @@ export type StoreFilterQuery = z.infer<typeof storeFilterQuerySchema>;
 
 export const storeListQuerySchema = storeFilterQuerySchema.extend({
   ...pageQuerySchema.shape,
-  order: z.enum(["updatedAt", "id"]).default("updatedAt"),
+  order: createQueryParameterSchema(z.enum(["updatedAt", "id"]).default("updatedAt")),
 });
 export type StoreListQuery = z.infer<typeof storeListQuerySchema>;

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { optionalReasonSchema } from "./applications";
-import { createListSchema, idSchema, timestampSchema } from "./common";
+import { createListSchema, idSchema, optionalIdSchema, timestampSchema } from "./common";
 
 export const MAX_TRANSFER_STORE_COUNT = 500;
 
@@ -12,11 +12,11 @@ export const transferRequestSchema = z.object({
     .max(MAX_TRANSFER_STORE_COUNT),
   toUserId: idSchema,
   reason: optionalReasonSchema,
-  batchId: idSchema.optional(),
+  batchId: optionalIdSchema,
 });
 export type TransferRequest = z.infer<typeof transferRequestSchema>;
 
-export const transferSchema = z
+const transferSchema = z
   .object({
     id: idSchema,
     storeId: idSchema,

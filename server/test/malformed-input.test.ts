@@ -108,6 +108,33 @@ it("treats an empty body with a JSON content type as an absent one", async () =>
   expectError(await salesperson.api.post("/stores", createJsonBlob("")), "VALIDATION_FAILED");
 });
 
+it("treats an empty query parameter as an absent one", async () => {
+  const operations = listOperations().filter(
+    ({ method, isSecured }) => method === "GET" && isSecured,
+  );
+  for (const operation of operations) {
+    const queryInputs = operation.inputs.filter((input) => input.in === "query");
+    if (queryInputs.length === 0) continue;
+    const query = Object.fromEntries(queryInputs.map(({ name }) => [name, ""]));
+    const { user, request } = await createValidRequest(context, operation);
+    const { status } = await sendOperation(user.api, operation, { ...request, query });
+    expect(status, operation.name).toBe(200);
+  }
+});
+
+it("treats null in an optional field as an absent value", async () => {
+  const { leader, teammate } = context;
+  const { id } = await salesperson.api.createStore();
+  const transfer = { storeIds: [id], toUserId: teammate.id, reason: null, batchId: null };
+  const responses = [
+    await salesperson.api.post(`/stores/${id}/applications`, { id: null }),
+    await leader.api.post("/transfers", transfer),
+    await teammate.api.post("/notifications/read", { ids: null, markAll: true }),
+    await teammate.api.post("/notifications/read", { ids: null, markAll: null }),
+  ];
+  expect(responses.map(({ status }) => status)).toEqual([201, 201, 204, 400]);
+});
+
 it.each(["a Content-Length", "chunked encoding"])(
   "limits a JSON body with %s to 256 KB",
   async (framing) => {

@@ -3,7 +3,7 @@ import type { Database } from "../../src/database/tables";
 import { generateToken, hashToken } from "../../src/database/tokens";
 import { createApiClient } from "./api-client";
 
-export const TEST_PASSWORD = "fixture-password-7";
+const TEST_PASSWORD = "fixture-password-7";
 export const TEST_CATEGORIES = ["Grocery", "Pharmacy", "Restaurant"];
 export const TEST_DISTRICTS = ["Harbour", "Old Town", "Riverside"];
 
