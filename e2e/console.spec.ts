@@ -130,3 +130,22 @@ test("an oversized PDF is refused before upload, and a repeated submit is ignore
   await clickButton(page, "Remove article");
   await expect(page.getByRole("heading", { name: "No articles yet" })).toBeVisible();
 });
+
+test("a form posted after the session expired is saved by signing in and reloading", async ({
+  server,
+  page,
+  context,
+}) => {
+  const administrator = await server.createAdministrator();
+  await signInToConsole(page, administrator);
+  await page.goto("/admin/articles/new");
+  await fillFields(page, { Title: "Visits", Category: "Guides", Text: "Greet the owner." });
+  await server.database.deleteFrom("administrator_sessions").execute();
+  await clickButton(page, "Publish");
+
+  const signInTab = context.waitForEvent("page");
+  await clickLink(page, "Sign in again in a new tab");
+  await signInToConsole(await signInTab, administrator);
+  await page.reload();
+  await expect(page.getByRole("article")).toHaveText("Greet the owner.");
+});

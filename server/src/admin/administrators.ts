@@ -1,6 +1,10 @@
 import type { LoginRequest } from "@awning/contract";
 import { sql } from "kysely";
-import { UNLOCKED_ACCOUNT_VALUES, verifyCredentials } from "../auth/credentials";
+import {
+  authenticateAccount,
+  createInvalidCredentialsError,
+  UNLOCKED_ACCOUNT_VALUES,
+} from "../auth/credentials";
 import { generatePassword, hashPassword } from "../auth/passwords";
 import { CURRENT_TIME } from "../database/expressions";
 import type { Database } from "../database/tables";
@@ -53,20 +57,25 @@ export async function signInAdministrator(
   database: Database,
   credentials: LoginRequest,
 ): Promise<string> {
-  const administratorId = await verifyCredentials(database, "administrators", credentials);
+  const { id, passwordHash } = await authenticateAccount(database, "administrators", credentials);
   await database
     .deleteFrom("administrator_sessions")
     .where("expires_at", "<=", CURRENT_TIME)
     .execute();
   const token = generateToken();
-  await database
-    .insertInto("administrator_sessions")
-    .values({
-      token_hash: hashToken(token),
-      administrator_id: administratorId,
-      expires_at: SESSION_EXPIRY,
-    })
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    // With this lock, a concurrent reset is either seen here or revokes the new session.
+    await transaction
+      .selectFrom("administrators")
+      .select("id")
+      .where((builder) => builder.and({ id, password_hash: passwordHash }))
+      .forShare()
+      .executeTakeFirstOrThrow(createInvalidCredentialsError);
+    await transaction
+      .insertInto("administrator_sessions")
+      .values({ token_hash: hashToken(token), administrator_id: id, expires_at: SESSION_EXPIRY })
+      .execute();
+  });
   return token;
 }
 

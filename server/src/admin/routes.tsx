@@ -1,5 +1,6 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from "@awning/contract";
-import { Hono } from "hono";
+import { Hono, type MiddlewareHandler } from "hono";
+import { except } from "hono/combine";
 import { csrf } from "hono/csrf";
 import { jsxRenderer } from "hono/jsx-renderer";
 import { secureHeaders } from "hono/secure-headers";
@@ -36,6 +37,19 @@ const addSecurityHeaders = secureHeaders({
   xFrameOptions: "DENY",
 });
 
+function createCsrfProtection(publicUrl: string): MiddlewareHandler {
+  const { protocol } = new URL(publicUrl);
+  return except(
+    // Browsers send one of these headers with every POST. Other clients have no ambient cookie.
+    ({ req }) => !req.raw.headers.has("origin") && !req.raw.headers.has("sec-fetch-site"),
+    // A proxy may replace Host, and the server may have other names than the one in PUBLIC_URL.
+    csrf({
+      origin: (origin, { req }) =>
+        origin === publicUrl || origin === `${protocol}//${new URL(req.url).host}`,
+    }),
+  );
+}
+
 /** Returns the console, to be mounted at /admin. */
 export function createAdminRoutes({ publicUrl }: Settings): Hono<AdminEnvironment> {
   const routes = new Hono<AdminEnvironment>();
@@ -44,8 +58,7 @@ export function createAdminRoutes({ publicUrl }: Settings): Hono<AdminEnvironmen
     context.status(HTTP_STATUS_BY_ERROR_CODE[apiError.code]);
     return context.render(<ErrorPage error={apiError} />);
   });
-  // Behind a reverse proxy the request's URL differs from the origin that the browser sends.
-  routes.use(addSecurityHeaders, jsxRenderer(), csrf({ origin: publicUrl }));
+  routes.use(addSecurityHeaders, jsxRenderer(), createCsrfProtection(publicUrl));
   routes.route("/assets", assetRoutes);
   routes.route("/", createSignInRoutes());
 

@@ -15,7 +15,7 @@ const FAILED_ATTEMPT_VALUES = {
     then now() + make_interval(mins => ${LOCKOUT_MINUTES}) end`,
 };
 
-function createInvalidCredentialsError(): ApiError {
+export function createInvalidCredentialsError(): ApiError {
   return new ApiError("INVALID_CREDENTIALS", "username or password is incorrect");
 }
 
@@ -52,11 +52,4 @@ export async function authenticateAccount(
     throw createInvalidCredentialsError();
   }
   return { id: account.id, passwordHash: account.password_hash };
-}
-
-/** Like `authenticateAccount`, but returns only the account's id. */
-export async function verifyCredentials(
-  ...parameters: Parameters<typeof authenticateAccount>
-): Promise<string> {
-  return (await authenticateAccount(...parameters)).id;
 }

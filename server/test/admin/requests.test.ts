@@ -33,30 +33,30 @@ async function readRecords() {
   return records;
 }
 
-it("redirects every route to sign-in without a session", async () => {
+it("redirects every page to sign-in and refuses every form without a session", async () => {
   const records = await readRecords();
-  for (const method of ["GET", "POST"]) {
-    for (const path of listProtectedPaths(method)) {
-      const page = await createConsoleClient(server.url).openPage(path, { method });
-      expect(page.path, path).toMatch(/^\/admin\/sign-in/);
-    }
+  const client = createConsoleClient(server.url);
+  for (const path of listProtectedPaths("GET")) {
+    expect((await client.openPage(path)).path, path).toMatch(/^\/admin\/sign-in/);
+  }
+  for (const path of listProtectedPaths("POST")) {
+    expect(await client.submitForm(path)).toMatchObject({ path, status: 401 });
   }
   expect(await readRecords()).toEqual(records);
 });
 
-it.each([{ origin: "https://other.invalid", "sec-fetch-site": "same-site" }, { origin: "null" }])(
-  "refuses every form sent with the headers %o",
-  async (headers) => {
-    const records = await readRecords();
-    for (const path of [...listProtectedPaths("POST"), "/admin/sign-in", "/admin/sign-out"]) {
-      const body = new URLSearchParams({ name: "Forged" });
-      expect((await admin.openPage(path, { method: "POST", headers, body })).status, path).toBe(
-        403,
-      );
-    }
-    expect(await readRecords()).toEqual(records);
-  },
-);
+it.each([
+  { origin: "https://other.invalid", "sec-fetch-site": "same-site" },
+  { origin: "null" },
+  { origin: "http://127.0.0.1:1" },
+])("refuses every form sent with the headers %o", async (headers) => {
+  const records = await readRecords();
+  for (const path of [...listProtectedPaths("POST"), "/admin/sign-in", "/admin/sign-out"]) {
+    const body = new URLSearchParams({ name: "Forged" });
+    expect((await admin.openPage(path, { method: "POST", headers, body })).status, path).toBe(403);
+  }
+  expect(await readRecords()).toEqual(records);
+});
 
 it.each(["not-a-uuid", "%00", UNKNOWN_ID])("shows a 404 page for the id %s", async (id) => {
   for (const path of listProtectedPaths("GET", id).filter((path) => path.includes(id))) {

@@ -4,6 +4,7 @@ import { MAX_FAILURES_PER_MINUTE } from "../../src/auth/rate-limit";
 import { createApiClient } from "../support/api-client";
 import { expectError } from "../support/assertions";
 import { queryRows } from "../support/records";
+import { waitForLockWaiters } from "../support/store-lock";
 import { startTestServer } from "../support/test-server";
 import { createConsoleClient, expectFieldErrors, setUpConsole } from "./console-client";
 
@@ -77,6 +78,28 @@ it("expires a session after 8 hours without a request", async () => {
   expect(paths).toEqual(["/admin", "/admin", "/admin/sign-in"]);
 });
 
+it("starts no session if the password was replaced after its verification", async () => {
+  const administrator = await server.createAdministrator();
+  let pendingPage;
+  await server.database.transaction().execute(async (transaction) => {
+    await queryRows(transaction, "lock table administrator_sessions");
+    pendingPage = createConsoleClient(server.url).signIn(administrator);
+    await waitForLockWaiters(server, 1);
+    const statement = "update administrators set password_hash = 'replaced' where username = $1";
+    await queryRows(transaction, statement, administrator.username);
+  });
+  expectFieldErrors(await pendingPage, WRONG_PASSWORD_ERRORS, 401);
+});
+
+it("accepts a form from another host name of the server, and from a non-browser client", async () => {
+  const administrator = await server.createAdministrator();
+  const client = createConsoleClient(server.url.replace("127.0.0.1", "localhost"));
+  expect((await client.signIn(administrator)).path).toBe("/admin");
+
+  const options = { method: "POST", body: new URLSearchParams(administrator), redirect: "manual" };
+  expect((await fetch(`${server.url}/admin/sign-in`, options)).status).toBe(303);
+});
+
 it("works behind an HTTPS proxy, and limits failures per forwarded address", async () => {
   const variables = { PUBLIC_URL: "https://awning.invalid", TRUSTED_PROXY_COUNT: "1" };
   const proxiedServer = await startTestServer({ variables });
@@ -107,4 +130,6 @@ it("works behind an HTTPS proxy, and limits failures per forwarded address", asy
   expect((await client.submitForm("/admin/teams", { name: "East" })).html).toContain(
     "East was added.",
   );
+  const plainHttpClient = createConsoleClient(proxiedServer.url);
+  expect((await plainHttpClient.signIn(administrator)).status).toBe(403);
 });

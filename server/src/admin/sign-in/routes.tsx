@@ -10,6 +10,7 @@ import {
 import { deleteSessionToken, getSessionToken, setSessionToken } from "../cookies";
 import type { AdminContext, AdminEnvironment } from "../environment";
 import { handleForm, limitFormSize } from "../requests";
+import { SessionExpiredPage } from "./SessionExpiredPage";
 import { SignInPage } from "./SignInPage";
 
 const SIGN_IN_PATH = "/admin/sign-in";
@@ -25,7 +26,12 @@ export const requireAdministrator: MiddlewareHandler<AdminEnvironment> = async (
     return next();
   }
   const { method, path } = context.req;
-  const canReturn = method === "GET" && RETURN_PATH_PATTERN.test(path);
+  // After a redirect the browser would no longer hold the form's input.
+  if (method === "POST") {
+    context.status(401);
+    return context.render(<SessionExpiredPage signInPath={SIGN_IN_PATH} />);
+  }
+  const canReturn = RETURN_PATH_PATTERN.test(path);
   return context.redirect(canReturn ? `${SIGN_IN_PATH}?next=${path}` : SIGN_IN_PATH, 303);
 };
 
