@@ -26,7 +26,8 @@ async function prepareColumns(services: Services, input: ArticleInput): Promise<
     const fileId = input.file && (await writePdfFile(services.fileStorage, input.file));
     return { ...columns, markdown: null, html: null, file_id: fileId };
   }
-  const markdown = normalizeText(input.markdown, true);
+  // Text copied from a web page has no-break spaces, which Markdown's syntax does not accept.
+  const markdown = normalizeText(input.markdown, true).replaceAll("\u00a0", " ");
   return { ...columns, markdown, html: markdownRenderer.render(markdown), file_id: null };
 }
 

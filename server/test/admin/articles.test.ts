@@ -24,8 +24,12 @@ async function getPublishedBody(page, pathSuffix = "") {
   return (await salesperson.api.get(`/articles/${getRecordId(page)}${pathSuffix}`)).body;
 }
 
-it("publishes the same article from Markdown with CRLF line ends or a byte order mark", async () => {
-  for (const markdown of [MARKDOWN, `\ufeff${MARKDOWN.replaceAll("\n", "\r\n")}\r\n`]) {
+it("publishes the same article from Markdown with CRLF, a byte order mark or no-break spaces", async () => {
+  for (const markdown of [
+    MARKDOWN,
+    `\ufeff${MARKDOWN.replaceAll("\n", "\r\n")}\r\n`,
+    MARKDOWN.replaceAll(" ", "\u00a0"),
+  ]) {
     const page = await saveArticle({ markdown });
     expect(page.html).toContain(`>${MARKDOWN}</textarea>`);
     expect((await getPublishedBody(page)).body).toBe(
