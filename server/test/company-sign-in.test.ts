@@ -160,6 +160,14 @@ describe("GET /auth/company/callback", () => {
     await expect(signIn.openCallback(callbackUrl)).rejects.toThrow(/400.*VALIDATION_FAILED/);
   });
 
+  it("shows a browser a page for an unknown state", async () => {
+    const response = await fetch(`${server.url}/auth/company/callback?state=unknown`, {
+      headers: { accept: "text/html,*/*;q=0.8" },
+    });
+    expect(response.status).toBe(400);
+    expect(await response.text()).toContain("<p>Close this window and start again in Awning.</p>");
+  });
+
   it.each(["nonce", "code_challenge"])("refuses a response for another %s", async (name) => {
     signIn.location.searchParams.set(name, generateToken());
     const callbackUrl = await signIn.submitLogin({ email: user.email });

@@ -14,6 +14,7 @@ import {
 import type { Services } from "../../services";
 import { createSignInRateLimiter } from "../rate-limit";
 import { createSession } from "../sessions";
+import { handleBrowserError } from "./error-page";
 import { CALLBACK_PATH, OidcClient } from "./oidc-client";
 import { completeCompanySignIn, startCompanySignIn } from "./operations";
 import { consumeCode } from "./sign-in-state";
@@ -24,6 +25,7 @@ export function createCompanySignInRoutes(services: Services): Router {
   const { oidc, publicUrl } = services.settings;
   if (!oidc) return routes;
   const oidcClient = new OidcClient(oidc, publicUrl);
+  routes.onError(handleBrowserError);
 
   routes.openapi(
     definePublicRoute({

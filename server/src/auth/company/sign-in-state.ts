@@ -39,7 +39,7 @@ export async function consumeAttempt(
     ])
     .executeTakeFirst();
   if (!attempt) {
-    throw createValidationError({ state: "This sign-in has ended. Start again in the app." });
+    throw createValidationError({ state: "state is unknown or was already used" });
   }
   return { ...attempt, state };
 }
