@@ -6,13 +6,20 @@ import { pipeline } from "node:stream/promises";
 import { Busboy } from "@fastify/busboy";
 import { ApiError, createValidationError } from "./api-error";
 
+/** Every part other than the file is held in memory, and truncated to this size. */
+const MAX_FIELD_BYTES = 1024;
+
 export interface MultipartForm {
   fields: Map<string, string>;
-  /** The first file part, if there is one. */
-  file?: { fieldName: string; path: string };
+  /** Absent if the form has no file part named `fileFieldName`. */
+  filePath?: string;
 }
 
-async function parseForm(request: Request, filePath: string): Promise<MultipartForm> {
+async function parseForm(
+  request: Request,
+  fileFieldName: string,
+  filePath: string,
+): Promise<MultipartForm> {
   const contentType = request.headers.get("content-type") ?? "";
   const form: MultipartForm = { fields: new Map() };
   if (!request.body) return form;
@@ -27,12 +34,22 @@ async function parseForm(request: Request, filePath: string): Promise<MultipartF
     controller.abort(syscall ? error : createValidationError({ body: message }));
   };
   let fileWrite: Promise<void> | undefined;
+  let filesLimitError: ApiError | undefined;
   try {
-    const parser = new Busboy({ headers: { "content-type": contentType }, limits: { files: 1 } });
+    const parser = new Busboy({
+      headers: { "content-type": contentType },
+      limits: { files: 1, fieldSize: MAX_FIELD_BYTES },
+      // The filename parameter is optional (RFC 7578), and some clients add one to text fields.
+      isPartAFile: (fieldName, partType, fileName) =>
+        fieldName === fileFieldName && (fileName !== undefined || partType !== "text/plain"),
+    });
     parser.on("field", (fieldName, value) => form.fields.set(fieldName, value));
-    parser.on("file", (fieldName, content) => {
-      form.file = { fieldName, path: filePath };
+    parser.on("file", (_, content) => {
+      form.filePath = filePath;
       fileWrite = pipeline(content, createWriteStream(filePath), { signal }).catch(abortParsing);
+    });
+    parser.on("filesLimit", () => {
+      filesLimitError = createValidationError({ [fileFieldName]: "Expected one file part" });
     });
     await pipeline(request.body, parser, { signal });
   } catch (error) {
@@ -40,17 +57,19 @@ async function parseForm(request: Request, filePath: string): Promise<MultipartF
   }
   await fileWrite;
   signal.throwIfAborted();
+  if (filesLimitError) throw filesLimitError;
   return form;
 }
 
 /** Streams the file to a temporary path, because buffering a slow upload would hold its memory. */
 export async function runWithMultipartForm<Result>(
   request: Request,
+  fileFieldName: string,
   callback: (form: MultipartForm) => Promise<Result>,
 ): Promise<Result> {
   const directory = await mkdtemp(join(tmpdir(), "awning-upload-"));
   try {
-    return await callback(await parseForm(request, join(directory, "file")));
+    return await callback(await parseForm(request, fileFieldName, join(directory, "file")));
   } finally {
     await rm(directory, { recursive: true, maxRetries: 3 });
   }

@@ -27,8 +27,7 @@ const PHOTO_FORM_CONTENT = {
   },
 };
 
-function parsePhotoForm({ fields, file }: MultipartForm): z.infer<typeof photoFormSchema> {
-  const filePath = file?.fieldName === "file" ? file.path : undefined;
+function parsePhotoForm({ fields, filePath }: MultipartForm): z.infer<typeof photoFormSchema> {
   const { data, error } = photoFormSchema.safeParse({ id: fields.get("id"), file: filePath });
   if (error) throw createValidationError(getFieldErrors(error));
   return data;
@@ -53,7 +52,7 @@ photoRoutes.openapi(
   }),
   async (context) => {
     const storeId = context.req.valid("param").id;
-    const result = await runWithMultipartForm(context.req.raw, (form) => {
+    const result = await runWithMultipartForm(context.req.raw, "file", (form) => {
       const { id, file: filePath } = parsePhotoForm(form);
       return addPhoto(context.get("session"), storeId, id, filePath);
     });
