@@ -5,7 +5,7 @@ import { migrateDatabase } from "./database/migrate";
 import { createDatabase } from "./database/pool";
 import { createLogger } from "./logger";
 import { runCommand } from "./process-lifecycle";
-import { loadEnvironment, parseSettings } from "./settings";
+import { databaseEnvironmentSchema, loadEnvironment, parseEnvironment } from "./settings";
 import { StartupError } from "./startup-error";
 
 // A leading dash is refused so that an option such as --help creates no account.
@@ -18,20 +18,19 @@ await runCommand(async () => {
       "Usage: npm run admin:create -- USERNAME\nCreates an administrator, or resets their password. USERNAME has 1 to 100 characters.",
     );
   }
-  const settings = parseSettings(loadEnvironment());
+  const databaseUrl = parseEnvironment(databaseEnvironmentSchema, loadEnvironment()).DATABASE_URL;
   const logger = createLogger("warn");
-  await migrateDatabase(settings.databaseUrl, logger);
-  const database = createDatabase("system", settings, logger);
+  await migrateDatabase(databaseUrl, logger);
+  const database = createDatabase("system", { databaseUrl, companyTimeZone: "UTC" }, logger);
   const { password, isCreated } = await upsertAdministrator(database, username).finally(() =>
     database.destroy(),
   );
   console.log(
     [
       isCreated ? "Created an administrator." : "Reset the password and ended every session.",
-      `Console:  ${settings.publicUrl}/admin`,
       `Username: ${username}`,
       `Password: ${password}`,
-      "Save it now: it is not shown again.",
+      "Save it now: it is not shown again. Sign in at /admin on the server.",
     ].join("\n"),
   );
 });

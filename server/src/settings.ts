@@ -26,6 +26,7 @@ export interface Settings {
 
 export type Environment = Record<string, string | undefined>;
 
+export const DEFAULT_PORT = 3000;
 const SECURE_URL_PATTERN = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 const OIDC_SETTING_NAMES = ["OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET"] as const;
 
@@ -44,12 +45,17 @@ function createIntegerSchema(minimum: number, maximum: number): z.ZodCoercedNumb
   return z.coerce.number({ error }).int().min(minimum).max(maximum);
 }
 
-const environmentSchema = z
-  .object({
-    DATABASE_URL: z.url({
-      protocol: /^postgres(ql)?$/,
-      error: "must be set to a URL such as postgres://USER:PASSWORD@HOST:5432/DATABASE",
-    }),
+export const portSchema = createIntegerSchema(1, 65535);
+
+export const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: "must be set to a URL such as postgres://USER:PASSWORD@HOST:5432/DATABASE",
+  }),
+});
+
+const environmentSchema = databaseEnvironmentSchema
+  .extend({
     COMPANY_TIME_ZONE: z
       .string({ error: "must be set to an IANA time zone such as Asia/Shanghai" })
       .refine(isIanaTimeZone, "must be an IANA time zone such as Asia/Shanghai"),
@@ -61,7 +67,7 @@ const environmentSchema = z
       })
       .regex(/^https?:\/\/[^/?#]+\/?$/i, "must be an origin, without a path"),
     HOST: z.string().default("127.0.0.1"),
-    PORT: createIntegerSchema(1, 65535).default(3000),
+    PORT: portSchema.default(DEFAULT_PORT),
     TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
     APP_REDIRECT_URIS: z
       .string()
@@ -97,12 +103,19 @@ export function loadEnvironment(): Environment {
   );
 }
 
+/** Throws a `StartupError` that names each missing or invalid variable. */
+export function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: Environment,
+): Values {
+  const { success, data, error } = schema.safeParse(environment);
+  if (success) return data;
+  const lines = Object.entries(getFieldErrors(error)).map(([name, text]) => `${name} ${text}.`);
+  throw new StartupError([...lines, "Settings come from the environment or .env."].join("\n"));
+}
+
 export function parseSettings(environment: Environment): Settings {
-  const { data: values, error } = environmentSchema.safeParse(environment);
-  if (error) {
-    const lines = Object.entries(getFieldErrors(error)).map(([name, text]) => `${name} ${text}.`);
-    throw new StartupError([...lines, "Settings come from the environment or .env."].join("\n"));
-  }
+  const values = parseEnvironment(environmentSchema, environment);
   const {
     OIDC_ISSUER: issuer,
     OIDC_CLIENT_ID: clientId,

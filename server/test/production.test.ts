@@ -76,9 +76,12 @@ it("runs a company from an empty database through the production entry", async (
   expect(await listItems(approver, "/notifications")).toEqual([]);
 });
 
-it("creates an administrator before the first start, and resets a locked one", async () => {
+it("creates an administrator with only DATABASE_URL set, and resets a locked one", async () => {
   const variables = await createEmptyInstallation();
-  const firstCredentials = await createAdministrator(variables, " Operator");
+  const firstCredentials = await createAdministrator(
+    { DATABASE_URL: variables.DATABASE_URL },
+    " Operator",
+  );
   await startProductionServer(variables);
   const admin = createConsoleClient(variables.PUBLIC_URL);
   expect((await admin.signIn(firstCredentials)).path).toBe("/admin");
