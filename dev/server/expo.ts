@@ -21,7 +21,8 @@ export interface ExpoOptions {
   lanAddress: string | null;
 }
 
-export async function assertExpoPortAvailable(port: number): Promise<void> {
+export async function assertExpoPortAvailable(port: number, apiPort: number): Promise<void> {
+  if (port === apiPort) throw new StartupError(`PORT and APP_PORT are both ${port}. Change one.`);
   await probePort(port, "localhost").catch(() => {
     throw new StartupError(
       `Port ${port} is not available for the app. Stop the program that uses it, or set APP_PORT to a free port.`,

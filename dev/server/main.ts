@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { runCommand, waitForShutdownSignal } from "../../server/src/process-lifecycle";
+import { StartupError } from "../../server/src/startup-error";
 import accounts from "../accounts.json" with { type: "json" };
 import { createDevServer } from "./create-dev-server";
 import { createDatabaseIfMissing } from "./database";
@@ -24,20 +25,30 @@ function printSummary({ server, appOrigins }: DevSettings, hasApp: boolean): voi
   console.log(`${lines.join("\n")}\n`);
 }
 
+function parseOptions(): { lan?: boolean; "server-only"?: boolean } {
+  try {
+    const options = { lan: { type: "boolean" }, "server-only": { type: "boolean" } } as const;
+    return parseArgs({ options }).values;
+  } catch (error) {
+    throw new StartupError(
+      `${(error as Error).message}. Usage: [PORT=N] [APP_PORT=N] npm run dev [-- --lan]`,
+    );
+  }
+}
+
 await runCommand(async () => {
-  const { values: options } = parseArgs({
-    options: { lan: { type: "boolean" }, "server-only": { type: "boolean" } },
-  });
+  const options = parseOptions();
   const hasApp = !options["server-only"];
   const lanAddress = options.lan ? getLanAddress() : null;
   const settings = loadDevSettings(lanAddress);
-  if (hasApp) await assertExpoPortAvailable(settings.appPort);
+  if (hasApp) await assertExpoPortAvailable(settings.appPort, settings.server.port);
 
   await createDatabaseIfMissing(settings.server.databaseUrl);
   const server = await createDevServer(settings.server, settings.appOrigins);
+  // Defers Ctrl-C until after the seed, which is several transactions and is never resumed.
+  const shutdownSignal = waitForShutdownSignal();
   await seedDatabaseOnce(server.services);
   await server.listen();
-  const shutdownSignal = waitForShutdownSignal();
   printSummary(settings, hasApp);
 
   if (hasApp) {

@@ -1,9 +1,23 @@
 import { APP_REDIRECT_PATH, APP_REDIRECT_URI } from "@awning/contract";
-import { loadEnvironment, parseSettings, type Settings } from "../../server/src/settings";
+import * as z from "zod";
+import {
+  DEFAULT_PORT,
+  loadEnvironment,
+  parseEnvironment,
+  parseSettings,
+  portSchema,
+  type Settings,
+} from "../../server/src/settings";
 import { getDevDatabaseUrl } from "./database";
 
 export const DEV_TIME_ZONE = "Asia/Shanghai";
 const DEFAULT_APP_PORT = 8081;
+
+/** Parsed first, because the defaults of other settings contain the ports. */
+const portsSchema = z.object({
+  PORT: portSchema.default(DEFAULT_PORT),
+  APP_PORT: portSchema.default(DEFAULT_APP_PORT),
+});
 
 export interface DevSettings {
   server: Settings;
@@ -20,8 +34,8 @@ function getPreviewRedirectUris(appOrigin: string): string[] {
 
 export function loadDevSettings(lanAddress: string | null): DevSettings {
   const environment = loadEnvironment();
-  const { HOST: host = lanAddress ? "0.0.0.0" : "127.0.0.1", PORT: port = "3000" } = environment;
-  const appPort = Number(environment.APP_PORT ?? DEFAULT_APP_PORT);
+  const { HOST: host = lanAddress ? "0.0.0.0" : "127.0.0.1" } = environment;
+  const { PORT: port, APP_PORT: appPort } = parseEnvironment(portsSchema, environment);
   const appOrigins: DevSettings["appOrigins"] = [
     `http://localhost:${appPort}`,
     `http://${lanAddress ?? "127.0.0.1"}:${appPort}`,
