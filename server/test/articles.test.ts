@@ -48,7 +48,7 @@ it("lists articles without bodies, by category and by title search", async () =>
   expect(await findIds({ q: "cafe", category: "Guides" })).toEqual([]);
 });
 
-it("escapes raw HTML and makes no link of a script address", async () => {
+it("escapes raw HTML and renders no link for a javascript: URL", async () => {
   const id = await publishArticle({
     markdown: "<img src=x onerror=alert(1)> *a* [b](javascript:alert(1))",
   });

@@ -20,7 +20,7 @@ function editUser({ id, name, teamId }, fields) {
   return admin.submitForm(`/admin/staff/${id}`, buildStaffForm({ name, teamId, ...fields }));
 }
 
-it("creates a user from untidy input and shows a working password once", async () => {
+it("creates a user from unnormalised input and shows a working password once", async () => {
   const fields = {
     teamId: leader.teamId,
     name: " Noor Haddad ",

@@ -95,7 +95,7 @@ it("ends the leadership of a leader who moves to another team", async () => {
   await expectLeader(otherLeader.teamId, otherLeader.id);
 });
 
-it("accepts one of several concurrent claims to lead a team", async () => {
+it("accepts one of several concurrent leader assignments", async () => {
   await chooseLeader("");
   const members = [leader, salesperson, teammate];
   const pages = await Promise.all(members.map((user) => setRoles(user, ["sales", "leader"])));
