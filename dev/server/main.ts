@@ -7,6 +7,7 @@ import { createDevServer } from "./create-dev-server";
 import { createDatabaseIfMissing } from "./database";
 import { assertExpoPortAvailable, startExpo } from "./expo";
 import { getLanAddress } from "./network";
+import { waitForParentExit } from "./parent-process";
 import { seedDatabaseOnce } from "./seed/seed-database";
 import { loadDevSettings, type DevSettings } from "./settings";
 
@@ -46,7 +47,7 @@ await runCommand(async () => {
   await createDatabaseIfMissing(settings.server.databaseUrl);
   const server = await createDevServer(settings.server, settings.appOrigins);
   // Defers Ctrl-C until after the seed, which is several transactions and is never resumed.
-  const shutdownSignal = waitForShutdownSignal();
+  const shutdownSignal = Promise.race([waitForShutdownSignal(), waitForParentExit()]);
   await seedDatabaseOnce(server.services);
   await server.listen();
   printSummary(settings, hasApp);

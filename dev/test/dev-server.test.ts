@@ -68,6 +68,8 @@ it("seeds its database once, also if interrupted, and keeps data across a restar
   await secondRun.waitForOutput(url);
   expect((await sales1.get("/stores/counts")).body).toEqual(counts);
   expect((await sales4.get(photo.path)).status).toBe(200);
+  await secondRun.terminateCommand();
+  await expect(fetch(`${url}/health`)).rejects.toThrow();
 }, 180_000);
 
 it("prints one message when the port is in use", async () => {

@@ -18,6 +18,7 @@ async function startProductionServer(variables) {
   const child = startChildProcess("npm", ["start"], { ...variables, LOG_LEVEL: "info" });
   onTestFinished(() => child.stop());
   await child.waitForOutput("Server listening");
+  return child;
 }
 
 function runAdminCreate(variables, argument: string) {
@@ -32,7 +33,7 @@ async function createAdministrator(variables, username: string) {
 
 it("runs a company from an empty database through the production entry", async () => {
   const variables = await createEmptyInstallation();
-  await startProductionServer(variables);
+  const serverProcess = await startProductionServer(variables);
   const url = variables.PUBLIC_URL;
   const api = createApiClient(url);
   const admin = createConsoleClient(url);
@@ -74,6 +75,7 @@ it("runs a company from an empty database through the production entry", async (
     ]);
   }
   expect(await listItems(approver, "/notifications")).toEqual([]);
+  expect((await serverProcess.terminateCommand()).exitCode).toBe(0);
 });
 
 it("creates an administrator with only DATABASE_URL set, and resets a locked one", async () => {

@@ -20,6 +20,11 @@ export function startChildProcess(command: string, parameters: string[], variabl
         if ("exitCode" in result) throw new Error(`${command} exited: ${JSON.stringify(result)}`);
       }
     },
+    /** Sends SIGTERM to the command only. Its descendants delay `completion` until they exit. */
+    terminateCommand() {
+      child.kill();
+      return completion;
+    },
     stop(signal = "SIGKILL") {
       if (child.exitCode === null && child.signalCode === null) process.kill(-child.pid, signal);
       return completion;
