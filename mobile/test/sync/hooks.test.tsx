@@ -135,6 +135,17 @@ it("keeps the identity of the list items that did not change", async () => {
   ]);
 });
 
+it("keeps the identity of the list when a detail or a refresh changes nothing", async () => {
+  const { id } = server.addStore(user);
+  const { result } = await renderStoreHooks(id);
+  const previousItems = result.current.list.stores;
+  await applyChange(() => result.current.detail.refetch());
+  await applyChange(() => result.current.list.refetch());
+
+  expect(previousItems).toHaveLength(1);
+  expect(result.current.list.stores).toBe(previousItems);
+});
+
 it("does not report a failed first download as an empty list", async () => {
   server.failRequests("GET /stores", "FORBIDDEN", { count: Infinity });
   const { result } = await renderStoreHooks(randomUUID());

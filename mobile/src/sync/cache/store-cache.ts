@@ -1,5 +1,6 @@
 import { storeDetailSchema, type StoreDetail, type StoreSummary } from "@awning/contract";
 import { queryOptions, type QueryClient } from "@tanstack/react-query";
+import { shallow } from "zustand/shallow";
 import { isTransientApiError } from "../../api/api-error";
 import type { ApiClient } from "../../api/client";
 import { queryKeys } from "../../api/query-keys";
@@ -149,6 +150,8 @@ export function createStoreCache({
     const cachedStores = cachedList?.stores.filter((store) => !revertedStores.has(store));
     const stores = mergeStores(cachedStores, receivedList.stores, overrides);
     if (cachedList) {
+      // With the same array, the screens do not sort and filter again.
+      if (shallow(stores, cachedList.stores)) return { ...receivedList, stores: cachedList.stores };
       const storeById = indexStores(stores);
       markStatusChanges(queryClient, cachedList.stores, storeById);
       for (const { id } of cachedList.stores) if (!storeById.has(id)) deleteInactiveDetail(id);
@@ -172,15 +175,17 @@ export function createStoreCache({
     const ownStore = store?.ownerId === userId ? getStoreSummary(store) : null;
     const override = overrides.get(storeId);
     const latestSequence = override?.sequence ?? listSequence;
-    const isListed = Boolean(override ? override.ownStore : findListedStore(storeId));
+    const listedStore = findListedStore(storeId) ?? null;
+    const isListed = Boolean(override ? override.ownStore : listedStore);
     const isContradicted =
       isListed !== (ownStore !== null) ||
       (override !== undefined && !getDetail(storeId) !== !store);
     if (sentSequence < latestSequence && isContradicted) return false;
 
     overrides.set(storeId, { sequence: Math.max(sequence, latestSequence), ownStore });
+    const hasListChanged = listedStore !== (ownStore && selectLatestStore(listedStore, ownStore));
     // Setting the list runs mergeList, which applies the override.
-    if (isListed || ownStore) queryClient.setQueryData(listQueryOptions.queryKey, (list) => list);
+    if (hasListChanged) queryClient.setQueryData(listQueryOptions.queryKey, (list) => list);
     queryClient.setQueryData(getDetailQueryOptions(storeId).queryKey, store);
     return true;
   }
