@@ -1,13 +1,16 @@
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 import { AdaptersContext, type Adapters } from "./src/adapters/adapters";
+import { SystemThemeProvider } from "./src/theme/SystemThemeProvider";
 
 const routeContext = require.context("./app");
 
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
   return (
     <AdaptersContext value={adapters}>
-      <ExpoRoot context={routeContext} />
+      <SystemThemeProvider>
+        <ExpoRoot context={routeContext} />
+      </SystemThemeProvider>
     </AdaptersContext>
   );
 }

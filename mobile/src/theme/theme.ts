@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type ViewStyle } from "react-native";
+import { createContext, use } from "react";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { DARK_PALETTE, LIGHT_PALETTE, LIGHT_SHADOWS, type Palette } from "./colors";
 import { RADII, SIZES, SPACING } from "./dimensions";
 
@@ -43,8 +44,10 @@ export const THEMES: Record<ColorScheme, Theme> = {
   },
 };
 
+export const ThemeContext = createContext(THEMES.light);
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? THEMES.dark : THEMES.light;
+  return use(ThemeContext);
 }
 
 /** Returns a hook for a style sheet that is created once per colour scheme, on first use. */
