@@ -1,17 +1,14 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { WEB_BUILD_API_URL } from "../dev/server/web-build";
 import { createArticle } from "../server/src/articles/operations";
 import { applyStatusAction, createDecidedApplication } from "../server/test/support/records";
+import { findViolations } from "./support/accessibility";
 import { signInToConsole } from "./support/console";
 import { expect, test } from "./support/fixtures";
 
 async function expectAccessiblePage(page: Page) {
   await page.waitForLoadState();
-  // Legacy mode runs in the page itself, which suffices without frames and is faster.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const findings = violations.map(({ id, nodes }) => [id, nodes.map((node) => node.html)]);
-  expect.soft(findings, page.url()).toEqual([]);
+  expect.soft(await findViolations(page), page.url()).toEqual([]);
   await expect
     .soft(page.locator("html"), page.url())
     .toHaveJSProperty("scrollWidth", page.viewportSize().width);

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { DEFAULT_STORE_FIELDS } from "../../server/test/support/api-client";
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }
 
