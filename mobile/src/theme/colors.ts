@@ -38,6 +38,7 @@ const LIGHT_COLORS = {
   badgeFill: "#b3252a",
   summary: NAVY,
   summaryPanel: addAlpha(WHITE, 0.13),
+  changedRow: addAlpha(MARIGOLD, 0.14),
   scrim: addAlpha("#121e29", 0.55),
 };
 
@@ -92,6 +93,7 @@ export const DARK_PALETTE: Palette = {
     badgeFill: LIGHT_COLORS.badgeFill,
     summary: "#221f1c",
     summaryPanel: "#2a2622",
+    changedRow: addAlpha(GOLD, 0.14),
     scrim: addAlpha("#000000", 0.65),
   },
   foregrounds: {

@@ -18,7 +18,7 @@ export const MAX_FONT_SCALE = 2;
 /** For text in a container that cannot grow much: tab labels, badges, chips. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 /** A header's title and its text buttons share one line. */
-export const MAX_HEADER_FONT_SCALE = 1.15;
+export const MAX_HEADER_FONT_SCALE = 1.1;
 /** Headings stop scaling at this size, so that their words still fit a 320 wide screen. */
 export const MAX_SCALED_FONT_SIZE = 33;
 

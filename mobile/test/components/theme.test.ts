@@ -35,6 +35,7 @@ function listColorPairs({ colors, foregrounds, tints }) {
     ]),
     // A chip in a highlighted row, and the segmented control's track.
     ...variants.map((name) => [foregrounds[name], colors.surface, tints.brand, tints[name]]),
+    ...variants.map((name) => [foregrounds[name], colors.surface, colors.changedRow, tints[name]]),
     [foregrounds.secondary, colors.background, tints.brand],
     [foregrounds.primary, colors.background, tints.error],
     [foregrounds.onBrand, colors.brandFill],

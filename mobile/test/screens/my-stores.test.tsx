@@ -11,7 +11,7 @@ import { createFakeServer } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
 import { advanceTime, applyChange, renderApp } from "../support/render-app";
 
-const HIGHLIGHT_STYLE = { backgroundColor: THEMES.light.tints.brand };
+const HIGHLIGHT_STYLE = { backgroundColor: THEMES.light.colors.changedRow };
 const REASON = "Licence photo is blurred.";
 
 let server;

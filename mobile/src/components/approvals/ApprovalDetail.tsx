@@ -22,7 +22,8 @@ export function ApprovalDetail({ applicationId }: { applicationId: string }): Re
   const header = (
     <>
       <ScreenHeader
-        title={application && isNameHidden ? application.snapshot.name : "Application"}
+        title="Application"
+        repeatedTitle={isNameHidden ? application?.snapshot.name : undefined}
       />
       {application && outcome && outcome.approverId !== userId && (
         <OutcomeNotice outcome={outcome} />

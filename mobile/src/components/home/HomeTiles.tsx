@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: "row",
     flexWrap: "wrap",
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 0,
     paddingVertical: SPACING.sm,
   },
   tile: { alignItems: "center", gap: 6, paddingVertical: 7 },

@@ -26,7 +26,7 @@ function RankingRow({ entry, isOwn }: { entry: RankingEntry; isOwn: boolean }): 
       <ListRow
         title={name}
         subtitle={averageText ?? "No approvals"}
-        isHighlighted={isOwn}
+        highlight={isOwn ? "own" : undefined}
         leading={
           <AppText variant="rowTitle" color={isOwn ? "brand" : "secondary"} style={styles.rank}>
             {rank}

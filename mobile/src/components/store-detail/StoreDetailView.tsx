@@ -52,7 +52,7 @@ export function StoreDetailView({
 
   const header = (
     <ScreenHeader
-      title={isNameHidden ? store.name : undefined}
+      repeatedTitle={isNameHidden ? store.name : undefined}
       actions={canEdit && <IconButton icon="edit-2" label="Edit store" onPress={openForm} />}
     />
   );

@@ -42,7 +42,7 @@ export const StoreRow = memo(function StoreRow({
       }
       chips={<StoreChips store={store} />}
       dotLabel={store.hasUnseenChange ? UNSEEN_CHANGE_LABEL : undefined}
-      isHighlighted={isHighlighted}
+      highlight={isHighlighted ? "changed" : undefined}
       isChecked={isChecked}
       onPress={() => onPress(id)}
       onLongPress={onLongPress && (() => onLongPress(id))}

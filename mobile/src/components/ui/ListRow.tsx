@@ -27,7 +27,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Shows a dot in the left margin, with this label for screen readers: "Unread". */
   dotLabel?: string;
-  isHighlighted?: boolean;
+  /** Marks the row that stands for the user, or one that has just changed. */
+  highlight?: "own" | "changed";
   /** If defined, the row has the role of a check box. */
   isChecked?: boolean;
   onPress?: () => void;
@@ -45,7 +46,7 @@ export function ListRow({
   chips,
   trailing,
   dotLabel,
-  isHighlighted = false,
+  highlight,
   isChecked,
   onPress,
   onLongPress,
@@ -60,7 +61,7 @@ export function ListRow({
       aria-checked={isChecked}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[styles.row, isHighlighted && styles.highlighted]}
+      style={[styles.row, highlight && styles[highlight]]}
     >
       {dotLabel ? <View accessible role="img" aria-label={dotLabel} style={styles.dot} /> : null}
       {leading}
@@ -88,7 +89,8 @@ export function ListRow({
 
 const useStyles = createThemedStyles(({ colors, tints, radii, sizes, spacing }) => ({
   row: { minHeight: sizes.listRow },
-  highlighted: { backgroundColor: tints.brand },
+  own: { backgroundColor: tints.brand },
+  changed: { backgroundColor: colors.changedRow },
   lines: { flex: 1, gap: 1 },
   dot: {
     position: "absolute",

@@ -15,6 +15,8 @@ interface ScreenHeaderProps {
   /** "tab" has a large title and no leading button. */
   variant?: "tab" | keyof typeof LEADING_BUTTONS;
   title?: string;
+  /** Replaces `title` with a heading of the content. Screen readers already have that one. */
+  repeatedTitle?: string;
   subtitle?: string;
   /** `IconButton` or `TextButton` elements. */
   actions?: ReactNode;
@@ -24,10 +26,12 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   variant = "back",
   title,
+  repeatedTitle,
   subtitle,
   actions,
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
+  const shownTitle = repeatedTitle ?? title;
   return (
     <View style={styles.header}>
       <View style={styles.bar}>
@@ -40,15 +44,16 @@ export function ScreenHeader({
           />
         )}
         <View style={styles.title}>
-          {title ? (
+          {shownTitle ? (
             <AppText
               role="heading"
               aria-level={1}
+              aria-hidden={repeatedTitle !== undefined}
               variant={variant === "tab" ? "largeTitle" : "title"}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
-              {title}
+              {shownTitle}
             </AppText>
           ) : null}
         </View>

@@ -24,7 +24,7 @@ export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  block: { borderRadius: radii.control, backgroundColor: colors.separator },
+  block: { borderRadius: radii.control, backgroundColor: colors.outline },
   avatar: { width: 44, height: 44 },
   lines: { flex: 1, gap: spacing.sm },
   title: { width: "65%", height: 14 },
