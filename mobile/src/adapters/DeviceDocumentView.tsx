@@ -3,6 +3,9 @@ import { StyleSheet } from "react-native";
 import { WebView, type WebViewNavigation } from "react-native-webview";
 import type { DocumentViewProps } from "./document-view";
 
+/** Unset, iOS stops a fling almost at once. Android accepts only a number, not "normal". */
+const NORMAL_DECELERATION_RATE = 0.998;
+
 export function DeviceDocumentView({
   title,
   source,
@@ -33,6 +36,7 @@ export function DeviceDocumentView({
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={shouldStartLoad}
       allowsLinkPreview={false}
+      decelerationRate={NORMAL_DECELERATION_RATE}
       // Only Android would scale text, so the page applies the system's font scale itself.
       textZoom={100}
       onMessage={onMessage && (({ nativeEvent }) => onMessage(nativeEvent.data))}

@@ -25,6 +25,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       style={[textStyle, foregroundStyles[color], style]}
       {...textProps}
     />
