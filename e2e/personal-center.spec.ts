@@ -4,7 +4,11 @@ import sharp from "sharp";
 import { WEB_BUILD_API_URL } from "../dev/server/web-build";
 import { createArticle } from "../server/src/articles/operations";
 import { expect, signIn, test } from "./support/fixtures";
-import { createColoredPdf, createPasswordProtectedPdf } from "./support/pdf-files";
+import {
+  createChinesePdf,
+  createColoredPdf,
+  createPasswordProtectedPdf,
+} from "./support/pdf-files";
 import { getButton } from "./support/store-pages";
 
 const NEW_PASSWORD = "harbour-walk-42";
@@ -139,6 +143,21 @@ test("the PDF viewer takes a native WebView's messages and renders at the device
   await sendCommand("window", { type: "setPage", pageNumber: 2 });
   await expect.poll(() => events.at(-1)).toEqual({ type: "page", pageNumber: 2, pageCount: 4 });
   await page.close();
+});
+
+test("decodes Chinese text in a font that the PDF does not embed", async ({
+  server,
+  staff,
+  openApp,
+}) => {
+  await publishPdf(server, "Handbook", await createChinesePdf("全家便利商店"));
+  const page = await openApp(staff.salesperson);
+  const characterMapRequest = page.waitForRequest(/\.bcmap$/);
+  await openFromMe(page, "Knowledge Base");
+  await getButton(page, /^Handbook/).click();
+
+  await expect(page.getByTitle("Handbook").contentFrame().getByText("全家便利商店")).toBeVisible();
+  expect((await characterMapRequest).url()).toContain(WEB_BUILD_API_URL);
 });
 
 test("tells an unreadable PDF from a password-protected one", async ({

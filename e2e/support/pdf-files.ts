@@ -1,4 +1,15 @@
-import { PageSizes, PDFDocument, PDFHexString, rgb } from "pdf-lib";
+import {
+  beginText,
+  endText,
+  moveText,
+  PageSizes,
+  PDFDocument,
+  PDFHexString,
+  PDFString,
+  rgb,
+  setFontAndSize,
+  showText,
+} from "pdf-lib";
 
 /** Returns a PDF with one numbered page per colour. A colour is `[red, green, blue]`, 0 to 255. */
 export async function createColoredPdf(colors: number[][]) {
@@ -22,4 +33,38 @@ export async function createPasswordProtectedPdf() {
     context.obj({ Filter: "Standard", V: 2, R: 3, Length: 128, P: -4, O: hash, U: hash }),
   );
   return pdf.save({ useObjectStreams: false });
+}
+
+/** The font is not embedded, so a viewer needs Adobe's character maps to decode `text`. */
+export async function createChinesePdf(text: string) {
+  const pdf = await PDFDocument.create();
+  const page = pdf.addPage();
+  const { context } = pdf;
+  const BaseFont = "STSong-Light";
+  const descendantFont = context.obj({
+    Type: "Font",
+    Subtype: "CIDFontType0",
+    BaseFont,
+    CIDSystemInfo: {
+      Registry: PDFString.of("Adobe"),
+      Ordering: PDFString.of("GB1"),
+      Supplement: 2,
+    },
+    FontDescriptor: { Type: "FontDescriptor", FontName: BaseFont, Flags: 6 },
+  });
+  const font = context.obj({
+    Type: "Font",
+    Subtype: "Type0",
+    BaseFont,
+    Encoding: "UniGB-UCS2-H",
+    DescendantFonts: [descendantFont],
+  });
+  page.pushOperators(
+    beginText(),
+    setFontAndSize(page.node.newFontDictionary(BaseFont, context.register(font)), 32),
+    moveText(60, 740),
+    showText(PDFHexString.of(Buffer.from(text, "utf16le").swap16().toString("hex"))),
+    endText(),
+  );
+  return pdf.save();
 }

@@ -1,5 +1,6 @@
 import { HOUR_MS } from "@awning/contract";
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { router } from "expo-router";
 import { RefreshControl } from "react-native";
 import * as storeNote from "../../src/components/store-list/store-note";
@@ -319,6 +320,15 @@ describe("live changes", () => {
 
     expect(screen.getByText("Waiting 24 h · overdue")).toBeOnTheScreen();
   });
+});
+
+it("loads a row's photo as a thumbnail", async () => {
+  const photoPath = server.addPhoto(addStore("North Tea"));
+  await openUrl();
+
+  const { source } = within(getButton(/North Tea/)).UNSAFE_getByType(Image).props;
+
+  expect(source.uri).toContain(`${photoPath}?size=thumbnail`);
 });
 
 describe("failed requests", () => {
