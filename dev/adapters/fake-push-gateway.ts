@@ -4,7 +4,7 @@ import type {
   PushPermission,
 } from "@awning/mobile/src/adapters/push-gateway";
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Delivers a message to the app, as a vendor would. */
   emitMessage: PushMessageHandler;
 }

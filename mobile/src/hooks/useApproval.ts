@@ -6,7 +6,7 @@ import { getApplicationQueryOptions } from "../api/applications";
 import { getOutcomeQueryOptions } from "../api/approvals";
 import { useApiClient } from "./useApiClient";
 
-export interface Approval {
+interface Approval {
   /** Undefined if the application closed before this phone loaded it. */
   application: ApplicationDetail | undefined;
   /** Undefined while the application is pending. */

@@ -1,7 +1,6 @@
 import { playHaptic } from "../lib/haptics";
 import { showToast } from "../state/toast";
-import { useSubmitApplication } from "./useSubmitApplication";
-import { useWithdrawApplication } from "./useWithdrawApplication";
+import { useUserRuntime } from "../sync/sync-context";
 
 interface StoreActions {
   submitStore: () => Promise<void>;
@@ -15,15 +14,14 @@ function announceSuccess(message: string): void {
 
 /** Submits and withdraws, with feedback on success. A failure rejects. */
 export function useStoreActions(storeId: string): StoreActions {
-  const submission = useSubmitApplication(storeId);
-  const withdrawal = useWithdrawApplication(storeId);
+  const { applicationActions } = useUserRuntime();
   return {
     async submitStore() {
-      await submission.mutateAsync();
+      await applicationActions.submitApplication(storeId);
       announceSuccess("Application submitted");
     },
     async withdrawStore(applicationId) {
-      await withdrawal.mutateAsync(applicationId);
+      await applicationActions.withdrawApplication(storeId, applicationId);
       announceSuccess("Application withdrawn");
     },
   };

@@ -12,7 +12,7 @@ interface Selection {
   isTruncated?: boolean;
 }
 
-export interface StoreSelection {
+interface StoreSelection {
   /** Null outside selection mode. */
   selection: Selection | null;
   /** Enters selection mode with no store selected. */

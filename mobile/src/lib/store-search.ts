@@ -39,7 +39,7 @@ function createZeroCounts<Key extends string>(keys: readonly Key[]): Record<Key,
   return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
 }
 
-export interface FilterResult<Store> {
+interface FilterResult<Store> {
   matches: Store[];
   counts: Required<StoreFilterCounts>;
 }

@@ -3,7 +3,7 @@ export function ignoreError(): undefined {
   return undefined;
 }
 
-export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. */
 export function createMutex(): RunExclusive {

@@ -1,9 +1,9 @@
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
-export interface TrendGeometry {
+interface TrendGeometry {
   linePath: string;
   areaPath: string;
   /** The last value, and each value that has no neighbour to draw a line to. */

@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 export type ToastVariant = "success" | "info" | "warning" | "error";
 
-export interface Toast {
+interface Toast {
   message: string;
   variant: ToastVariant;
 }

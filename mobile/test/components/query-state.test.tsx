@@ -18,12 +18,8 @@ async function renderQuery({ isOnline = true, ...overrides }) {
     ...overrides,
   };
   await renderComponent(() => (
-    <QueryState
-      query={query}
-      isEmpty={(names) => names.length === 0}
-      emptyState={<Text>No stores yet</Text>}
-    >
-      {(names) => <Text>{names.join()}</Text>}
+    <QueryState query={query} isEmpty={(names) => names.length === 0}>
+      {(names) => <Text>{names.join() || "No stores yet"}</Text>}
     </QueryState>
   ));
   return query;

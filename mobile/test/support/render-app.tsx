@@ -19,7 +19,7 @@ export async function applyChange(change: () => unknown) {
   await advanceTime();
 }
 
-export async function storeSession(server, user, adapters) {
+export async function persistSession(server, user, adapters) {
   const credentials = { userId: user.id, token: server.createSession(user) };
   await adapters.tokenStorage.writeTokens(JSON.stringify({ credentials, tokensToRevoke: [] }));
 }
@@ -31,7 +31,7 @@ export async function renderApp({
   initialUrl = "/",
   adapters = createMemoryAdapters(),
 }) {
-  if (user) await storeSession(server, user, adapters);
+  if (user) await persistSession(server, user, adapters);
   const view = renderRouter(APP_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,

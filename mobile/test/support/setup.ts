@@ -1,7 +1,7 @@
 import { setMaxListeners } from "node:events";
 import { AppState } from "react-native";
 import { addAppStateListener } from "./fake-device";
-import { resetPhone } from "./reset-phone";
+import { resetNativeFakes } from "./reset-native-fakes";
 
 process.env.EXPO_PUBLIC_API_URL = "https://api.awning.test";
 
@@ -38,5 +38,5 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(AppState, "addEventListener").mockImplementation(addAppStateListener);
-  resetPhone();
+  resetNativeFakes();
 });

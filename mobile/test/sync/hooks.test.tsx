@@ -16,7 +16,7 @@ import { setNetworkConnected } from "../support/fake-device";
 import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
 import { createFakeServer, createStoreFields } from "../support/fake-server";
 import { createMemoryAdapters } from "../support/memory-adapters";
-import { advanceTime, applyChange, storeSession } from "../support/render-app";
+import { advanceTime, applyChange, persistSession } from "../support/render-app";
 
 let server;
 let user;
@@ -47,7 +47,7 @@ function useStoreHooks(storeId) {
 
 async function renderStoreHooks(storeId) {
   const adapters = createMemoryAdapters();
-  await storeSession(server, user, adapters);
+  await persistSession(server, user, adapters);
   const view = renderHook(useStoreHooks, {
     initialProps: storeId,
     wrapper: ({ children }) => (

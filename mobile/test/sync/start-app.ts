@@ -7,7 +7,7 @@ import { createSessionManager } from "../../src/sync/session-manager";
 import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
 import { createFakeServer, createStoreFields } from "../support/fake-server";
 import { createMemoryAdapters } from "../support/memory-adapters";
-import { resetPhone } from "../support/reset-phone";
+import { resetNativeFakes } from "../support/reset-native-fakes";
 
 let stopApp = () => {};
 afterEach(() => stopApp());
@@ -20,7 +20,7 @@ export function advanceTime(durationMs = 1_000) {
 export async function startApp(seedServer = undefined) {
   stopApp();
   jest.clearAllTimers();
-  resetPhone();
+  resetNativeFakes();
   const server = createFakeServer();
   const user = server.addUser();
   const adapters = createMemoryAdapters();

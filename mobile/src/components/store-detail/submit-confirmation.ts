@@ -1,7 +1,7 @@
 import { getChangesSinceSubmission, type StoreDetail } from "@awning/contract";
 import { findLatestApplication } from "../../lib/store-history";
 
-export interface SubmitConfirmation {
+interface SubmitConfirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -2,17 +2,14 @@ import type { StoreSummary } from "@awning/contract";
 import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
 import { formatCount } from "../../lib/format-text";
+import { groupItems } from "../../lib/group-items";
 
 export const OFFLINE_TRANSFER_MESSAGE = "You need a connection to transfer.";
 
 /** Returns "2 stores from Lin Wei, 1 store from Ana Costa.", and a note on pending applications. */
 export function describeSelection(stores: StoreSummary[]): string {
-  const countByOwnerName = new Map<string, number>();
-  for (const { ownerName } of stores) {
-    countByOwnerName.set(ownerName, (countByOwnerName.get(ownerName) ?? 0) + 1);
-  }
-  const ownersText = [...countByOwnerName]
-    .map(([ownerName, storeCount]) => `${formatCount(storeCount, "store")} from ${ownerName}`)
+  const ownersText = groupItems(stores, (store) => store.ownerName)
+    .map(({ title, items }) => `${formatCount(items.length, "store")} from ${title}`)
     .join(", ");
   return stores.some((store) => store.latestApplication?.status === "pending")
     ? `${ownersText}. Pending applications stay open and go to the new owner.`

@@ -14,19 +14,16 @@ interface QueryResult<Data> extends Pick<UseQueryResult, "error" | "dataUpdatedA
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   isEmpty?: (data: Data) => boolean;
-  /** Replaces `children` if `isEmpty`. Omit it when a list renders its own `ListEmptyComponent`. */
-  emptyState?: ReactElement;
   children: (data: Data) => ReactNode;
 }
 
 /**
- * Chooses between skeleton rows, the error state, `emptyState` and `children`. A failure is never
+ * Chooses between skeleton rows, the error state and `children`. A failure is never
  * shown as empty. Loaded data stays, below a note of its age, while offline or after a failure.
  */
 export function QueryState<Data>({
   query,
   isEmpty,
-  emptyState,
   children,
 }: QueryStateProps<Data>): ReactElement {
   const isOnline = useIsOnline();
@@ -39,8 +36,7 @@ export function QueryState<Data>({
   }
 
   const hasRefreshFailed = error !== null && isOnline;
-  const hasNoItems = isEmpty?.(data) ?? false;
-  if (hasRefreshFailed && hasNoItems) return <ScreenBlock>{errorState}</ScreenBlock>;
+  if (hasRefreshFailed && isEmpty?.(data)) return <ScreenBlock>{errorState}</ScreenBlock>;
 
   // dataUpdatedAt is 0 for placeholder data.
   const isAgeShown = (hasRefreshFailed || !isOnline) && dataUpdatedAt > 0;
@@ -54,7 +50,7 @@ export function QueryState<Data>({
           />
         </ScreenBlock>
       )}
-      {hasNoItems && emptyState ? <ScreenBlock>{emptyState}</ScreenBlock> : children(data)}
+      {children(data)}
     </>
   );
 }

@@ -16,7 +16,7 @@ export interface SheetEntry {
   isClosing: boolean;
 }
 
-export type SheetAction =
+type SheetAction =
   { type: "render"; id: string; content: SheetContent } | { type: "close" | "remove"; id: string };
 
 export function reduceSheets(sheets: SheetEntry[], action: SheetAction): SheetEntry[] {

@@ -37,7 +37,7 @@ export function getStoreVersion(store: StoreSummary): StoreVersion {
   return { revision: store.revision, fields: pickStoreFields(store) };
 }
 
-export function hasFailure(draft: QueuedDraft): boolean {
+function hasFailure(draft: QueuedDraft): boolean {
   return draft.failure !== null || draft.photoChanges.some((change) => change.failureCode !== null);
 }
 

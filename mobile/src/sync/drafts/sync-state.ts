@@ -6,11 +6,12 @@ import {
   type StoreSummary,
 } from "@awning/contract";
 import { getErrorCodeMessage } from "../../api/error-messages";
+import { formatCount } from "../../lib/format-text";
 import { isSavedSinceSubmission, type StoreMarks } from "../cache/store-marks";
 import { getNextRequest } from "./draft-protocol";
 import type { FailureCode, QueuedDraft } from "./draft-schemas";
 
-export interface FailedPhoto {
+interface FailedPhoto {
   path: string;
   message: string;
 }
@@ -72,7 +73,7 @@ function getQueuedState({ storeId, photoChanges }: QueuedDraft): QueuedState {
 
 function getFailureLabel(draft: QueuedDraft, failedPhotoCount: number): string {
   if (draft.failure) return draft.isDeleted ? "Couldn't delete" : "Couldn't upload";
-  return `Couldn't upload ${failedPhotoCount} ${failedPhotoCount === 1 ? "photo" : "photos"}`;
+  return `Couldn't upload ${formatCount(failedPhotoCount, "photo")}`;
 }
 
 export function getDraftSyncState(draft: QueuedDraft, isUploading: boolean): StoreSyncState {
@@ -95,8 +96,8 @@ export function getDraftSyncState(draft: QueuedDraft, isUploading: boolean): Sto
   if ((isUploading ? totalPhotoCount : uploadedPhotoCount) === 0) {
     return { ...state, kind, label: isUploading ? "Uploading…" : "Waiting to upload" };
   }
-  const noun = totalPhotoCount === 1 ? "photo" : "photos";
-  return { ...state, kind, label: `${uploadedPhotoCount} of ${totalPhotoCount} ${noun} uploaded` };
+  const label = `${uploadedPhotoCount} of ${formatCount(totalPhotoCount, "photo")} uploaded`;
+  return { ...state, kind, label };
 }
 
 /** Returns the state of a store that has no queued draft. */

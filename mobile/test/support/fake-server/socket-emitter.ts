@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
 import { io } from "socket.io-client";
 
-/** Stands in for socket.io. Handshakes and events arrive on a later tick of the fake clock. */
+/** A fake socket.io server. Handshakes and events arrive on a later tick of the fake clock. */
 export function createSocketEmitter({ authenticateToken, isReachable }) {
   const userBySocket = new Map();
 

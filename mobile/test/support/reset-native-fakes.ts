@@ -3,7 +3,7 @@ import { resetDevice } from "./fake-device";
 import { resetNotifications } from "./fake-notifications";
 import { resetImagePicker } from "./fake-photos";
 
-export function resetPhone() {
+export function resetNativeFakes() {
   fakeAsyncStorage.resetStorage();
   resetDevice();
   resetImagePicker();
