@@ -64,6 +64,11 @@ describe("expo export", () => {
       ).toEqual([]);
     });
 
+    it("bundles one build of react-hook-form and not the index of date-fns", () => {
+      expect(sources.filter((source) => source.includes("/react-hook-form/"))).toHaveLength(1);
+      expect(sources.filter((source) => source.includes("/date-fns/index."))).toEqual([]);
+    });
+
     it("bundles only five Manrope weights and one font of @expo/vector-icons", () => {
       expect(sources.filter((source) => /Manrope.*\.ttf$/.test(source))).toHaveLength(5);
       expect(sources.filter((source) => /vector-icons.*\.ttf$/.test(source))).toHaveLength(1);
