@@ -1,11 +1,10 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useImageSource } from "../../hooks/useImageSource";
+import { View } from "react-native";
 import { getInitials } from "../../lib/initials";
 import { AVATAR_COLORS } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
+import { AvatarImage } from "./AvatarImage";
 import { Icon } from "./Icon";
 
 const COLOR_STYLES = AVATAR_COLORS.map((backgroundColor) => ({ backgroundColor }));
@@ -31,12 +30,11 @@ interface AvatarProps {
 export function Avatar({
   id,
   name,
-  imagePath = null,
+  imagePath,
   size = "medium",
   isChecked,
 }: AvatarProps): ReactElement {
   const styles = useStyles();
-  const imageSource = useImageSource(imagePath, "thumbnail");
 
   if (isChecked !== undefined) {
     return (
@@ -54,14 +52,7 @@ export function Avatar({
       >
         {getInitials(name)}
       </AppText>
-      {imageSource && (
-        <Image
-          accessibilityLabel=""
-          source={imageSource}
-          recyclingKey={imagePath}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {imagePath ? <AvatarImage path={imagePath} /> : null}
     </View>
   );
 }

@@ -1,0 +1,32 @@
+import { Image } from "expo-image";
+import { type ReactElement, startTransition, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useImageSource } from "../../hooks/useImageSource";
+
+/** Loads the thumbnail in a deferred render, so that a list's text is painted first. */
+export function AvatarImage({ path }: { path: string }): ReactElement | null {
+  // useDeferredValue would not defer inside a search's render, which is deferred itself.
+  const [deferredPath, setDeferredPath] = useState<string | null>(null);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredPath(path)));
+    return () => cancelAnimationFrame(frameId);
+  }, [path]);
+  const source = useImageSource(deferredPath, "thumbnail");
+  if (!source) return null;
+  // A recycled row keeps its image view, but must not show the previous item's photo.
+  return (
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, deferredPath !== path && styles.hidden]}
+    >
+      <Image
+        accessibilityLabel=""
+        source={source}
+        recyclingKey={deferredPath}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });
