@@ -26,7 +26,8 @@ const config: ExpoConfig = {
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [
-    ["expo-router", { sitemap: false }],
+    // adaptiveColors would subscribe every screen to the colour scheme again.
+    ["expo-router", { sitemap: false, adaptiveColors: false }],
     [
       "expo-splash-screen",
       {
