@@ -171,6 +171,20 @@ describe("resynchronising a long list", () => {
       );
     },
   );
+
+  it("detects a removal although a store is added between its two requests", async () => {
+    const { app, server, user, storeIds } = await startApp(seedStores(150));
+    server.stores.delete(storeIds[0]);
+    const releaseResponse = server.delayResponse("GET /stores");
+    setAppState("active");
+    await advanceTime(0);
+    server.addStore(user);
+    releaseResponse();
+    await advanceTime();
+
+    expect(app.findStore(storeIds[0])).toBeUndefined();
+    expect(app.listStores()).toHaveLength(150);
+  });
 });
 
 it.each([1, 150])(

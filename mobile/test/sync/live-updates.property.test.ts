@@ -1,6 +1,7 @@
 import { QueryObserver } from "@tanstack/react-query";
 import axios from "axios";
 import fc from "fast-check";
+import { queryKeys } from "../../src/api/query-keys";
 import { setAppState, setNetworkConnected } from "../support/fake-device";
 import { assertCommands, createCommand, TRANSIENT_FAILURES } from "./commands";
 import { advanceTime, seedStores, startApp } from "./start-app";
@@ -18,6 +19,7 @@ const changeParameters = {
 const commandArbitrary = fc.oneof(
   createCommand("update", 5, changeParameters),
   createCommand("transfer", 5, changeParameters),
+  createCommand("refresh", 5, { delays: changeParameters.delays }),
   createCommand("transferAll", 1),
   // A later resynchronisation would hide a stale record from a single check at the end.
   createCommand("verify", 5),
@@ -85,6 +87,10 @@ async function runCommands(commands, storeCount) {
     update: (command) => server.updateStore(storeIds[command.storeIndex], {}),
     transfer: (command) => transferStore(storeIds[command.storeIndex]),
     transferAll: () => storeIds.slice(0, CHANGED_STORE_COUNT).forEach(transferStore),
+    refresh() {
+      void app.runtime.queryClient.refetchQueries({ queryKey: queryKeys.ownStores });
+      void detailObserver.refetch();
+    },
     verify: expectServerState,
     fail: ({ route, failure, count }) => server.failRequests(route, failure, { count }),
     setNetwork: ({ isConnected }) => setNetworkConnected(isConnected),

@@ -16,6 +16,8 @@ async function downloadChanges(
   list: StoreList,
   signal: AbortSignal,
 ): Promise<StoreList | null> {
+  // The count comes first: a store added after the page was read would offset a removal.
+  const storeCount = await fetchOwnStoreCount(apiClient, signal);
   const recentStores = await fetchRecentOwnStores(apiClient, signal);
   const oldestStore = recentStores.at(-1);
   if (!oldestStore || Date.parse(oldestStore.updatedAt) > list.maxUpdatedAt) return null;
@@ -27,7 +29,7 @@ async function downloadChanges(
   const storeById = indexStores(list.stores);
   if (storeById.get(oldestStore.id)?.updatedAt !== oldestStore.updatedAt) return null;
   for (const store of recentStores) storeById.set(store.id, store);
-  if (storeById.size !== (await fetchOwnStoreCount(apiClient, signal))) return null;
+  if (storeById.size !== storeCount) return null;
 
   return {
     stores: [...storeById.values()],
