@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { BrowserStackScreen } from "../../src/components/shell/BrowserStackScreen";
 import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
-import { usePushNotifications } from "../../src/hooks/usePushNotifications";
-import { useReducedMotion } from "../../src/hooks/useReducedMotion";
+import { usePushNotifications } from "../../src/hooks/notifications/usePushNotifications";
+import { useReducedMotion } from "../../src/hooks/ui/useReducedMotion";
 
 export const unstable_settings = {
   // Puts the tabs below a screen that a link opened, so that the system back action reaches Home.

@@ -8,7 +8,7 @@ import { FormTextField } from "../../src/components/ui/FormTextField";
 import { InlineNotice } from "../../src/components/ui/InlineNotice";
 import { ScreenHeader } from "../../src/components/ui/ScreenHeader";
 import { ScrollScreen } from "../../src/components/ui/ScrollScreen";
-import { useChangePasswordForm } from "../../src/hooks/useChangePasswordForm";
+import { useChangePasswordForm } from "../../src/hooks/account/useChangePasswordForm";
 import { useIsOnline } from "../../src/hooks/useIsOnline";
 import { playHaptic } from "../../src/lib/haptics";
 import { navigateBack } from "../../src/lib/navigation";

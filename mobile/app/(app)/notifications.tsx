@@ -3,7 +3,7 @@ import { NotificationList } from "../../src/components/notifications/Notificatio
 import { Screen } from "../../src/components/ui/Screen";
 import { ScreenHeader } from "../../src/components/ui/ScreenHeader";
 import { TextButton } from "../../src/components/ui/TextButton";
-import { useMarkAllNotificationsRead } from "../../src/hooks/useNotifications";
+import { useMarkAllNotificationsRead } from "../../src/hooks/notifications/useNotifications";
 import { useProfile } from "../../src/hooks/useProfile";
 
 export default function NotificationsScreen(): ReactElement {

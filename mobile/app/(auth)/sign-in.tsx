@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { SignInForm } from "../../src/components/auth/SignInForm";
 import { SignInHero } from "../../src/components/auth/SignInHero";
-import { useInsetStyles } from "../../src/hooks/useInsetStyles";
+import { useInsetStyles } from "../../src/hooks/ui/useInsetStyles";
 import { createThemedStyles } from "../../src/theme/theme";
 
 export default function SignInScreen(): ReactElement {

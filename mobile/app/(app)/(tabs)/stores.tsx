@@ -10,8 +10,8 @@ import { Screen } from "../../../src/components/ui/Screen";
 import { ScreenBlock } from "../../../src/components/ui/ScreenBlock";
 import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
 import { SearchField } from "../../../src/components/ui/SearchField";
-import { useStoreCriteria } from "../../../src/hooks/useStoreCriteria";
-import { useStoreList } from "../../../src/hooks/useStoreList";
+import { useStoreCriteria } from "../../../src/hooks/store-list/useStoreCriteria";
+import { useStoreList } from "../../../src/hooks/store-list/useStoreList";
 import type { StoreFilter } from "../../../src/lib/store-filter";
 import { openNewStoreForm } from "../../../src/lib/store-navigation";
 

@@ -5,7 +5,7 @@ import { MissingStoreState } from "../../../src/components/store-detail/MissingS
 import { SnapshotView } from "../../../src/components/store-detail/SnapshotView";
 import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
 import { ScrollScreen } from "../../../src/components/ui/ScrollScreen";
-import { useSubmittedApplication } from "../../../src/hooks/useSubmittedApplication";
+import { useSubmittedApplication } from "../../../src/hooks/store-detail/useSubmittedApplication";
 
 export default function SnapshotScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useApproval } from "../../hooks/useApproval";
+import { useApproval } from "../../hooks/approvals/useApproval";
 import { useNow } from "../../hooks/useNow";
 import { useProfile } from "../../hooks/useProfile";
 import { useNameVisibility } from "../store-detail/useNameVisibility";

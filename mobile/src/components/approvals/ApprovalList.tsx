@@ -1,6 +1,6 @@
 import type { ApprovalTab } from "@awning/contract";
 import type { ReactElement } from "react";
-import { useApprovals } from "../../hooks/useApprovals";
+import { useApprovals } from "../../hooks/approvals/useApprovals";
 import { useNow } from "../../hooks/useNow";
 import { loadNextPage } from "../../lib/pagination";
 import { CardList } from "../ui/CardList";

@@ -1,9 +1,9 @@
 import type { Application } from "@awning/contract";
 import { type ReactElement, useState } from "react";
 import { hasErrorCode } from "../../api/api-error";
-import { useDecideApplication } from "../../hooks/useDecideApplication";
+import { useDecideApplication } from "../../hooks/approvals/useDecideApplication";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useOwnStores } from "../../hooks/useOwnStores";
+import { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { useProfile } from "../../hooks/useProfile";
 import { showToast } from "../../state/toast";
 import { ActionBar } from "../ui/ActionBar";

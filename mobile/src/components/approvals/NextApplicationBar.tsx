@@ -1,6 +1,6 @@
 import type { Application } from "@awning/contract";
 import type { ReactElement } from "react";
-import { useOpenNextApplication } from "../../hooks/useOpenNextApplication";
+import { useOpenNextApplication } from "../../hooks/approvals/useOpenNextApplication";
 import { useProfile } from "../../hooks/useProfile";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";

@@ -1,7 +1,7 @@
 import type { ApplicationOutcome } from "@awning/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { useNow } from "../../hooks/useNow";
 import { SIZES, SPACING } from "../../theme/dimensions";
 import { InlineNotice } from "../ui/InlineNotice";

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { getErrorCodeMessage } from "../../api/error-messages";
-import type { ArticleFailure } from "../../hooks/usePdfViewer";
+import type { ArticleFailure } from "../../hooks/articles/usePdfViewer";
 import { navigateBack } from "../../lib/navigation";
 import { EmptyState } from "../ui/EmptyState";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import type { PdfPosition } from "../../hooks/usePdfViewer";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import type { PdfPosition } from "../../hooks/articles/usePdfViewer";
 import { SPACING } from "../../theme/dimensions";
 import { ActionBar } from "../ui/ActionBar";
 import { AppText } from "../ui/AppText";

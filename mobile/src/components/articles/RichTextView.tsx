@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAdapters } from "../../adapters/adapters";
-import { openArticleLink } from "../../hooks/article-links";
+import { openArticleLink } from "../../hooks/articles/article-links";
 import { useTheme } from "../../theme/theme";
 import { EmptyState } from "../ui/EmptyState";
 import { createArticleHtml } from "./article-html";

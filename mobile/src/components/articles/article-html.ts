@@ -1,6 +1,6 @@
 import type { Article } from "@awning/contract";
 import { format } from "date-fns/format";
-import { ALLOWED_LINK_PREFIXES } from "../../hooks/article-links";
+import { ALLOWED_LINK_PREFIXES } from "../../hooks/articles/article-links";
 import type { Theme } from "../../theme/theme";
 import { MAX_FONT_SCALE } from "../../theme/typography";
 

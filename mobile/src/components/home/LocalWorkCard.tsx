@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useLocalDrafts } from "../../hooks/useLocalDrafts";
+import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
 import { joinDetails } from "../../lib/format-text";
 import { openMyStores } from "../../lib/store-navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useOwnStores } from "../../hooks/useOwnStores";
+import { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { openNewStoreForm } from "../../lib/store-navigation";
 import { Button } from "../ui/Button";
 import { HomeTiles } from "./HomeTiles";

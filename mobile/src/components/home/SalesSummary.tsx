@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
-import type { useOwnStores } from "../../hooks/useOwnStores";
+import type { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { formatCount } from "../../lib/format-text";
 import { EMPTY_STORE_FILTER } from "../../lib/store-filter";
 import { openMyStores } from "../../lib/store-navigation";

@@ -1,8 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useNotifications } from "../../hooks/useNotifications";
+import { useNotifications } from "../../hooks/notifications/useNotifications";
 import { useNow } from "../../hooks/useNow";
-import { useOpenNotification } from "../../hooks/useOpenNotification";
+import { useOpenNotification } from "../../hooks/notifications/useOpenNotification";
 import { formatDay } from "../../lib/format-date";
 import { groupItems } from "../../lib/group-items";
 import { loadNextPage } from "../../lib/pagination";

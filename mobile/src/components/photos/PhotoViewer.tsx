@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
 import { Animated, Modal, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { useReducedMotion } from "../../hooks/useReducedMotion";
+import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
 import type { Size } from "../../lib/zoom";
 import { VIEWER_COLORS } from "../../theme/colors";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";

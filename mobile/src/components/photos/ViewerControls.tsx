@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useInsetStyles } from "../../hooks/useInsetStyles";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { MAX_ZOOM_SCALE } from "../../lib/zoom";
 import { VIEWER_COLORS } from "../../theme/colors";
 import { RADII, SIZES, SPACING } from "../../theme/dimensions";

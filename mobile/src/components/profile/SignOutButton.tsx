@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { useSignOut } from "../../hooks/useSignOut";
-import { useUnsentDraftCount } from "../../hooks/useUnsentDraftCount";
+import { useSignOut } from "../../hooks/account/useSignOut";
+import { useUnsentDraftCount } from "../../hooks/drafts/useUnsentDraftCount";
 import { formatCount } from "../../lib/format-text";
 import { Button } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView } from "react-native";
-import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
-import { ReducedMotionContext, useReducedMotionSetting } from "../../hooks/useReducedMotion";
+import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
+import { ReducedMotionContext, useReducedMotionSetting } from "../../hooks/ui/useReducedMotion";
 import { createThemedStyles } from "../../theme/theme";
 import { InsetBoundary } from "../ui/InsetBoundary";
 import { SheetHost } from "../ui/SheetHost";

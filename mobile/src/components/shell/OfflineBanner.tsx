@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { createThemedStyles } from "../../theme/theme";
 import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "../ui/AppText";

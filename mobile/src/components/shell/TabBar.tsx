@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
 import { SPACING } from "../../theme/dimensions";
 import { createThemedStyles } from "../../theme/theme";
 import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";

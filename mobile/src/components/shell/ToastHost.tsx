@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { AccessibilityInfo, Animated, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useReducedMotion } from "../../hooks/useReducedMotion";
+import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
 import { createTransition } from "../../lib/animation";
 import { hideToast, type ToastVariant, useToast } from "../../state/toast";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";

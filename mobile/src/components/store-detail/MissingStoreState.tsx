@@ -1,7 +1,7 @@
 import { canOwnStores } from "@awning/contract";
 import type { ReactElement } from "react";
 import { useProfile } from "../../hooks/useProfile";
-import type { StoreDetailResult } from "../../hooks/useStoreDetail";
+import type { StoreDetailResult } from "../../hooks/store-detail/useStoreDetail";
 import { navigateBack } from "../../lib/navigation";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";

@@ -6,7 +6,7 @@ import {
 } from "@awning/contract";
 import { type ReactElement, useState } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useStoreActions } from "../../hooks/useStoreActions";
+import { useStoreActions } from "../../hooks/store-detail/useStoreActions";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { ActionBar } from "../ui/ActionBar";
 import { Button, type ButtonProps } from "../ui/Button";

@@ -6,9 +6,9 @@ import {
 import { router } from "expo-router";
 import { type ReactElement, useDeferredValue } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useLocalDraft } from "../../hooks/useLocalDrafts";
+import { useLocalDraft } from "../../hooks/drafts/useLocalDrafts";
 import { useProfile } from "../../hooks/useProfile";
-import type { StoreDetailResult } from "../../hooks/useStoreDetail";
+import type { StoreDetailResult } from "../../hooks/store-detail/useStoreDetail";
 import { findLatestApplication } from "../../lib/store-history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { StoreChips } from "../store-list/StoreChips";

@@ -1,6 +1,6 @@
 import { diffSnapshots } from "@awning/contract";
 import { type ReactElement, useState } from "react";
-import { useDraftQueue } from "../../hooks/useDraftQueue";
+import { useDraftQueue } from "../../hooks/drafts/useDraftQueue";
 import { formatCount } from "../../lib/format-text";
 import type { StoreView } from "../../sync/drafts/store-view";
 import type { StoreSyncState } from "../../sync/drafts/sync-state";

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useOwnStores } from "../../hooks/useOwnStores";
-import type { StoreForm } from "../../hooks/useStoreForm";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import { useOwnStores } from "../../hooks/store-list/useOwnStores";
+import type { StoreForm } from "../../hooks/store-form/useStoreForm";
 import {
   type IdentifyingFieldName,
   indexStoreNames,

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { getErrorCodeMessage } from "../../api/error-messages";
 import { useProfile } from "../../hooks/useProfile";
-import { useStoreDetail } from "../../hooks/useStoreDetail";
+import { useStoreDetail } from "../../hooks/store-detail/useStoreDetail";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { MissingStoreState } from "../store-detail/MissingStoreState";
 import { EmptyState } from "../ui/EmptyState";

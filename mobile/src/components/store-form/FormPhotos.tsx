@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { getErrorMessage } from "../../api/error-messages";
 import { openAppSettings } from "../../hooks/external-links";
-import type { StoreEditor } from "../../hooks/useStoreEditor";
+import type { StoreEditor } from "../../hooks/store-form/useStoreEditor";
 import { formatCount } from "../../lib/format-text";
 import { showToast } from "../../state/toast";
 import type { AddPhotosResult } from "../../sync/photos/form-photos";

@@ -1,6 +1,6 @@
 import type { StoreFields } from "@awning/contract";
 import { type ReactElement, useState } from "react";
-import { useLocalDrafts } from "../../hooks/useLocalDrafts";
+import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
 import { createId } from "../../lib/create-id";
 import { showToast } from "../../state/toast";
 import type { LocalDraft, StoreFormValues } from "../../sync/drafts/draft-schemas";

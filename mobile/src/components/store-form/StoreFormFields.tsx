@@ -1,8 +1,8 @@
 import type { StoreFieldName, StoreFields } from "@awning/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
-import type { FieldScroll } from "../../hooks/useFieldScroll";
-import type { StoreForm } from "../../hooks/useStoreForm";
+import type { FieldScroll } from "../../hooks/ui/useFieldScroll";
+import type { StoreForm } from "../../hooks/store-form/useStoreForm";
 import { SPACING } from "../../theme/dimensions";
 import { DuplicateWarning } from "./DuplicateWarning";
 import { StoreField } from "./StoreField";

@@ -7,10 +7,10 @@ import {
 import { type ReactElement, type ReactNode, useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { useFieldScroll } from "../../hooks/useFieldScroll";
-import { useStoreEditor } from "../../hooks/useStoreEditor";
-import { useStoreForm } from "../../hooks/useStoreForm";
-import { useStoreFormActions } from "../../hooks/useStoreFormActions";
+import { useFieldScroll } from "../../hooks/ui/useFieldScroll";
+import { useStoreEditor } from "../../hooks/store-form/useStoreEditor";
+import { useStoreForm } from "../../hooks/store-form/useStoreForm";
+import { useStoreFormActions } from "../../hooks/store-form/useStoreFormActions";
 import { playHaptic } from "../../lib/haptics";
 import { findLatestApplication } from "../../lib/store-history";
 import type { StoreFormValues } from "../../sync/drafts/draft-schemas";

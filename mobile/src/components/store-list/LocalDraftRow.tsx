@@ -1,8 +1,8 @@
 import { buildPhotoPath } from "@awning/contract";
 import { router } from "expo-router";
 import { memo, type ReactElement, useState } from "react";
-import { useLocalDrafts } from "../../hooks/useLocalDrafts";
-import type { UnfinishedForm } from "../../hooks/useStoreList";
+import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
+import type { UnfinishedForm } from "../../hooks/store-list/useStoreList";
 import { Avatar } from "../ui/Avatar";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { ListRow } from "../ui/ListRow";

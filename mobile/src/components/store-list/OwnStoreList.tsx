@@ -2,7 +2,7 @@ import { useScrollToTop } from "expo-router";
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
-import type { StoreListState, UnfinishedForm } from "../../hooks/useStoreList";
+import type { StoreListState, UnfinishedForm } from "../../hooks/store-list/useStoreList";
 import { formatShortDateTime } from "../../lib/format-date";
 import { openStore } from "../../lib/store-navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import type { StoreCriteria } from "../../hooks/useStoreCriteria";
-import type { StoreListState } from "../../hooks/useStoreList";
+import type { StoreCriteria } from "../../hooks/store-list/useStoreCriteria";
+import type { StoreListState } from "../../hooks/store-list/useStoreList";
 import { countActiveFilters, EMPTY_STORE_FILTER } from "../../lib/store-filter";
 import { openNewStoreForm } from "../../lib/store-navigation";
 import { EmptyState } from "../ui/EmptyState";

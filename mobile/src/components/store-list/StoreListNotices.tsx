@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import type { StoreListState } from "../../hooks/useStoreList";
+import type { StoreListState } from "../../hooks/store-list/useStoreList";
 import { formatCount } from "../../lib/format-text";
 import { DataAgeNote } from "../ui/DataAgeNote";
 import { InlineNotice } from "../ui/InlineNotice";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useProfile } from "../../hooks/useProfile";
-import { useTeamMembers } from "../../hooks/useTeamMembers";
+import { useTeamMembers } from "../../hooks/team-stores/useTeamMembers";
 import { SelectField, type SelectFieldProps } from "../ui/SelectField";
 import { createMemberOptions } from "./member-options";
 

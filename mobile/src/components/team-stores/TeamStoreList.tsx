@@ -1,7 +1,7 @@
 import type { StoreSummary } from "@awning/contract";
 import type { ReactElement } from "react";
 import type { TeamStoreCriteria } from "../../api/team";
-import { useTeamStores } from "../../hooks/useTeamStores";
+import { useTeamStores } from "../../hooks/team-stores/useTeamStores";
 import { loadNextPage } from "../../lib/pagination";
 import { openStore } from "../../lib/store-navigation";
 import { StoreRow } from "../store-list/StoreRow";

@@ -1,10 +1,10 @@
 import { MAX_SEARCH_QUERY_LENGTH, MAX_TRANSFER_STORE_COUNT, normalizeText } from "@awning/contract";
 import { type ReactElement, useState } from "react";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useDebouncedValue } from "../../hooks/ui/useDebouncedValue";
+import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useStoreSelection } from "../../hooks/useStoreSelection";
-import { useTeamStoreCounts } from "../../hooks/useTeamStoreCounts";
+import { useStoreSelection } from "../../hooks/team-stores/useStoreSelection";
+import { useTeamStoreCounts } from "../../hooks/team-stores/useTeamStoreCounts";
 import { EMPTY_STORE_FILTER } from "../../lib/store-filter";
 import { StatusFilterChips } from "../store-list/StatusFilterChips";
 import { StoreFilterButton } from "../store-list/StoreFilterButton";

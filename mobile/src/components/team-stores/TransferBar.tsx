@@ -1,7 +1,7 @@
 import type { StoreSummary } from "@awning/contract";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useCloseRequest } from "../../hooks/useCloseRequest";
+import { useCloseRequest } from "../../hooks/ui/useCloseRequest";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";

@@ -2,8 +2,8 @@ import { canReceiveStores, type StoreSummary, type TransferRequest } from "@awni
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useProfile } from "../../hooks/useProfile";
-import { useTeamMembers } from "../../hooks/useTeamMembers";
-import { useTransferForm } from "../../hooks/useTransferForm";
+import { useTeamMembers } from "../../hooks/team-stores/useTeamMembers";
+import { useTransferForm } from "../../hooks/team-stores/useTransferForm";
 import { formatCount } from "../../lib/format-text";
 import { playHaptic } from "../../lib/haptics";
 import { showToast } from "../../state/toast";

@@ -1,5 +1,5 @@
 import type { User } from "@awning/contract";
-import type { SelectOption } from "../../hooks/usePickerOptions";
+import type { SelectOption } from "../../hooks/ui/usePickerOptions";
 
 /** Marks the signed-in user and deactivated members. Equal names get their employee numbers. */
 export function createMemberOptions(members: User[], userId: string): SelectOption[] {

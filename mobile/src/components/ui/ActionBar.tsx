@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { useInsetStyles } from "../../hooks/useInsetStyles";
+import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { createThemedStyles } from "../../theme/theme";
 import { ButtonRow } from "./ButtonRow";
 import { DisabledReason } from "./DisabledReason";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useAsyncAction } from "../../hooks/ui/useAsyncAction";
 import type { ForegroundColor } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";

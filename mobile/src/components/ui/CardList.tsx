@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useRefreshControl } from "../../hooks/useRefreshControl";
+import { useRefreshControl } from "../../hooks/ui/useRefreshControl";
 import { SIZES } from "../../theme/dimensions";
 import { CardCell } from "./CardCell";
 import { SCROLL_VIEW_PROPS } from "./scroll-view-props";

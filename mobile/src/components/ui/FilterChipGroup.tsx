@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useReducedMotion } from "../../hooks/useReducedMotion";
+import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
 import { SIZES, SPACING } from "../../theme/dimensions";
 
 /** Scrolls a chip to the middle of its group. Null in a group that wraps. */

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { useTintStyles } from "../../theme/color-styles";
 import type { ColorVariant } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/dimensions";

@@ -7,7 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { useReducedMotion } from "../../hooks/useReducedMotion";
+import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
 import { createTransition } from "../../lib/animation";
 import { PRESS_DURATION_MS, PRESS_SCALE } from "../../theme/motion";
 

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
-import { useInsetStyles } from "../../hooks/useInsetStyles";
-import { useRefreshControl } from "../../hooks/useRefreshControl";
+import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
+import { useRefreshControl } from "../../hooks/ui/useRefreshControl";
 import { SIZES, SPACING } from "../../theme/dimensions";
 import { Screen, type ScreenProps } from "./Screen";
 import { IsFullBleedContext } from "./ScreenBlock";

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { useSearchResults } from "../../hooks/useSearchResults";
+import { useSearchResults } from "../../hooks/ui/useSearchResults";
 import { CardList, type CardListSection } from "./CardList";
 import { EmptyState } from "./EmptyState";
 import { QueryState } from "./QueryState";

@@ -1,7 +1,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { type ReactElement, type Ref, useId, useImperativeHandle, useRef, useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
-import { type SelectOption, usePickerOptions } from "../../hooks/usePickerOptions";
+import { type SelectOption, usePickerOptions } from "../../hooks/ui/usePickerOptions";
 import { createThemedStyles } from "../../theme/theme";
 import { TEXT_STYLES } from "../../theme/typography";
 import { AppText } from "./AppText";

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Animated, Pressable, StyleSheet } from "react-native";
-import { useCloseRequest } from "../../hooks/useCloseRequest";
-import { useInsetStyles } from "../../hooks/useInsetStyles";
-import { useReducedMotion } from "../../hooks/useReducedMotion";
+import { useCloseRequest } from "../../hooks/ui/useCloseRequest";
+import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
+import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
 import { createTransition } from "../../lib/animation";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";
 import { createThemedStyles } from "../../theme/theme";

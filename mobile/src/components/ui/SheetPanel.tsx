@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useInsetStyles } from "../../hooks/useInsetStyles";
+import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
+import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";

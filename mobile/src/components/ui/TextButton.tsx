@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useAsyncAction } from "../../hooks/ui/useAsyncAction";
 import { SIZES } from "../../theme/dimensions";
 import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "./AppText";

@@ -4,8 +4,8 @@ import { MissingStoreState } from "../../../../src/components/store-detail/Missi
 import { StoreDetailView } from "../../../../src/components/store-detail/StoreDetailView";
 import { ScreenHeader } from "../../../../src/components/ui/ScreenHeader";
 import { ScrollScreen } from "../../../../src/components/ui/ScrollScreen";
-import { useMarkStoreSeen } from "../../../../src/hooks/useMarkStoreSeen";
-import { useStoreDetail } from "../../../../src/hooks/useStoreDetail";
+import { useMarkStoreSeen } from "../../../../src/hooks/store-detail/useMarkStoreSeen";
+import { useStoreDetail } from "../../../../src/hooks/store-detail/useStoreDetail";
 
 export default function StoreDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

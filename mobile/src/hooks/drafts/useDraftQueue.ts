@@ -1,0 +1,6 @@
+import type { DraftQueue } from "../../sync/drafts/draft-queue";
+import { useUserRuntime } from "../../sync/sync-context";
+
+export function useDraftQueue(): DraftQueue {
+  return useUserRuntime().draftQueue;
+}

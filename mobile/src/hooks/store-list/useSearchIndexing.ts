@@ -1,0 +1,16 @@
+import type { StoreFields } from "@awning/contract";
+import { useEffect } from "react";
+import { cacheSearchTexts } from "../../lib/store-search";
+
+const BATCH_INTERVAL_MS = 50;
+const BATCH_SIZE = 250;
+
+/** Normalises the stores' text in short batches, so that the first keystroke does not have to. */
+export function useSearchIndexing(stores: readonly StoreFields[]): void {
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (cacheSearchTexts(stores, BATCH_SIZE) < BATCH_SIZE) clearInterval(timer);
+    }, BATCH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [stores]);
+}
