@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { OwnStoreList } from "../../../src/components/store-list/OwnStoreList";
 import { SortOrderSection } from "../../../src/components/store-list/SortOrderSection";
 import { StatusFilterChips } from "../../../src/components/store-list/StatusFilterChips";
@@ -12,13 +12,14 @@ import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
 import { SearchField } from "../../../src/components/ui/SearchField";
 import { useStoreCriteria } from "../../../src/hooks/store-list/useStoreCriteria";
 import { useStoreList } from "../../../src/hooks/store-list/useStoreList";
+import { useDebouncedValue } from "../../../src/hooks/ui/useDebouncedValue";
 import type { StoreFilter } from "../../../src/lib/store-filter";
 import { openNewStoreForm } from "../../../src/lib/store-navigation";
 
 export default function MyStoresScreen(): ReactElement {
   const [criteria, changeCriteria] = useStoreCriteria();
-  // The field and the chips respond first, and a further keystroke interrupts the list's render.
-  const listCriteria = useDeferredValue(criteria);
+  // The field and the chips respond first, and the list follows in the next task.
+  const listCriteria = useDebouncedValue(criteria, 0);
   const list = useStoreList(listCriteria);
   const hasControls = !list.isLoaded || !list.isEmpty;
   const filterProps = {

@@ -46,7 +46,11 @@ function createCells<Item>(
   return [{ type: "heading", key: `heading:${title}`, title, detail }, ...rowCells];
 }
 
-/** A virtualised list that draws each section as one card. It includes the screen's gutter. */
+/**
+ * A virtualised list that draws each section as one card. It includes the screen's gutter.
+ * `sections` must not change in a transition or through `useDeferredValue`: FlashList mutates its
+ * layout while rendering, and reads past the end of its data after an interrupted render.
+ */
 export function CardList<Item>({
   sections,
   getKey,
