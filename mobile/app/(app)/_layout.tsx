@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { BrowserStackScreen } from "../../src/components/shell/BrowserStackScreen";
+import { BrowserScreen } from "../../src/components/shell/BrowserScreen";
 import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
 import { usePushNotifications } from "../../src/hooks/notifications/usePushNotifications";
 import { useReducedMotion } from "../../src/hooks/ui/useReducedMotion";
@@ -21,7 +21,7 @@ export default function SignedInLayout(): ReactElement {
       <Stack
         // Only this presentation keeps the covered screen in the layout.
         screenOptions={{ headerShown: false, presentation: "transparentModal" }}
-        screenLayout={({ children }) => <BrowserStackScreen>{children}</BrowserStackScreen>}
+        screenLayout={({ children }) => <BrowserScreen>{children}</BrowserScreen>}
       />
     );
   }

@@ -1,6 +1,8 @@
 import { canOwnStores } from "@awning/contract";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
+import { BrowserScreen } from "../../../src/components/shell/BrowserScreen";
 import { TabBar } from "../../../src/components/shell/TabBar";
 import { InsetBoundary } from "../../../src/components/ui/InsetBoundary";
 import { useProfile } from "../../../src/hooks/useProfile";
@@ -13,7 +15,7 @@ export default function TabsLayout(): ReactElement {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenLayout={({ children }) => (
         <InsetBoundary edge="bottom" isConsumed>
-          {children}
+          {Platform.OS === "web" ? <BrowserScreen>{children}</BrowserScreen> : children}
         </InsetBoundary>
       )}
     >
