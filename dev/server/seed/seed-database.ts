@@ -52,10 +52,12 @@ async function backdateRecords(database: Database): Promise<void> {
       (select max(at) from store_status_events where store_id = stores.id))`.execute(database);
 }
 
-/** Fills a database that has no users with invented data. */
+/** Fills a database with invented data, unless it has an account and so may be a real one. */
 export async function seedDatabaseOnce(services: Services): Promise<void> {
   const { systemDatabase, fileStorage } = services;
-  if (await systemDatabase.selectFrom("users").select("id").limit(1).executeTakeFirst()) return;
+  for (const table of ["users", "administrators"] as const) {
+    if (await systemDatabase.selectFrom(table).select("id").limit(1).executeTakeFirst()) return;
+  }
   console.log("Seeding the development database…");
 
   const stores = await Promise.all(
