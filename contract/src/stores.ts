@@ -94,6 +94,18 @@ export const storeCountsSchema = z
   .meta({ id: "StoreCounts" });
 export type StoreCounts = z.infer<typeof storeCountsSchema>;
 
+function createZeroCounts<Key extends string>(keys: readonly Key[]): Record<Key, number> {
+  return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
+}
+
+export function createEmptyStoreCounts(): StoreCounts {
+  return {
+    totalCount: 0,
+    countByStoreStatus: createZeroCounts(STORE_STATUSES),
+    countByApplicationStatus: createZeroCounts(LATEST_APPLICATION_STATUSES),
+  };
+}
+
 export const createStoreRequestSchema = storeFieldsInputSchema.extend({ id: idSchema });
 export type CreateStoreRequest = z.infer<typeof createStoreRequestSchema>;
 

@@ -1,11 +1,10 @@
 import {
   buildStoreSearchText,
   getLatestApplicationStatus,
-  LATEST_APPLICATION_STATUSES,
+  createEmptyStoreCounts,
   matchesSearchQuery,
   parseSearchQuery,
   requiresResubmission,
-  STORE_STATUSES,
   type StoreFields,
   type StoreSummary,
 } from "@awning/contract";
@@ -35,10 +34,6 @@ export function createSearchPredicate(query: string): (fields: StoreFields) => b
   return (fields) => matchesSearchQuery(getSearchText(fields), searchQuery);
 }
 
-function createZeroCounts<Key extends string>(keys: readonly Key[]): Record<Key, number> {
-  return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
-}
-
 interface FilterResult<Store> {
   matches: Store[];
   counts: Required<StoreFilterCounts>;
@@ -51,12 +46,7 @@ export function filterStores<Store extends StoreSummary>(
 ): FilterResult<Store> {
   const hasApplicationFilter = countApplicationFilters(filter) > 0;
   const matches: Store[] = [];
-  const counts = {
-    totalCount: 0,
-    resubmissionCount: 0,
-    countByApplicationStatus: createZeroCounts(LATEST_APPLICATION_STATUSES),
-    countByStoreStatus: createZeroCounts(STORE_STATUSES),
-  };
+  const counts = { ...createEmptyStoreCounts(), resubmissionCount: 0 };
   for (const store of stores) {
     const applicationStatus = getLatestApplicationStatus(store);
     const isResubmissionRequired = requiresResubmission(store, nowMs);

@@ -1,6 +1,5 @@
 import {
-  LATEST_APPLICATION_STATUSES,
-  STORE_STATUSES,
+  createEmptyStoreCounts,
   type Page,
   type StoreCounts,
   type StoreDetail,
@@ -75,20 +74,12 @@ export function listStores(
   return readPage(session, STORE_SUMMARY_QUERY.where(condition), order, listQuery);
 }
 
-function createZeroCounts<Key extends string>(keys: readonly Key[]): Record<Key, number> {
-  return Object.fromEntries(keys.map((key) => [key, 0])) as Record<Key, number>;
-}
-
 export async function countStores(
   session: Session,
   filter: StoreFilterQuery,
 ): Promise<StoreCounts> {
   const rows = await session.readRows(STATUS_COUNT_QUERY.where(buildFilterCondition(filter)));
-  const counts: StoreCounts = {
-    totalCount: 0,
-    countByStoreStatus: createZeroCounts(STORE_STATUSES),
-    countByApplicationStatus: createZeroCounts(LATEST_APPLICATION_STATUSES),
-  };
+  const counts = createEmptyStoreCounts();
   for (const { status, applicationStatus, storeCount } of rows) {
     counts.totalCount += storeCount;
     counts.countByStoreStatus[status] += storeCount;
