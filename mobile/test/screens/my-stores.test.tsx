@@ -331,6 +331,22 @@ it("loads a row's photo as a thumbnail", async () => {
   expect(source.uri).toContain(`${photoPath}?size=thumbnail`);
 });
 
+it("loads a search result's thumbnail only after typing pauses", async () => {
+  server.addPhoto(addStore("North Tea"));
+  await openUrl();
+  const getImages = () => within(getButton(/North Tea/)).UNSAFE_queryAllByType(Image);
+
+  fireEvent.changeText(screen.getByLabelText("Search stores"), "northx");
+  await advanceTime(100);
+  fireEvent.changeText(screen.getByLabelText("Search stores"), "north");
+  await advanceTime(100);
+  expect(getImages()).toHaveLength(0);
+
+  await advanceTime(400);
+  await advanceTime(100);
+  expect(getImages()).toHaveLength(1);
+});
+
 describe("failed requests", () => {
   it("shows a failed first load as an error, without counts", async () => {
     failListRequests();

@@ -16,11 +16,12 @@ import { useDebouncedValue } from "../../../src/hooks/ui/useDebouncedValue";
 import type { StoreFilter } from "../../../src/lib/store-filter";
 import { openNewStoreForm } from "../../../src/lib/store-navigation";
 
+const TYPING_PAUSE_MS = 400;
+
 export default function MyStoresScreen(): ReactElement {
   const [criteria, changeCriteria] = useStoreCriteria();
-  // The field and the chips respond first, and the list follows in the next task.
-  const listCriteria = useDebouncedValue(criteria, 0);
-  const list = useStoreList(listCriteria);
+  const isTyping = useDebouncedValue(criteria.query, TYPING_PAUSE_MS) !== criteria.query;
+  const list = useStoreList(criteria);
   const hasControls = !list.isLoaded || !list.isEmpty;
   const filterProps = {
     filter: criteria.filter,
@@ -58,8 +59,9 @@ export default function MyStoresScreen(): ReactElement {
         <StoreListNotices list={list} />
       </ScreenBlock>
       <OwnStoreList
+        isTyping={isTyping}
         list={list}
-        footer={<StoreListFallback list={list} criteria={listCriteria} onChange={changeCriteria} />}
+        footer={<StoreListFallback list={list} criteria={criteria} onChange={changeCriteria} />}
       />
     </Screen>
   );

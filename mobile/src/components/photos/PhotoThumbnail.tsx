@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useImageSource } from "../../hooks/useImageSource";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -9,7 +9,8 @@ import { Icon } from "../ui/Icon";
 /** A square of its parent's width. It shows an icon until the photo loads, or if `path` is null. */
 export function PhotoThumbnail({ path }: { path: string | null }): ReactElement {
   const styles = useStyles();
-  const source = useImageSource(path, "thumbnail");
+  // Deferred, so that a screen's first frame does not wait for its image views.
+  const source = useImageSource(useDeferredValue(path, null), "thumbnail");
   const isOnline = useIsOnline();
   // An image does not retry by itself, so one that failed offline is mounted again on reconnect.
   const [hasFailedOffline, setHasFailedOffline] = useState(false);

@@ -6,6 +6,7 @@ import type { StoreListState, UnfinishedForm } from "../../hooks/store-list/useS
 import { formatShortDateTime } from "../../lib/format-date";
 import { openStore } from "../../lib/store-navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
+import { IsThumbnailLoadingPausedContext } from "../ui/AvatarImage";
 import { CardList, type CardListSection } from "../ui/CardList";
 import { useDeferredPrepend } from "../ui/useDeferredPrepend";
 import { useScrollReset } from "../ui/useScrollReset";
@@ -22,10 +23,12 @@ function getEntryKey(entry: Entry): string {
 interface OwnStoreListProps {
   list: StoreListState;
   footer: ReactElement;
+  /** The rows of a half-typed query are short-lived, so their thumbnails are not loaded. */
+  isTyping: boolean;
 }
 
 /** Lists the work that the server does not have yet, then the other stores. */
-export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement {
+export function OwnStoreList({ list, footer, isTyping }: OwnStoreListProps): ReactElement {
   const { unfinishedForms, highlightedStoreIds, criteriaKey, syncedAt } = list;
   const isOnline = useIsOnline();
   const nowMs = useNow();
@@ -55,15 +58,17 @@ export function OwnStoreList({ list, footer }: OwnStoreListProps): ReactElement 
   }
 
   return (
-    <CardList
-      ref={listRef}
-      testID="own-store-list"
-      sections={sections}
-      getKey={getEntryKey}
-      renderRow={renderRow}
-      onRefresh={list.refreshList}
-      onScroll={handleScroll}
-      ListFooterComponent={footer}
-    />
+    <IsThumbnailLoadingPausedContext value={isTyping}>
+      <CardList
+        ref={listRef}
+        testID="own-store-list"
+        sections={sections}
+        getKey={getEntryKey}
+        renderRow={renderRow}
+        onRefresh={list.refreshList}
+        onScroll={handleScroll}
+        ListFooterComponent={footer}
+      />
+    </IsThumbnailLoadingPausedContext>
   );
 }

@@ -4,14 +4,20 @@ interface Identified {
   id: string;
 }
 
-/** Returns `ids` itself if `items` has no new id. A new id takes its index in `items`. */
-function insertNewIds(ids: string[], items: readonly Identified[]): string[] {
-  const knownIds = new Set(ids);
-  const nextIds = [...ids];
-  items.forEach(({ id }, index) => {
-    if (!knownIds.has(id)) nextIds.splice(index, 0, id);
+/** Returns `knownItems` itself if `items` has no new id. A new item takes its index in `items`. */
+function insertNewItems<Item extends Identified>(knownItems: Item[], items: Item[]): Item[] {
+  if (knownItems === items) return knownItems;
+  const knownIds = new Set(knownItems.map(({ id }) => id));
+  const nextItems = [...knownItems];
+  items.forEach((item, index) => {
+    if (!knownIds.has(item.id)) nextItems.splice(index, 0, item);
   });
-  return nextIds.length === ids.length ? ids : nextIds;
+  return nextItems.length === knownItems.length ? knownItems : nextItems;
+}
+
+function getCurrentVersions<Item extends Identified>(items: Item[], allItems: Item[]): Item[] {
+  const itemById = new Map(allItems.map((item) => [item.id, item]));
+  return items.map(({ id }) => itemById.get(id)).filter((item) => item !== undefined);
 }
 
 /**
@@ -19,21 +25,20 @@ function insertNewIds(ids: string[], items: readonly Identified[]): string[] {
  * during a tap. An item that leaves `items` stays for as long as it is in `allItems`.
  */
 export function useStableOrder<Item extends Identified>(
-  items: readonly Item[],
+  items: Item[],
   resetKey: string,
   allItems = items,
 ): Item[] {
-  const [order, setOrder] = useState(() => ({ resetKey, ids: items.map(({ id }) => id) }));
-  const ids = useMemo(
-    () =>
-      order.resetKey === resetKey ? insertNewIds(order.ids, items) : items.map(({ id }) => id),
+  const [order, setOrder] = useState({ resetKey, items });
+  const orderedItems = useMemo(
+    () => (order.resetKey === resetKey ? insertNewItems(order.items, items) : items),
     [order, resetKey, items],
   );
-  if (ids !== order.ids) setOrder({ resetKey, ids });
-
-  const itemById = useMemo(() => new Map(allItems.map((item) => [item.id, item])), [allItems]);
+  if (order.resetKey !== resetKey || order.items !== orderedItems) {
+    setOrder({ resetKey, items: orderedItems });
+  }
   return useMemo(
-    () => ids.map((id) => itemById.get(id)).filter((item) => item !== undefined),
-    [ids, itemById],
+    () => (orderedItems === items ? items : getCurrentVersions(orderedItems, allItems)),
+    [orderedItems, items, allItems],
   );
 }
