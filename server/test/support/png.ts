@@ -60,7 +60,8 @@ export function createPng({ samples, bitDepth = 8, profile = undefined, declared
   return concatenateBytes(
     "\x89PNG\r\n\x1a\n",
     encodeChunk("IHDR", encodeIntegers(...declaredSize), [bitDepth, colorType, 0, 0, 0]),
-    profile ? encodeChunk("iCCP", "profile\0\0", deflateSync(profile)) : "",
+    // Level 0, because libpng ignores an iCCP chunk of fewer than 92 bytes.
+    profile ? encodeChunk("iCCP", "profile\0\0", deflateSync(profile, { level: 0 })) : "",
     encodeChunk("IDAT", deflateSync(Buffer.from(Array(16).fill(row).flat()))),
     encodeChunk("IEND"),
   );
