@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { createApiClient } from "./support/api-client";
 import { waitForAssertion } from "./support/assertions";
@@ -15,13 +18,19 @@ const { salesperson, approver } = staff;
 /** Runs the production entry point on the test server's database and upload directory. */
 async function startServerProcess() {
   const port = await findFreePort();
+  // A killed process cannot remove the temporary files of its uploads.
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), "awning-process-"));
   const child = startChildProcess(process.execPath, ["--import", "tsx", "server/src/main.ts"], {
     ...server.variables,
     HOST: "127.0.0.1",
     PORT: port,
     LOG_LEVEL: "info",
+    TMPDIR: temporaryDirectory,
   });
-  onTestFinished(() => child.stop());
+  onTestFinished(async () => {
+    await child.stop();
+    await rm(temporaryDirectory, { recursive: true });
+  });
   await child.waitForOutput("Server listening");
   return { ...child, url: `http://127.0.0.1:${port}` };
 }
