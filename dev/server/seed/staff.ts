@@ -15,7 +15,7 @@ export interface SeededUser {
   teamId: string;
 }
 
-export const STAFF_BY_USERNAME = {
+const STAFF_BY_USERNAME = {
   sales1: { name: "Lin Wei", teamName: "East", roles: ["sales"] },
   sales2: { name: "Ana Costa", teamName: "East", roles: ["sales"] },
   sales3: { name: "Ravi Nair", teamName: "West", roles: ["sales"] },
@@ -34,7 +34,7 @@ export interface SeededStaff {
   administratorId: string;
 }
 
-export function getStaffEmail(username: string): string {
+function getStaffEmail(username: string): string {
   return `${username}@example.com`;
 }
 
