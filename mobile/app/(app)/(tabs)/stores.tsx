@@ -13,8 +13,8 @@ import { SearchField } from "../../../src/components/ui/SearchField";
 import { useStoreCriteria } from "../../../src/hooks/store-list/useStoreCriteria";
 import { useStoreList } from "../../../src/hooks/store-list/useStoreList";
 import { useDebouncedValue } from "../../../src/hooks/ui/useDebouncedValue";
-import type { StoreFilter } from "../../../src/lib/store-filter";
-import { openNewStoreForm } from "../../../src/lib/store-navigation";
+import type { StoreFilter } from "../../../src/lib/stores/filter";
+import { openNewStoreForm } from "../../../src/lib/stores/navigation";
 
 const TYPING_PAUSE_MS = 400;
 

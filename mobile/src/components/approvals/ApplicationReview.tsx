@@ -1,6 +1,6 @@
 import type { ApplicationDetail } from "@awning/contract";
 import type { ReactElement } from "react";
-import { diffWithPreviousVersion } from "../../lib/store-history";
+import { diffWithPreviousVersion } from "../../lib/stores/history";
 import { SnapshotView } from "../store-detail/SnapshotView";
 import { InlineNotice } from "../ui/InlineNotice";
 import { PriorDecisions } from "./PriorDecisions";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useApproval } from "../../hooks/approvals/useApproval";
 import { useNow } from "../../hooks/useNow";
 import { useProfile } from "../../hooks/useProfile";
-import { useNameVisibility } from "../store-detail/useNameVisibility";
+import { useNameVisibility } from "../../hooks/store-detail/useNameVisibility";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryState } from "../ui/QueryState";
 import { ScreenHeader } from "../ui/ScreenHeader";

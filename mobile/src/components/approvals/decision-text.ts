@@ -3,7 +3,7 @@ import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
-import { APPLICATION_STATUS_LABELS } from "../../lib/status-labels";
+import { APPLICATION_STATUS_LABELS } from "../../lib/stores/status-labels";
 
 const ALREADY_DECIDED_MESSAGE = "Already decided by another approver";
 export const OFFLINE_DECISION_MESSAGE = "You need a connection to decide.";

@@ -11,7 +11,7 @@ import { Card } from "../ui/Card";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ScalePressable } from "../ui/ScalePressable";
-import { useScaledWidth } from "../ui/useScaledWidth";
+import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 
 /** The scaled widths from which the labels fit. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 310;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
 import { joinDetails } from "../../lib/format-text";
-import { openMyStores } from "../../lib/store-navigation";
+import { openMyStores } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";

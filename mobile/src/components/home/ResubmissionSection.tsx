@@ -2,8 +2,8 @@ import { getLatestApplicationStatus, requiresResubmission } from "@awning/contra
 import { memo, type ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { collapseWhitespace } from "../../lib/format-text";
-import { openMyStores, openStore } from "../../lib/store-navigation";
-import { sortStores } from "../../lib/store-sort";
+import { openMyStores, openStore } from "../../lib/stores/navigation";
+import { sortStores } from "../../lib/stores/sort";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { getSyncNote } from "../store-list/store-note";
 import { UNSEEN_CHANGE_LABEL } from "../store-list/StoreRow";

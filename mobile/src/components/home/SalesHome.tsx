@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useOwnStores } from "../../hooks/store-list/useOwnStores";
-import { openNewStoreForm } from "../../lib/store-navigation";
+import { openNewStoreForm } from "../../lib/stores/navigation";
 import { Button } from "../ui/Button";
 import { HomeTiles } from "./HomeTiles";
 import { LocalWorkCard } from "./LocalWorkCard";

@@ -6,7 +6,7 @@ import { SPACING } from "../../theme/dimensions";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { SummaryCard, SummaryPanel } from "../ui/SummaryCard";
-import { useScaledWidth } from "../ui/useScaledWidth";
+import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 import { MetricFigure } from "./MetricFigure";
 
 const GRID_METRIC_NAMES = [

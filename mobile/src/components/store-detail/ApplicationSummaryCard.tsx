@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
-import { formatWaitingTime } from "../../lib/status-labels";
+import { formatWaitingTime } from "../../lib/stores/status-labels";
 import { SummaryCard } from "../ui/SummaryCard";
 import { SummaryHeadline, SummaryNote } from "./SummaryParts";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
-import { diffWithPreviousVersion } from "../../lib/store-history";
+import { diffWithPreviousVersion } from "../../lib/stores/history";
 import { DetailRow } from "../ui/DetailRow";
 import { ApplicationStatusChip, StatusChip } from "../ui/StatusChip";
 import { ApplicationSummaryCard } from "./ApplicationSummaryCard";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
-import { findLatestApplication } from "../../lib/store-history";
+import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { SummaryCard } from "../ui/SummaryCard";
 import { ApplicationSummaryCard } from "./ApplicationSummaryCard";

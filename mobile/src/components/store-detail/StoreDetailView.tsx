@@ -9,7 +9,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLocalDraft } from "../../hooks/drafts/useLocalDrafts";
 import { useProfile } from "../../hooks/useProfile";
 import type { StoreDetailResult } from "../../hooks/store-detail/useStoreDetail";
-import { findLatestApplication } from "../../lib/store-history";
+import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { StoreChips } from "../store-list/StoreChips";
 import { DataAgeNote } from "../ui/DataAgeNote";
@@ -27,7 +27,7 @@ import { StoreIdentity } from "./StoreIdentity";
 import { StorePhotos } from "./StorePhotos";
 import { TimelineSection } from "./TimelineSection";
 import { UploadFailureNotices } from "./UploadFailureNotices";
-import { useNameVisibility } from "./useNameVisibility";
+import { useNameVisibility } from "../../hooks/store-detail/useNameVisibility";
 
 type StoreDetailViewProps = StoreDetailResult & { store: StoreView };
 

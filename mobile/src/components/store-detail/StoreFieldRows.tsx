@@ -1,7 +1,7 @@
 import type { StoreFieldName, StoreFields } from "@awning/contract";
 import type { ReactElement, ReactNode } from "react";
 import { openDialer } from "../../hooks/external-links";
-import { formatFieldValue } from "../../lib/store-field-labels";
+import { formatFieldValue } from "../../lib/stores/field-labels";
 import { DetailRow } from "../ui/DetailRow";
 import type { IconName } from "../ui/Icon";
 import { RowGroup } from "../ui/RowGroup";

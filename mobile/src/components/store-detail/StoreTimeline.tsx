@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
-import { diffWithPreviousVersion } from "../../lib/store-history";
+import { diffWithPreviousVersion } from "../../lib/stores/history";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";

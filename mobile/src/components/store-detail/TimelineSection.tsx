@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { findLatestApplication } from "../../lib/store-history";
+import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";

@@ -1,5 +1,5 @@
 import { getChangesSinceSubmission, type StoreDetail } from "@awning/contract";
-import { findLatestApplication } from "../../lib/store-history";
+import { findLatestApplication } from "../../lib/stores/history";
 
 interface SubmitConfirmation {
   title: string;

@@ -1,6 +1,6 @@
 import type { ApplicationStatus, StoreStatus, TimelineEntry } from "@awning/contract";
 import { joinDetails } from "../../lib/format-text";
-import { APPLICATION_STATUS_VARIANTS, STORE_STATUS_VARIANTS } from "../../lib/status-labels";
+import { APPLICATION_STATUS_VARIANTS, STORE_STATUS_VARIANTS } from "../../lib/stores/status-labels";
 import type { ColorVariant } from "../../theme/colors";
 import type { IconName } from "../ui/Icon";
 

@@ -7,7 +7,7 @@ import {
   type IdentifyingFieldName,
   indexStoreNames,
   normalizeIdentifier,
-} from "../../lib/duplicate-stores";
+} from "../../lib/stores/duplicates";
 import { formatCount } from "../../lib/format-text";
 import { InlineNotice } from "../ui/InlineNotice";
 

@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { APPLICATION_STATUS_LABELS, APPLICATION_STATUS_VARIANTS } from "../../lib/status-labels";
-import { findLatestApplication } from "../../lib/store-history";
+import {
+  APPLICATION_STATUS_LABELS,
+  APPLICATION_STATUS_VARIANTS,
+} from "../../lib/stores/status-labels";
+import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { RADII, SIZES, SPACING } from "../../theme/dimensions";
 import { InlineNotice } from "../ui/InlineNotice";

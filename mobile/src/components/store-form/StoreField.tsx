@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfig } from "../../hooks/useConfig";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
-import { formatFieldValue, STORE_FIELD_LABELS } from "../../lib/store-field-labels";
+import { formatFieldValue, STORE_FIELD_LABELS } from "../../lib/stores/field-labels";
 import { FormSelectField } from "../ui/FormSelectField";
 import { FormTextField } from "../ui/FormTextField";
 

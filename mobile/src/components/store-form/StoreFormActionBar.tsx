@@ -6,7 +6,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
 import type { StoreFormActions } from "../../hooks/store-form/useStoreFormActions";
 import { joinDetails } from "../../lib/format-text";
-import { findLatestApplication } from "../../lib/store-history";
+import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreFormValues } from "../../sync/drafts/draft-schemas";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { UNCHANGED_CONFIRMATION } from "../store-detail/submit-confirmation";

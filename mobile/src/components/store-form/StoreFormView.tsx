@@ -12,7 +12,7 @@ import { useStoreEditor } from "../../hooks/store-form/useStoreEditor";
 import { useStoreForm } from "../../hooks/store-form/useStoreForm";
 import { useStoreFormActions } from "../../hooks/store-form/useStoreFormActions";
 import { playHaptic } from "../../lib/haptics";
-import { findLatestApplication } from "../../lib/store-history";
+import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreFormValues } from "../../sync/drafts/draft-schemas";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { SPACING } from "../../theme/dimensions";

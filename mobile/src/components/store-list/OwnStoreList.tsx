@@ -4,12 +4,12 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import type { StoreListState, UnfinishedForm } from "../../hooks/store-list/useStoreList";
 import { formatShortDateTime } from "../../lib/format-date";
-import { openStore } from "../../lib/store-navigation";
+import { openStore } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { IsThumbnailLoadingPausedContext } from "../ui/AvatarImage";
 import { CardList, type CardListSection } from "../ui/CardList";
-import { useDeferredPrepend } from "../ui/useDeferredPrepend";
-import { useScrollReset } from "../ui/useScrollReset";
+import { useDeferredPrepend } from "../../hooks/ui/useDeferredPrepend";
+import { useScrollReset } from "../../hooks/ui/useScrollReset";
 import { LocalDraftRow } from "./LocalDraftRow";
 import { StoreRow } from "./StoreRow";
 

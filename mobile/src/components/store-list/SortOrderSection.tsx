@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { STORE_SORT_ORDERS, type StoreSortOrder } from "../../lib/store-sort";
+import { STORE_SORT_ORDERS, type StoreSortOrder } from "../../lib/stores/sort";
 import { FilterChip } from "../ui/FilterChip";
 import { FilterSection } from "./FilterSection";
 

@@ -1,13 +1,13 @@
 import type { LatestApplicationStatus } from "@awning/contract";
 import type { ReactElement } from "react";
-import { APPLICATION_STATUS_LABELS, STORE_STATUS_LABELS } from "../../lib/status-labels";
+import { APPLICATION_STATUS_LABELS, STORE_STATUS_LABELS } from "../../lib/stores/status-labels";
 import {
   countApplicationFilters,
   EMPTY_STORE_FILTER,
   type StoreFilter,
   type StoreFilterCounts,
   toggleStoreStatus,
-} from "../../lib/store-filter";
+} from "../../lib/stores/filter";
 import { FilterChip } from "../ui/FilterChip";
 import { FilterChipGroup } from "../ui/FilterChipGroup";
 

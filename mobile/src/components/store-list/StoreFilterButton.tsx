@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { countActiveFilters } from "../../lib/store-filter";
+import { countActiveFilters } from "../../lib/stores/filter";
 import { IconButton } from "../ui/IconButton";
 import { StoreFilterSheet, type StoreFilterSheetProps } from "./StoreFilterSheet";
 

@@ -1,13 +1,13 @@
 import { STORE_STATUSES } from "@awning/contract";
 import type { ReactElement, ReactNode } from "react";
 import { formatCount } from "../../lib/format-text";
-import { APPLICATION_STATUS_LABELS, STORE_STATUS_LABELS } from "../../lib/status-labels";
+import { APPLICATION_STATUS_LABELS, STORE_STATUS_LABELS } from "../../lib/stores/status-labels";
 import {
   countActiveFilters,
   EMPTY_STORE_FILTER,
   toggleApplicationStatus,
   toggleStoreStatus,
-} from "../../lib/store-filter";
+} from "../../lib/stores/filter";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";

@@ -4,7 +4,7 @@ import {
   APPLICATION_STATUS_VARIANTS,
   formatWaitingTime,
   STORE_STATUS_VARIANTS,
-} from "../../lib/status-labels";
+} from "../../lib/stores/status-labels";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import type { StoreSyncState } from "../../sync/drafts/sync-state";
 import type { ForegroundColor } from "../../theme/colors";

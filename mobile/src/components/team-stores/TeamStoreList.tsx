@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import type { TeamStoreCriteria } from "../../api/team";
 import { useTeamStores } from "../../hooks/team-stores/useTeamStores";
 import { loadNextPage } from "../../lib/pagination";
-import { openStore } from "../../lib/store-navigation";
+import { openStore } from "../../lib/stores/navigation";
 import { StoreRow } from "../store-list/StoreRow";
 import { CardList } from "../ui/CardList";
 import { NextPageButton } from "../ui/NextPageButton";
 import { QueryState } from "../ui/QueryState";
 import { SkeletonRows } from "../ui/SkeletonRows";
-import { useDeferredPrepend } from "../ui/useDeferredPrepend";
-import { useScrollReset } from "../ui/useScrollReset";
+import { useDeferredPrepend } from "../../hooks/ui/useDeferredPrepend";
+import { useScrollReset } from "../../hooks/ui/useScrollReset";
 
 interface TeamStoreListProps {
   criteria: TeamStoreCriteria;

@@ -5,7 +5,7 @@ import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useStoreSelection } from "../../hooks/team-stores/useStoreSelection";
 import { useTeamStoreCounts } from "../../hooks/team-stores/useTeamStoreCounts";
-import { EMPTY_STORE_FILTER } from "../../lib/store-filter";
+import { EMPTY_STORE_FILTER } from "../../lib/stores/filter";
 import { StatusFilterChips } from "../store-list/StatusFilterChips";
 import { StoreFilterButton } from "../store-list/StoreFilterButton";
 import { InlineNotice } from "../ui/InlineNotice";

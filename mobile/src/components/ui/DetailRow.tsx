@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { RowContainer } from "./RowContainer";
-import { useScaledWidth } from "./useScaledWidth";
+import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 
 /** Below this scaled width, a value beside its label would break inside words. */
 const MIN_WIDTH_FOR_SIDE_VALUE = 290;

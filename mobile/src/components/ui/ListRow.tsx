@@ -6,7 +6,7 @@ import type { TextVariant } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { RowContainer } from "./RowContainer";
-import { useScaledWidth } from "./useScaledWidth";
+import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 
 /** Below this scaled width, `chips` leave the title too little room. */
 const MIN_WIDTH_FOR_SIDE_CHIPS = 350;

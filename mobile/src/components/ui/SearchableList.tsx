@@ -6,7 +6,7 @@ import { EmptyState } from "./EmptyState";
 import { QueryState } from "./QueryState";
 import { ScreenBlock } from "./ScreenBlock";
 import { SearchField } from "./SearchField";
-import { useScrollReset } from "./useScrollReset";
+import { useScrollReset } from "../../hooks/ui/useScrollReset";
 
 interface SearchableListProps<Item> {
   query: UseQueryResult<{ items: Item[] }>;

@@ -6,7 +6,7 @@ import {
   APPLICATION_STATUS_VARIANTS,
   STORE_STATUS_LABELS,
   STORE_STATUS_VARIANTS,
-} from "../../lib/status-labels";
+} from "../../lib/stores/status-labels";
 import { useTintStyles } from "../../theme/color-styles";
 import type { ColorVariant } from "../../theme/colors";
 import { RADII } from "../../theme/dimensions";

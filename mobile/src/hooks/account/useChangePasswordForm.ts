@@ -9,7 +9,7 @@ import { useForm, type Control } from "react-hook-form";
 import * as z from "zod";
 import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
-import { changePassword } from "../../api/password";
+import { changePassword } from "../../api/auth";
 import { ignoreError } from "../../lib/tasks";
 import { useApiClient } from "../useApiClient";
 import { useAsyncAction } from "../ui/useAsyncAction";

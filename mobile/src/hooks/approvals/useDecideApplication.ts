@@ -4,7 +4,7 @@ import { TimeoutError } from "../../api/api-error";
 import { decideApplication, getOutcomeQueryOptions } from "../../api/approvals";
 import { queryKeys } from "../../api/query-keys";
 import { playHaptic } from "../../lib/haptics";
-import { APPLICATION_STATUS_LABELS } from "../../lib/status-labels";
+import { APPLICATION_STATUS_LABELS } from "../../lib/stores/status-labels";
 import { ignoreError } from "../../lib/tasks";
 import { showToast } from "../../state/toast";
 import { useApiClient } from "../useApiClient";

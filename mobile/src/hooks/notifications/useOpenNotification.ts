@@ -1,6 +1,6 @@
 import { canDecideApplications, type PushMessage } from "@awning/contract";
 import { router } from "expo-router";
-import { openMyStores, openStore } from "../../lib/store-navigation";
+import { openMyStores, openStore } from "../../lib/stores/navigation";
 import { useUserRuntime } from "../../sync/sync-context";
 import { useMarkNotificationRead } from "./useNotifications";
 import { useProfile } from "../useProfile";

@@ -1,6 +1,6 @@
 import type { StoreFields } from "@awning/contract";
 import { useEffect } from "react";
-import { cacheSearchTexts } from "../../lib/store-search";
+import { cacheSearchTexts } from "../../lib/stores/search";
 
 const BATCH_INTERVAL_MS = 50;
 const BATCH_SIZE = 250;

@@ -5,8 +5,8 @@ import {
   isStoreFilterPreset,
   STORE_FILTER_PRESETS,
   type StoreFilter,
-} from "../../lib/store-filter";
-import type { StoreSortOrder } from "../../lib/store-sort";
+} from "../../lib/stores/filter";
+import type { StoreSortOrder } from "../../lib/stores/sort";
 
 export interface StoreCriteria {
   query: string;

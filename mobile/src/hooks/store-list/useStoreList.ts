@@ -1,8 +1,8 @@
 import { getModificationError } from "@awning/contract";
 import { useMemo, useState } from "react";
-import { countActiveFilters, type StoreFilterCounts } from "../../lib/store-filter";
-import { createSearchPredicate, filterStores } from "../../lib/store-search";
-import { sortStores } from "../../lib/store-sort";
+import { countActiveFilters, type StoreFilterCounts } from "../../lib/stores/filter";
+import { createSearchPredicate, filterStores } from "../../lib/stores/search";
+import { sortStores } from "../../lib/stores/sort";
 import type { LocalDraft } from "../../sync/drafts/draft-schemas";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { useLiveStoreChanges } from "./useLiveStoreChanges";

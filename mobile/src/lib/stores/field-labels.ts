@@ -1,5 +1,5 @@
 import type { StoreFieldName } from "@awning/contract";
-import { formatPhone } from "./format-text";
+import { formatPhone } from "../format-text";
 
 export const STORE_FIELD_LABELS: Record<StoreFieldName, string> = {
   name: "Store name",

@@ -8,7 +8,7 @@ import {
   type StoreFields,
   type StoreSummary,
 } from "@awning/contract";
-import { countApplicationFilters, type StoreFilter, type StoreFilterCounts } from "./store-filter";
+import { countApplicationFilters, type StoreFilter, type StoreFilterCounts } from "./filter";
 
 const searchTextByFields = new WeakMap<StoreFields, string>();
 

@@ -4,9 +4,9 @@ import {
   type LatestApplicationStatus,
   type StoreStatus,
 } from "@awning/contract";
-import type { ColorVariant } from "../theme/colors";
-import { formatHours } from "./format-date";
-import { joinDetails } from "./format-text";
+import type { ColorVariant } from "../../theme/colors";
+import { formatHours } from "../format-date";
+import { joinDetails } from "../format-text";
 
 export const APPLICATION_STATUS_LABELS: Record<LatestApplicationStatus, string> = {
   none: "Not submitted",

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { StoreFilterPreset } from "./store-filter";
+import type { StoreFilterPreset } from "./filter";
 
 // Unlike `push`, `navigate` opens one screen for a double tap.
 

@@ -1,5 +1,5 @@
 import { type RefObject, useLayoutEffect, useRef } from "react";
-import type { CardListRef } from "./CardList";
+import type { CardListRef } from "../../components/ui/CardList";
 
 /** Returns a ref for a `CardList`, which then scrolls to its top whenever `resetKey` changes. */
 export function useScrollReset<Item>(resetKey: string): RefObject<CardListRef<Item> | null> {
