@@ -26,7 +26,10 @@ const SERVER_LAYERS = [
   ["articles"],
   ["users"],
   ["auth"],
-  ["database", "http", "realtime", "file-storage"],
+  ["realtime"],
+  ["http"],
+  ["file-storage"],
+  ["database"],
 ];
 
 /** Returns zones that forbid each layer to import the layers listed before it. */
@@ -42,9 +45,16 @@ const IMPORT_ZONES = [
   { target: "contract", from: ["server", "mobile", "dev"] },
   { target: "server", from: "mobile" },
   { target: "mobile", from: "server" },
-  { target: "mobile/src", from: "mobile/app" },
+  { target: "mobile/src", from: ["mobile/app", "mobile/App.tsx"] },
   {
-    target: ["contract/src", "server/src", "mobile/src", "mobile/app", "mobile/index.tsx"],
+    target: [
+      "contract/src",
+      "server/src",
+      "mobile/src",
+      "mobile/app",
+      "mobile/index.tsx",
+      "mobile/App.tsx",
+    ],
     from: ["dev", "e2e", "bench", "contract/test", "server/test", "mobile/test"],
   },
   ...createLayerZones("mobile/src", MOBILE_LAYERS),

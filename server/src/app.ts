@@ -1,13 +1,12 @@
 import { cors } from "hono/cors";
 import packageJson from "../package.json" with { type: "json" };
 import { createAdminRoutes } from "./admin/routes";
-import { outcomeRoutes } from "./applications/outcome-routes";
 import { applicationRoutes } from "./applications/routes";
 import { createPdfViewerRoutes } from "./articles/pdf-viewer/routes";
 import { articleRoutes } from "./articles/routes";
 import { createCompanySignInRoutes } from "./auth/company/routes";
 import { createAuthRoutes } from "./auth/routes";
-import { createNotFoundError } from "./http/api-error";
+import { createNotFoundError } from "./api-error";
 import { handleError } from "./http/error-handler";
 import { healthRoutes } from "./http/health-routes";
 import { logRequest } from "./http/middleware";
@@ -47,7 +46,6 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   app.route("/", storeRoutes);
   app.route("/", photoRoutes);
   app.route("/", applicationRoutes);
-  app.route("/", outcomeRoutes);
   app.route("/", transferRoutes);
   app.route("/", notificationRoutes);
   app.route("/", metricRoutes);

@@ -6,7 +6,7 @@ import {
 } from "@awning/contract";
 import type { MiddlewareHandler } from "hono";
 import * as z from "zod";
-import { ApiError, createNotFoundError, createValidationError } from "../http/api-error";
+import { ApiError, createNotFoundError, createValidationError } from "../api-error";
 import { limitBodySize, MULTIPART_OVERHEAD_BYTES } from "../http/middleware";
 import type { AdminContext } from "./environment";
 

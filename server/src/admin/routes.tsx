@@ -4,7 +4,7 @@ import { except } from "hono/combine";
 import { csrf } from "hono/csrf";
 import { jsxRenderer } from "hono/jsx-renderer";
 import { secureHeaders } from "hono/secure-headers";
-import { createNotFoundError } from "../http/api-error";
+import { createNotFoundError } from "../api-error";
 import { convertToApiError } from "../http/error-handler";
 import type { Settings } from "../settings";
 import { articleRoutes } from "./articles/routes";

@@ -1,9 +1,9 @@
-import type { Application, DecisionRequest } from "@awning/contract";
+import type { Application, ApplicationOutcome, DecisionRequest } from "@awning/contract";
 import { sql } from "kysely";
 import { CURRENT_TIME } from "../database/expressions";
 import type { Session, UserTransactionContext } from "../database/session";
 import type { Database } from "../database/tables";
-import { ApiError, createNotFoundError } from "../http/api-error";
+import { ApiError, createNotFoundError } from "../api-error";
 import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
 import type { StoreReference } from "../stores/events";
 import { APPLICATION_COLUMNS } from "../stores/selections";
@@ -20,10 +20,7 @@ const NOTIFICATION_TITLE_SUFFIXES = {
   rejected: "was rejected",
 };
 
-export async function lockApplication(
-  transaction: Database,
-  id: string,
-): Promise<LockedApplication> {
+async function lockApplication(transaction: Database, id: string): Promise<LockedApplication> {
   const { rows } = await sql<LockedApplication>`
     select owner_id as "ownerId", team_id as "teamId", submitter_id as "submitterId", status,
       version, approver_id as "approverId", approver_name as "approverName",
@@ -56,21 +53,21 @@ export function decideApplication(
 ): Promise<Application> {
   return session.runTransaction(async (context) => {
     const { transaction, actor } = context;
-    const locked = await lockApplication(transaction, applicationId);
+    const lockedApplication = await lockApplication(transaction, applicationId);
     if (
-      locked.approverId === actor.id &&
-      locked.status === decision &&
-      locked.version === version
+      lockedApplication.approverId === actor.id &&
+      lockedApplication.status === decision &&
+      lockedApplication.version === version
     ) {
       return getApplication(transaction, applicationId);
     }
-    if (actor.id === locked.submitterId || actor.id === locked.ownerId) {
+    if (actor.id === lockedApplication.submitterId || actor.id === lockedApplication.ownerId) {
       const message = `userId ${actor.id} submitted applicationId ${applicationId} or owns its store`;
       throw new ApiError("SELF_APPROVAL", message);
     }
-    assertApplicationPending(applicationId, locked);
-    if (version !== locked.version) {
-      const message = `version ${version} differs from the application's version ${locked.version}`;
+    assertApplicationPending(applicationId, lockedApplication);
+    if (version !== lockedApplication.version) {
+      const message = `version ${version} differs from the application's version ${lockedApplication.version}`;
       throw new ApiError("APPLICATION_VERSION_MISMATCH", message);
     }
 
@@ -86,9 +83,24 @@ export function decideApplication(
       .where("id", "=", applicationId)
       .returning(APPLICATION_COLUMNS)
       .executeTakeFirstOrThrow();
-    const store = { id: application.storeId, ownerId: locked.ownerId, teamId: locked.teamId };
+    const store = {
+      id: application.storeId,
+      ownerId: lockedApplication.ownerId,
+      teamId: lockedApplication.teamId,
+    };
     await recordTransition(context, store, application);
     await notifyDecision(context, store, application);
     return application;
   });
+}
+
+/** The lock waits for a decision in progress, such as one whose response the client has lost. */
+export async function getApplicationOutcome(
+  session: Session,
+  id: string,
+): Promise<ApplicationOutcome> {
+  const { status, approverId, approverName, decidedAt } = await session.runTransaction(
+    ({ transaction }) => lockApplication(transaction, id),
+  );
+  return { status, approverId, approverName, decidedAt };
 }

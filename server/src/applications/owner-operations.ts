@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
-import { ApiError, createNotFoundError } from "../http/api-error";
+import { ApiError, createNotFoundError } from "../api-error";
 import { assertStoreRule, lockOwnStore } from "../stores/locking";
 import { APPLICATION_COLUMNS } from "../stores/selections";
 import { findApplication, getApplication } from "./queries";

@@ -7,7 +7,7 @@ import { readPage, type PageOrder } from "../database/pagination";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
 import { findRow } from "../database/transaction";
-import { createNotFoundError } from "../http/api-error";
+import { createNotFoundError } from "../api-error";
 import { APPLICATION_COLUMNS, APPLICATION_QUERY } from "../stores/selections";
 
 const APPLICATION_DETAIL_QUERY = APPLICATION_QUERY.select(

@@ -1,5 +1,6 @@
 import {
   applicationDetailSchema,
+  applicationOutcomeSchema,
   applicationPageSchema,
   applicationSchema,
   approvalListQuerySchema,
@@ -9,7 +10,7 @@ import {
   submitApplicationRequestSchema,
 } from "@awning/contract";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
-import { decideApplication } from "./decision";
+import { decideApplication, getApplicationOutcome } from "./decision";
 import { submitApplication, withdrawApplication } from "./owner-operations";
 import { getApplicationDetail, listApprovals } from "./queries";
 
@@ -96,4 +97,21 @@ applicationRoutes.openapi(
   ),
   async (context) =>
     context.json(await listApprovals(context.get("session"), context.req.valid("query")), 200),
+);
+
+applicationRoutes.openapi(
+  defineRoute(
+    {
+      method: "get",
+      path: "/applications/{id}/outcome",
+      summary: "Get an application's status, also after it has closed and is no longer visible",
+      request: { params: idParamsSchema },
+      responses: { 200: describeJsonResponse(applicationOutcomeSchema, "The outcome") },
+    },
+    canDecideApplications,
+  ),
+  async (context) => {
+    const { id } = context.req.valid("param");
+    return context.json(await getApplicationOutcome(context.get("session"), id), 200);
+  },
 );

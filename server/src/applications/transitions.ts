@@ -1,6 +1,6 @@
 import type { Application } from "@awning/contract";
 import type { UserTransactionContext } from "../database/session";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import {
   publishApplicationUpdate,
   publishStoreUpdate,

@@ -3,7 +3,7 @@ import type { Insertable } from "kysely";
 import MarkdownIt from "markdown-it";
 import type { Tables } from "../database/tables";
 import { runSystemTransaction, type TransactionContext } from "../database/transaction";
-import { createNotFoundError, createValidationError } from "../http/api-error";
+import { createNotFoundError, createValidationError } from "../api-error";
 import type { Services } from "../services";
 import { writePdfFile } from "./pdf-files";
 

@@ -2,7 +2,7 @@ import { createReadStream } from "node:fs";
 import { ReadableStream } from "node:stream/web";
 import { MAX_PDF_BYTES } from "@awning/contract";
 import type { FileStorage } from "../file-storage/file-storage";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 
 /** PDF readers accept the header anywhere in this many leading bytes. */
 const PDF_HEADER_RANGE_BYTES = 1024;

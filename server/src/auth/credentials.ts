@@ -2,7 +2,7 @@ import { LOCKOUT_MINUTES, MAX_FAILED_LOGIN_COUNT, type LoginRequest } from "@awn
 import { verify } from "@node-rs/argon2";
 import { sql } from "kysely";
 import type { Database } from "../database/tables";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import { hashPassword } from "./passwords";
 
 export const IS_ACCOUNT_LOCKED = sql<boolean>`coalesce(locked_until > now(), false)`;

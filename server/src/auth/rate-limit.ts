@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from "hono";
 import { MemoryStore, type HonoConfigType } from "hono-rate-limiter";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import { getClientAddress } from "../http/client-address";
 import type { HttpEnvironment } from "../http/environment";
 

@@ -3,7 +3,7 @@ import { verify } from "@node-rs/argon2";
 import { Session } from "../database/session";
 import { generateToken, hashToken } from "../database/tokens";
 import { runSystemTransaction, type TransactionContext } from "../database/transaction";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import type { Services } from "../services";
 import { authenticateAccount, UNLOCKED_ACCOUNT_VALUES } from "./credentials";
 import { hashPassword } from "./passwords";

@@ -1,7 +1,7 @@
 import { idSchema, timestampSchema, type Page, type PageQuery } from "@awning/contract";
 import { sql, type SelectQueryBuilder } from "kysely";
 import * as z from "zod";
-import { createValidationError } from "../http/api-error";
+import { createValidationError } from "../api-error";
 import type { Session } from "./session";
 import type { Tables } from "./tables";
 

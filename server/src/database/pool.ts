@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import type { Settings } from "../settings";
 import type { Database, Tables } from "./tables";
 

@@ -1,6 +1,6 @@
 import type { Role } from "@awning/contract";
 import { sql, type Expression, type RawBuilder } from "kysely";
-import { ApiError, createNotFoundError } from "../http/api-error";
+import { ApiError, createNotFoundError } from "../api-error";
 import type { Services } from "../services";
 import type { Database } from "./tables";
 import { runTransaction, type TransactionContext } from "./transaction";

@@ -1,6 +1,6 @@
 import { sql, type Compilable } from "kysely";
 import pg from "pg";
-import { REALTIME_CHANNEL, type RealtimeMessage } from "../realtime/messages";
+import { REALTIME_CHANNEL, type RealtimeMessage } from "./channel-messages";
 import type { Services } from "../services";
 import type { Database } from "./tables";
 

@@ -11,7 +11,7 @@ import {
   writeFile,
 } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { createNotFoundError } from "../http/api-error";
+import { createNotFoundError } from "../api-error";
 import { StartupError } from "../startup-error";
 
 /** The length of a UUID's last group of hexadecimal digits. */

@@ -1,7 +1,7 @@
 import { openAsBlob } from "node:fs";
 import { MAX_PHOTO_BYTES } from "@awning/contract";
 import sharp from "sharp";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 
 const MAX_PIXEL_COUNT = 120_000_000;
 /** The first 12 bytes of a JPEG, PNG or WebP file, in hexadecimal. */

@@ -1,7 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from "@awning/contract";
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
-import { ApiError, createValidationError } from "./api-error";
+import { ApiError, createValidationError } from "../api-error";
 import type { HttpEnvironment } from "./environment";
 
 const ERROR_CODE_BY_HTTP_STATUS: Partial<Record<number, ErrorCode>> = {

@@ -2,7 +2,7 @@ import type { Context, HonoRequest, MiddlewareHandler, Next } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import { Session, type Actor } from "../database/session";
 import { hashToken } from "../database/tokens";
-import { ApiError } from "./api-error";
+import { ApiError } from "../api-error";
 import type { HttpEnvironment } from "./environment";
 
 /** Allowance for multipart boundaries, headers and text fields. */
@@ -35,20 +35,12 @@ export function requireSession(
       isAuthorized && ((actor) => isAuthorized(actor, context.req)),
     );
     context.set("session", session);
+    if (context.req.method !== "GET") await session.getActor();
     await next();
-    // The handler's first statement authenticates, which saves a round trip. If none ran, as after
+    // A GET authenticates in its first statement, which saves a round trip. If none ran, as after
     // a validation error, authenticate now: 401 and 403 take precedence over that response.
     if (context.res.status < 500) await session.getActor();
   };
-}
-
-/** Authenticates before the handler runs, so that a large body is read only for a signed-in user. */
-export async function authenticateEagerly(
-  context: Context<HttpEnvironment>,
-  next: Next,
-): Promise<void> {
-  await context.get("session").getActor();
-  await next();
 }
 
 export function limitBodySize(maxBytes: number): MiddlewareHandler {

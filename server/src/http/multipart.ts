@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { Busboy } from "@fastify/busboy";
-import { ApiError, createValidationError } from "./api-error";
+import { ApiError, createValidationError } from "../api-error";
 
 /** Every part other than the file is held in memory, and truncated to this size. */
 const MAX_FIELD_BYTES = 1024;

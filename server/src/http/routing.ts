@@ -1,7 +1,7 @@
 import { errorResponseSchema, getFieldErrors, MAX_JSON_BODY_BYTES } from "@awning/contract";
 import { OpenAPIHono, type RouteConfig } from "@hono/zod-openapi";
 import type * as z from "zod";
-import { createValidationError } from "./api-error";
+import { createValidationError } from "../api-error";
 import type { HttpEnvironment } from "./environment";
 import {
   ignoreEmptyBody,

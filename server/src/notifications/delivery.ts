@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { equalsAny } from "../database/expressions";
 import type { Database } from "../database/tables";
 import type { TransactionContext } from "../database/transaction";
-import { getUserRoom } from "../realtime/messages";
+import { getUserRoom } from "../realtime/rooms";
 import type { Services } from "../services";
 
 export type NotificationContent = Omit<PushMessage, "id" | "userId">;

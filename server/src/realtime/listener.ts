@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
 import { CONNECTION_TIMEOUT_MS } from "../database/pool";
 import type { Services } from "../services";
-import { REALTIME_CHANNEL, type RealtimeMessage } from "./messages";
+import { REALTIME_CHANNEL, type RealtimeMessage } from "../database/channel-messages";
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
 const RECONNECT_DELAY_MS = 500;

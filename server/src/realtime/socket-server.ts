@@ -7,7 +7,7 @@ import { hashToken } from "../database/tokens";
 import { convertToApiError } from "../http/error-handler";
 import type { Services } from "../services";
 import type { ListenerHandlers } from "./listener";
-import { APPROVERS_ROOM, getLeaderRoom, getUserRoom } from "./messages";
+import { APPROVERS_ROOM, getLeaderRoom, getUserRoom } from "./rooms";
 
 /** Clients send only the handshake. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096;

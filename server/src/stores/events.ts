@@ -1,6 +1,6 @@
 import type { StoreSummary } from "@awning/contract";
 import type { TransactionContext } from "../database/transaction";
-import { APPROVERS_ROOM, getLeaderRoom, getUserRoom } from "../realtime/messages";
+import { APPROVERS_ROOM, getLeaderRoom, getUserRoom } from "../realtime/rooms";
 
 export type StoreReference = Pick<StoreSummary, "id" | "ownerId" | "teamId">;
 

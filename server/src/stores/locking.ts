@@ -7,7 +7,7 @@ import {
 import { equalsAny } from "../database/expressions";
 import type { UserTransactionContext } from "../database/session";
 import type { Database } from "../database/tables";
-import { ApiError, createNotFoundError } from "../http/api-error";
+import { ApiError, createNotFoundError } from "../api-error";
 import { STORE_WITH_PHOTOS_QUERY } from "./selections";
 
 export type LockedStore = StoreSummary & { photoPaths: string[] };

@@ -1,6 +1,6 @@
-import type { LookupKind } from "../database/tables";
+import type { LookupKind } from "../database/schema/stores";
 import { runSystemTransaction } from "../database/transaction";
-import { createNotFoundError, createValidationError } from "../http/api-error";
+import { createNotFoundError, createValidationError } from "../api-error";
 import type { Services } from "../services";
 
 export function addLookupValue(services: Services, kind: LookupKind, name: string): Promise<void> {

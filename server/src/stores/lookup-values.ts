@@ -1,8 +1,9 @@
 import type { Config, StoreFields } from "@awning/contract";
 import { queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
-import type { Database, LookupKind } from "../database/tables";
-import { createValidationError } from "../http/api-error";
+import type { LookupKind } from "../database/schema/stores";
+import type { Database } from "../database/tables";
+import { createValidationError } from "../api-error";
 
 const LOOKUP_KINDS: LookupKind[] = ["category", "district"];
 

@@ -11,7 +11,7 @@ import {
 import type { Session } from "../database/session";
 import type { Database, Tables } from "../database/tables";
 import { findRow, type IdempotentResult } from "../database/transaction";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import { publishStoreUpdate } from "./events";
 import { assertStoreRule, lockOwnStore } from "./locking";
 import { validateLookupValues } from "./lookup-values";

@@ -14,7 +14,7 @@ import type { Tables } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
 import type { FileStorage } from "../file-storage/file-storage";
 import { convertImage } from "../file-storage/images";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import { publishStoreUpdate } from "./events";
 import { assertStoreRule, lockOwnStore, type LockedStore } from "./locking";
 

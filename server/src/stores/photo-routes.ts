@@ -8,9 +8,9 @@ import {
   photoSchema,
 } from "@awning/contract";
 import * as z from "zod";
-import { createValidationError } from "../http/api-error";
+import { createValidationError } from "../api-error";
 import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
-import { authenticateEagerly, limitBodySize, MULTIPART_OVERHEAD_BYTES } from "../http/middleware";
+import { limitBodySize, MULTIPART_OVERHEAD_BYTES } from "../http/middleware";
 import { runWithMultipartForm, type MultipartForm } from "../http/multipart";
 import { createRouter, defineRoute, describeJsonResponse } from "../http/routing";
 import { addPhoto, readPhoto, removePhoto } from "./photo-operations";
@@ -40,7 +40,7 @@ photoRoutes.openapi(
     method: "post",
     path: "/stores/{id}/photos",
     summary: "Add a JPEG, PNG or WebP photo to a store",
-    middleware: [authenticateEagerly, limitBodySize(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)],
+    middleware: [limitBodySize(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)],
     request: {
       params: idParamsSchema,
       body: { required: true, content: PHOTO_FORM_CONTENT },

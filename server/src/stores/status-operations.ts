@@ -1,7 +1,7 @@
 import { getLatestApplicationStatus, type StoreState, type StoreStatus } from "@awning/contract";
 import type { Database } from "../database/tables";
 import { runSystemTransaction } from "../database/transaction";
-import { ApiError, createValidationError } from "../http/api-error";
+import { ApiError, createValidationError } from "../api-error";
 import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
 import type { Services } from "../services";
 import { publishStoreUpdate } from "./events";

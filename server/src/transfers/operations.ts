@@ -5,7 +5,7 @@ import { equalsAny, formatTimestamp } from "../database/expressions";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
-import { ApiError } from "../http/api-error";
+import { ApiError } from "../api-error";
 import { publishApplicationUpdate, publishStoreUpdate } from "../stores/events";
 import { lockStores } from "../stores/locking";
 import { notifyTransfer } from "./notifications";

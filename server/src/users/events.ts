@@ -1,5 +1,5 @@
 import type { TransactionContext } from "../database/transaction";
-import { getLeaderRoom } from "../realtime/messages";
+import { getLeaderRoom } from "../realtime/rooms";
 
 /** Revalidates the user's sockets, and makes the leaders refetch their members and stores. */
 export function publishUserChange(

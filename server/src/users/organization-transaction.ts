@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import pg from "pg";
 import { runSystemTransaction, type TransactionContext } from "../database/transaction";
-import { createValidationError } from "../http/api-error";
+import { createValidationError } from "../api-error";
 import type { Services } from "../services";
 
 const DUPLICATE_TEAM_NAME_ERRORS = { name: "Another team has this name." };

@@ -2,7 +2,7 @@ import type { Role } from "@awning/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/tables";
 import type { TransactionContext } from "../database/transaction";
-import { createNotFoundError, createValidationError } from "../http/api-error";
+import { createNotFoundError, createValidationError } from "../api-error";
 import type { Services } from "../services";
 import { runOrganizationTransaction } from "./organization-transaction";
 

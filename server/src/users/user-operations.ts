@@ -4,7 +4,7 @@ import { generatePassword, hashPassword } from "../auth/passwords";
 import type { Tables } from "../database/tables";
 import type { TransactionContext } from "../database/transaction";
 import { convertImage } from "../file-storage/images";
-import { createNotFoundError, createValidationError } from "../http/api-error";
+import { createNotFoundError, createValidationError } from "../api-error";
 import type { Services } from "../services";
 import { publishUserChange } from "./events";
 import { runOrganizationTransaction } from "./organization-transaction";

@@ -2,7 +2,7 @@ import type { Article } from "@awning/contract";
 import { ARTICLE_QUERY } from "../../articles/queries";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
-import { createNotFoundError } from "../../http/api-error";
+import { createNotFoundError } from "../../api-error";
 
 export type ArticleSummary = Omit<Article, "body">;
 export type EditableArticle = Article & { markdown: string | null; fileId: string | null };

@@ -2,7 +2,7 @@ import { MAX_PDF_BYTES } from "@awning/contract";
 import { Hono } from "hono";
 import { createArticle, deleteArticle, updateArticle } from "../../articles/operations";
 import { createPdfResponse } from "../../articles/pdf-files";
-import { createNotFoundError } from "../../http/api-error";
+import { createNotFoundError } from "../../api-error";
 import { ConfirmationPage } from "../components/ConfirmationPage";
 import { Page } from "../components/Page";
 import type { AdminContext, AdminEnvironment } from "../environment";

@@ -1,6 +1,6 @@
 import type { ErrorCode } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import type { ApiError } from "../../http/api-error";
+import type { ApiError } from "../../api-error";
 import { StandalonePage } from "./Document";
 
 type ErrorText = [title: string, advice: string];

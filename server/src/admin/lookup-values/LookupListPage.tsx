@@ -1,5 +1,5 @@
 import type { JSX } from "hono/jsx/jsx-runtime";
-import type { LookupKind } from "../../database/tables";
+import type { LookupKind } from "../../database/schema/stores";
 import { AddNameForm } from "../components/AddNameForm";
 import { getSectionPath, Page, type SectionName } from "../components/Page";
 import { StatusChip } from "../components/StatusChip";

@@ -1,4 +1,5 @@
-import type { Database, LookupKind } from "../../database/tables";
+import type { LookupKind } from "../../database/schema/stores";
+import type { Database } from "../../database/tables";
 
 export interface LookupValue {
   name: string;

@@ -1,7 +1,7 @@
 import { createTextSchema, MAX_LOOKUP_VALUE_LENGTH } from "@awning/contract";
 import { Hono } from "hono";
 import * as z from "zod";
-import type { LookupKind } from "../../database/tables";
+import type { LookupKind } from "../../database/schema/stores";
 import { addLookupValue, setLookupValueRetired } from "../../stores/lookup-operations";
 import { getSectionPath, type SectionName } from "../components/Page";
 import type { AdminContext, AdminEnvironment } from "../environment";

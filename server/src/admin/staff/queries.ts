@@ -11,7 +11,7 @@ import { IS_ACCOUNT_LOCKED } from "../../auth/credentials";
 import { USER_QUERY } from "../../auth/profile-query";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
-import { createNotFoundError } from "../../http/api-error";
+import { createNotFoundError } from "../../api-error";
 import type { AdminContext } from "../environment";
 import { listQuerySchema } from "../paging";
 import { getIdParameter } from "../requests";

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from "@awning/contract";
 import { Hono } from "hono";
-import { createNotFoundError } from "../../http/api-error";
+import { createNotFoundError } from "../../api-error";
 import { createJpegResponse } from "../../http/jpeg-response";
 import { createUser, updateUser } from "../../users/user-operations";
 import type { AdminContext, AdminEnvironment } from "../environment";

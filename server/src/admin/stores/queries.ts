@@ -4,7 +4,7 @@ import type * as z from "zod";
 import { buildSearchCondition, queryBuilder } from "../../database/expressions";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
-import { createNotFoundError } from "../../http/api-error";
+import { createNotFoundError } from "../../api-error";
 import { STORE_DETAIL_QUERY, STORE_SUMMARY_QUERY } from "../../stores/selections";
 import { listQuerySchema, readNumberedPage, type NumberedPage } from "../paging";
 

@@ -2,7 +2,7 @@ import { HTTP_STATUS_BY_ERROR_CODE } from "@awning/contract";
 import type { ErrorHandler } from "hono";
 import { accepts } from "hono/accepts";
 import { html } from "hono/html";
-import type { ApiError } from "../../http/api-error";
+import type { ApiError } from "../../api-error";
 import type { HttpEnvironment } from "../../http/environment";
 import { convertToApiError, handleError } from "../../http/error-handler";
 

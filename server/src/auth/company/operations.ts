@@ -2,7 +2,7 @@ import type { CompanySignInQuery, CompanySignInResult } from "@awning/contract";
 import { AuthorizationResponseError, ResponseBodyError } from "openid-client";
 import type { Logger } from "pino";
 import { generateToken } from "../../database/tokens";
-import { createValidationError } from "../../http/api-error";
+import { createValidationError } from "../../api-error";
 import type { Services } from "../../services";
 import type { OidcClient, ProviderIdentity } from "./oidc-client";
 import { consumeAttempt, insertAttempt, issueCode } from "./sign-in-state";

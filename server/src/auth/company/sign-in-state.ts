@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { calculatePKCECodeChallenge } from "openid-client";
 import type { Database } from "../../database/tables";
 import { generateToken, hashToken } from "../../database/tokens";
-import { ApiError, createValidationError } from "../../http/api-error";
+import { ApiError, createValidationError } from "../../api-error";
 import type { AuthorizationChecks } from "./oidc-client";
 
 export type SignInAttempt = AuthorizationChecks & CompanySignInQuery;

@@ -1,7 +1,6 @@
 import type { SocketEventName, SocketEventPayloads } from "@awning/contract";
 
 export const REALTIME_CHANNEL = "awning_realtime";
-export const APPROVERS_ROOM = "approvers";
 
 type EventMessage = {
   [Name in SocketEventName]: {
@@ -25,11 +24,3 @@ interface SyncRequiredMessage {
 }
 
 export type RealtimeMessage = EventMessage | AccountChangedMessage | SyncRequiredMessage;
-
-export function getUserRoom(userId: string): string {
-  return `user:${userId}`;
-}
-
-export function getLeaderRoom(teamId: string): string {
-  return `leader:${teamId}`;
-}

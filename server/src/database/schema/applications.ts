@@ -1,0 +1,30 @@
+import type { ApplicationStatus, StoreSnapshot } from "@awning/contract";
+import type { Generated, JSONColumnType } from "kysely";
+import type { TimelineColumns, Timestamp } from "./columns";
+
+export interface ApplicationTables {
+  applications: {
+    id: Generated<string>;
+    store_id: string;
+    submitter_id: string;
+    submitter_name: string;
+    submitted_at: Timestamp;
+    version: number;
+    is_overdue_notified: Generated<boolean>;
+    status: Generated<ApplicationStatus>;
+    approver_id: string | null;
+    approver_name: string | null;
+    decided_at: Timestamp | null;
+    reason: string | null;
+    snapshot: JSONColumnType<StoreSnapshot>;
+  };
+  application_events: TimelineColumns & {
+    application_id: string;
+    version: number;
+    actor_id: string;
+    actor_name: string;
+    from_status: ApplicationStatus | null;
+    to_status: ApplicationStatus;
+    note: string | null;
+  };
+}
