@@ -2,12 +2,15 @@ import * as z from "zod";
 import {
   createPageSchema,
   createQueryParameterSchema,
+  createTolerantArraySchema,
   idSchema,
   optionalIdSchema,
   pageQuerySchema,
   timestampSchema,
 } from "./common";
+import { MAX_PHOTO_COUNT } from "./photos";
 import { storeSnapshotSchema } from "./snapshot";
+import { STORE_FIELD_NAMES, storeFieldNameSchema } from "./store-fields";
 import { countCodePoints, createOptionalTextSchema } from "./text";
 
 export const DECISIONS = ["approved", "returned", "rejected"] as const;
@@ -43,6 +46,9 @@ export const applicationSchema = applicationSummarySchema
     approverId: idSchema.nullable(),
     approverName: z.string().nullable(),
     snapshot: storeSnapshotSchema,
+    submissionNote: z.string().nullable(),
+    flaggedFields: createTolerantArraySchema(storeFieldNameSchema, STORE_FIELD_NAMES),
+    flaggedPhotoPaths: z.array(z.string()),
   })
   .meta({ id: "Application" });
 export type Application = z.infer<typeof applicationSchema>;
@@ -59,10 +65,42 @@ export type ApplicationOutcome = z.infer<typeof applicationOutcomeSchema>;
 
 export const applicationPageSchema = createPageSchema(applicationSchema);
 
-export const submitApplicationRequestSchema = z.object({ id: optionalIdSchema });
+export const submitApplicationRequestSchema = z.object({
+  id: optionalIdSchema,
+  note: optionalReasonSchema,
+});
+export type SubmitApplicationRequest = Partial<z.infer<typeof submitApplicationRequestSchema>>;
+
+function removeDuplicates<Value>(values: Value[] | null | undefined): Value[] {
+  return [...new Set(values)];
+}
 
 export const decisionRequestSchema = z
-  .object({ decision: z.enum(DECISIONS), reason: optionalReasonSchema, version: z.int32().min(1) })
+  .object({
+    decision: z.enum(DECISIONS),
+    reason: optionalReasonSchema,
+    version: z.int32().min(1),
+    flaggedFields: z
+      .array(storeFieldNameSchema)
+      .max(STORE_FIELD_NAMES.length)
+      .nullish()
+      .transform(removeDuplicates),
+    flaggedPhotoPaths: z
+      .array(z.string())
+      .max(MAX_PHOTO_COUNT)
+      .nullish()
+      .transform(removeDuplicates),
+  })
+  .superRefine((request, context) => {
+    for (const key of ["flaggedFields", "flaggedPhotoPaths"] as const) {
+      if (request.decision !== "approved" || request[key].length === 0) continue;
+      context.addIssue({
+        code: "custom",
+        path: [key],
+        message: "An approval can't mark anything for fixing.",
+      });
+    }
+  })
   .refine(
     ({ decision, reason }) =>
       decision === "approved" || countCodePoints(reason ?? "") >= MIN_REASON_LENGTH,

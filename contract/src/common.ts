@@ -50,3 +50,23 @@ export function createPageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
+
+/** Skips an item unless it, or its `key`, is one of `knownValues`: a later server may add others. */
+export function createTolerantArraySchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  knownValues: readonly unknown[],
+  key?: string,
+): z.ZodPreprocess<z.ZodArray<Item>> {
+  const isKnownItem = (item: Record<string, unknown> | null): boolean =>
+    knownValues.includes(key ? item?.[key] : item);
+  return z.preprocess(
+    (items) => (Array.isArray(items) ? items.filter(isKnownItem) : items),
+    z.array(itemSchema),
+  );
+}
+
+export function createIdListSchema(
+  maxIdCount: number,
+): z.ZodObject<{ ids: z.ZodArray<typeof idSchema> }> {
+  return z.object({ ids: z.array(idSchema).min(1).max(maxIdCount) });
+}

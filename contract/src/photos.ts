@@ -12,6 +12,12 @@ export const photoQuerySchema = z.object({
   size: createQueryParameterSchema(z.literal("thumbnail").optional()),
 });
 
+export const addPhotoQuerySchema = z.object({
+  replaces: createQueryParameterSchema(idSchema.optional()).meta({
+    description: "The id of a photo to remove. The new photo takes its position.",
+  }),
+});
+
 export const photoSchema = z.object({ id: idSchema, path: z.string() }).meta({ id: "Photo" });
 export type Photo = z.infer<typeof photoSchema>;
 

@@ -1,7 +1,17 @@
 import * as z from "zod";
-import { STORE_FIELD_NAMES, storeFieldsSchema, type StoreFieldName } from "./store-fields";
+import { STORE_FIELD_NAMES, type StoreFieldName, type StoreFields } from "./store-fields";
 
-export const storeSnapshotSchema = storeFieldsSchema.extend({ photoPaths: z.array(z.string()) });
+/** Stored snapshots are never rewritten, so a field that is added here needs a `.default()`. */
+export const storeSnapshotSchema = z.object({
+  name: z.string(),
+  category: z.string(),
+  contactName: z.string(),
+  contactPhone: z.string(),
+  address: z.string(),
+  district: z.string(),
+  licenceNo: z.string().nullable(),
+  photoPaths: z.array(z.string()),
+}) satisfies z.ZodType<StoreFields>;
 export type StoreSnapshot = z.infer<typeof storeSnapshotSchema>;
 
 export interface FieldChange {

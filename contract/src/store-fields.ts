@@ -45,7 +45,18 @@ export const storeFieldsSchema = z.object({
 export type StoreFields = z.infer<typeof storeFieldsSchema>;
 export type StoreFieldName = keyof StoreFields;
 
-export const STORE_FIELD_NAMES: readonly StoreFieldName[] = storeFieldsSchema.keyof().options;
+export const storeFieldNameSchema = storeFieldsSchema.keyof();
+export const STORE_FIELD_NAMES: readonly StoreFieldName[] = storeFieldNameSchema.options;
+
+export const STORE_FIELD_LABELS: Record<StoreFieldName, string> = {
+  name: "Store name",
+  category: "Category",
+  district: "District",
+  address: "Address",
+  contactPhone: "Contact phone",
+  contactName: "Contact name",
+  licenceNo: "Licence number",
+};
 
 export function pickStoreFields(source: StoreFields): StoreFields {
   const { name, category, contactName, contactPhone, address, district, licenceNo } = source;

@@ -48,10 +48,15 @@ it("compares a store with its last approved snapshot and with its latest one", (
     createApplication("approved", "Second"),
     createApplication("approved", "First"),
   ];
-  const store = { ...SNAPSHOT, name: "Third", applications };
+  const store = {
+    ...SNAPSHOT,
+    name: "Third",
+    applications,
+    approvedSnapshot: applications[1].snapshot,
+  };
   expect(getChangesSinceApproval(store).fieldChanges).toEqual([
     { fieldName: "name", previousValue: "Second", currentValue: "Third" },
   ]);
   expect(getChangesSinceSubmission(store)).toBeNull();
-  expect(getChangesSinceApproval({ ...store, applications: [] })).toBeNull();
+  expect(getChangesSinceApproval({ ...store, approvedSnapshot: null })).toBeNull();
 });

@@ -14,8 +14,10 @@ import { createRouter, SECURITY_SCHEME_NAME, type Router } from "./http/routing"
 import { metricRoutes } from "./metrics/routes";
 import { notificationRoutes } from "./notifications/routes";
 import type { Services } from "./services";
+import { storeActivityRoutes } from "./stores/activity-routes";
 import { photoRoutes } from "./stores/photo-routes";
 import { storeRoutes } from "./stores/routes";
+import { storeSyncRoutes } from "./stores/sync-routes";
 import { transferRoutes } from "./transfers/routes";
 import { userRoutes } from "./users/routes";
 
@@ -44,6 +46,8 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   app.route("/", createCompanySignInRoutes(services));
   app.route("/", userRoutes);
   app.route("/", storeRoutes);
+  app.route("/", storeSyncRoutes);
+  app.route("/", storeActivityRoutes);
   app.route("/", photoRoutes);
   app.route("/", applicationRoutes);
   app.route("/", transferRoutes);

@@ -65,6 +65,7 @@ it("filters and counts by both statuses", async () => {
   }
   expect((await salesperson.api.get("/stores/counts")).body).toEqual({
     totalCount: 2,
+    countByStage: expect.objectContaining({ none: 1, pending: 1, approved: 0 }),
     countByStoreStatus: { draft: 2, active: 0, suspended: 0, closed: 0 },
     countByApplicationStatus: {
       none: 1,

@@ -20,7 +20,7 @@ import {
   type PagedQueryOptions,
 } from "./query-options";
 
-export type TeamStoreCriteria = Omit<Required<StoreFilterQuery>, "scope">;
+export type TeamStoreCriteria = Omit<Required<StoreFilterQuery>, "scope" | "stage">;
 
 export const TEAM_STORE_LISTS_KEY = [...queryKeys.teamStores, "list"];
 

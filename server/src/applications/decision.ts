@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { CURRENT_TIME } from "../database/expressions";
 import type { Session, UserTransactionContext } from "../database/session";
 import type { Database } from "../database/tables";
-import { ApiError, createNotFoundError } from "../api-error";
+import { ApiError, createNotFoundError, createValidationError } from "../api-error";
 import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
 import type { StoreReference } from "../stores/events";
 import { APPLICATION_COLUMNS } from "../stores/selections";
@@ -49,7 +49,7 @@ export async function notifyDecision(
 export function decideApplication(
   session: Session,
   applicationId: string,
-  { decision, reason, version }: DecisionRequest,
+  { decision, reason, version, flaggedFields, flaggedPhotoPaths }: DecisionRequest,
 ): Promise<Application> {
   return session.runTransaction(async (context) => {
     const { transaction, actor } = context;
@@ -76,6 +76,8 @@ export function decideApplication(
       .set({
         status: decision,
         reason,
+        flagged_fields: flaggedFields,
+        flagged_photo_paths: flaggedPhotoPaths,
         approver_id: actor.id,
         approver_name: actor.name,
         decided_at: CURRENT_TIME,
@@ -83,6 +85,9 @@ export function decideApplication(
       .where("id", "=", applicationId)
       .returning(APPLICATION_COLUMNS)
       .executeTakeFirstOrThrow();
+    if (!flaggedPhotoPaths.every((path) => application.snapshot.photoPaths.includes(path))) {
+      throw createValidationError({ flaggedPhotoPaths: "Mark only photos of this application." });
+    }
     const store = {
       id: application.storeId,
       ownerId: lockedApplication.ownerId,

@@ -1,5 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { getModificationError, pickStoreFields, type Application } from "@awning/contract";
+import {
+  getModificationError,
+  pickStoreFields,
+  type Application,
+  type SubmitApplicationRequest,
+} from "@awning/contract";
 import { sql } from "kysely";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
@@ -13,7 +18,7 @@ import { assertApplicationPending, recordTransition } from "./transitions";
 export function submitApplication(
   session: Session,
   storeId: string,
-  applicationId: string = randomUUID(),
+  { id: applicationId = randomUUID(), note }: SubmitApplicationRequest,
 ): Promise<IdempotentResult<Application>> {
   return session.runTransaction(async (context) => {
     const { transaction, actor } = context;
@@ -32,6 +37,7 @@ export function submitApplication(
         submitter_name: actor.name,
         version: (store.latestApplication?.version ?? 0) + 1,
         snapshot: JSON.stringify({ ...pickStoreFields(store), photoPaths: store.photoPaths }),
+        submission_note: note ?? null,
       })
       .onConflict((conflict) => conflict.column("id").doNothing())
       .returning(APPLICATION_COLUMNS)

@@ -32,8 +32,8 @@ applicationRoutes.openapi(
   }),
   async (context) => {
     const storeId = context.req.valid("param").id;
-    const applicationId = context.req.valid("json").id;
-    const result = await submitApplication(context.get("session"), storeId, applicationId);
+    const request = context.req.valid("json");
+    const result = await submitApplication(context.get("session"), storeId, request);
     return context.json(result.value, result.isCreated ? 201 : 200);
   },
 );

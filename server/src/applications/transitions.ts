@@ -24,7 +24,7 @@ export async function recordTransition(
       actor_name: context.actor.name,
       from_status: isSubmission ? null : "pending",
       to_status: application.status,
-      note: application.reason,
+      note: isSubmission ? application.submissionNote : application.reason,
       at: isSubmission ? application.submittedAt : (application.decidedAt ?? undefined),
     })
     .execute();

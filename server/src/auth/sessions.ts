@@ -1,6 +1,7 @@
 import type { ChangePasswordRequest, LoginRequest, LoginResponse } from "@awning/contract";
 import { verify } from "@node-rs/argon2";
 import { Session } from "../database/session";
+import type { Database } from "../database/tables";
 import { generateToken, hashToken } from "../database/tokens";
 import { runSystemTransaction, type TransactionContext } from "../database/transaction";
 import { ApiError } from "../api-error";
@@ -8,6 +9,23 @@ import type { Services } from "../services";
 import { authenticateAccount, UNLOCKED_ACCOUNT_VALUES } from "./credentials";
 import { hashPassword } from "./passwords";
 import { getProfile } from "./profile-query";
+
+/** A user starts without updates: changes before their first sign-in count as seen. */
+async function recordFirstSignIn(transaction: Database, userId: string): Promise<void> {
+  const { numUpdatedRows } = await transaction
+    .updateTable("users")
+    .set({ has_signed_in: true })
+    .where("id", "=", userId)
+    .where("has_signed_in", "=", false)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+  await transaction
+    .updateTable("stores")
+    .set({ unseen_update: null })
+    .where("owner_id", "=", userId)
+    .where("unseen_update", "is not", null)
+    .execute();
+}
 
 /**
  * Starts a session for an authenticated user. Fails if the user is deactivated, or if their
@@ -21,6 +39,7 @@ export async function createSession(
   const token = generateToken();
   const tokenHash = hashToken(token);
   await runSystemTransaction(services, async ({ transaction }) => {
+    await recordFirstSignIn(transaction, userId);
     // With this lock, a concurrent password change is either seen here or revokes the new session.
     const user = await transaction
       .selectFrom("users")

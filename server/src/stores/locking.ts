@@ -1,16 +1,20 @@
 import {
   getLatestApplicationStatus,
   type ErrorCode,
+  type StoreDetail,
   type StoreState,
   type StoreSummary,
 } from "@awning/contract";
+import type { Updateable } from "kysely";
 import { equalsAny } from "../database/expressions";
 import type { UserTransactionContext } from "../database/session";
-import type { Database } from "../database/tables";
+import type { Database, Tables } from "../database/tables";
 import { ApiError, createNotFoundError } from "../api-error";
-import { STORE_WITH_PHOTOS_QUERY } from "./selections";
+import { publishStoreUpdate } from "./events";
+import { STORE_ROW_QUERY } from "./selections";
 
-export type LockedStore = StoreSummary & { photoPaths: string[] };
+export type LockedStore = StoreSummary & Pick<StoreDetail, "photoPaths" | "approvedSnapshot">;
+export type StoreColumns = Updateable<Tables["stores"]>;
 
 /**
  * Locks all of `storeIds`, or throws NOT_FOUND or FORBIDDEN. Every write calls this first and
@@ -22,7 +26,7 @@ export async function lockStores(
 ): Promise<LockedStore[]> {
   const hasRequestedId = equalsAny("id", storeIds);
   // Lock in id order: concurrent transfers deadlock otherwise.
-  const query = STORE_WITH_PHOTOS_QUERY.where(hasRequestedId).orderBy("id").forNoKeyUpdate();
+  const query = STORE_ROW_QUERY.where(hasRequestedId).orderBy("id").forNoKeyUpdate();
   const { rows: stores } = await transaction.executeQuery(query);
   if (stores.length === storeIds.length) return stores;
 
@@ -68,4 +72,13 @@ export function assertStoreRule(
     code,
     `storeId ${store.id} has status ${store.status} and application status ${getLatestApplicationStatus(store)}`,
   );
+}
+
+export async function writeStoreColumns(
+  context: UserTransactionContext,
+  store: LockedStore,
+  columns: StoreColumns,
+): Promise<void> {
+  await context.transaction.updateTable("stores").set(columns).where("id", "=", store.id).execute();
+  publishStoreUpdate(context, store);
 }

@@ -1,19 +1,27 @@
 import {
   areStoreFieldsEqual,
   buildStoreSearchText,
+  getArchiveError,
   getDeletionError,
   getModificationError,
+  storeSnapshotSchema,
   type CreateStoreRequest,
   type StoreDetail,
   type StoreFields,
   type UpdateStoreRequest,
 } from "@awning/contract";
-import type { Session } from "../database/session";
+import type { Session, UserTransactionContext } from "../database/session";
 import type { Database, Tables } from "../database/tables";
 import { findRow, type IdempotentResult } from "../database/transaction";
 import { ApiError } from "../api-error";
 import { publishStoreUpdate } from "./events";
-import { assertStoreRule, lockOwnStore } from "./locking";
+import {
+  assertStoreRule,
+  lockOwnStore,
+  writeStoreColumns,
+  type LockedStore,
+  type StoreColumns,
+} from "./locking";
 import { validateLookupValues } from "./lookup-values";
 import { deleteUnreferencedPhotos } from "./photo-operations";
 import { STORE_DETAIL_QUERY } from "./selections";
@@ -74,35 +82,90 @@ export function createStore(
   });
 }
 
-export function updateStore(session: Session, request: UpdateStoreRequest): Promise<StoreDetail> {
+/** Runs `operation` with the owner's store locked, and returns the store as it is afterwards. */
+function modifyStore(
+  session: Session,
+  storeId: string,
+  operation: (context: UserTransactionContext, store: LockedStore) => Promise<void>,
+): Promise<StoreDetail> {
   return session.runTransaction(async (context) => {
-    const { transaction } = context;
-    await validateLookupValues(transaction, request);
-    const store = await lockOwnStore(context, request.id);
-    const hasChanges = !areStoreFieldsEqual(store, request);
-    const isStale = request.revision !== store.revision;
-    // A stale request without changes is the replay of an update whose response was lost.
-    if (hasChanges || !isStale) assertStoreRule(store, getModificationError);
-    if (hasChanges) {
-      if (isStale) {
-        const message = `revision ${request.revision} is not the current revision ${store.revision}`;
-        throw new ApiError("REVISION_CONFLICT", message);
-      }
-      await transaction
-        .updateTable("stores")
-        .set({ ...buildFieldColumns(request), revision: store.revision + 1 })
-        .where("id", "=", store.id)
-        .execute();
-      publishStoreUpdate(context, store);
-    }
-    return (await findStoreDetail(transaction, store.id)) as StoreDetail;
+    await operation(context, await lockOwnStore(context, storeId));
+    return (await findStoreDetail(context.transaction, storeId)) as StoreDetail;
   });
 }
 
-export function deleteStore(session: Session, storeId: string): Promise<void> {
+function assertCurrentRevision(store: LockedStore, revision: number): void {
+  if (revision === store.revision) return;
+  const message = `revision ${revision} is not the current revision ${store.revision}`;
+  throw new ApiError("REVISION_CONFLICT", message);
+}
+
+function buildRevisionColumns(store: LockedStore, fields: StoreFields): StoreColumns {
+  return { ...buildFieldColumns(fields), revision: store.revision + 1 };
+}
+
+export function updateStore(session: Session, request: UpdateStoreRequest): Promise<StoreDetail> {
+  return modifyStore(session, request.id, async (context, store) => {
+    await validateLookupValues(context.transaction, request);
+    const hasChanges = !areStoreFieldsEqual(store, request);
+    // A stale request without changes is the replay of an update whose response was lost.
+    if (hasChanges || request.revision === store.revision)
+      assertStoreRule(store, getModificationError);
+    if (!hasChanges) return;
+    assertCurrentRevision(store, request.revision);
+    await writeStoreColumns(context, store, buildRevisionColumns(store, request));
+  });
+}
+
+/** Replaces the fields and photos with those of the approved snapshot. */
+export function restoreStore(
+  session: Session,
+  storeId: string,
+  revision: number,
+): Promise<StoreDetail> {
+  return modifyStore(session, storeId, async (context, store) => {
+    if (!store.approvedSnapshot) {
+      throw new ApiError("STORE_NOT_APPROVED", `storeId ${storeId} has no approved snapshot`);
+    }
+    if (!store.hasUnapprovedChanges) return;
+    assertStoreRule(store, getModificationError);
+    assertCurrentRevision(store, revision);
+    const { photoPaths, ...fields } = storeSnapshotSchema.parse(store.approvedSnapshot);
+    await writeStoreColumns(context, store, {
+      ...buildRevisionColumns(store, fields),
+      photo_paths: photoPaths,
+    });
+    await deleteUnreferencedPhotos(
+      context,
+      store.photoPaths.filter((path) => !photoPaths.includes(path)),
+    );
+  });
+}
+
+export function setStoreArchived(
+  session: Session,
+  storeId: string,
+  isArchived: boolean,
+): Promise<StoreDetail> {
+  return modifyStore(session, storeId, async (context, store) => {
+    assertStoreRule(store, getArchiveError);
+    if (store.isArchived === isArchived) return;
+    await writeStoreColumns(context, store, { is_archived: isArchived });
+  });
+}
+
+export function deleteStore(
+  session: Session,
+  storeId: string,
+  syncVersion?: number,
+): Promise<void> {
   return session.runTransaction(async (context) => {
     const store = await lockOwnStore(context, storeId);
     assertStoreRule(store, getDeletionError);
+    if (syncVersion !== undefined && syncVersion !== store.syncVersion) {
+      const message = `syncVersion ${syncVersion} is not the current version ${store.syncVersion}`;
+      throw new ApiError("REVISION_CONFLICT", message);
+    }
     await deleteUnreferencedPhotos(context, store.photoPaths);
     await context.transaction.deleteFrom("stores").where("id", "=", storeId).execute();
     publishStoreUpdate(context, store);

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import {
   buildPhotoPath,
   getModificationError,
@@ -15,11 +16,10 @@ import type { IdempotentResult } from "../database/transaction";
 import type { FileStorage } from "../file-storage/file-storage";
 import { convertImage } from "../file-storage/images";
 import { ApiError } from "../api-error";
-import { publishStoreUpdate } from "./events";
-import { assertStoreRule, lockOwnStore, type LockedStore } from "./locking";
+import { assertStoreRule, lockOwnStore, writeStoreColumns } from "./locking";
 
 type PhotoRow = Tables["photos"];
-type PhotoFileColumns = Pick<PhotoRow, "file_id" | "thumbnail_file_id">;
+type PhotoFileColumns = Pick<PhotoRow, "file_id" | "thumbnail_file_id" | "content_hash">;
 
 /** Bounds memory, and leaves one of libuv's four threads for file reads and password hashing. */
 const limitConversions = pLimit(3);
@@ -34,28 +34,23 @@ export async function writePhotoFiles(
     fileStorage.writeFile(image),
     fileStorage.writeFile(thumbnail),
   ]);
-  return { file_id: fileId, thumbnail_file_id: thumbnailFileId };
+  return {
+    file_id: fileId,
+    thumbnail_file_id: thumbnailFileId,
+    content_hash: createHash("sha256").update(image).digest(),
+  };
 }
 
-function getFileIds(photo: PhotoFileColumns): string[] {
+function getFileIds(photo: Pick<PhotoRow, "file_id" | "thumbnail_file_id">): string[] {
   return [photo.file_id, photo.thumbnail_file_id];
 }
 
-async function setPhotoPaths(
-  context: UserTransactionContext,
-  store: LockedStore,
-  photoPaths: string[],
-): Promise<void> {
-  await context.transaction
-    .updateTable("stores")
-    .set({ photo_paths: photoPaths })
-    .where("id", "=", store.id)
-    .execute();
-  publishStoreUpdate(context, store);
-}
-
 /** Returns false if the store already has a photo with this id. */
-async function insertPhoto(context: UserTransactionContext, photo: PhotoRow): Promise<boolean> {
+async function insertPhoto(
+  context: UserTransactionContext,
+  photo: PhotoRow,
+  replacedPhotoId: string | undefined,
+): Promise<boolean> {
   const { transaction } = context;
   const store = await lockOwnStore(context, photo.store_id);
   const existingPhoto = await transaction
@@ -66,10 +61,14 @@ async function insertPhoto(context: UserTransactionContext, photo: PhotoRow): Pr
   if (existingPhoto?.store_id === store.id) return false;
 
   assertStoreRule(store, getModificationError);
-  if (store.photoCount >= MAX_PHOTO_COUNT) {
+  const replacedPath = store.photoPaths.find((path) => getPhotoId(path) === replacedPhotoId);
+  const photoPaths = replacedPath
+    ? store.photoPaths.map((path) => (path === replacedPath ? photo.path : path))
+    : [...store.photoPaths, photo.path];
+  if (photoPaths.length > MAX_PHOTO_COUNT) {
     throw new ApiError(
       "PHOTO_LIMIT_EXCEEDED",
-      `photoCount ${store.photoCount + 1} exceeds MAX_PHOTO_COUNT ${MAX_PHOTO_COUNT} for storeId ${store.id}`,
+      `photoCount ${photoPaths.length} exceeds MAX_PHOTO_COUNT ${MAX_PHOTO_COUNT} for storeId ${store.id}`,
     );
   }
   const { numInsertedOrUpdatedRows } = await transaction
@@ -80,7 +79,8 @@ async function insertPhoto(context: UserTransactionContext, photo: PhotoRow): Pr
   if (!numInsertedOrUpdatedRows) {
     throw new ApiError("ID_CONFLICT", `id ${photo.id} belongs to another store's photo`);
   }
-  await setPhotoPaths(context, store, [...store.photoPaths, photo.path]);
+  await writeStoreColumns(context, store, { photo_paths: photoPaths });
+  if (replacedPath) await deleteUnreferencedPhotos(context, [replacedPath]);
   return true;
 }
 
@@ -89,13 +89,14 @@ export async function addPhoto(
   storeId: string,
   photoId: string,
   uploadedFilePath: string,
+  replacedPhotoId?: string,
 ): Promise<IdempotentResult<Photo>> {
   const { fileStorage } = session.services;
   const path = buildPhotoPath(storeId, photoId);
   const files = await limitConversions(() => writePhotoFiles(fileStorage, uploadedFilePath));
   const isCreated = await session
     .runTransaction((context) =>
-      insertPhoto(context, { id: photoId, store_id: storeId, path, ...files }),
+      insertPhoto(context, { id: photoId, store_id: storeId, path, ...files }, replacedPhotoId),
     )
     .catch(async (error: unknown) => {
       // After a connection failure the commit may have succeeded, so the files must stay.
@@ -127,7 +128,7 @@ export function removePhoto(session: Session, storeId: string, photoId: string):
     if (!store.photoPaths.includes(removedPath)) return;
     assertStoreRule(store, getModificationError);
     const remainingPaths = store.photoPaths.filter((path) => path !== removedPath);
-    await setPhotoPaths(context, store, remainingPaths);
+    await writeStoreColumns(context, store, { photo_paths: remainingPaths });
     await deleteUnreferencedPhotos(context, [removedPath]);
   });
 }

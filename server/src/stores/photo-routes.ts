@@ -1,4 +1,5 @@
 import {
+  addPhotoQuerySchema,
   getFieldErrors,
   idParamsSchema,
   idSchema,
@@ -43,6 +44,7 @@ photoRoutes.openapi(
     middleware: [limitBodySize(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)],
     request: {
       params: idParamsSchema,
+      query: addPhotoQuerySchema,
       body: { required: true, content: PHOTO_FORM_CONTENT },
     },
     responses: {
@@ -54,7 +56,13 @@ photoRoutes.openapi(
     const storeId = context.req.valid("param").id;
     const result = await runWithMultipartForm(context.req.raw, "file", (form) => {
       const { id, file: filePath } = parsePhotoForm(form);
-      return addPhoto(context.get("session"), storeId, id, filePath);
+      return addPhoto(
+        context.get("session"),
+        storeId,
+        id,
+        filePath,
+        context.req.valid("query").replaces,
+      );
     });
     return context.json(result.value, result.isCreated ? 201 : 200);
   },

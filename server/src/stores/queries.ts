@@ -33,9 +33,10 @@ const STATUS_COUNT_QUERY = queryBuilder
   .select((builder) => [
     "status",
     "latest_application_status as applicationStatus",
+    "stage",
     builder.fn.countAll<number>().as("storeCount"),
   ])
-  .groupBy(["status", "latest_application_status"]);
+  .groupBy(["status", "latest_application_status", "stage"]);
 
 /** Equals `search_text`, but reads the table only where the index does not hold that text. */
 const SEARCH_TEXT = sql`coalesce(indexed_search_text,
@@ -56,6 +57,7 @@ function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
   if (filter.application?.length) {
     conditions.push(equalsAny("latest_application_status", filter.application));
   }
+  if (filter.stage?.length) conditions.push(equalsAny("stage", filter.stage));
   if (filter.q) conditions.push(buildSearchCondition(filter.q, SEARCH_TEXT));
   return builder.and(conditions);
 }
@@ -66,7 +68,7 @@ export function listStores(
 ): Promise<Page<StoreSummary>> {
   const order = PAGE_ORDERS[listQuery.order];
   let condition = buildFilterCondition(listQuery);
-  if (listQuery.q || listQuery.status || listQuery.application) {
+  if (listQuery.q || listQuery.status || listQuery.application || listQuery.stage) {
     // Most rows may fail the filter, so an index-only scan finds the page's ids first.
     const idQuery = paginateQuery(STORE_ID_QUERY.where(condition), order, listQuery);
     condition = sql`id = any(array${idQuery})`;
@@ -80,10 +82,11 @@ export async function countStores(
 ): Promise<StoreCounts> {
   const rows = await session.readRows(STATUS_COUNT_QUERY.where(buildFilterCondition(filter)));
   const counts = createEmptyStoreCounts();
-  for (const { status, applicationStatus, storeCount } of rows) {
+  for (const { status, applicationStatus, stage, storeCount } of rows) {
     counts.totalCount += storeCount;
     counts.countByStoreStatus[status] += storeCount;
     counts.countByApplicationStatus[applicationStatus] += storeCount;
+    counts.countByStage[stage] += storeCount;
   }
   return counts;
 }

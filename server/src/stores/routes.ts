@@ -3,7 +3,9 @@ import {
   canOwnStores,
   configSchema,
   createStoreRequestSchema,
+  deleteStoreQuerySchema,
   idParamsSchema,
+  restoreStoreRequestSchema,
   storeCountsSchema,
   storeDetailSchema,
   storeFilterQuerySchema,
@@ -14,7 +16,13 @@ import {
 import type { AuthorizationRule } from "../http/middleware";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { getConfig } from "./lookup-values";
-import { createStore, deleteStore, updateStore } from "./operations";
+import {
+  createStore,
+  deleteStore,
+  restoreStore,
+  setStoreArchived,
+  updateStore,
+} from "./operations";
 import { countStores, getStoreDetail, listStores } from "./queries";
 
 const canUseStoreScope: AuthorizationRule = (actor, request) =>
@@ -111,11 +119,46 @@ storeRoutes.openapi(
     method: "delete",
     path: "/stores/{id}",
     summary: "Delete a store that was never submitted",
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: deleteStoreQuerySchema },
     responses: { 204: { description: "Deleted" } },
   }),
   async (context) => {
-    await deleteStore(context.get("session"), context.req.valid("param").id);
+    const { syncVersion } = context.req.valid("query");
+    await deleteStore(context.get("session"), context.req.valid("param").id, syncVersion);
     return context.body(null, 204);
   },
 );
+
+storeRoutes.openapi(
+  defineRoute({
+    method: "post",
+    path: "/stores/{id}/restore",
+    summary: "Restore a store's approved fields and photos",
+    request: { params: idParamsSchema, body: describeJsonBody(restoreStoreRequestSchema) },
+    responses: { 200: describeJsonResponse(storeDetailSchema, "The store") },
+  }),
+  async (context) => {
+    const { id } = context.req.valid("param");
+    const { revision } = context.req.valid("json");
+    return context.json(await restoreStore(context.get("session"), id, revision), 200);
+  },
+);
+
+for (const [method, summary, isArchived] of [
+  ["post", "Archive a store that was never approved", true],
+  ["delete", "Resume an archived store", false],
+] as const) {
+  storeRoutes.openapi(
+    defineRoute({
+      method,
+      path: "/stores/{id}/archive",
+      summary,
+      request: { params: idParamsSchema },
+      responses: { 200: describeJsonResponse(storeDetailSchema, "The store") },
+    }),
+    async (context) => {
+      const { id } = context.req.valid("param");
+      return context.json(await setStoreArchived(context.get("session"), id, isArchived), 200);
+    },
+  );
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { APP_REDIRECT_URI } from "@awning/contract";
+import { APP_REDIRECT_URI, computeSyncDigests } from "@awning/contract";
 import { createApp } from "../../src/app";
 import { createArticle } from "../../src/articles/operations";
 import { generateToken } from "../../src/database/tokens";
@@ -47,6 +47,8 @@ export async function createValidRequest(
     ...DEFAULT_STORE_FIELDS,
     id: randomUUID(),
     revision: 1,
+    text: "Agreed the standard rate.",
+    digests: computeSyncDigests([]),
     file: new Blob([await createImage()]),
     decision: "approved",
     version: 1,
@@ -65,6 +67,9 @@ export async function createValidRequest(
   const { id: storeId } = await salesperson.api.createStore();
   const pathValues = { id: storeId };
   values.storeIds = [storeId];
+  if (/\/(sync|summaries|details|seen)$/.test(path)) values.ids = [storeId];
+  if (path.endsWith("/restore"))
+    await approver.api.decideApplication(await salesperson.api.submitStore(storeId), "approved");
   if (name === "PUT /stores") values.id = storeId;
   if (path.includes("{photoId}")) pathValues.photoId = (await salesperson.api.addPhoto(storeId)).id;
   if (path.startsWith("/applications/"))

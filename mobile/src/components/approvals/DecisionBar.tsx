@@ -36,7 +36,13 @@ export function DecisionBar({ application }: { application: Application }): Reac
 
   function approveApplication(): Promise<void> {
     return mutation
-      .mutateAsync({ decision: "approved", reason: null, version })
+      .mutateAsync({
+        decision: "approved",
+        reason: null,
+        flaggedFields: [],
+        flaggedPhotoPaths: [],
+        version,
+      })
       .catch((error: unknown) => {
         // OutcomeNotice explains these, and a toast would cover it.
         if (hasErrorCode(error, "APPLICATION_ALREADY_DECIDED", "APPLICATION_WITHDRAWN")) return;

@@ -1,7 +1,7 @@
-import type { FieldChange, SnapshotDiff } from "@awning/contract";
+import { STORE_FIELD_LABELS, type FieldChange, type SnapshotDiff } from "@awning/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatFieldValue, STORE_FIELD_LABELS } from "../../lib/stores/field-labels";
+import { formatFieldValue } from "../../lib/stores/field-labels";
 import { SPACING } from "../../theme/dimensions";
 import { AppText } from "../ui/AppText";
 

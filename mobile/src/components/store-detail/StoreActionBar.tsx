@@ -1,9 +1,4 @@
-import {
-  getAllowedActions,
-  getChangesSinceApproval,
-  getLatestApplicationStatus,
-  type StoreAction,
-} from "@awning/contract";
+import { getAllowedActions, getLatestApplicationStatus, type StoreAction } from "@awning/contract";
 import { type ReactElement, useState } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useStoreActions } from "../../hooks/store-detail/useStoreActions";
@@ -38,7 +33,7 @@ export function StoreActionBar({
   const isOnline = useIsOnline();
   const { submitStore, withdrawStore } = useStoreActions(store.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const actions = getAllowedActions(store, getChangesSinceApproval(store) !== null);
+  const actions = getAllowedActions(store);
   if (actions.length === 0) return null;
 
   const application = store.latestApplication;

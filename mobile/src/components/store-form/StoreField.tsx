@@ -1,15 +1,16 @@
 import {
   normalizePhone,
   PHONE_DIGIT_COUNT,
+  storeFieldsInputSchema,
+  STORE_FIELD_LABELS,
   type StoreFieldName,
   type StoreFields,
-  storeFieldsInputSchema,
 } from "@awning/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfig } from "../../hooks/useConfig";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
-import { formatFieldValue, STORE_FIELD_LABELS } from "../../lib/stores/field-labels";
+import { formatFieldValue } from "../../lib/stores/field-labels";
 import { FormSelectField } from "../ui/FormSelectField";
 import { FormTextField } from "../ui/FormTextField";
 

@@ -55,7 +55,7 @@ export function StoreFormView({
   const { setScrollView, setContentView, setFieldView, scrollToField } =
     useFieldScroll<StoreFieldName>();
   const [isResubmitting] = useState(
-    () => store !== null && getAllowedActions(store, false).includes("editAndResubmit"),
+    () => store !== null && getAllowedActions(store).includes("editAndResubmit"),
   );
   const editTitle = isResubmitting ? "Edit and resubmit" : "Edit store";
   const previousFields =

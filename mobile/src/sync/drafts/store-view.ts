@@ -39,6 +39,14 @@ export interface LocalState {
   marks: StoreMarks;
 }
 
+const EMPTY_HISTORY = {
+  applications: [],
+  timeline: [],
+  approvedSnapshot: null,
+  edits: [],
+  notes: [],
+};
+
 export function isAwaitingDeletion(draft: QueuedDraft | undefined): boolean {
   return draft !== undefined && draft.isDeleted && !draft.failure;
 }
@@ -88,9 +96,13 @@ function createLocalStore(draft: QueuedDraft, { owner }: LocalState): StoreDetai
     createdAt: draft.savedAt,
     updatedAt: draft.savedAt,
     latestApplication: null,
+    syncVersion: 0,
+    hasApprovedSnapshot: false,
+    hasUnapprovedChanges: false,
+    isArchived: false,
+    unseenUpdate: null,
     photoPaths: [],
-    applications: [],
-    timeline: [],
+    ...EMPTY_HISTORY,
   };
 }
 
@@ -154,9 +166,7 @@ function combineServerData(
   detail: StoreDetail | null | undefined,
 ): StoreDetail | undefined {
   if (detail) return summary && isNewerStore(summary, detail) ? { ...detail, ...summary } : detail;
-  return (
-    summary && { ...summary, photoPaths: getCoverPaths(summary), applications: [], timeline: [] }
-  );
+  return summary && { ...summary, photoPaths: getCoverPaths(summary), ...EMPTY_HISTORY };
 }
 
 export function createStoreView(

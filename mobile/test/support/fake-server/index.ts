@@ -4,6 +4,7 @@ import { createHttpServer, HttpError } from "./http";
 import { createRecords } from "./records";
 import { createSocketEmitter } from "./socket-emitter";
 import { addStoreRoutes } from "./store-routes";
+import { addSyncRoutes } from "./sync-routes";
 
 export { HttpError } from "./http";
 export { createStoreFields } from "./records";
@@ -55,5 +56,6 @@ export function createFakeServer() {
   });
   addAccountRoutes(server);
   addStoreRoutes(server);
+  addSyncRoutes(server);
   return server;
 }

@@ -1,7 +1,10 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import {
   buildPhotoPath,
+  diffSnapshots,
+  getChangesSinceApproval,
   pickStoreFields,
+  SYNC_DIGEST_MODULUS,
   type Application,
   type Profile,
   type StoreDetail,
@@ -23,6 +26,23 @@ export function createStoreFields(overrides: Partial<StoreFields> = {}): StoreFi
     licenceNo: null,
     ...overrides,
   };
+}
+
+function createEdits(store: StoreDetail, changes: Partial<StoreDetail>, at: string) {
+  const { fieldChanges = [] } = diffSnapshots(store, { ...store, ...changes }) ?? {};
+  if (!store.approvedSnapshot || fieldChanges.length === 0) return [];
+  const editChanges = fieldChanges.map((change) => ({
+    field: change.fieldName,
+    oldValue: change.previousValue,
+    newValue: change.currentValue,
+  }));
+  return [{ id: randomUUID(), actorName: store.ownerName, at, changes: editChanges }];
+}
+
+function createUnseenUpdate({ id, kind, actorName, at }, application?: Application) {
+  if (kind === "application" && !application?.decidedAt) return null;
+  const { flaggedFields = [], flaggedPhotoPaths = [] } = application ?? {};
+  return { id, kind, actorName, at, flaggedFields, flaggedPhotoCount: flaggedPhotoPaths.length };
 }
 
 /** In-memory users and stores. Each change emits the events that the real server does. */
@@ -74,6 +94,9 @@ export function createRecords(emitChange) {
       ...values,
       photoCount: photoPaths.length,
       coverPhotoPath: photoPaths[0] ?? null,
+      syncVersion: randomInt(1, SYNC_DIGEST_MODULUS),
+      hasApprovedSnapshot: values.approvedSnapshot !== null,
+      hasUnapprovedChanges: getChangesSinceApproval(values) !== null,
     });
     emitChange(
       "store:updated",
@@ -100,6 +123,11 @@ export function createRecords(emitChange) {
       photoPaths: [],
       applications: [],
       timeline: [],
+      isArchived: false,
+      unseenUpdate: null,
+      approvedSnapshot: null,
+      edits: [],
+      notes: [],
       ...overrides,
     });
   }
@@ -113,6 +141,10 @@ export function createRecords(emitChange) {
       ...store,
       updatedAt: at,
       timeline: [...entries, ...store.timeline],
+      edits: [...createEdits(store, changes, at), ...store.edits],
+      ...(timelineEntry && {
+        unseenUpdate: createUnseenUpdate(entries[0], changes.latestApplication),
+      }),
       ...changes,
     });
   }
@@ -126,7 +158,7 @@ export function createRecords(emitChange) {
     const fromUserName = stores.get(storeId).ownerName;
     return updateStore(
       storeId,
-      { ownerId: owner.id, ownerName: owner.name },
+      { ownerId: owner.id, ownerName: owner.name, isArchived: false },
       { kind: "transfer", actorName: "Lena Leader", fromUserName, toUserName: owner.name },
     );
   }
@@ -137,6 +169,17 @@ export function createRecords(emitChange) {
     return path;
   }
 
+  function addNote(storeId: string, author: FakeUser, text: string, id: string = randomUUID()) {
+    const store = stores.get(storeId);
+    const note = { id, authorName: author.name, at: createTimestamp(), text };
+    putStore({ ...store, notes: [note, ...store.notes] });
+    return note;
+  }
+
+  function markUpdateSeen(storeId: string) {
+    putStore({ ...stores.get(storeId), unseenUpdate: null });
+  }
+
   function putApplication(application: Application) {
     const { id: applicationId, storeId, status, version } = application;
     const store = stores.get(storeId);
@@ -145,12 +188,14 @@ export function createRecords(emitChange) {
       {
         status: status === "approved" && store.status === "draft" ? "active" : store.status,
         latestApplication: application,
+        approvedSnapshot: status === "approved" ? application.snapshot : store.approvedSnapshot,
+        isArchived: false,
         applications: [application, ...store.applications.filter(({ id }) => id !== applicationId)],
       },
       {
         kind: "application",
         actorName: application.approverName ?? store.ownerName,
-        note: application.reason,
+        note: status === "pending" ? application.submissionNote : application.reason,
         applicationId,
         version,
         fromStatus: status === "pending" ? null : "pending",
@@ -180,6 +225,9 @@ export function createRecords(emitChange) {
       approverName: null,
       reason: null,
       snapshot: { ...pickStoreFields(store), photoPaths: store.photoPaths },
+      submissionNote: null,
+      flaggedFields: [],
+      flaggedPhotoPaths: [],
       ...overrides,
     });
   }
@@ -210,6 +258,8 @@ export function createRecords(emitChange) {
     deleteStore,
     transferStore,
     addPhoto,
+    addNote,
+    markUpdateSeen,
     submitApplication,
     closeApplication,
   };

@@ -2,16 +2,21 @@ import {
   areStoreFieldsEqual,
   buildPhotoPath,
   canManageTeam,
+  createNoteRequestSchema,
   createStoreRequestSchema,
+  getArchiveError,
   getDeletionError,
   getLatestApplicationStatus,
   getModificationError,
+  getStoreStage,
   LATEST_APPLICATION_STATUSES,
   MAX_PHOTO_COUNT,
   pageQuerySchema,
+  STORE_STAGES,
   STORE_STATUSES,
   storeListQuerySchema,
   storeSummarySchema,
+  submitApplicationRequestSchema,
   updateStoreRequestSchema,
 } from "@awning/contract";
 import { HttpError } from "./http";
@@ -37,7 +42,7 @@ function countByStatus(stores, statuses, getStatus) {
 
 export function addStoreRoutes(server) {
   function listStores({ user, query }) {
-    const { scope, ownerId, status, application, order } = storeListQuerySchema.parse(query);
+    const { scope, ownerId, status, application, stage, order } = storeListQuerySchema.parse(query);
     return [...server.stores.values()]
       .filter((store) =>
         scope === "own" ? store.ownerId === user.id : store.teamId === user.teamId,
@@ -47,6 +52,7 @@ export function addStoreRoutes(server) {
       .filter(
         (store) => !application?.length || application.includes(getLatestApplicationStatus(store)),
       )
+      .filter((store) => !stage?.length || stage.includes(getStoreStage(store)))
       .sort((left, right) =>
         (order === "id" ? left.id < right.id : left.updatedAt > right.updatedAt) ? -1 : 1,
       );
@@ -67,6 +73,8 @@ export function addStoreRoutes(server) {
     return store;
   }
 
+  const getOwnStore = (user, storeId) => getWritableStore(user, storeId, () => null);
+
   function getApplication(applicationId) {
     const application = [...server.stores.values()]
       .flatMap((store) => store.applications)
@@ -85,6 +93,7 @@ export function addStoreRoutes(server) {
     return {
       totalCount: stores.length,
       countByStoreStatus: countByStatus(stores, STORE_STATUSES, (store) => store.status),
+      countByStage: countByStatus(stores, STORE_STAGES, getStoreStage),
       countByApplicationStatus: countByStatus(
         stores,
         LATEST_APPLICATION_STATUSES,
@@ -100,37 +109,67 @@ export function addStoreRoutes(server) {
   });
   server.addRoute("PUT /stores", ({ user, body }) => {
     const { id, revision, ...fields } = updateStoreRequestSchema.parse(body);
-    const store = getWritableStore(user, id);
-    if (areStoreFieldsEqual(store, fields)) return store;
+    const store = getOwnStore(user, id);
+    const hasChanges = !areStoreFieldsEqual(store, fields);
+    if (hasChanges || store.revision === revision) getWritableStore(user, id);
+    if (!hasChanges) return store;
     if (store.revision !== revision) throw new HttpError("REVISION_CONFLICT");
     return server.updateStore(id, { ...fields, revision: revision + 1 });
   });
-  server.addRoute("DELETE /stores/:id", ({ user, params }) => {
-    server.deleteStore(getWritableStore(user, params.id, getDeletionError).id);
+  server.addRoute("DELETE /stores/:id", ({ user, params, query }) => {
+    const { id, syncVersion } = getWritableStore(user, params.id, getDeletionError);
+    if (Number(query.syncVersion ?? syncVersion) !== syncVersion)
+      throw new HttpError("REVISION_CONFLICT");
+    server.deleteStore(id);
+  });
+  server.addRoute("POST /stores/:id/restore", ({ user, params, body }) => {
+    const store = getOwnStore(user, params.id);
+    if (!store.approvedSnapshot) throw new HttpError("STORE_NOT_APPROVED");
+    if (!store.hasUnapprovedChanges) return store;
+    if (getWritableStore(user, store.id).revision !== body.revision)
+      throw new HttpError("REVISION_CONFLICT");
+    return server.updateStore(store.id, { ...store.approvedSnapshot, revision: body.revision + 1 });
+  });
+  for (const method of ["POST", "DELETE"]) {
+    server.addRoute(`${method} /stores/:id/archive`, ({ user, params }) => {
+      const store = getWritableStore(user, params.id, getArchiveError);
+      const isArchived = method === "POST";
+      return store.isArchived === isArchived ? store : server.updateStore(store.id, { isArchived });
+    });
+  }
+  server.addRoute("POST /stores/:id/notes", ({ user, params, body }) => {
+    const { id, text } = createNoteRequestSchema.parse(body);
+    const { notes } = getVisibleStore(user, params.id);
+    return notes.find((note) => note.id === id) ?? server.addNote(params.id, user, text, id);
   });
 
-  server.addRoute("POST /stores/:id/photos", ({ user, params, body }) => {
-    const { photoPaths } = getWritableStore(user, params.id);
+  server.addRoute("POST /stores/:id/photos", ({ user, params, query, body }) => {
     const path = buildPhotoPath(params.id, body.id);
-    if (!photoPaths.includes(path)) {
-      if (photoPaths.length >= MAX_PHOTO_COUNT) throw new HttpError("PHOTO_LIMIT_EXCEEDED");
-      server.addPhoto(params.id, body.id);
+    if (!getOwnStore(user, params.id).photoPaths.includes(path)) {
+      const photoPaths = [...getWritableStore(user, params.id).photoPaths];
+      const replacedIndex = photoPaths.indexOf(buildPhotoPath(params.id, query.replaces));
+      photoPaths[replacedIndex < 0 ? photoPaths.length : replacedIndex] = path;
+      if (photoPaths.length > MAX_PHOTO_COUNT) throw new HttpError("PHOTO_LIMIT_EXCEEDED");
+      server.updateStore(params.id, { photoPaths });
     }
     return { id: body.id, path };
   });
   server.addRoute("DELETE /stores/:id/photos/:photoId", ({ user, params }) => {
+    const removedPath = buildPhotoPath(params.id, params.photoId);
+    if (!getOwnStore(user, params.id).photoPaths.includes(removedPath)) return;
     const { photoPaths } = getWritableStore(user, params.id);
     server.updateStore(params.id, {
-      photoPaths: photoPaths.filter((path) => !path.endsWith(params.photoId)),
+      photoPaths: photoPaths.filter((path) => path !== removedPath),
     });
   });
 
-  server.addRoute(
-    "POST /stores/:id/applications",
-    ({ user, params, body }) =>
-      getVisibleStore(user, params.id).applications.find(({ id }) => id === body.id) ??
-      server.submitApplication(getWritableStore(user, params.id).id, body),
-  );
+  server.addRoute("POST /stores/:id/applications", ({ user, params, body }) => {
+    const { id, note } = submitApplicationRequestSchema.parse(body);
+    return (
+      getOwnStore(user, params.id).applications.find((application) => application.id === id) ??
+      server.submitApplication(getWritableStore(user, params.id).id, { id, submissionNote: note })
+    );
+  });
   server.addRoute("GET /applications/:id", ({ params }) => {
     const application = getApplication(params.id);
     const { applications } = server.stores.get(application.storeId);

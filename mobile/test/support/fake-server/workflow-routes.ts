@@ -39,14 +39,14 @@ export function addApprovalRoutes(server) {
   });
   server.addRoute("GET /applications/:id/outcome", ({ params }) => getApplication(params.id));
   server.addRoute("POST /applications/:id/decision", ({ user, params, body }) => {
-    const { decision, reason } = decisionRequestSchema.parse(body);
+    const { decision, version, ...details } = decisionRequestSchema.parse(body);
     const { status, storeId, approverName, decidedAt } = getApplication(params.id);
     if (status === "withdrawn") throw new HttpError("APPLICATION_WITHDRAWN");
     if (status !== "pending") {
       throw new HttpError("APPLICATION_ALREADY_DECIDED", { status, approverName, decidedAt });
     }
     const approver = { approverId: user.id, approverName: user.name };
-    return server.closeApplication(storeId, decision, { ...approver, reason });
+    return server.closeApplication(storeId, decision, { ...approver, ...details });
   });
 }
 

@@ -22,6 +22,7 @@ export interface AccountTables {
     team_id: string;
     roles: Role[];
     active: Generated<boolean>;
+    has_signed_in: Generated<boolean>;
   };
   company_sign_in_attempts: {
     state_hash: string;

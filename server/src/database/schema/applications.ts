@@ -1,4 +1,4 @@
-import type { ApplicationStatus, StoreSnapshot } from "@awning/contract";
+import type { ApplicationStatus, StoreFieldName, StoreSnapshot } from "@awning/contract";
 import type { Generated, JSONColumnType } from "kysely";
 import type { TimelineColumns, Timestamp } from "./columns";
 
@@ -17,6 +17,9 @@ export interface ApplicationTables {
     decided_at: Timestamp | null;
     reason: string | null;
     snapshot: JSONColumnType<StoreSnapshot>;
+    submission_note: string | null;
+    flagged_fields: Generated<StoreFieldName[]>;
+    flagged_photo_paths: Generated<string[]>;
   };
   application_events: TimelineColumns & {
     application_id: string;

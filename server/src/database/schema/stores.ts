@@ -1,5 +1,13 @@
-import type { ApplicationSummary, LatestApplicationStatus, StoreStatus } from "@awning/contract";
-import type { Generated, GeneratedAlways } from "kysely";
+import type {
+  ApplicationSummary,
+  LatestApplicationStatus,
+  StoreEdit,
+  StoreSnapshot,
+  StoreStage,
+  StoreStatus,
+  StoreUpdate,
+} from "@awning/contract";
+import type { ColumnType, Generated, GeneratedAlways } from "kysely";
 import type { TimelineColumns, Timestamp } from "./columns";
 
 export type LookupKind = "category" | "district";
@@ -20,6 +28,7 @@ export interface StoreTables {
     latest_application_status: GeneratedAlways<LatestApplicationStatus>;
     latest_application: GeneratedAlways<ApplicationSummary | null>;
     search_text: string;
+    indexed_search_text: GeneratedAlways<string | null>;
     name: string;
     category: string;
     contact_name: string;
@@ -28,6 +37,13 @@ export interface StoreTables {
     district: string;
     licence_no: string | null;
     photo_paths: Generated<string[]>;
+    sync_version: GeneratedAlways<string>;
+    imported_at: Timestamp | null;
+    approved_snapshot: ColumnType<StoreSnapshot | null, string | null | undefined, never>;
+    has_unapproved_changes: GeneratedAlways<boolean>;
+    is_archived: Generated<boolean>;
+    unseen_update: ColumnType<StoreUpdate | null, never, null>;
+    stage: GeneratedAlways<StoreStage>;
   };
   photos: {
     id: string;
@@ -35,7 +51,14 @@ export interface StoreTables {
     file_id: string;
     thumbnail_file_id: string;
     path: string;
+    content_hash: Buffer | null;
   };
+  store_edits: TimelineColumns & {
+    actor_id: string;
+    actor_name: string;
+    changes: GeneratedAlways<StoreEdit["changes"]>;
+  };
+  store_notes: TimelineColumns & { author_id: string; author_name: string; text: string };
   store_status_events: TimelineColumns & {
     administrator_id: string;
     actor_name: string;

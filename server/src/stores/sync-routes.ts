@@ -1,0 +1,57 @@
+import {
+  storeDetailBatchRequestSchema,
+  storeDetailListSchema,
+  storeSummaryBatchRequestSchema,
+  storeSummaryListSchema,
+  storeSyncRequestSchema,
+  storeSyncResponseSchema,
+} from "@awning/contract";
+import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
+import { listChangedBuckets, listOwnDetails, listOwnSummaries } from "./sync-queries";
+
+export const storeSyncRoutes = createRouter();
+
+storeSyncRoutes.openapi(
+  defineRoute({
+    method: "post",
+    path: "/stores/sync",
+    summary: "Compare a replica's digests with the user's stores",
+    request: { body: describeJsonBody(storeSyncRequestSchema) },
+    responses: { 200: describeJsonResponse(storeSyncResponseSchema, "The differences") },
+  }),
+  async (context) => {
+    const { digests } = context.req.valid("json");
+    return context.json(
+      { buckets: await listChangedBuckets(context.get("session"), digests) },
+      200,
+    );
+  },
+);
+
+storeSyncRoutes.openapi(
+  defineRoute({
+    method: "post",
+    path: "/stores/summaries",
+    summary: "Get the summaries of the user's stores by id",
+    request: { body: describeJsonBody(storeSummaryBatchRequestSchema) },
+    responses: { 200: describeJsonResponse(storeSummaryListSchema, "Those that the user owns") },
+  }),
+  async (context) => {
+    const { ids } = context.req.valid("json");
+    return context.json({ items: await listOwnSummaries(context.get("session"), ids) }, 200);
+  },
+);
+
+storeSyncRoutes.openapi(
+  defineRoute({
+    method: "post",
+    path: "/stores/details",
+    summary: "Get the details of the user's stores by id",
+    request: { body: describeJsonBody(storeDetailBatchRequestSchema) },
+    responses: { 200: describeJsonResponse(storeDetailListSchema, "Those that the user owns") },
+  }),
+  async (context) => {
+    const { ids } = context.req.valid("json");
+    return context.json({ items: await listOwnDetails(context.get("session"), ids) }, 200);
+  },
+);
