@@ -50,6 +50,9 @@ function getStoreSummary({
   photoPaths,
   applications,
   timeline,
+  approvedSnapshot,
+  edits,
+  notes,
   ...summary
 }: StoreDetail): StoreSummary {
   return summary;
