@@ -3,6 +3,7 @@ export * from "./articles";
 export * from "./auth";
 export * from "./common";
 export * from "./config";
+export * from "./error-reports";
 export * from "./errors";
 export * from "./metrics";
 export * from "./notifications";

@@ -8,6 +8,7 @@ import { createCompanySignInRoutes } from "./auth/company/routes";
 import { createAuthRoutes } from "./auth/routes";
 import { createNotFoundError } from "./api-error";
 import { handleError } from "./http/error-handler";
+import { createErrorReportRoutes } from "./http/error-report-routes";
 import { healthRoutes } from "./http/health-routes";
 import { logRequest } from "./http/middleware";
 import { createRouter, SECURITY_SCHEME_NAME, type Router } from "./http/routing";
@@ -22,6 +23,7 @@ import { transferRoutes } from "./transfers/routes";
 import { userRoutes } from "./users/routes";
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const EXPOSED_HEADER_NAMES = ["Date", "ETag", "Retry-After"];
 
 export function createApp(services: Services, allowedOrigins: string[]): Router {
   const app = createRouter();
@@ -34,7 +36,13 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   });
   app.use(logRequest);
   if (allowedOrigins.length > 0) {
-    app.use(cors({ origin: allowedOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
+    app.use(
+      cors({
+        origin: allowedOrigins,
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+        exposeHeaders: EXPOSED_HEADER_NAMES,
+      }),
+    );
   }
   app.onError(handleError);
   app.notFound((context) =>
@@ -42,6 +50,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
   );
 
   app.route("/", healthRoutes);
+  app.route("/", createErrorReportRoutes());
   app.route("/", createAuthRoutes());
   app.route("/", createCompanySignInRoutes(services));
   app.route("/", userRoutes);

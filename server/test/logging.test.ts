@@ -1,20 +1,17 @@
 import { once } from "node:events";
 import { request as createRequest } from "node:http";
-import { beforeEach, expect, it } from "vitest";
-import { createLogger } from "../src/logger";
+import { expect, it } from "vitest";
 import { createServer } from "../src/server";
 import { createApiClient } from "./support/api-client";
 import { waitForAssertion } from "./support/assertions";
+import { setUpLogRecorder } from "./support/log-recorder";
 import { queryRows } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
 
-const logEntries = [];
-const logger = createLogger("info", { write: (line) => void logEntries.push(JSON.parse(line)) });
+const { logger, logEntries } = setUpLogRecorder();
 const { server, salesperson } = setUpTestServer({
   createInstance: (settings) => createServer(settings, { logger }),
 });
-
-beforeEach(() => void logEntries.splice(0));
 
 it("logs requests and failures without passwords, hashes, tokens or query strings", async () => {
   const { token } = (await server.api.post("/auth/login", salesperson)).body;

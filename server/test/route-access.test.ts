@@ -13,13 +13,14 @@ const PRIVATE_RECORD_PATTERN = /\/(stores|applications)\/{id}|PUT \/stores|\/tra
 const context = setUpTestServer({ createInstance: (settings) => createDevServer(settings, []) });
 const { server, teammate, salesperson } = context;
 
-it("serves every operation in /openapi.json, and only health and sign-in are public", async () => {
+it("serves every operation in /openapi.json, and only health, error reports and sign-in are public", async () => {
   const { paths } = (await server.api.get("/openapi.json")).body;
   expectSameMembers(Object.keys(paths), [...new Set(OPERATIONS.map(({ path }) => path))]);
   expectSameMembers(
     OPERATIONS.filter(({ isSecured }) => !isSecured).map(({ path }) => path),
     [
       "/health",
+      "/error-reports",
       "/auth/methods",
       "/auth/login",
       "/auth/company",

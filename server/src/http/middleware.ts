@@ -1,3 +1,4 @@
+import { APP_PLATFORM_HEADER, APP_VERSION_HEADER, MAX_APP_HEADER_LENGTH } from "@awning/contract";
 import type { Context, HonoRequest, MiddlewareHandler, Next } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import { Session, type Actor } from "../database/session";
@@ -17,7 +18,14 @@ export async function logRequest(context: Context<HttpEnvironment>, next: Next):
   const { logger } = context.get("services");
   const { method, path } = context.req;
   const { status } = context.res;
-  const entry = { method, path, status, durationMs: Math.round(performance.now() - startTime) };
+  const entry = {
+    method,
+    path,
+    status,
+    durationMs: Math.round(performance.now() - startTime),
+    appVersion: context.req.header(APP_VERSION_HEADER)?.slice(0, MAX_APP_HEADER_LENGTH),
+    platform: context.req.header(APP_PLATFORM_HEADER)?.slice(0, MAX_APP_HEADER_LENGTH),
+  };
   if (status >= 500) logger.error({ ...entry, err: context.error }, "Request failed");
   else logger.info(entry, "Request completed");
 }
