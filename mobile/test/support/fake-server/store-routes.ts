@@ -145,7 +145,9 @@ export function addStoreRoutes(server) {
 
   server.addRoute("POST /stores/:id/photos", ({ user, params, query, body }) => {
     const path = buildPhotoPath(params.id, body.id);
-    if (!getOwnStore(user, params.id).photoPaths.includes(path)) {
+    const store = getOwnStore(user, params.id);
+    const storeVersions = [store, ...store.applications.map(({ snapshot }) => snapshot)];
+    if (!storeVersions.some(({ photoPaths }) => photoPaths.includes(path))) {
       const photoPaths = [...getWritableStore(user, params.id).photoPaths];
       const replacedIndex = photoPaths.indexOf(buildPhotoPath(params.id, query.replaces));
       photoPaths[replacedIndex < 0 ? photoPaths.length : replacedIndex] = path;
@@ -178,9 +180,10 @@ export function addStoreRoutes(server) {
       priorApplications: applications.filter(({ version }) => version < application.version),
     };
   });
-  server.addRoute("POST /applications/:id/withdraw", ({ params }) => {
+  server.addRoute("POST /applications/:id/withdraw", ({ user, params }) => {
     const application = getApplication(params.id);
     const { status, storeId, approverName, decidedAt } = application;
+    getOwnStore(user, storeId);
     if (decidedAt)
       throw new HttpError("APPLICATION_ALREADY_DECIDED", { status, approverName, decidedAt });
     return status === "withdrawn" ? application : server.closeApplication(storeId, "withdrawn");
