@@ -3,13 +3,15 @@ import { createNormalizedSchema, INVISIBLE_CHARACTER_PATTERN } from "./text";
 export const PHONE_DIGIT_COUNT = 11;
 
 const PHONE_SEPARATOR_PATTERN = /[\s\-\u2010-\u2015\u2212\u30fc.\u3002\u00b7()[\]\u3010\u3011]/g;
+const COUNTRY_CODE_PATTERN = new RegExp(`^(\\+|00)?86(?=\\d{${PHONE_DIGIT_COUNT}}$)`);
 
-/** Converts full-width digits and removes spaces, dashes, dots, brackets and format characters. */
+/** Converts full-width digits, and removes separators, format characters and the country code 86. */
 export function normalizePhone(text: string): string {
   return text
     .normalize("NFKC")
     .replace(INVISIBLE_CHARACTER_PATTERN, "")
-    .replace(PHONE_SEPARATOR_PATTERN, "");
+    .replace(PHONE_SEPARATOR_PATTERN, "")
+    .replace(COUNTRY_CODE_PATTERN, "");
 }
 
 function getPhoneError(phone: string): string | null {
@@ -22,5 +24,5 @@ function getPhoneError(phone: string): string | null {
 }
 
 export const phoneSchema = createNormalizedSchema(normalizePhone, getPhoneError).meta({
-  description: `${PHONE_DIGIT_COUNT} digits. Spaces, dashes, dots and brackets are ignored.`,
+  description: `${PHONE_DIGIT_COUNT} digits. Spaces, dashes, dots, brackets and +86 are ignored.`,
 });

@@ -30,24 +30,44 @@ it.each([
   ["ガスト", "ｶﾞｽﾄ"],
   ["김밥", "김바"],
   ["100% Juice", "%"],
+  ["Maxim's", "maxims"],
+  ["Maxims", "maxim’s"],
+  ["セブン-イレブン", "セブンイレブン"],
+  ["عبد الله", "عبدالله"],
+  ["H & M", "h&m"],
   ["North Tea", ""],
 ])("finds %j by %j", (name, query) => {
   expect(matchesName(name, query)).toBe(true);
 });
 
-it.each(["zhou", "0142", "138-0000-0142", "canal", "riverside", "lic-77", "tea canal"])(
-  "finds a store by its other fields with %j",
-  (query) => {
-    expect(matchesName("North Tea", query)).toBe(true);
-  },
-);
+it.each([
+  "zhou",
+  "0142",
+  "138-0000-0142",
+  "+86 138 0000 0142",
+  "138-00",
+  "138 00",
+  "canal",
+  "riverside",
+  "lic-77",
+  "tea canal",
+])("finds a store by its other fields with %j", (query) => {
+  expect(matchesName("North Tea", query)).toBe(true);
+});
 
-it.each(["%", "_", ".*", "n_rth", "north coffee", "teazhou", "restaurant"])(
-  "does not find North Tea by %j",
-  (query) => {
-    expect(matchesName("North Tea", query)).toBe(false);
-  },
-);
+it.each([
+  "%",
+  "_",
+  ".*",
+  "n_rth",
+  "north coffee",
+  "teazhou",
+  "0142-18",
+  "138 0000 0018",
+  "restaurant",
+])("does not find North Tea by %j", (query) => {
+  expect(matchesName("North Tea", query)).toBe(false);
+});
 
 it("finds a name by any part of it", () => {
   assertProperty(

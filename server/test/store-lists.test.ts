@@ -107,7 +107,16 @@ it("finds the same stores as matchesSearchQuery, by their edited names", async (
     const { id } = await salesperson.api.createStore();
     stores.push(await salesperson.api.updateStore(id, { name }));
   }
-  const unit = fc.constantFrom(...names.join(""), ..."%_\\  ", "CAFE", "便利", "138-0000-0142");
+  const unit = fc.constantFrom(
+    ...names.join(""),
+    ..."%_\\  ",
+    "CAFE",
+    "便利",
+    "138-0000-0142",
+    "+86 ",
+    "-",
+    "lus",
+  );
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, maxLength: 3 }), async (query) => {
       const expectedStores = stores.filter((store) =>
@@ -116,7 +125,7 @@ it("finds the same stores as matchesSearchQuery, by their edited names", async (
       const storeIds = await listIds(salesperson, `/stores?q=${encodeURIComponent(query)}`);
       expectSameMembers(storeIds, getIds(expectedStores));
     }),
-    { seed: 1, numRuns: 100, examples: [["%"], ["_"], ["\\"], ["sunrise"], ["138-0000-0142"]] },
+    { seed: 1, numRuns: 300, examples: [["%"], ["_"], ["\\"], ["sunrise"], ["138-0000-0142"]] },
   );
 });
 

@@ -3,6 +3,7 @@ import { getDisplayStatus, storeDetailSchema } from "@awning/contract";
 import { expect, it, onTestFinished } from "vitest";
 import { hashToken } from "../src/database/tokens";
 import { createApiClient, DEFAULT_STORE_FIELDS } from "./support/api-client";
+import { listIds } from "./support/records";
 import { startUpgradedServer } from "./support/released-database";
 
 const [TEAM_ID, OWNER_ID, APPROVER_ID] = [randomUUID(), randomUUID(), randomUUID()];
@@ -73,11 +74,13 @@ async function insertStore(client, { id, name, photoPaths, applications }) {
   }
 }
 
-it("derives the approved snapshots of a database of release 1.0.0", async () => {
+it("derives the approved snapshots and search text of a database of release 1.0.0", async () => {
   let releasedRows;
   const server = await startUpgradedServer(async (client) => {
     await insertAccounts(client);
     for (const store of STORES) await insertStore(client, store);
+    await client.query(`insert into articles (category, title, search_text, kind, markdown, html)
+      values ('Policy', 'Merchant''s fees', 'merchant''s fees', 'richtext', '', '')`);
     releasedRows = (await client.query("select id, updated_at from stores")).rows;
   });
   onTestFinished(server.close);
@@ -90,4 +93,6 @@ it("derives the approved snapshots of a database of release 1.0.0", async () => 
     expect(store.approvedSnapshot?.name).toBe(approvedName);
     expect(getDisplayStatus(store)).toBe(displayStatus);
   }
+  expect(await listIds({ api }, "/stores?q=canal-street")).toHaveLength(STORES.length);
+  expect(await listIds({ api }, "/articles?q=merchants")).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { normalizeSearchText, normalizeText } from "@awning/contract";
+import { buildSearchText, normalizeText } from "@awning/contract";
 import type { Insertable } from "kysely";
 import MarkdownIt from "markdown-it";
 import type { Tables } from "../database/tables";
@@ -21,7 +21,7 @@ const markdownRenderer = new MarkdownIt({ html: false, linkify: true });
 /** Writes the input's PDF, if it has one. */
 async function prepareColumns(services: Services, input: ArticleInput): Promise<ArticleColumns> {
   const { category, title, kind } = input;
-  const columns = { category, title, kind, search_text: normalizeSearchText(title) };
+  const columns = { category, title, kind, search_text: buildSearchText([title]) };
   if (input.kind === "pdf") {
     const fileId = input.file && (await writePdfFile(services.fileStorage, input.file));
     return { ...columns, markdown: null, html: null, file_id: fileId };

@@ -43,14 +43,10 @@ function buildSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
-/** The SQL form of `matchesSearchQuery`. `searchText` is normalised search text. */
+/** The SQL form of `matchesSearchQuery`. `searchText` is a result of `buildSearchText`. */
 export function buildSearchCondition(
   query: string,
   searchText = sql.ref("search_text"),
 ): RawBuilder<boolean> {
-  const { words, phoneDigits } = parseSearchQuery(query);
-  const wordCondition = sql<boolean>`${searchText} like all(${words.map(buildSubstringPattern)})`;
-  return phoneDigits === null
-    ? wordCondition
-    : sql`(${wordCondition} or ${searchText} like ${buildSubstringPattern(phoneDigits)})`;
+  return sql`${searchText} like all(${parseSearchQuery(query).words.map(buildSubstringPattern)})`;
 }

@@ -4,6 +4,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 import { StartupError } from "../startup-error";
 import { runWithConnection } from "./connect";
+import { migrateSearchText } from "./search-text";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 export const INSUFFICIENT_PRIVILEGE_SQLSTATE = "42501";
@@ -27,6 +28,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
         logger: { info: logDebug, warn: logDebug, error: logDebug },
       });
       for (const { name } of migrations) logger.info({ migration: name }, "Migration applied");
+      await migrateSearchText(client, logger);
     } catch (error) {
       if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE) {
         throw new StartupError(

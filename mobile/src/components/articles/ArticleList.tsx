@@ -11,8 +11,8 @@ import { CategorySection } from "./CategorySection";
 
 const LATEST_ARTICLE_COUNT = 3;
 
-function getTitle(article: Article): string {
-  return article.title;
+function getSearchValues(article: Article): string[] {
+  return [article.title];
 }
 
 /** Lists the articles of `category`. Without one it lists the categories and searches them all. */
@@ -36,7 +36,7 @@ export function ArticleList({ category }: { category?: string }): ReactElement {
       query={query}
       searchLabel={isOverview ? "Search articles" : "Search this category"}
       searchPlaceholder="Search by title"
-      getSearchText={getTitle}
+      getSearchValues={getSearchValues}
       createSections={createSections}
       renderRow={(article) => <ArticleRow article={article} isCategoryShown={isOverview} />}
       renderHeader={isOverview ? (articles) => <CategorySection articles={articles} /> : undefined}

@@ -16,8 +16,8 @@ function removeEmailDomain(text: string): string {
   return text.replace(/@\S*/g, "@");
 }
 
-function getSearchText({ name, employeeNo, phone, email, teamName }: User): string {
-  return [name, employeeNo, phone, removeEmailDomain(email), teamName].join(" ");
+function getSearchValues({ name, employeeNo, phone, email, teamName }: User): string[] {
+  return [name, employeeNo, phone, removeEmailDomain(email), teamName];
 }
 
 function createTeamSections(users: User[]): CardListSection<User>[] {
@@ -37,7 +37,7 @@ export function DirectoryList(): ReactElement {
         query={query}
         searchLabel="Search people"
         searchPlaceholder="Name, team, phone or e-mail"
-        getSearchText={getSearchText}
+        getSearchValues={getSearchValues}
         normalizeQuery={removeEmailDomain}
         createSections={createTeamSections}
         renderRow={(user) => (

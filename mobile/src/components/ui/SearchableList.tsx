@@ -13,7 +13,7 @@ interface SearchableListProps<Item> {
   searchLabel: string;
   searchPlaceholder: string;
   /** Define it outside the component, so that it keeps its identity. */
-  getSearchText: (item: Item) => string;
+  getSearchValues: (item: Item) => string[];
   normalizeQuery?: (queryText: string) => string;
   createSections: (items: Item[], isSearching: boolean) => CardListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
@@ -27,7 +27,7 @@ export function SearchableList<Item extends { id: string }>({
   query,
   searchLabel,
   searchPlaceholder,
-  getSearchText,
+  getSearchValues,
   normalizeQuery,
   createSections,
   renderRow,
@@ -38,7 +38,7 @@ export function SearchableList<Item extends { id: string }>({
   const listRef = useScrollReset<Item>(queryText);
   const results = useSearchResults(
     query.data?.items ?? [],
-    getSearchText,
+    getSearchValues,
     normalizeQuery?.(queryText) ?? queryText,
   );
   const isSearching = queryText.trim() !== "";

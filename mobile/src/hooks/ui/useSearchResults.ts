@@ -1,15 +1,15 @@
-import { matchesSearchQuery, normalizeSearchText, parseSearchQuery } from "@awning/contract";
+import { buildSearchText, matchesSearchQuery, parseSearchQuery } from "@awning/contract";
 import { useMemo } from "react";
 
-/** `getText` must keep its identity: each item's text is then normalised once, not per keystroke. */
+/** `getValues` must keep its identity: each item's text is then normalised once, not per keystroke. */
 export function useSearchResults<Item>(
   items: readonly Item[],
-  getText: (item: Item) => string,
+  getValues: (item: Item) => string[],
   queryText: string,
 ): Item[] {
   const entries = useMemo(
-    () => items.map((item) => ({ item, searchText: normalizeSearchText(getText(item)) })),
-    [items, getText],
+    () => items.map((item) => ({ item, searchText: buildSearchText(getValues(item)) })),
+    [items, getValues],
   );
   return useMemo(() => {
     const query = parseSearchQuery(queryText);

@@ -1,7 +1,7 @@
 import {
   idSchema,
+  buildSearchText,
   matchesSearchQuery,
-  normalizeSearchText,
   parseSearchQuery,
   type User,
 } from "@awning/contract";
@@ -53,7 +53,7 @@ export async function listStaff(
   const searchQuery = parseSearchQuery(q);
   const { rows } = await database.executeQuery(query);
   return rows.filter(({ name, username, employeeNo, phone, email }) => {
-    const searchText = normalizeSearchText([name, username, employeeNo, phone, email].join(" "));
+    const searchText = buildSearchText([name, username, employeeNo, phone, email]);
     return matchesSearchQuery(searchText, searchQuery);
   });
 }

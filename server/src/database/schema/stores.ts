@@ -14,6 +14,7 @@ export type LookupKind = "category" | "district";
 
 export interface StoreTables {
   lookup_values: { kind: LookupKind; name: string; is_retired: Generated<boolean> };
+  search_text_version: { version: number };
   stores: {
     id: string;
     owner_id: string;
