@@ -18,9 +18,12 @@ const MOBILE_LAYERS = [
 
 const SERVER_LAYERS = [
   ["admin"],
+  ["import", "export"],
+  ["spreadsheets"],
   ["transfers"],
   ["applications"],
   ["stores"],
+  ["duplicates"],
   ["notifications"],
   ["metrics"],
   ["articles"],

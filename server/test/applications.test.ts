@@ -105,6 +105,8 @@ it("shows an approver their own decision and its earlier versions, but no later 
     expect((await api.get(path)).body).toEqual({
       ...secondVersion,
       priorApplications: [firstVersion],
+      duplicates: [],
+      store: null,
     });
   }
   expectError(await approver.api.get(path), "NOT_FOUND");

@@ -1,34 +1,18 @@
 import type { Application, ApplicationOutcome, DecisionRequest } from "@awning/contract";
-import { sql } from "kysely";
 import { CURRENT_TIME } from "../database/expressions";
 import type { Session, UserTransactionContext } from "../database/session";
-import type { Database } from "../database/tables";
-import { ApiError, createNotFoundError, createValidationError } from "../api-error";
+import { ApiError, createValidationError } from "../api-error";
 import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
 import type { StoreReference } from "../stores/events";
 import { APPLICATION_COLUMNS } from "../stores/selections";
+import { assertDecidable, lockApplication } from "./locking";
 import { getApplication } from "./queries";
-import { assertApplicationPending, recordTransition } from "./transitions";
-
-type LockedApplication = { ownerId: string; teamId: string } & Pick<
-  Application,
-  "submitterId" | "status" | "version" | "approverId" | "approverName" | "decidedAt"
->;
+import { recordTransition } from "./transitions";
 
 const NOTIFICATION_TITLE_SUFFIXES = {
   returned: "was returned for changes",
   rejected: "was rejected",
 };
-
-async function lockApplication(transaction: Database, id: string): Promise<LockedApplication> {
-  const { rows } = await sql<LockedApplication>`
-    select owner_id as "ownerId", team_id as "teamId", submitter_id as "submitterId", status,
-      version, approver_id as "approverId", approver_name as "approverName",
-      format_timestamp(decided_at) as "decidedAt"
-    from lock_application_for_decision(${id})`.execute(transaction);
-  if (!rows[0]) throw createNotFoundError(`applicationId ${id}`);
-  return rows[0];
-}
 
 /** Notifies the owner and their leader if `application` was returned or rejected. */
 export async function notifyDecision(
@@ -61,14 +45,16 @@ export function decideApplication(
     ) {
       return getApplication(transaction, applicationId);
     }
-    if (actor.id === lockedApplication.submitterId || actor.id === lockedApplication.ownerId) {
-      const message = `userId ${actor.id} submitted applicationId ${applicationId} or owns its store`;
-      throw new ApiError("SELF_APPROVAL", message);
-    }
-    assertApplicationPending(applicationId, lockedApplication);
+    assertDecidable(lockedApplication, actor);
     if (version !== lockedApplication.version) {
       const message = `version ${version} differs from the application's version ${lockedApplication.version}`;
       throw new ApiError("APPLICATION_VERSION_MISMATCH", message);
+    }
+    if (flaggedPhotoPaths.length > 0) {
+      const { snapshot } = await getApplication(transaction, applicationId);
+      if (!flaggedPhotoPaths.every((path) => snapshot.photoPaths.includes(path))) {
+        throw createValidationError({ flaggedPhotoPaths: "Mark only photos of this application." });
+      }
     }
 
     const application = await transaction
@@ -85,9 +71,6 @@ export function decideApplication(
       .where("id", "=", applicationId)
       .returning(APPLICATION_COLUMNS)
       .executeTakeFirstOrThrow();
-    if (!flaggedPhotoPaths.every((path) => application.snapshot.photoPaths.includes(path))) {
-      throw createValidationError({ flaggedPhotoPaths: "Mark only photos of this application." });
-    }
     const store = {
       id: application.storeId,
       ownerId: lockedApplication.ownerId,

@@ -1,10 +1,11 @@
 import {
-  applicationDetailSchema,
   applicationOutcomeSchema,
-  applicationPageSchema,
+  applicationReviewSchema,
   applicationSchema,
   approvalListQuerySchema,
+  approvalPageSchema,
   canDecideApplications,
+  canOwnStores,
   decisionRequestSchema,
   idParamsSchema,
   submitApplicationRequestSchema,
@@ -12,24 +13,30 @@ import {
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { decideApplication, getApplicationOutcome } from "./decision";
 import { submitApplication, withdrawApplication } from "./owner-operations";
-import { getApplicationDetail, listApprovals } from "./queries";
+import { getApplicationReview, listApprovals } from "./queries";
+import { reviewRoutes } from "./review-routes";
 
 export const applicationRoutes = createRouter();
 
+applicationRoutes.route("/", reviewRoutes);
+
 applicationRoutes.openapi(
-  defineRoute({
-    method: "post",
-    path: "/stores/{id}/applications",
-    summary: "Submit a store for approval",
-    request: {
-      params: idParamsSchema,
-      body: { ...describeJsonBody(submitApplicationRequestSchema), required: false },
+  defineRoute(
+    {
+      method: "post",
+      path: "/stores/{id}/applications",
+      summary: "Submit a store for approval",
+      request: {
+        params: idParamsSchema,
+        body: { ...describeJsonBody(submitApplicationRequestSchema), required: false },
+      },
+      responses: {
+        200: describeJsonResponse(applicationSchema, "The store has an application with this id"),
+        201: describeJsonResponse(applicationSchema, "Submitted"),
+      },
     },
-    responses: {
-      200: describeJsonResponse(applicationSchema, "The store has an application with this id"),
-      201: describeJsonResponse(applicationSchema, "Submitted"),
-    },
-  }),
+    canOwnStores,
+  ),
   async (context) => {
     const storeId = context.req.valid("param").id;
     const request = context.req.valid("json");
@@ -42,13 +49,13 @@ applicationRoutes.openapi(
   defineRoute({
     method: "get",
     path: "/applications/{id}",
-    summary: "Get an application and its earlier versions",
+    summary: "Get an application with its earlier versions and possible duplicates",
     request: { params: idParamsSchema },
-    responses: { 200: describeJsonResponse(applicationDetailSchema, "The application") },
+    responses: { 200: describeJsonResponse(applicationReviewSchema, "The application") },
   }),
   async (context) => {
     const { id } = context.req.valid("param");
-    return context.json(await getApplicationDetail(context.get("session"), id), 200);
+    return context.json(await getApplicationReview(context.get("session"), id), 200);
   },
 );
 
@@ -91,7 +98,7 @@ applicationRoutes.openapi(
       path: "/approvals",
       summary: "List the applications that the approver may decide, or has decided",
       request: { query: approvalListQuerySchema },
-      responses: { 200: describeJsonResponse(applicationPageSchema, "A page, oldest first") },
+      responses: { 200: describeJsonResponse(approvalPageSchema, "A page, oldest first") },
     },
     canDecideApplications,
   ),

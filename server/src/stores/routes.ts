@@ -13,6 +13,7 @@ import {
   storePageSchema,
   updateStoreRequestSchema,
 } from "@awning/contract";
+import { duplicateRoutes } from "../duplicates/routes";
 import type { AuthorizationRule } from "../http/middleware";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { getConfig } from "./lookup-values";
@@ -29,6 +30,8 @@ const canUseStoreScope: AuthorizationRule = (actor, request) =>
   request.query("scope") !== "team" || canManageTeam(actor);
 
 export const storeRoutes = createRouter();
+
+storeRoutes.route("/", duplicateRoutes);
 
 storeRoutes.openapi(
   defineRoute({

@@ -4,7 +4,7 @@ import { runSystemTransaction } from "../database/transaction";
 import { ApiError, createValidationError } from "../api-error";
 import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
 import type { Services } from "../services";
-import { publishStoreUpdate } from "./events";
+import { publishApplicationUpdate, publishStoreUpdate } from "./events";
 import { lockStore } from "./locking";
 
 export const STORE_STATUS_ACTIONS = ["suspend", "reactivate", "close", "reopen"] as const;
@@ -95,6 +95,9 @@ export function changeStoreStatus(services: Services, change: StoreStatusChange)
       })
       .execute();
     publishStoreUpdate(context, store);
+    if (store.latestApplication?.status === "pending") {
+      publishApplicationUpdate(context, store, store.latestApplication.id);
+    }
     if (action !== "suspend") return;
     await createNotifications(context, await getOwnerAndLeaderIds(transaction, store), {
       type: "suspended",

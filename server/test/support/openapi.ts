@@ -66,8 +66,9 @@ export async function createValidRequest(
   };
   const { id: storeId } = await salesperson.api.createStore();
   const pathValues = { id: storeId };
+  values.storeId = storeId;
   values.storeIds = [storeId];
-  if (/\/(sync|summaries|details|seen)$/.test(path)) values.ids = [storeId];
+  if (/\/(sync|summaries|details|seen|batch)$/.test(path)) values.ids = [storeId];
   if (path.endsWith("/restore"))
     await approver.api.decideApplication(await salesperson.api.submitStore(storeId), "approved");
   if (name === "PUT /stores") values.id = storeId;
@@ -86,7 +87,7 @@ export async function createValidRequest(
     const article = { category: "Policy", title: "Fees", kind: "pdf", file: Buffer.from("%PDF-") };
     pathValues.id = await createArticle(server.services, article);
   }
-  const isApproverRoute = /approvals|decision|outcome/.test(path);
+  const isApproverRoute = /approvals|claim|decision|outcome/.test(path);
   const user = isApproverRoute ? approver : /team|transfers/.test(path) ? leader : salesperson;
   return { user, storeId, request: { path: pathValues, query: values, body: values } };
 }

@@ -21,6 +21,12 @@ export interface ApplicationTables {
     flagged_fields: Generated<StoreFieldName[]>;
     flagged_photo_paths: Generated<string[]>;
   };
+  application_claims: {
+    application_id: string;
+    approver_id: string;
+    approver_name: string;
+    expires_at: Date;
+  };
   application_events: TimelineColumns & {
     application_id: string;
     version: number;

@@ -44,6 +44,7 @@ export interface StoreTables {
     has_unapproved_changes: GeneratedAlways<boolean>;
     is_archived: Generated<boolean>;
     unseen_update: ColumnType<StoreUpdate | null, never, null>;
+    match_keys: GeneratedAlways<string[]>;
     stage: GeneratedAlways<StoreStage>;
   };
   photos: {

@@ -1,0 +1,58 @@
+import type {
+  Duplicate,
+  DuplicateCheck,
+  DuplicateCheckRequest,
+  MatchedField,
+  StoreDuplicateCheck,
+  StoreSummary,
+} from "@awning/contract";
+import { sql } from "kysely";
+import { CURRENT_USER_ID, equalsAny, queryBuilder } from "../database/expressions";
+import type { Session } from "../database/session";
+import type { Database } from "../database/tables";
+
+export type StoreDuplicate = Duplicate & Pick<StoreSummary, "id" | "name" | "ownerName">;
+
+const OWN_STORE_CHECK_QUERY = queryBuilder
+  .selectFrom("stores")
+  .select([
+    "id as storeId",
+    sql<MatchedField[]>`check_duplicates(name, address, contact_phone, licence_no, id)`.as(
+      "matchedFields",
+    ),
+  ])
+  .where("owner_id", "=", CURRENT_USER_ID);
+
+export function checkDuplicates(
+  session: Session,
+  { name, address, contactPhone, licenceNo, storeId }: DuplicateCheckRequest,
+): Promise<DuplicateCheck> {
+  const parameters = [name, address, contactPhone, licenceNo, storeId].map(
+    (value) => value ?? null,
+  );
+  return session.readRow(
+    sql<DuplicateCheck>`(select check_duplicates(${sql.join(parameters)}) as "matchedFields")`,
+    "The duplicate check",
+  );
+}
+
+export function checkOwnStores(
+  session: Session,
+  storeIds: string[],
+): Promise<StoreDuplicateCheck[]> {
+  return session.readRows(OWN_STORE_CHECK_QUERY.where(equalsAny("id", storeIds)));
+}
+
+/** The 10 strongest matches, first. It identifies the stores, so only the console may show it. */
+export async function listStoreDuplicates(
+  systemDatabase: Database,
+  storeId: string,
+): Promise<StoreDuplicate[]> {
+  const { rows } = await sql<StoreDuplicate>`
+    select id, name, owner_name as "ownerName", matched_fields as "matchedFields",
+      store_status as "storeStatus", application_status as "applicationStatus",
+      is_same_owner as "isSameOwner"
+    from list_store_duplicates(${storeId}) with ordinality join stores on id = duplicate_id
+    order by ordinality`.execute(systemDatabase);
+  return rows;
+}
