@@ -2,6 +2,7 @@
 import "@expo/metro-runtime";
 import { App } from "@awning/mobile/App";
 import type * as DeviceAdapters from "@awning/mobile/src/adapters/device-adapters";
+import { startErrorUpload } from "@awning/mobile/src/sync/error-upload";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createBrowserAdapters } from "./adapters/browser-adapters";
@@ -20,4 +21,5 @@ const adapters = {
   pushGateway: connectFakePushGateway(),
 };
 
+startErrorUpload(adapters);
 registerRootComponent(() => <App adapters={adapters} />);

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { WEB_BUILD_API_URL } from "../dev/server/web-build";
 import { createImage } from "../server/test/support/images";
-import { expect, test } from "./support/fixtures";
+import { expect, test, waitForStoredText } from "./support/fixtures";
 import {
   addPhotos,
   fillStoreForm,
@@ -45,7 +45,7 @@ test("acceptance check 10: offline shows the cached list and disables Submit, al
 }) => {
   await staff.salesperson.api.createStore();
   const page = await openApp(staff.salesperson);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("Sunrise Tea"));
+  await waitForStoredText(page, "Sunrise Tea");
 
   await page.context().setOffline(true);
   await expectCachedStoreWithoutSubmit(page);

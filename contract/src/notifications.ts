@@ -1,5 +1,11 @@
 import * as z from "zod";
-import { createPageSchema, idSchema, MAX_PAGE_SIZE, timestampSchema } from "./common";
+import {
+  createPageSchema,
+  createTolerantArraySchema,
+  idSchema,
+  MAX_PAGE_SIZE,
+  timestampSchema,
+} from "./common";
 import { createTextSchema } from "./text";
 
 const notificationSchema = z
@@ -18,7 +24,13 @@ const notificationSchema = z
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationType = Notification["type"];
 
-export const notificationPageSchema = createPageSchema(notificationSchema);
+export const notificationPageSchema = createPageSchema(notificationSchema).extend({
+  items: createTolerantArraySchema(
+    notificationSchema,
+    notificationSchema.shape.type.options,
+    "type",
+  ),
+});
 
 export const markNotificationsReadRequestSchema = z
   .object({

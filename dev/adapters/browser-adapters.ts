@@ -1,14 +1,18 @@
 import type { Adapters } from "@awning/mobile/src/adapters/adapters";
+import { createBrowserKeyValueStorage } from "./browser-key-value-storage";
 import { createBrowserNotificationPresenter } from "./browser-notification-presenter";
 import { createBrowserPhotoStorage } from "./browser-photo-storage";
 import { createBrowserTokenStorage } from "./browser-token-storage";
+import { addBrowserErrorListener } from "./browser-uncaught-errors";
 import { BrowserDocumentView } from "./BrowserDocumentView";
 
 export function createBrowserAdapters(): Adapters {
   return {
     tokenStorage: createBrowserTokenStorage(),
+    keyValueStorage: createBrowserKeyValueStorage(),
     photoStorage: createBrowserPhotoStorage(),
     DocumentView: BrowserDocumentView,
     notificationPresenter: createBrowserNotificationPresenter(),
+    addUncaughtErrorListener: addBrowserErrorListener,
   };
 }

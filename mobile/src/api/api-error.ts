@@ -1,12 +1,20 @@
 import type { CompanySignInError, ErrorCode, ErrorDetails, ErrorResponse } from "@awning/contract";
+import { DiagnosticError, ExpectedError } from "../lib/errors";
 
-/** The server refused the request with one of the contract's error codes. */
-export class ApiError extends Error {
+/** UNKNOWN_CODE stands for a later server's code whose HTTP status has no generic code. */
+export type ApiErrorCode = ErrorCode | "UNKNOWN_CODE";
+
+/** The server refused the request. */
+export class ApiError extends ExpectedError {
   override name = "ApiError";
-  readonly code: ErrorCode;
+  readonly code: ApiErrorCode;
   readonly details: ErrorDetails;
 
-  constructor({ code, message, details = {} }: ErrorResponse) {
+  constructor({
+    code,
+    message,
+    details = {},
+  }: Omit<ErrorResponse, "code"> & { code: ApiErrorCode }) {
     super(message);
     this.code = code;
     this.details = details;
@@ -14,7 +22,7 @@ export class ApiError extends Error {
 }
 
 /** No valid response arrived. The server may or may not have applied the request. */
-export class NetworkError extends Error {
+export class NetworkError extends ExpectedError {
   override name = "NetworkError";
 }
 
@@ -22,10 +30,20 @@ export class TimeoutError extends NetworkError {
   override name = "TimeoutError";
 }
 
+/** A proxy responded that it cannot reach the API. */
+export class GatewayError extends NetworkError {
+  override name = "GatewayError";
+}
+
+/** The API applied the request, but this version of the app cannot read the response. */
+export class UnreadableResponseError extends DiagnosticError {
+  override name = "UnreadableResponseError";
+}
+
 export type AuthSessionErrorCode = CompanySignInError | "CODE_EXPIRED";
 
 /** Company sign-in returned from the browser without a valid code. */
-export class AuthSessionError extends Error {
+export class AuthSessionError extends ExpectedError {
   override name = "AuthSessionError";
   readonly code: AuthSessionErrorCode;
 

@@ -1,15 +1,21 @@
-import { errorResponseSchema, HTTP_STATUS_BY_ERROR_CODE } from "@awning/contract";
+import { APP_PLATFORM_HEADER, APP_VERSION_HEADER } from "@awning/contract";
 import axios, { type AxiosProgressEvent, type AxiosResponse } from "axios";
+import { Platform } from "react-native";
 import * as z from "zod";
+import { APP_VERSION } from "../lib/app-version";
+import { AbortError } from "../lib/errors";
+import { updateClockOffset } from "../lib/server-clock";
 import {
   ApiError,
   hasErrorCode,
   NetworkError,
   SESSION_END_CODES,
   TimeoutError,
+  UnreadableResponseError,
   type SessionEndCode,
 } from "./api-error";
 import { getApiUrl } from "./api-url";
+import { parseResponse } from "./parse-response";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** About the uplink of a weak 2G signal. */
@@ -31,7 +37,7 @@ export interface ApiRequest<Result> {
 }
 
 export interface ApiClient {
-  /** Rejects with ApiError or NetworkError, unless the request was aborted. */
+  /** Rejects with ApiError, NetworkError, UnreadableResponseError or AbortError. */
   sendRequest<Result>(request: ApiRequest<Result>): Promise<Result>;
 }
 
@@ -40,7 +46,7 @@ interface ApiClientOptions {
   token?: string;
   /** Aborts every current and future request. */
   signal?: AbortSignal;
-  onReachabilityResult: (isReachable: boolean) => void;
+  onReachabilityResult?: (isReachable: boolean) => void;
   onSessionEnd?: (code: SessionEndCode) => void;
 }
 
@@ -74,6 +80,8 @@ async function fetchResponse(
       params,
       data: body,
       headers: {
+        [APP_VERSION_HEADER]: APP_VERSION,
+        [APP_PLATFORM_HEADER]: Platform.OS,
         ...(token !== undefined && getAuthorizationHeaders(token)),
         ...(body instanceof FormData && { "Content-Type": "multipart/form-data" }),
       },
@@ -84,7 +92,8 @@ async function fetchResponse(
         onDownloadProgress: restartTimeout,
       }),
     });
-  } catch {
+  } catch (error) {
+    if (!controller.signal.aborted && !axios.isAxiosError(error)) throw error;
     // The axios error is not kept as `cause`, because it holds the Authorization header.
     throw controller.signal.aborted
       ? new TimeoutError(`${method} ${path} exceeded REQUEST_TIMEOUT_MS ${REQUEST_TIMEOUT_MS}`)
@@ -95,22 +104,10 @@ async function fetchResponse(
   }
 }
 
-/** A response outside the contract comes from a captive portal or a proxy, not from the API. */
-function parseResponse<Result>(
-  { status, data }: AxiosResponse<unknown>,
-  { path, schema }: ApiRequest<Result>,
-): Result {
-  if (status < 300) {
-    const result = schema.safeParse(status === 204 ? undefined : data);
-    if (result.success) return result.data;
-  }
-  const errorResult = errorResponseSchema.safeParse(data);
-  if (errorResult.success) throw new ApiError(errorResult.data);
-  const message = `${path} returned status ${status} with a body outside the contract`;
-  // A reverse proxy's size limit is permanent, so the upload must not be retried indefinitely.
-  throw status === HTTP_STATUS_BY_ERROR_CODE.PAYLOAD_TOO_LARGE
-    ? new ApiError({ code: "PAYLOAD_TOO_LARGE", message })
-    : new NetworkError(message);
+/** A cacheable response is skipped: a cache would replay it with its original `Date`. */
+function readServerClock({ headers }: AxiosResponse, requestTimeMs: number): void {
+  if (String(headers["cache-control"]).includes("no-store"))
+    updateClockOffset(String(headers.date), requestTimeMs);
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -119,14 +116,18 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     async sendRequest(request) {
       const signals = [options.signal, request.signal].filter((signal) => signal !== undefined);
       try {
-        const result = parseResponse(await fetchResponse(request, connection, signals), request);
-        options.onReachabilityResult(true);
+        const requestTimeMs = Date.now();
+        const response = await fetchResponse(request, connection, signals);
+        const result = parseResponse(response, request);
+        readServerClock(response, requestTimeMs);
+        options.onReachabilityResult?.(true);
         return result;
       } catch (error) {
         if (signals.some((signal) => signal.aborted)) {
-          throw new Error(`Request to ${request.path} was aborted`, { cause: error });
+          throw new AbortError(`Request to ${request.path} was aborted`);
         }
-        options.onReachabilityResult(error instanceof ApiError);
+        const isFromApi = error instanceof ApiError || error instanceof UnreadableResponseError;
+        if (isFromApi || error instanceof NetworkError) options.onReachabilityResult?.(isFromApi);
         if (hasErrorCode(error, ...SESSION_END_CODES)) options.onSessionEnd?.(error.code);
         throw error;
       }

@@ -1,19 +1,17 @@
-import {
-  LOCKOUT_MINUTES,
-  MAX_PHOTO_BYTES,
-  MAX_PHOTO_COUNT,
-  type ErrorCode,
-} from "@awning/contract";
+import { LOCKOUT_MINUTES, MAX_PHOTO_BYTES, MAX_PHOTO_COUNT } from "@awning/contract";
 import { StorageError } from "../lib/storage-error";
 import {
   ApiError,
   AuthSessionError,
+  GatewayError,
   NetworkError,
   TimeoutError,
+  UnreadableResponseError,
+  type ApiErrorCode,
   type AuthSessionErrorCode,
 } from "./api-error";
 
-const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
+const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   VALIDATION_FAILED: "Some details weren't accepted. Check them and try again.",
   INVALID_CREDENTIALS: "Wrong username or password.",
   SESSION_EXPIRED: "Your session has expired. Sign in again. Your drafts are kept.",
@@ -40,6 +38,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   RATE_LIMITED: "Too many attempts. Wait a moment and try again.",
   INTERNAL_ERROR: "The server had a problem. Try again.",
   DATABASE_UNAVAILABLE: "The server is unavailable right now. Try again shortly.",
+  UNKNOWN_CODE: "The server didn't accept this. Update Awning to see why.",
 };
 
 const MESSAGE_BY_AUTH_SESSION_ERROR_CODE: Record<AuthSessionErrorCode, string> = {
@@ -51,7 +50,7 @@ const MESSAGE_BY_AUTH_SESSION_ERROR_CODE: Record<AuthSessionErrorCode, string> =
   CODE_EXPIRED: "Company sign-in took too long. Try again.",
 };
 
-export function getErrorCodeMessage(code: ErrorCode): string {
+export function getErrorCodeMessage(code: ApiErrorCode): string {
   return MESSAGE_BY_ERROR_CODE[code];
 }
 
@@ -59,6 +58,9 @@ export function getErrorCodeMessage(code: ErrorCode): string {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return getErrorCodeMessage(error.code);
   if (error instanceof AuthSessionError) return MESSAGE_BY_AUTH_SESSION_ERROR_CODE[error.code];
+  if (error instanceof UnreadableResponseError)
+    return "Update Awning. This version can't read the server's answer.";
+  if (error instanceof GatewayError) return getErrorCodeMessage("DATABASE_UNAVAILABLE");
   if (error instanceof TimeoutError) return "The server took too long to answer. Try again.";
   if (error instanceof NetworkError) return "No network. Check your connection and try again.";
   if (error instanceof StorageError) {

@@ -1,5 +1,4 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
-import { ignoreError } from "./tasks";
 
 const HAPTIC_EFFECTS = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
@@ -9,5 +8,5 @@ const HAPTIC_EFFECTS = {
 
 export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
   // The promise rejects on a device without a vibration motor.
-  HAPTIC_EFFECTS[effect]().catch(ignoreError);
+  void Promise.allSettled([HAPTIC_EFFECTS[effect]()]);
 }

@@ -1,3 +1,5 @@
+import { createErrorReporter } from "./error-reporting";
+
 /** Rejection handler for a background task whose failure is reported or retried elsewhere. */
 export function ignoreError(): undefined {
   return undefined;
@@ -10,7 +12,7 @@ export function createMutex(): RunExclusive {
   let lastTask: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = lastTask.then(task);
-    lastTask = result.catch(ignoreError);
+    lastTask = Promise.allSettled([result]);
     return result;
   };
 }
@@ -45,7 +47,7 @@ export function createCoalescedTask(task: () => Promise<unknown>): () => void {
     isRunning = true;
     while (isRequested) {
       isRequested = false;
-      await task().catch(ignoreError);
+      await task().catch(createErrorReporter("background-task"));
     }
     isRunning = false;
   }

@@ -3,7 +3,7 @@ import { TimeoutError } from "../api/api-error";
 import { submitApplication, withdrawApplication } from "../api/applications";
 import type { ApiClient } from "../api/client";
 import { createId } from "../lib/create-id";
-import { ignoreError } from "../lib/tasks";
+import { createErrorReporter } from "../lib/error-reporting";
 import type { StoreCache } from "./cache/store-cache";
 import type { DraftStorage } from "./drafts/draft-storage";
 
@@ -29,10 +29,12 @@ export function createApplicationActions(
   ): Promise<Application> {
     try {
       const application = await request;
-      await storeCache.refreshStore(storeId).catch(ignoreError);
+      await storeCache.refreshStore(storeId).catch(createErrorReporter("store-refresh"));
       return application;
     } catch (error) {
-      const storePromise = storeCache.refreshStore(storeId).catch(ignoreError);
+      const storePromise = storeCache
+        .refreshStore(storeId)
+        .catch(createErrorReporter("store-refresh"));
       // Awaiting the refetch after a timeout could keep the user waiting for a second timeout.
       if (error instanceof TimeoutError) throw error;
       const application = (await storePromise)?.applications.find(isExpectedApplication);

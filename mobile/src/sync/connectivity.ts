@@ -3,7 +3,8 @@ import { onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { createApiClient } from "../api/client";
 import { checkHealth } from "../api/config";
-import { addCleanup, createCoalescedTask, ignoreError, waitForDelay } from "../lib/tasks";
+import { createErrorReporter } from "../lib/error-reporting";
+import { addCleanup, createCoalescedTask, waitForDelay } from "../lib/tasks";
 
 const PROBE_INTERVAL_MS = 3_000;
 
@@ -14,7 +15,7 @@ export function reportReachability(isReachable: boolean): void {
 
 export function probeServer(signal: AbortSignal): Promise<void> {
   const apiClient = createApiClient({ signal, onReachabilityResult: reportReachability });
-  return checkHealth(apiClient).catch(ignoreError);
+  return checkHealth(apiClient).catch(createErrorReporter("health-check"));
 }
 
 function addForegroundListener(listener: () => void, signal: AbortSignal): void {

@@ -2,6 +2,7 @@ import type { SocketEventName } from "@awning/contract";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { isTransientApiError } from "../api/api-error";
 import { queryKeys } from "../api/query-keys";
+import { reportError } from "../lib/error-reporting";
 import { createCoalescedTask, waitForDelay } from "../lib/tasks";
 import type { StoreCache } from "./cache/store-cache";
 import { addResumeListener } from "./connectivity";
@@ -56,6 +57,7 @@ function createStoreEventHandler({
     fetchingStoreIds.add(storeId);
     do {
       await storeCache.refreshStore(storeId).catch((error: unknown) => {
+        reportError(error, "store-refresh");
         // After a network error, the reconnect refetches.
         if (isTransientApiError(error)) refetchList();
       });

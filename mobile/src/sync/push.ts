@@ -5,7 +5,8 @@ import type { PushGateway, PushMessageHandler } from "../adapters/push-gateway";
 import { ApiError, isTransientApiError } from "../api/api-error";
 import { registerDevice } from "../api/notifications";
 import { getRetryDelayMs } from "../lib/backoff";
-import { addCleanup, createCoalescedTask, ignoreError, waitForDelay } from "../lib/tasks";
+import { createErrorReporter, reportError } from "../lib/error-reporting";
+import { addCleanup, createCoalescedTask, waitForDelay } from "../lib/tasks";
 import { useSession } from "../state/session";
 import { refetchNotifications } from "./cache/notification-cache";
 import type { UserRuntime } from "./user-runtime";
@@ -26,6 +27,7 @@ async function registerDeviceWithRetry({ runtime, gateway, signal }: PushOptions
       await registerDevice(runtime.apiClient, { token, platform: Platform.OS });
       return;
     } catch (error) {
+      reportError(error, "push-registration");
       if (error instanceof ApiError && !isTransientApiError(error)) return;
       await waitForDelay(getRetryDelayMs(attemptCount), signal);
     }
@@ -35,7 +37,9 @@ async function registerDeviceWithRetry({ runtime, gateway, signal }: PushOptions
 /** Registers the device for one session, and displays its user's messages until `signal` aborts. */
 export function startPushNotifications(options: PushOptions): void {
   const { runtime, gateway, presenter, onResponse, signal } = options;
-  const permissionRequest = presenter.requestPermission().catch(ignoreError);
+  const permissionRequest = presenter
+    .requestPermission()
+    .catch(createErrorReporter("push-permission"));
   const scheduleRefetch = createCoalescedTask(() => refetchNotifications(runtime.queryClient));
 
   // After an offline sign-out, the token belongs to the previous user until the server learns of it.
@@ -54,7 +58,7 @@ export function startPushNotifications(options: PushOptions): void {
   const removeMessageListener = gateway.onMessage((message) => {
     if (!isOwnMessage(message)) return;
     scheduleRefetch();
-    displayIfPermitted(message).catch(ignoreError);
+    displayIfPermitted(message).catch(createErrorReporter("push-display"));
   });
   const removeResponseListener = presenter.addResponseListener((message) => {
     if (isOwnMessage(message)) onResponse(message);
@@ -64,7 +68,7 @@ export function startPushNotifications(options: PushOptions): void {
     removeResponseListener();
     // `signal` also aborts when Android destroys the activity, after which alerts must remain.
     if (useSession.getState().status === "signedOut") {
-      presenter.dismissMessages().catch(ignoreError);
+      presenter.dismissMessages().catch(createErrorReporter("push-dismissal"));
     }
   });
 }

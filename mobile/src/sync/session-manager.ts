@@ -3,9 +3,11 @@ import { Image } from "expo-image";
 import { createStore, type StoreApi } from "zustand";
 import type { Adapters } from "../adapters/adapters";
 import type { SessionEndCode } from "../api/api-error";
-import { createMutex, ignoreError } from "../lib/tasks";
+import { createErrorReporter, reportError } from "../lib/error-reporting";
+import { createMutex } from "../lib/tasks";
 import { useSession } from "../state/session";
 import { clearCacheStorage } from "./cache/cache-storage";
+import { persistClockOffset } from "./clock-persistence";
 import { monitorConnectivity } from "./connectivity";
 import { loadSessionTokens, type Credentials, type SessionTokens } from "./session-tokens";
 import { startUserRuntime, type UserRuntime } from "./user-runtime";
@@ -19,7 +21,11 @@ export interface SessionManager {
   signOut: () => Promise<void>;
 }
 
-export function createSessionManager({ tokenStorage, photoStorage }: Adapters): SessionManager {
+export function createSessionManager({
+  tokenStorage,
+  keyValueStorage,
+  photoStorage,
+}: Adapters): SessionManager {
   const runtimeState = createStore<UserRuntime | null>(() => null);
   const runExclusive = createMutex();
   let sessionTokens: SessionTokens | undefined;
@@ -32,6 +38,7 @@ export function createSessionManager({ tokenStorage, photoStorage }: Adapters): 
     const runtime = await startUserRuntime({
       credentials,
       profile,
+      keyValueStorage,
       photoStorage,
       signal,
       onProfileChange: (nextProfile) => useSession.setState({ profile: nextProfile }),
@@ -48,20 +55,28 @@ export function createSessionManager({ tokenStorage, photoStorage }: Adapters): 
     sessionController.abort();
     useSession.setState({ status: "signedOut", profile: null, signOutReason });
     return runExclusive(async () => {
-      await Promise.allSettled([
+      const results = await Promise.allSettled([
         sessionTokens?.replaceCredentials(null),
-        clearCacheStorage(),
+        clearCacheStorage(keyValueStorage),
         Image.clearMemoryCache(),
         Image.clearDiskCache(),
       ]);
+      for (const result of results) {
+        if (result.status === "rejected") reportError(result.reason, "sign-out");
+      }
     });
   }
 
   async function restoreSession(signal: AbortSignal): Promise<void> {
-    sessionTokens = await loadSessionTokens(tokenStorage, signal);
+    [sessionTokens] = await Promise.all([
+      loadSessionTokens(tokenStorage, signal),
+      persistClockOffset(keyValueStorage, signal).catch(createErrorReporter("clock-read")),
+    ]);
     const credentials = sessionTokens.getCredentials();
     // With neither a cached profile nor a connection this fails; the token stays for the next start.
-    await (credentials ? openSession(credentials) : clearCacheStorage()).catch(ignoreError);
+    await (credentials ? openSession(credentials) : clearCacheStorage(keyValueStorage)).catch(
+      createErrorReporter("session-restore"),
+    );
     if (!signal.aborted && useSession.getState().status === "loading") {
       sessionController.abort();
       useSession.setState({ status: "signedOut" });
@@ -73,7 +88,9 @@ export function createSessionManager({ tokenStorage, photoStorage }: Adapters): 
     start() {
       const controller = new AbortController();
       monitorConnectivity(controller.signal);
-      runExclusive(() => restoreSession(controller.signal)).catch(ignoreError);
+      runExclusive(() => restoreSession(controller.signal)).catch(
+        createErrorReporter("session-restore"),
+      );
       return () => {
         controller.abort();
         sessionController.abort();

@@ -5,8 +5,10 @@ import { hasErrorCode, SESSION_END_CODES } from "../api/api-error";
 import { revokeSession } from "../api/auth";
 import { createApiClient } from "../api/client";
 import { getRetryDelayMs } from "../lib/backoff";
+import { createErrorReporter } from "../lib/error-reporting";
+import { AbortError } from "../lib/errors";
 import { parseJson } from "../lib/parse-json";
-import { createCoalescedTask, createMutex, ignoreError, waitForDelay } from "../lib/tasks";
+import { createCoalescedTask, createMutex, waitForDelay } from "../lib/tasks";
 import { addResumeListener, reportReachability } from "./connectivity";
 
 const READ_RETRY_DELAY_MS = 1_000;
@@ -37,8 +39,8 @@ async function readStoredTokens(
 ): Promise<StoredTokens> {
   let foregroundReadCount = 0;
   for (;;) {
-    const text = await tokenStorage.readTokens().catch(ignoreError);
-    if (signal.aborted) throw new Error("readTokens was aborted");
+    const text = await tokenStorage.readTokens().catch(createErrorReporter("token-read"));
+    if (signal.aborted) throw new AbortError("readTokens was aborted");
     if (AppState.currentState === "active") foregroundReadCount += 1;
     if (text !== undefined || foregroundReadCount === MAX_FOREGROUND_READ_COUNT) {
       return parseJson(text, storedTokensSchema) ?? { credentials: null, tokensToRevoke: [] };

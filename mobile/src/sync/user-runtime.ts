@@ -1,11 +1,14 @@
 import { canOwnStores, type Profile } from "@awning/contract";
 import { QueryObserver, type QueryClient } from "@tanstack/react-query";
+import type { KeyValueStorage } from "../adapters/key-value-storage";
 import type { PhotoStorage } from "../adapters/photo-storage";
 import type { SessionEndCode } from "../api/api-error";
 import { createApiClient, type ApiClient } from "../api/client";
 import { getConfigQueryOptions } from "../api/config";
 import { getProfileQueryOptions } from "../api/profile";
-import { addCleanup, ignoreError } from "../lib/tasks";
+import { createErrorReporter } from "../lib/error-reporting";
+import { AbortError } from "../lib/errors";
+import { addCleanup } from "../lib/tasks";
 import { createApplicationActions, type ApplicationActions } from "./application-actions";
 import { loadCacheStorage } from "./cache/cache-storage";
 import { createDetailPrefetcher } from "./cache/detail-prefetch";
@@ -35,6 +38,7 @@ interface UserRuntimeOptions {
   credentials: Credentials;
   /** The profile from a sign-in response. Without it the cached profile is used. */
   profile: Profile | undefined;
+  keyValueStorage: KeyValueStorage;
   photoStorage: PhotoStorage;
   /** Stops every request, timer and listener of the runtime. */
   signal: AbortSignal;
@@ -68,7 +72,7 @@ function observeOfflineData(
 }
 
 export async function startUserRuntime(options: UserRuntimeOptions): Promise<UserRuntime> {
-  const { credentials, profile, photoStorage, signal, onSessionEnd } = options;
+  const { credentials, profile, keyValueStorage, photoStorage, signal, onSessionEnd } = options;
   const { userId, token } = credentials;
   const apiClient = createApiClient({
     token,
@@ -76,8 +80,14 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
     onSessionEnd,
     onReachabilityResult: reportReachability,
   });
-  const cacheStorage = await loadCacheStorage(userId, signal);
-  const draftStorage = await loadDraftStorage({ userId, photoStorage, cacheStorage, signal });
+  const cacheStorage = await loadCacheStorage(keyValueStorage, userId, signal);
+  const draftStorage = await loadDraftStorage({
+    userId,
+    keyValueStorage,
+    photoStorage,
+    cacheStorage,
+    signal,
+  });
 
   const queryClient = createQueryClient();
   const persistence = persistQueries(queryClient, cacheStorage, signal);
@@ -88,7 +98,7 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
       : { ...profileOptions, staleTime: "static" },
   );
   await persistence.flushWrites();
-  if (signal.aborted) throw new Error(`Session of userId ${userId} ended during start-up`);
+  if (signal.aborted) throw new AbortError(`Session of userId ${userId} ended during start-up`);
 
   const storeCache = createStoreCache({ userId, apiClient, queryClient, persistence });
   const runtime = {
@@ -104,7 +114,7 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
   observeOfflineData(runtime, options);
   const socket = connectSocket(token, onSessionEnd, signal);
   applyLiveUpdates({ socket, queryClient, storeCache, signal });
-  recoverPickedPhotos(draftStorage).catch(ignoreError);
+  recoverPickedPhotos(draftStorage).catch(createErrorReporter("photo-recovery"));
   addCleanup(signal, () => queryClient.clear());
   return runtime;
 }

@@ -15,14 +15,16 @@ jest.mock("../../src/components/directory/DirectoryList", () => ({
   },
 }));
 
+let server;
+
 beforeEach(() => {
+  server = createFakeServer();
   useFonts.mockReturnValue([true, null]);
   hideSplashScreen.mockClear();
 });
 
 /** Without `roles` the app starts signed out. */
 function openUrl(initialUrl, roles) {
-  const server = createFakeServer();
   return renderApp({ server, user: roles && server.addUser({ roles }), initialUrl });
 }
 
@@ -92,10 +94,11 @@ it("hides the splash screen although a font failed to load", async () => {
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 
-it("lets the user leave a screen that fails to render", async () => {
+it("reports a screen that fails to render, and lets the user leave it", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   await openUrl("/directory", ["sales"]);
   expect(getHeading("Something went wrong")).toBeOnTheScreen();
+  expect(server.errorReports).toMatchObject([{ source: "render", message: "render failed" }]);
 
   await pressButton("Back");
 

@@ -1,5 +1,7 @@
 import { DeviceDocumentView } from "../../src/adapters/DeviceDocumentView";
+import { createDeviceKeyValueStorage } from "../../src/adapters/key-value-storage";
 import { createSystemNotificationPresenter } from "../../src/adapters/notification-presenter";
+import { addDeviceErrorListener } from "../../src/adapters/uncaught-errors";
 
 /** Passing the same adapters to a second `renderApp` simulates a restart on the same phone. */
 export function createMemoryAdapters() {
@@ -8,6 +10,8 @@ export function createMemoryAdapters() {
   return {
     DocumentView: DeviceDocumentView,
     notificationPresenter: createSystemNotificationPresenter(),
+    keyValueStorage: createDeviceKeyValueStorage(),
+    addUncaughtErrorListener: addDeviceErrorListener,
     tokenStorage: {
       readTokens: async () => serializedTokens,
       async writeTokens(value: string) {

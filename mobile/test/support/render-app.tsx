@@ -1,8 +1,11 @@
 import path from "node:path";
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { useLayoutEffect } from "react";
 import { AdaptersContext } from "../../src/adapters/adapters";
+import { startErrorUpload } from "../../src/sync/error-upload";
 import { createMemoryAdapters } from "./memory-adapters";
+import { resetProcessState } from "./reset-native-fakes";
 
 const APP_DIRECTORY = path.join(__dirname, "../../app");
 
@@ -34,7 +37,10 @@ export async function renderApp({
   if (user) await persistSession(server, user, adapters);
   const view = renderRouter(APP_DIRECTORY, {
     initialUrl,
-    wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
+    wrapper: function EntryPoint({ children }) {
+      useLayoutEffect(() => startErrorUpload(adapters), []);
+      return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
+    },
   });
   // The first step restores the session; the second completes the first screen's requests.
   await advanceTime();
@@ -45,6 +51,7 @@ export async function renderApp({
     /** Terminates the app and starts it again with the same storage. */
     restartApp(nextUrl = "/") {
       view.unmount();
+      resetProcessState();
       return renderApp({ server, adapters, initialUrl: nextUrl });
     },
   };

@@ -1,8 +1,11 @@
+import { notificationPageSchema } from "@awning/contract";
 import { randomUUID } from "node:crypto";
 import axios from "axios";
-import { NetworkError, TimeoutError } from "../../src/api/api-error";
+import { TimeoutError } from "../../src/api/api-error";
 import { createApiClient } from "../../src/api/client";
+import { getErrorMessage } from "../../src/api/error-messages";
 import { uploadPhoto } from "../../src/api/photos";
+import { getServerTimeMs } from "../../src/lib/server-clock";
 
 function sendUpload(adapter) {
   axios.defaults.adapter = adapter;
@@ -44,22 +47,66 @@ it("waits for a photo that the socket's send buffer accepted at once and drains 
   expect(await errorPromise).toBeUndefined();
 });
 
-it("treats a proxy's 502 page as offline", async () => {
-  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({
-    status: 502,
-    data: "<html>",
-  }));
+it.each([
+  [200, "<html>", /^No network/, false],
+  [204, "", /^No network/, false],
+  [511, "<html>", /^No network/, false],
+  [502, "<html>", /^The server is unavailable/, false],
+  [504, { message: "Endpoint request timed out" }, /^The server is unavailable/, false],
+  [413, "<html>", /at most 10 MB/, true],
+  [200, { id: 7 }, /^Update Awning/, true],
+])("classifies status %i with the body %j", async (status, data, expectedMessage, isReachable) => {
+  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({ status, data }));
 
-  expect(await errorPromise).toBeInstanceOf(NetworkError);
-  expect(onReachabilityResult).toHaveBeenCalledWith(false);
+  expect(getErrorMessage(await errorPromise)).toMatch(expectedMessage);
+  expect(onReachabilityResult.mock.calls).toEqual([[isReachable]]);
 });
 
-it("treats a proxy's 413 page as a permanent refusal", async () => {
-  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({
-    status: 413,
-    data: "<html>",
-  }));
+it.each([
+  [401, "SESSION_EXPIRED"],
+  [403, "FORBIDDEN"],
+  [404, "NOT_FOUND"],
+  [409, "UNKNOWN_CODE"],
+  [429, "RATE_LIMITED"],
+  [503, "DATABASE_UNAVAILABLE"],
+  [507, "INTERNAL_ERROR"],
+])("handles an unknown code with status %i as %s", async (status, expectedCode) => {
+  const data = { code: "LATER_CODE", message: "", details: { fields: [] } };
+  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({ status, data }));
 
-  expect(await errorPromise).toMatchObject({ code: "PAYLOAD_TOO_LARGE" });
+  expect(await errorPromise).toMatchObject({ code: expectedCode, details: {} });
   expect(onReachabilityResult).toHaveBeenCalledWith(true);
+});
+
+it("does not treat an error in building the request as a lost connection", async () => {
+  const { errorPromise, onReachabilityResult } = sendUpload(() => Promise.reject(new TypeError()));
+
+  expect(await errorPromise).toBeInstanceOf(TypeError);
+  expect(onReachabilityResult).not.toHaveBeenCalled();
+});
+
+describe("server clock", () => {
+  async function receiveResponse({ offsetMs, cacheControl = "no-store", latencyMs = 0 }) {
+    const date = new Date(Date.now() + offsetMs).toUTCString();
+    axios.defaults.adapter = async () => {
+      jest.advanceTimersByTime(latencyMs);
+      const headers = { date, "cache-control": cacheControl };
+      return { status: 200, headers, data: { items: [], nextCursor: null } };
+    };
+    await createApiClient({}).sendRequest({
+      path: "/notifications",
+      schema: notificationPageSchema,
+    });
+    return getServerTimeMs() - Date.now();
+  }
+
+  it("follows the Date header, but not that of a slow or a cached response", async () => {
+    expect(await receiveResponse({ offsetMs: 90_000 })).toBe(90_000);
+    expect(await receiveResponse({ offsetMs: 90_000, latencyMs: 14_000 })).toBe(90_000);
+    expect(
+      await receiveResponse({ offsetMs: -600_000, cacheControl: "private, max-age=900" }),
+    ).toBe(90_000);
+    expect(await receiveResponse({ offsetMs: NaN })).toBe(90_000);
+    expect(await receiveResponse({ offsetMs: -60_000 })).toBe(-59_000);
+  });
 });

@@ -3,11 +3,12 @@ import { pickStoreFields, profileSchema } from "@awning/contract";
 import { EMPTY_STORE_MARKS, storeMarksQueryOptions } from "../../src/sync/cache/store-marks";
 import { openFormSession } from "../../src/sync/drafts/form-session";
 import { createListItems } from "../../src/sync/drafts/store-view";
+import { startErrorUpload } from "../../src/sync/error-upload";
 import { createSessionManager } from "../../src/sync/session-manager";
 import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
 import { createFakeServer, createStoreFields } from "../support/fake-server";
 import { createMemoryAdapters } from "../support/memory-adapters";
-import { resetNativeFakes } from "../support/reset-native-fakes";
+import { resetNativeFakes, resetProcessState } from "../support/reset-native-fakes";
 
 let stopApp = () => {};
 afterEach(() => stopApp());
@@ -33,8 +34,10 @@ export async function startApp(seedServer = undefined) {
     },
     async restartApp() {
       stopApp();
+      resetProcessState();
       sessionManager = createSessionManager(adapters);
-      stopApp = sessionManager.start();
+      const stopFunctions = [startErrorUpload(adapters), sessionManager.start()];
+      stopApp = () => stopFunctions.forEach((stopTask) => stopTask());
       await advanceTime(0);
     },
     signIn: (account) =>

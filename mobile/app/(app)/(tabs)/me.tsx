@@ -1,5 +1,4 @@
 import { useQueryClient } from "@tanstack/react-query";
-import Constants from "expo-constants";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -14,6 +13,7 @@ import { RowGroup } from "../../../src/components/ui/RowGroup";
 import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
 import { ScrollScreen } from "../../../src/components/ui/ScrollScreen";
 import { useProfile } from "../../../src/hooks/useProfile";
+import { APP_VERSION } from "../../../src/lib/app-version";
 
 const LINKS = [
   { title: "Change Password", icon: "lock", variant: "brand", href: "/change-password" },
@@ -43,7 +43,7 @@ export default function MeScreen(): ReactElement {
       </RowGroup>
       <SignOutButton />
       <AppText variant="label" color="tertiary" style={styles.version}>
-        Awning {Constants.expoConfig?.version}
+        Awning {APP_VERSION}
       </AppText>
     </ScrollScreen>
   );

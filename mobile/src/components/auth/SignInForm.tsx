@@ -7,7 +7,7 @@ import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
 import { useCompanySignIn } from "../../hooks/account/useCompanySignIn";
 import { useIsCompanySignInEnabled } from "../../hooks/account/useIsCompanySignInEnabled";
 import { useSignIn } from "../../hooks/account/useSignIn";
-import { ignoreError } from "../../lib/tasks";
+import { createErrorReporter } from "../../lib/error-reporting";
 import { useSession } from "../../state/session";
 import { createThemedStyles } from "../../theme/theme";
 import { Button } from "../ui/Button";
@@ -68,7 +68,7 @@ export function SignInForm(): ReactElement {
           variant="neutral"
           icon="briefcase"
           isDisabled={signIn.isPending}
-          onPress={() => companySignIn.mutateAsync().catch(ignoreError)}
+          onPress={() => companySignIn.mutateAsync().catch(createErrorReporter("company-sign-in"))}
         />
       )}
     </View>

@@ -50,7 +50,11 @@ export function SalesSummary({
         </InlineNotice>
       )}
       {(error !== null || !isOnline) && syncedAt !== null && (
-        <DataAgeNote updatedAtMs={syncedAt} onRetry={isOnline ? refetch : undefined} />
+        <DataAgeNote
+          updatedAtMs={syncedAt}
+          error={error}
+          onRetry={isOnline ? refetch : undefined}
+        />
       )}
     </>
   );

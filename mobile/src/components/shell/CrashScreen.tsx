@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
+import { reportError } from "../../lib/error-reporting";
 import { EmptyState } from "../ui/EmptyState";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollScreen } from "../ui/ScrollScreen";
@@ -12,10 +13,12 @@ export function ScreenErrorBoundary(boundaryProps: ErrorBoundaryProps): ReactEle
 
 /** Replaces the whole app after an error outside a screen. */
 export function CrashScreen({
+  error,
   retry,
   header,
 }: ErrorBoundaryProps & { header?: ReactElement }): ReactElement {
   useEffect(() => hideSplashScreen(), []);
+  useEffect(() => reportError(error, "render"), [error]);
   return (
     <ScrollScreen header={header}>
       <EmptyState

@@ -76,7 +76,11 @@ export function StoreDetailView({
         <StoreChips store={store} />
       </StoreIdentity>
       {syncedAt > 0 && (hasRefreshFailed || !isOnline) && (
-        <DataAgeNote updatedAtMs={syncedAt} onRetry={hasRefreshFailed ? refetch : undefined} />
+        <DataAgeNote
+          updatedAtMs={syncedAt}
+          error={error}
+          onRetry={hasRefreshFailed ? refetch : undefined}
+        />
       )}
       {store.syncState?.kind === "failed" && (
         <UploadFailureNotices store={store} syncState={store.syncState} />

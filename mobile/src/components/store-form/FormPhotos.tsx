@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { getErrorMessage } from "../../api/error-messages";
 import { openAppSettings } from "../../hooks/external-links";
 import type { StoreEditor } from "../../hooks/store-form/useStoreEditor";
+import { reportError } from "../../lib/error-reporting";
 import { formatCount } from "../../lib/format-text";
 import { showToast } from "../../state/toast";
 import type { AddPhotosResult } from "../../sync/photos/form-photos";
@@ -55,7 +56,10 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
 
   function removePhoto(path: string): void {
     setLastResult(undefined);
-    editor.removePhoto(path).catch((error: unknown) => showToast(getErrorMessage(error), "error"));
+    editor.removePhoto(path).catch((error: unknown) => {
+      reportError(error, "photo-removal");
+      showToast(getErrorMessage(error), "error");
+    });
   }
 
   function renderRemoveButton(path: string, index: number): ReactElement {

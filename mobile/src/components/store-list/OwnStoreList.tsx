@@ -4,6 +4,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import type { StoreListState, UnfinishedForm } from "../../hooks/store-list/useStoreList";
 import { formatShortDateTime } from "../../lib/format-date";
+import { convertToServerTime } from "../../lib/server-clock";
 import { openStore } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { IsThumbnailLoadingPausedContext } from "../ui/AvatarImage";
@@ -41,7 +42,10 @@ export function OwnStoreList({ list, footer, isTyping }: OwnStoreListProps): Rea
     { title: "On this phone", detail: localEntries.length, items: localEntries },
     {
       title: localEntries.length > 0 || !isOnline ? "Stores" : undefined,
-      detail: syncedAt === null ? undefined : `Updated ${formatShortDateTime(syncedAt, nowMs)}`,
+      detail:
+        syncedAt === null
+          ? undefined
+          : `Updated ${formatShortDateTime(convertToServerTime(syncedAt), nowMs)}`,
       items: stores.filter((store) => !store.hasQueuedDraft),
     },
   ];

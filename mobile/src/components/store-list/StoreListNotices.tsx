@@ -13,7 +13,7 @@ export function StoreListNotices({ list }: { list: StoreListState }): ReactEleme
   return (
     <>
       {hasRefreshFailed && syncedAt !== null && (
-        <DataAgeNote updatedAtMs={syncedAt} onRetry={list.refreshList} />
+        <DataAgeNote updatedAtMs={syncedAt} error={error} onRetry={list.refreshList} />
       )}
       {removedStoreCount > 0 && (
         <InlineNotice

@@ -46,6 +46,7 @@ export function QueryState<Data>({
         <ScreenBlock>
           <DataAgeNote
             updatedAtMs={dataUpdatedAt}
+            error={error}
             onRetry={hasRefreshFailed ? retryQuery : undefined}
           />
         </ScreenBlock>

@@ -10,7 +10,7 @@ import * as z from "zod";
 import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
 import { changePassword } from "../../api/auth";
-import { ignoreError } from "../../lib/tasks";
+import { createErrorReporter } from "../../lib/error-reporting";
 import { useApiClient } from "../useApiClient";
 import { useAsyncAction } from "../ui/useAsyncAction";
 
@@ -55,7 +55,7 @@ export function useChangePasswordForm(onSuccess: () => void): ChangePasswordForm
   });
   const { isRunning, runAction } = useAsyncAction(
     handleSubmit(({ confirmation, ...request }) =>
-      mutation.mutateAsync(request).catch(ignoreError),
+      mutation.mutateAsync(request).catch(createErrorReporter("password-change")),
     ),
   );
   return {

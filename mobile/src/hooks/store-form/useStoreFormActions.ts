@@ -3,6 +3,7 @@ import { router, useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 import { getErrorMessage } from "../../api/error-messages";
+import { reportError } from "../../lib/error-reporting";
 import { playHaptic } from "../../lib/haptics";
 import { showToast } from "../../state/toast";
 import { useDraftQueue } from "../drafts/useDraftQueue";
@@ -49,9 +50,10 @@ export function useStoreFormActions(storeId: string, editor: StoreEditor): Store
     await editor.saveStore(fields);
     const outcome = await draftQueue.waitForUpload(storeId);
     if (outcome === "uploaded" && navigation.isFocused()) {
-      await submitStore().catch((error: unknown) =>
-        showToast(`Saved. ${getErrorMessage(error)}`, "error"),
-      );
+      await submitStore().catch((error: unknown) => {
+        reportError(error, "resubmission");
+        showToast(`Saved. ${getErrorMessage(error)}`, "error");
+      });
     } else {
       showToast(`${fields.name} is saved, but not submitted yet.`, "warning");
     }

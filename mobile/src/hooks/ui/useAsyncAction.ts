@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { getErrorMessage } from "../../api/error-messages";
+import { reportError } from "../../lib/error-reporting";
 import { showToast } from "../../state/toast";
 
 interface AsyncAction {
@@ -23,7 +24,10 @@ export function useAsyncAction(action: (() => unknown) | undefined): AsyncAction
     isRunningRef.current = true;
     setIsRunning(true);
     result
-      .catch((error: unknown) => showToast(getErrorMessage(error), "error"))
+      .catch((error: unknown) => {
+        reportError(error, "user-action");
+        showToast(getErrorMessage(error), "error");
+      })
       .finally(() => {
         isRunningRef.current = false;
         setIsRunning(false);

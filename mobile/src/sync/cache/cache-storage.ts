@@ -1,4 +1,5 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { KeyValueStorage } from "../../adapters/key-value-storage";
+import { reportError } from "../../lib/error-reporting";
 import { createMutex } from "../../lib/tasks";
 
 const CACHE_KEY_PREFIX = "awning/cache/";
@@ -57,26 +58,23 @@ function deleteEntriesOverLimits(entries: Map<string, MeasuredEntry>): void {
   }
 }
 
-async function getCacheKeys(): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_KEY_PREFIX));
-}
-
-async function removeKeys(keys: string[]): Promise<void> {
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-}
-
-export async function clearCacheStorage(): Promise<void> {
-  await removeKeys(await getCacheKeys());
+export async function clearCacheStorage(storage: KeyValueStorage): Promise<void> {
+  await storage.deleteKeys(await storage.listKeys(CACHE_KEY_PREFIX));
 }
 
 /** A value is `<updatedAt> <json>`, so that eviction can order entries without parsing them. */
-async function readEntries(keyPrefix: string): Promise<Map<string, MeasuredEntry>> {
-  const keys = await getCacheKeys();
-  await removeKeys(keys.filter((key) => !key.startsWith(keyPrefix)));
-  const pairs = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
+async function readEntries(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+): Promise<Map<string, MeasuredEntry>> {
+  const cacheKeys = await storage.listKeys(CACHE_KEY_PREFIX);
+  await storage.deleteKeys(cacheKeys.filter((key) => !key.startsWith(keyPrefix)));
+  const keys = cacheKeys.filter((key) => key.startsWith(keyPrefix));
+  const values = await storage.readValues(keys);
   const entries = new Map<string, MeasuredEntry>();
-  for (const [key, value] of pairs) {
-    if (value === null) continue;
+  for (const [index, key] of keys.entries()) {
+    const value = values[index];
+    if (!value) continue;
     const entry = {
       updatedAt: parseInt(value, 10) || 0,
       json: value.slice(value.indexOf(" ") + 1),
@@ -87,18 +85,23 @@ async function readEntries(keyPrefix: string): Promise<Map<string, MeasuredEntry
 }
 
 /** Loads one user's cache entries as unparsed text. Nothing is written after `signal` aborts. */
-export async function loadCacheStorage(userId: string, signal: AbortSignal): Promise<CacheStorage> {
+export async function loadCacheStorage(
+  storage: KeyValueStorage,
+  userId: string,
+  signal: AbortSignal,
+): Promise<CacheStorage> {
   const keyPrefix = `${CACHE_KEY_PREFIX}v${CACHE_FORMAT_VERSION}/${userId}/`;
-  const entries = await readEntries(keyPrefix).catch(async () => {
+  const entries = await readEntries(storage, keyPrefix).catch(async (error: unknown) => {
+    reportError(error, "cache-read");
     // An unreadable cache must not lock the user out of their drafts.
-    await clearCacheStorage();
+    await clearCacheStorage(storage);
     return new Map<string, MeasuredEntry>();
   });
   const runExclusive = createMutex();
 
   async function removeEntries(names: string[]): Promise<void> {
     for (const name of names) entries.delete(name);
-    await removeKeys(names.map((name) => keyPrefix + name));
+    await storage.deleteKeys(names.map((name) => keyPrefix + name));
   }
 
   async function writeEntries(changes: Map<EntryName, CacheEntry | null>): Promise<void> {
@@ -112,7 +115,7 @@ export async function loadCacheStorage(userId: string, signal: AbortSignal): Pro
 
     const changedEntries = [...nextEntries].filter(([name, entry]) => entry !== entries.get(name));
     if (changedEntries.length === 0 || signal.aborted) return;
-    await AsyncStorage.multiSet(
+    await storage.writeEntries(
       changedEntries.map(([name, entry]) => [keyPrefix + name, `${entry.updatedAt} ${entry.json}`]),
     );
     for (const [name, entry] of changedEntries) entries.set(name, entry);

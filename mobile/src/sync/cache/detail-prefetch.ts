@@ -1,5 +1,6 @@
 import { requiresResubmission } from "@awning/contract";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
+import { getServerTimeMs } from "../../lib/server-clock";
 import { createCoalescedTask } from "../../lib/tasks";
 import type { StoreCache } from "./store-cache";
 import { isNewerStore } from "./store-list";
@@ -14,7 +15,7 @@ export function createDetailPrefetcher(
   return createCoalescedTask(async () => {
     const listState = queryClient.getQueryState(storeCache.listQueryOptions.queryKey);
     if (!listState?.data || listState.fetchStatus !== "idle" || !onlineManager.isOnline()) return;
-    const nowMs = Date.now();
+    const nowMs = getServerTimeMs();
     const stores = listState.data.stores
       .filter((store) => requiresResubmission(store, nowMs))
       .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))

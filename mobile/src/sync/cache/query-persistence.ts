@@ -1,14 +1,9 @@
 import { hashKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { queryKeys } from "../../api/query-keys";
+import { createErrorReporter } from "../../lib/error-reporting";
 import { parseJson } from "../../lib/parse-json";
-import {
-  addCleanup,
-  createCoalescedTask,
-  createMutex,
-  ignoreError,
-  waitForDelay,
-} from "../../lib/tasks";
+import { addCleanup, createCoalescedTask, createMutex, waitForDelay } from "../../lib/tasks";
 import type { CacheEntry, CacheStorage, EntryName } from "./cache-storage";
 import type { StoreList } from "./store-list";
 import { createStoreListCodec } from "./store-list-codec";
@@ -60,7 +55,7 @@ export function persistQueries(
     return runExclusive(async () => {
       if (pendingWrites.size > 0 && !signal.aborted)
         await cacheStorage.writeEntries(takePendingChanges());
-    }).catch(ignoreError);
+    }).catch(createErrorReporter("cache-write"));
   }
 
   const scheduleWrites = createCoalescedTask(() =>

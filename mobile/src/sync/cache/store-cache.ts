@@ -6,7 +6,7 @@ import type { ApiClient } from "../../api/client";
 import { queryKeys } from "../../api/query-keys";
 import type { ApiQueryOptions } from "../../api/query-options";
 import { fetchStore } from "../../api/stores";
-import { ignoreError } from "../../lib/tasks";
+import { createErrorReporter } from "../../lib/error-reporting";
 import { FAILED_QUERY_REFETCH_INTERVAL_MS } from "../query-client";
 import type { QueryPersistence } from "./query-persistence";
 import {
@@ -132,7 +132,7 @@ export function createStoreCache({
     for (const [storeId, override] of overrides) {
       const isContradicted = storeById.has(storeId) !== (override.ownStore !== null);
       if (override.sequence < sequence) overrides.delete(storeId);
-      else if (isContradicted) refreshStore(storeId).catch(ignoreError);
+      else if (isContradicted) refreshStore(storeId).catch(createErrorReporter("store-refresh"));
     }
     for (const cachedStore of cachedList?.stores ?? []) {
       const store = storeById.get(cachedStore.id) ?? cachedStore;

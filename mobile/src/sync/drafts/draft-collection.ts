@@ -1,12 +1,12 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type * as z from "zod";
 import { createStore, type StoreApi } from "zustand";
+import type { KeyValueStorage } from "../../adapters/key-value-storage";
 import { parseJson } from "../../lib/parse-json";
 import { StorageError } from "../../lib/storage-error";
 import { createMutex } from "../../lib/tasks";
 import type { CacheStorage } from "../cache/cache-storage";
 
-/** Drafts by store id, with one AsyncStorage key each. */
+/** Drafts by store id, with one storage key each. */
 export interface DraftCollection<Draft> {
   /** Holds only what has been persisted. */
   state: StoreApi<ReadonlyMap<string, Draft>>;
@@ -19,25 +19,36 @@ export interface DraftCollection<Draft> {
   ): Promise<Draft | undefined>;
 }
 
+export interface DraftCollectionOptions {
+  keyValueStorage: KeyValueStorage;
+  cacheStorage: CacheStorage;
+}
+
 /** Evicts cached data, which can be downloaded again, until the write succeeds. */
-async function writeDraft(key: string, draft: unknown, cacheStorage: CacheStorage): Promise<void> {
+async function writeDraft(
+  key: string,
+  draft: unknown,
+  options: DraftCollectionOptions,
+): Promise<void> {
+  const { keyValueStorage, cacheStorage } = options;
   try {
-    await (draft ? AsyncStorage.setItem(key, JSON.stringify(draft)) : AsyncStorage.removeItem(key));
+    await (draft
+      ? keyValueStorage.writeEntries([[key, JSON.stringify(draft)]])
+      : keyValueStorage.deleteKeys([key]));
   } catch (error) {
     if (!(await cacheStorage.evictTier().catch(() => false))) throw new StorageError(key, error);
-    await writeDraft(key, draft, cacheStorage);
+    await writeDraft(key, draft, options);
   }
 }
 
 export async function loadDraftCollection<Draft extends { storeId: string }>(
   keyPrefix: string,
   schema: z.ZodType<Draft>,
-  cacheStorage: CacheStorage,
+  options: DraftCollectionOptions,
 ): Promise<DraftCollection<Draft>> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const drafts = (await AsyncStorage.multiGet(keys)).flatMap(
-    ([, text]) => parseJson(text, schema) ?? [],
-  );
+  const keys = await options.keyValueStorage.listKeys(keyPrefix);
+  const texts = await options.keyValueStorage.readValues(keys);
+  const drafts = texts.flatMap((text) => parseJson(text, schema) ?? []);
   const state = createStore<ReadonlyMap<string, Draft>>(
     () => new Map(drafts.map((draft) => [draft.storeId, draft])),
   );
@@ -51,7 +62,7 @@ export async function loadDraftCollection<Draft extends { storeId: string }>(
         const draftByStoreId = new Map(state.getState());
         const draft = await getNextDraft(draftByStoreId.get(storeId));
         if (draft === draftByStoreId.get(storeId)) return draft;
-        await writeDraft(keyPrefix + storeId, draft, cacheStorage);
+        await writeDraft(keyPrefix + storeId, draft, options);
         if (draft) draftByStoreId.set(storeId, draft);
         else draftByStoreId.delete(storeId);
         state.setState(draftByStoreId, true);

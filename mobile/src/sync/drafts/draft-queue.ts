@@ -1,6 +1,7 @@
 import { getPhotoId, type StoreSummary } from "@awning/contract";
 import { onlineManager } from "@tanstack/react-query";
 import type { StoreApi } from "zustand";
+import { getServerTimeMs } from "../../lib/server-clock";
 import {
   applyEdit,
   clearFailures,
@@ -34,7 +35,10 @@ export function startDraftQueue(options: DraftUploaderOptions): DraftQueue {
 
   async function enqueueEdit(edit: StoreEdit, isDeleted: boolean): Promise<void> {
     await queuedDrafts.updateDraft(edit.storeId, (draft) =>
-      dropIfComplete({ ...applyEdit(draft, edit, new Date().toISOString()), isDeleted }),
+      dropIfComplete({
+        ...applyEdit(draft, edit, new Date(getServerTimeMs()).toISOString()),
+        isDeleted,
+      }),
     );
   }
 

@@ -7,7 +7,13 @@ export const DRAFT_FORMAT_VERSION = 1;
 const storeVersionSchema = z.object({ revision: z.int(), fields: storeFieldsSchema });
 export type StoreVersion = z.infer<typeof storeVersionSchema>;
 
-const failureCodeSchema = z.enum([...errorResponseSchema.shape.code.options, "PHOTO_FILE_MISSING"]);
+const failureCodeSchema = z.enum([
+  ...errorResponseSchema.shape.code.options,
+  "UNKNOWN_CODE",
+  "PHOTO_FILE_MISSING",
+  "UNREADABLE_RESPONSE",
+  "UNEXPECTED_ERROR",
+]);
 export type FailureCode = z.infer<typeof failureCodeSchema>;
 
 const draftRequestSchema = z.discriminatedUnion("kind", [

@@ -1,8 +1,12 @@
 import type { PhotoStorage } from "../../adapters/photo-storage";
-import { addCleanup, ignoreError } from "../../lib/tasks";
-import type { CacheStorage } from "../cache/cache-storage";
+import { createErrorReporter } from "../../lib/error-reporting";
+import { addCleanup } from "../../lib/tasks";
 import { loadPhotoFiles, type PhotoFiles } from "../photos/photo-files";
-import { loadDraftCollection, type DraftCollection } from "./draft-collection";
+import {
+  loadDraftCollection,
+  type DraftCollection,
+  type DraftCollectionOptions,
+} from "./draft-collection";
 import {
   localDraftSchema,
   queuedDraftSchema,
@@ -17,10 +21,9 @@ export interface DraftStorage {
   photoFiles: PhotoFiles;
 }
 
-interface DraftStorageOptions {
+interface DraftStorageOptions extends DraftCollectionOptions {
   userId: string;
   photoStorage: PhotoStorage;
-  cacheStorage: CacheStorage;
   signal: AbortSignal;
 }
 
@@ -44,7 +47,8 @@ function deleteUnreferencedFiles(draftStorage: DraftStorage, signal: AbortSignal
   function deleteFiles(): void {
     const referencedIds = getReferencedPhotoIds(draftStorage);
     for (const photoId of candidateIds) {
-      if (!referencedIds.has(photoId)) photoFiles.deletePhoto(photoId).catch(ignoreError);
+      if (!referencedIds.has(photoId))
+        photoFiles.deletePhoto(photoId).catch(createErrorReporter("photo-deletion"));
     }
     candidateIds = referencedIds;
   }
@@ -57,12 +61,12 @@ function deleteUnreferencedFiles(draftStorage: DraftStorage, signal: AbortSignal
 export async function loadDraftStorage({
   userId,
   photoStorage,
-  cacheStorage,
   signal,
+  ...options
 }: DraftStorageOptions): Promise<DraftStorage> {
   const [queuedDrafts, localDrafts, photoFiles] = await Promise.all([
-    loadDraftCollection(`awning/queuedDrafts/${userId}/`, queuedDraftSchema, cacheStorage),
-    loadDraftCollection(`awning/localDrafts/${userId}/`, localDraftSchema, cacheStorage),
+    loadDraftCollection(`awning/queuedDrafts/${userId}/`, queuedDraftSchema, options),
+    loadDraftCollection(`awning/localDrafts/${userId}/`, localDraftSchema, options),
     loadPhotoFiles(userId, photoStorage),
   ]);
   const draftStorage = { queuedDrafts, localDrafts, photoFiles };

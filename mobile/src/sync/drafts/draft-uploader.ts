@@ -1,6 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
+import { UnreadableResponseError } from "../../api/api-error";
 import { getRetryDelayMs } from "../../lib/backoff";
+import { reportError } from "../../lib/error-reporting";
+import { ExpectedError } from "../../lib/errors";
+import { StorageError } from "../../lib/storage-error";
 import { addCleanup, createCoalescedTask, waitForDelay } from "../../lib/tasks";
 import { addResumeListener } from "../connectivity";
 import type { DraftCollection } from "./draft-collection";
@@ -69,6 +73,19 @@ export function startDraftUploader(options: DraftUploaderOptions): DraftUploader
     );
   }
 
+  /** Rethrows a temporary failure. `sentRequest` stays, since the server may have applied it. */
+  async function stopFailedDraft(storeId: string, error: unknown): Promise<void> {
+    reportError(error, "draft-upload");
+    if (error instanceof ExpectedError || error instanceof StorageError || signal.aborted)
+      throw error;
+    const code =
+      error instanceof UnreadableResponseError ? "UNREADABLE_RESPONSE" : "UNEXPECTED_ERROR";
+    await queuedDrafts.updateDraft(
+      storeId,
+      (draft) => draft && { ...draft, failure: { code, serverVersion: null } },
+    );
+  }
+
   async function retryAfterBackoff(storeId: string): Promise<void> {
     const failureCount = (backoffByStoreId.get(storeId)?.failureCount ?? 0) + 1;
     const backoff = { failureCount, isWaiting: true };
@@ -82,7 +99,7 @@ export function startDraftUploader(options: DraftUploaderOptions): DraftUploader
     for (let storeId = selectNextStoreId(); storeId; storeId = selectNextStoreId()) {
       uploadingStoreIdState.setState(storeId);
       try {
-        await sendNextRequest(storeId);
+        await sendNextRequest(storeId).catch(stopFailedDraft.bind(null, storeId));
         backoffByStoreId.delete(storeId);
       } catch {
         void retryAfterBackoff(storeId);

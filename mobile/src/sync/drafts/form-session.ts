@@ -1,5 +1,6 @@
 import { areStoreFieldsEqual, type StoreFields, type StoreSummary } from "@awning/contract";
-import { createMutex, ignoreError } from "../../lib/tasks";
+import { createErrorReporter } from "../../lib/error-reporting";
+import { createMutex } from "../../lib/tasks";
 import { addFormPhotos, type AddPhotosResult } from "../photos/form-photos";
 import type { PhotoSource } from "../photos/photo-picker";
 import { FIRST_REVISION } from "./draft-protocol";
@@ -62,7 +63,9 @@ export function openFormSession(
       const values = { ...formValues };
       currentValues = values;
       // The values are still in the form, and Save reports a storage failure.
-      updateLocalDraft(localDrafts, baseline, () => ({ values })).catch(ignoreError);
+      updateLocalDraft(localDrafts, baseline, () => ({ values })).catch(
+        createErrorReporter("form-autosave"),
+      );
     },
     addPhotos(source, maxCount) {
       photoTask ??= runExclusive(() => addFormPhotos(runtime, baseline, source, maxCount)).finally(

@@ -1,4 +1,5 @@
 import { areStoreFieldsEqual, pickStoreFields, type StoreSummary } from "@awning/contract";
+import { getServerTimeMs } from "../../lib/server-clock";
 import type { DraftCollection } from "./draft-collection";
 import { getStoreVersion } from "./draft-protocol";
 import { DRAFT_FORMAT_VERSION, type LocalDraft, type StoreFormValues } from "./draft-schemas";
@@ -36,7 +37,7 @@ export async function updateLocalDraft(
   baseline: FormBaseline,
   getChanges: (draft: LocalDraft) => Partial<LocalDraft>,
 ): Promise<void> {
-  const savedAt = new Date().toISOString();
+  const savedAt = new Date(getServerTimeMs()).toISOString();
   const emptyDraft: LocalDraft = {
     ...baseline,
     formatVersion: DRAFT_FORMAT_VERSION,

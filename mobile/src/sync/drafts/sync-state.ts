@@ -44,6 +44,10 @@ function getFailureMessage(code: FailureCode): string {
   switch (code) {
     case "PHOTO_FILE_MISSING":
       return "This photo is no longer on this phone.";
+    case "UNREADABLE_RESPONSE":
+      return "Update Awning, then retry. Your changes are still on this phone.";
+    case "UNEXPECTED_ERROR":
+      return "Something went wrong in Awning. Your changes are still on this phone.";
     case "NOT_FOUND":
       return "This store was transferred or deleted.";
     case "FORBIDDEN":

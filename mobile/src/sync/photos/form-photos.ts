@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_COUNT } from "@awning/contract";
 import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
 import { createId } from "../../lib/create-id";
-import { ignoreError } from "../../lib/tasks";
+import { createErrorReporter, reportError } from "../../lib/error-reporting";
 import type { DraftStorage } from "../drafts/draft-storage";
 import { createFormBaseline, updateLocalDraft, type FormBaseline } from "../drafts/local-drafts";
 import { compressPhoto } from "./compress-photo";
@@ -39,7 +39,9 @@ async function importPhotos(
         break;
       }
       const isTooLarge = (photo.fileSize ?? 0) > MAX_PHOTO_BYTES;
-      const compressedUri = isTooLarge ? undefined : await compressPhoto(photo).catch(ignoreError);
+      const compressedUri = isTooLarge
+        ? undefined
+        : await compressPhoto(photo).catch(createErrorReporter("photo-compression"));
       if (!compressedUri) {
         messages.add(
           getErrorCodeMessage(isTooLarge ? "PAYLOAD_TOO_LARGE" : "UNSUPPORTED_MEDIA_TYPE"),
@@ -55,7 +57,8 @@ async function importPhotos(
     }
   } finally {
     // The copies are full-size, keep their GPS position and would outlast the session.
-    for (const { uri } of photos) photoFiles.deleteTemporaryFile(uri).catch(ignoreError);
+    for (const { uri } of photos)
+      photoFiles.deleteTemporaryFile(uri).catch(createErrorReporter("photo-deletion"));
     await updateLocalDraft(localDrafts, baseline, () => ({ isPickerOpen: false }));
   }
   return messages.size > 0 ? [...messages].join(" ") : null;
@@ -84,6 +87,7 @@ export async function addFormPhotos(
     return { isPermissionDenied: false, errorMessage };
   } catch (error) {
     const isPermissionDenied = isPermissionError(error);
+    if (!isPermissionDenied) reportError(error, "photo-picker");
     return { isPermissionDenied, errorMessage: isPermissionDenied ? null : getErrorMessage(error) };
   }
 }

@@ -1,4 +1,4 @@
-import { loginRequestSchema, profileSchema } from "@awning/contract";
+import { errorReportRequestSchema, loginRequestSchema, profileSchema } from "@awning/contract";
 import { HttpError } from "./http";
 
 export function addAccountRoutes(server) {
@@ -20,6 +20,11 @@ export function addAccountRoutes(server) {
   server.addRoute("POST /auth/logout", ({ token }) => {
     server.userIdByToken.delete(token);
   });
+  server.addRoute(
+    "POST /error-reports",
+    ({ body }) => void server.errorReports.push(...errorReportRequestSchema.parse(body).reports),
+    { isPublic: true },
+  );
   server.addRoute("GET /me", ({ user }) => profileSchema.parse(user));
   server.addRoute("GET /config", () => server.config);
 }

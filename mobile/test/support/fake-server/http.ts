@@ -1,5 +1,5 @@
 import { getFieldErrors, HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from "@awning/contract";
-import axios from "axios";
+import axios, { AxiosError } from "axios";
 import { ZodError } from "zod";
 
 /** A route handler throws this to send an error response. */
@@ -35,7 +35,12 @@ function parseBody(data) {
 }
 
 /** Replaces axios's transport, so the app's own client, validation and timeouts still run. */
-export function createHttpServer({ authenticateToken, isReachable, getLatencyMs }) {
+export function createHttpServer({
+  authenticateToken,
+  isReachable,
+  getLatencyMs,
+  getTimeMs = Date.now,
+}) {
   const routes = [];
   const requests = [];
   const failureRules = new Set<{
@@ -57,7 +62,8 @@ export function createHttpServer({ authenticateToken, isReachable, getLatencyMs 
     try {
       const user = isPublic ? undefined : authenticateToken(request.token);
       const data = await handler({ ...request, user });
-      return { status: data === undefined ? 204 : 200, data: JSON.stringify(data) ?? "" };
+      const headers = { date: new Date(getTimeMs()).toUTCString(), "cache-control": "no-store" };
+      return { status: data === undefined ? 204 : 200, headers, data: JSON.stringify(data) ?? "" };
     } catch (error) {
       if (error instanceof HttpError) return createErrorResponse(error);
       if (error instanceof ZodError) {
@@ -71,7 +77,7 @@ export function createHttpServer({ authenticateToken, isReachable, getLatencyMs 
   }
 
   axios.defaults.adapter = async (config) => {
-    if (!isReachable()) throw new Error("Network Error");
+    if (!isReachable()) throw new AxiosError("Network Error");
     const url = new URL(axios.getUri(config));
     const requestLine = `${config.method.toUpperCase()} ${url.pathname}`;
     const definition = routes.findLast(({ pattern }) => pattern.test(requestLine));
@@ -81,12 +87,13 @@ export function createHttpServer({ authenticateToken, isReachable, getLatencyMs 
       params: { ...definition.pattern.exec(requestLine).groups },
       query: Object.fromEntries(url.searchParams),
       body: parseBody(config.data),
+      headers: config.headers.toJSON(),
       token: config.headers.Authorization?.replace("Bearer ", ""),
     };
     requests.push(request);
 
     const failure = takeFailure(request.route);
-    if (failure === "networkError") throw new Error("Network Error");
+    if (failure === "networkError") throw new AxiosError("Network Error");
     if (failure === "timeout") return waitForAbort(config.signal);
     if (failure === "captivePortal") return { status: 200, data: "<html>Wi-Fi sign-in</html>" };
     if (failure in HTTP_STATUS_BY_ERROR_CODE) return createErrorResponse(new HttpError(failure));
@@ -97,7 +104,7 @@ export function createHttpServer({ authenticateToken, isReachable, getLatencyMs 
     if (failure === "lateResponse") return waitForAbort(config.signal);
     if (getLatencyMs() > 0) await new Promise((resolve) => setTimeout(resolve, getLatencyMs()));
     if (gate) await Promise.race([gate, waitForAbort(config.signal)]);
-    if (failure === "lostResponse") throw new Error("Network Error");
+    if (failure === "lostResponse") throw new AxiosError("Network Error");
     return response;
   };
 

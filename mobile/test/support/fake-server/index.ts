@@ -17,6 +17,7 @@ export function createFakeServer() {
   const connectionOptions = {
     isReachable: () => isServerReachable && isNetworkConnected(),
     getLatencyMs: () => server.latencyMs,
+    getTimeMs: () => Date.now() + server.clockOffsetMs,
     authenticateToken(token: string) {
       const user = records.users.get(records.userIdByToken.get(token));
       if (!user) throw new HttpError("SESSION_EXPIRED");
@@ -36,8 +37,11 @@ export function createFakeServer() {
       categories: ["Café", "Grocery", "Restaurant"],
       districts: ["Harbour", "Old Town", "Riverside"],
     },
+    errorReports: [],
     /** The time between handling a request and responding to it. */
     latencyMs: 0,
+    /** Added to the phone's time in the `Date` header. */
+    clockOffsetMs: 0,
     /** While false, changes to records emit no socket event. */
     isEmittingEvents: true,
     /** False: the phone has a network, but the server does not respond. */
