@@ -47,6 +47,9 @@ const config: ExpoConfig = {
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: NAVY }],
+    // Without a scene manifest, an app that is built with Xcode 27 exits at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "./plugins/with-data-extraction-rules",
     ["./plugins/with-async-storage-size", { sizeInMegabytes: 50 }],
   ],
   experiments: { reactCompiler: true },

@@ -7,30 +7,37 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "expo",
   "@expo",
   "standard-navigation",
-  "@shopify/flash-list",
   "uuid",
 ];
 
-module.exports = {
-  preset: "jest-expo",
-  testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-  testTimeout: 60_000,
-  // Local noon, so that no test crosses midnight in any time zone.
-  fakeTimers: { now: new Date(2027, 0, 7, 12).getTime() },
-  setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
-  // The browser build probes the global fetch on import, which jest-expo replaces with a stub.
-  moduleNameMapper: { "^axios$": require.resolve("axios") },
-  transform: {
-    "\\.[jt]sx?$": [
-      "babel-jest",
-      {
-        configFile: path.join(__dirname, "babel.config.js"),
-        caller: { name: "metro", bundler: "jest", platform: "ios" },
-      },
+function createProject(platform, testDirectory) {
+  return {
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
+    // Local noon, so that no test crosses midnight in any time zone.
+    fakeTimers: { now: new Date(2027, 0, 7, 12).getTime() },
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+    // The browser build probes the global fetch on import, which jest-expo replaces with a stub.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          configFile: path.join(__dirname, "babel.config.js"),
+          caller: { name: "metro", bundler: "jest", platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
     ],
-  },
-  transformIgnorePatterns: [
-    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
-    "/node_modules/@react-native/babel-preset/",
-  ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  // Only the tests in test/device depend on the platform.
+  projects: [createProject("ios", "test"), createProject("android", "test/device")],
 };

@@ -15,6 +15,7 @@ const pdfViewerFailureSchema = z.enum([
   "notFound",
   "serverError",
   "networkError",
+  "outdatedWebView",
 ]);
 export type PdfViewerFailure = z.infer<typeof pdfViewerFailureSchema>;
 

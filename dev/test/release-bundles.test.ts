@@ -107,6 +107,24 @@ describe("expo prebuild", () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 
+  it("excludes the cache and the drafts from Android's device-to-device transfer", async () => {
+    const manifest = await readProjectFile("android/app/src/main/AndroidManifest.xml");
+    const [, resourcePath] = /android:dataExtractionRules="@([\w/]+)"/.exec(manifest);
+    const rules = await readProjectFile(`android/app/src/main/res/${resourcePath}.xml`);
+
+    for (const domain of ["database", "file", "sharedpref"]) {
+      expect(rules.split("<device-transfer>")[1]).toContain(
+        `<exclude domain="${domain}" path="." />`,
+      );
+    }
+  });
+
+  it("adopts the scene life cycle on iOS", async () => {
+    expect(await readProjectFile("ios/Awning/Info.plist")).toMatch(
+      /UIApplicationSceneManifest.*UISceneDelegateClassName/s,
+    );
+  });
+
   it("raises AsyncStorage's size limit to 50 MB", async () => {
     expect(await readProjectFile("android/gradle.properties")).toMatch(
       /^AsyncStorage_db_size_in_MB=50$/m,

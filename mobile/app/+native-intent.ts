@@ -1,9 +1,7 @@
 import { APP_REDIRECT_PATH } from "@awning/contract";
+import { useReturnLink } from "../src/state/return-link";
 
-/**
- * Android delivers company sign-in's return link to the router as well as to the auth session.
- * Ignoring it here keeps Sign-in mounted, where the result is awaited.
- */
+/** Passes company sign-in's return link to Sign-in, which stays mounted, instead of to the router. */
 export function redirectSystemPath({
   path,
   initial,
@@ -12,5 +10,6 @@ export function redirectSystemPath({
   initial: boolean;
 }): string | null {
   if (!path.includes(`/${APP_REDIRECT_PATH}`)) return path;
+  useReturnLink.setState(path);
   return initial ? "/" : null;
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { BrowserScreen } from "../../src/components/shell/BrowserScreen";
 import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
 import { usePushNotifications } from "../../src/hooks/notifications/usePushNotifications";
+import { useReopenInterruptedForm } from "../../src/hooks/store-form/useInterruptedForm";
 import { useReducedMotion } from "../../src/hooks/ui/useReducedMotion";
 
 export const unstable_settings = {
@@ -15,6 +16,7 @@ export const unstable_settings = {
 /** The root layout admits only a signed-in user to the routes of this directory. */
 export default function SignedInLayout(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  useReopenInterruptedForm();
   usePushNotifications();
   if (Platform.OS === "web") {
     return (

@@ -40,7 +40,7 @@ export class UnreadableResponseError extends DiagnosticError {
   override name = "UnreadableResponseError";
 }
 
-export type AuthSessionErrorCode = CompanySignInError | "CODE_EXPIRED";
+export type AuthSessionErrorCode = CompanySignInError | "CODE_EXPIRED" | "BROWSER_LEFT";
 
 /** Company sign-in returned from the browser without a valid code. */
 export class AuthSessionError extends ExpectedError {

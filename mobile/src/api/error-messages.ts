@@ -47,6 +47,7 @@ const MESSAGE_BY_AUTH_SESSION_ERROR_CODE: Record<AuthSessionErrorCode, string> =
     "Company sign-in is unavailable right now. Use your password or try again later.",
   ACCOUNT_NOT_FOUND: "Your company account isn't set up in Awning. Ask your administrator.",
   ACCOUNT_DEACTIVATED: MESSAGE_BY_ERROR_CODE.ACCOUNT_DEACTIVATED,
+  BROWSER_LEFT: "Company sign-in isn't finished. Continue in your browser or start again.",
   CODE_EXPIRED: "Company sign-in took too long. Try again.",
 };
 

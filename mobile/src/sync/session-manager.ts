@@ -19,6 +19,7 @@ export interface SessionManager {
   start(): () => void;
   startSession: (loginResponse: LoginResponse) => Promise<void>;
   signOut: () => Promise<void>;
+  replaceCodeVerifier: SessionTokens["replaceCodeVerifier"];
 }
 
 export function createSessionManager({
@@ -104,5 +105,6 @@ export function createSessionManager({
         await openSession(credentials, user);
       }),
     signOut: () => endSession(null),
+    replaceCodeVerifier: async (codeVerifier) => sessionTokens?.replaceCodeVerifier(codeVerifier),
   };
 }

@@ -20,6 +20,7 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 const storedTokensSchema = z.object({
   credentials: credentialsSchema.nullable(),
   tokensToRevoke: z.array(z.string()),
+  codeVerifier: z.string().optional(),
 });
 type StoredTokens = z.infer<typeof storedTokensSchema>;
 
@@ -27,6 +28,8 @@ export interface SessionTokens {
   getCredentials(): Credentials | null;
   /** Revokes the previous token as soon as the server is reachable, also after a restart. */
   replaceCredentials(credentials: Credentials | null): Promise<void>;
+  /** Stores the PKCE verifier of an unfinished company sign-in. Resolves to the previous one. */
+  replaceCodeVerifier(codeVerifier: string | undefined): Promise<string | undefined>;
 }
 
 /**
@@ -88,7 +91,14 @@ export async function loadSessionTokens(
     replaceCredentials(credentials) {
       if (tokens.credentials) tokens.tokensToRevoke.push(tokens.credentials.token);
       tokens.credentials = credentials;
+      tokens.codeVerifier = undefined;
       return persistTokens().finally(sendRevocations);
+    },
+    async replaceCodeVerifier(codeVerifier) {
+      const previousVerifier = tokens.codeVerifier;
+      tokens.codeVerifier = codeVerifier;
+      await persistTokens();
+      return previousVerifier;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { canOwnStores, type Profile } from "@awning/contract";
 import { QueryObserver, type QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand";
 import type { KeyValueStorage } from "../adapters/key-value-storage";
 import type { PhotoStorage } from "../adapters/photo-storage";
 import type { SessionEndCode } from "../api/api-error";
@@ -18,7 +19,7 @@ import { reportReachability } from "./connectivity";
 import { startDraftQueue, type DraftQueue } from "./drafts/draft-queue";
 import { loadDraftStorage, type DraftStorage } from "./drafts/draft-storage";
 import { applyLiveUpdates } from "./live-updates";
-import { recoverPickedPhotos } from "./photos/form-photos";
+import { recoverPickedPhotos, type InterruptedForm } from "./photos/form-photos";
 import { createQueryClient } from "./query-client";
 import type { Credentials } from "./session-tokens";
 import { connectSocket } from "./socket";
@@ -32,6 +33,7 @@ export interface UserRuntime extends DraftStorage {
   storeCache: StoreCache;
   draftQueue: DraftQueue;
   applicationActions: ApplicationActions;
+  interruptedFormState: StoreApi<InterruptedForm | null>;
 }
 
 interface UserRuntimeOptions {
@@ -110,11 +112,14 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
     storeCache,
     draftQueue: startDraftQueue({ ...draftStorage, apiClient, storeCache, signal }),
     applicationActions: createApplicationActions(apiClient, storeCache, draftStorage),
+    interruptedFormState: createStore<InterruptedForm | null>(() => null),
   };
   observeOfflineData(runtime, options);
   const socket = connectSocket(token, onSessionEnd, signal);
   applyLiveUpdates({ socket, queryClient, storeCache, signal });
-  recoverPickedPhotos(draftStorage).catch(createErrorReporter("photo-recovery"));
+  recoverPickedPhotos(draftStorage)
+    .then((form) => runtime.interruptedFormState.setState(form))
+    .catch(createErrorReporter("photo-recovery"));
   addCleanup(signal, () => queryClient.clear());
   return runtime;
 }

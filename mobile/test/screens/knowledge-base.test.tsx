@@ -212,10 +212,13 @@ describe("PDF", () => {
     expect(screen.getByText("1 of 2")).toBeOnTheScreen();
   });
 
-  it("explains a file that was removed", async () => {
-    await emitViewerEvent({ type: "failure", failure: "notFound" });
+  it.each([
+    ["notFound", "This article was removed"],
+    ["outdatedWebView", "Update Android System WebView"],
+  ])("explains the failure %s", async (failure, expectedTitle) => {
+    await emitViewerEvent({ type: "failure", failure });
 
-    expect(screen.getByText("This article was removed")).toBeOnTheScreen();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   it("returns to Sign-in when the download fails because the session has expired", async () => {

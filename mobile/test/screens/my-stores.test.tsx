@@ -46,11 +46,7 @@ function failListRequests() {
 
 function getRowNames() {
   const rows = within(screen.getByTestId("own-store-list")).UNSAFE_queryAllByType(ListRow);
-  // FlashList recycles cells, so the tree's order is not the visual order.
-  const getCellIndex = (node) => node.props.index ?? getCellIndex(node.parent);
-  return rows
-    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
-    .map((row) => row.props.title);
+  return rows.map((row) => row.props.title);
 }
 
 function pressControl(role, name) {
@@ -322,13 +318,14 @@ describe("live changes", () => {
   });
 });
 
-it("loads a row's photo as a thumbnail", async () => {
+it("loads a row's photo as a thumbnail, through the memory cache", async () => {
   const photoPath = server.addPhoto(addStore("North Tea"));
   await openUrl();
 
-  const { source } = within(getButton(/North Tea/)).UNSAFE_getByType(Image).props;
+  const { source, cachePolicy } = within(getButton(/North Tea/)).UNSAFE_getByType(Image).props;
 
   expect(source.uri).toContain(`${photoPath}?size=thumbnail`);
+  expect(cachePolicy).toBe("memory-disk");
 });
 
 it("loads a search result's thumbnail only after typing pauses", async () => {

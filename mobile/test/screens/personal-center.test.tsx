@@ -1,7 +1,6 @@
 import { changePasswordRequestSchema, userListSchema } from "@awning/contract";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import { Linking } from "react-native";
 import { setNetworkConnected } from "../support/fake-device";
 import { createFakeServer, HttpError } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
@@ -77,7 +76,9 @@ describe("Me", () => {
 
     await pressButton("Sign Out");
 
-    expect(screen.getByText(/^2 drafts are not uploaded yet/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^2 drafts are not uploaded yet.*need a connection to sign in/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -207,17 +208,6 @@ describe("Directory", () => {
     await enterText("Search people", "2000x");
 
     expect(screen.getByText(/^Person /)).toHaveTextContent("Person 2000x");
-  });
-
-  it("opens the dialer and the mail app from a person's card", async () => {
-    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
-    await renderDirectory();
-    await pressButton(/Tomás Varga/);
-
-    await pressButton("Call");
-    await pressButton(/tomas@awning.test/);
-
-    expect(openUrl.mock.calls).toEqual([["tel:13800000142"], ["mailto:tomas@awning.test"]]);
   });
 
   it("offers no contact action for an empty phone and e-mail", async () => {

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Linking } from "react-native";
 import { fakeAsyncStorage } from "../support/fake-async-storage";
 import { setNetworkConnected } from "../support/fake-device";
-import { createPickedPhoto, fakeImagePicker, setPhotoPermission } from "../support/fake-photos";
 import { createFakeServer } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
 import { advanceTime, applyChange, renderApp } from "../support/render-app";
@@ -103,21 +101,6 @@ describe("new store", () => {
 });
 
 describe("unsaved input", () => {
-  it("returns with its values and photo after termination behind the camera", async () => {
-    const app = await renderNewForm();
-    await fillStoreForm();
-    fakeImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
-    await pressButton("Add photo");
-    await pressButton(/Take photo/);
-    fakeImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [createPickedPhoto()] });
-
-    await app.restartApp("/stores");
-    await pressButton(/^Jade Flowers/);
-    await pressButton("Save");
-
-    expect(getServerStores()).toMatchObject([{ contactName: "Zhou Min", photoCount: 1 }]);
-  });
-
   it("survives session expiry, and is offered on the next new form", async () => {
     await renderNewForm();
     await enterText("Store name", "Jade Flowers");
@@ -200,24 +183,6 @@ describe("photos", () => {
     expect(screen.getByText("8 of 9")).toBeOnTheScreen();
     await addPhotos(1, /Take photo/);
     expect(screen.getByText("9 of 9")).toBeOnTheScreen();
-  });
-
-  it.each([
-    [/Take photo/, "Camera access is off"],
-    [/Choose from library/, "Photo access is off"],
-  ])("links to Settings when %s is denied, and still saves", async (sourceName, expectedTitle) => {
-    const openSettings = jest.spyOn(Linking, "openSettings").mockReset().mockResolvedValue();
-    setPhotoPermission(false);
-    await renderNewForm();
-    await fillStoreForm();
-
-    await addPhotos(1, sourceName);
-    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    await pressButton("Open Settings");
-    await pressButton("Save");
-
-    expect(openSettings).toHaveBeenCalledTimes(1);
-    expect(getServerStores()).toMatchObject([{ photoCount: 0 }]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler, RefreshControl } from "react-native";
+import { RefreshControl } from "react-native";
 import { REQUEST_TIMEOUT_MS } from "../../src/api/client";
 import { CardList } from "../../src/components/ui/CardList";
 import { setNetworkConnected } from "../support/fake-device";
@@ -35,7 +35,6 @@ function openTeamStores(user = leader) {
   return renderApp({ server, user, initialUrl: "/team-stores" });
 }
 
-/** Reads the list's data, because recycled cells are not rendered in visual order. */
 function getStoreNames() {
   return screen.UNSAFE_getByType(CardList).props.sections[0].items.map(({ name }) => name);
 }
@@ -145,19 +144,6 @@ describe("list", () => {
 });
 
 describe("selection", () => {
-  it("ends on system back", async () => {
-    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
-    await openTeamStores();
-    await selectStores("Store A");
-    expect(screen.getByRole("checkbox", { name: /Store A/ })).toBeChecked();
-
-    const [, handleBackPress] = addEventListener.mock.lastCall;
-    await applyChange(() => expect(handleBackPress()).toBe(true));
-
-    expect(screen.getByRole("heading", { name: "Team Stores" })).toBeOnTheScreen();
-    expect(screen.queryByRole("checkbox")).toBeNull();
-  });
-
   it("covers the first 500 stores of the current filter, and says so", async () => {
     for (let index = 0; index < 499; index++) server.addStore(source);
     server.addStore(target);

@@ -2,6 +2,7 @@ import { setMaxListeners } from "node:events";
 import { AppState } from "react-native";
 import { addAppStateListener } from "./fake-device";
 import { resetNativeFakes } from "./reset-native-fakes";
+import { failOnViewReparenting } from "./view-flattening";
 
 process.env.EXPO_PUBLIC_API_URL = "https://api.awning.test";
 
@@ -16,6 +17,7 @@ jest.mock("@react-native-community/netinfo", () => require("./fake-device").fake
 jest.mock("expo-image-picker", () => require("./fake-photos").fakeImagePicker);
 jest.mock("expo-image-manipulator", () => require("./fake-photos").fakeImageManipulator);
 jest.mock("expo-notifications", () => require("./fake-notifications").fakeNotifications);
+jest.mock("expo-secure-store", () => require("./fake-secure-store").fakeSecureStore);
 jest.mock("react-native-webview", () => require("./fake-web-view"));
 jest.mock("socket.io-client", () => ({ io: jest.fn() }));
 
@@ -27,13 +29,7 @@ jest.mock("expo-crypto", () => ({
     require("node:crypto").createHash(algorithm).update(text).digest(encoding),
 }));
 
-// Without a layout engine FlashList measures a height of 0 and renders no rows.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
-}));
+failOnViewReparenting();
 
 beforeEach(() => {
   jest.useFakeTimers();

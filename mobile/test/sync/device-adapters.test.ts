@@ -3,14 +3,6 @@ import { createFilePhotoStorage } from "../../src/adapters/photo-storage";
 import { createSecureTokenStorage } from "../../src/adapters/token-storage";
 import { fakeAsyncStorage } from "../support/fake-async-storage";
 
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-  };
-});
-
 function createFile(directory, fileName) {
   const file = new File(directory, fileName);
   file.write(fileName);

@@ -61,6 +61,14 @@ describe("picking", () => {
     expect(getLocalDraft().addedPhotoIds).toHaveLength(2);
   });
 
+  it("compresses a camera shot that exceeds MAX_PHOTO_BYTES", async () => {
+    const { form, getFileUris } = await openNewForm();
+    setPickedPhotos([createPickedPhoto({ width: 6000, height: 4000, fileSize: 12_700_000 })]);
+
+    expect((await form.addPhotos("camera", 9)).errorMessage).toBeNull();
+    expect(getFileUris()).toEqual([expect.stringContaining("1600x1067.jpeg")]);
+  });
+
   it("deletes the picker's copy of every photo, added or not", async () => {
     const { app, form } = await openNewForm();
     const deleteTemporaryFile = jest.spyOn(app.adapters.photoStorage, "deleteTemporaryFile");
@@ -127,12 +135,13 @@ describe("picking", () => {
     });
   });
 
-  it("reports full storage", async () => {
-    const { app, form } = await openNewForm();
-    jest.spyOn(app.adapters.photoStorage, "saveFile").mockRejectedValue(new Error("ENOSPC"));
-    setPickedPhotos([createPickedPhoto()]);
+  it("reports a photo that cannot be stored, and adds the rest of the selection", async () => {
+    const { app, form, getLocalDraft } = await openNewForm();
+    jest.spyOn(app.adapters.photoStorage, "saveFile").mockRejectedValueOnce(new Error("ENOSPC"));
+    setPickedPhotos([createPickedPhoto(), createPickedPhoto()]);
 
-    expect((await form.addPhotos("camera", 9)).errorMessage).toMatch(/Free up some space/);
+    expect((await form.addPhotos("library", 9)).errorMessage).toMatch(/Free up some space/);
+    expect(getLocalDraft().addedPhotoIds).toHaveLength(1);
   });
 
   it("deletes the files of removed photos, discarded forms and interrupted imports", async () => {

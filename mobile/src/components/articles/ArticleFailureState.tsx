@@ -29,6 +29,13 @@ const CONTENT_BY_FAILURE: Record<ArticleFailure, ComponentProps<typeof EmptyStat
     message: "Ask your administrator if you still need it.",
     action: BACK_ACTION,
   },
+  outdatedWebView: {
+    icon: "download",
+    variant: "warning",
+    title: "Update Android System WebView",
+    message: "Awning needs it to show PDFs. Update it in your app store, then open this PDF again.",
+    action: BACK_ACTION,
+  },
   offline: {
     icon: "wifi-off",
     variant: "neutral",

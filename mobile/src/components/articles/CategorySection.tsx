@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "../../lib/format-text";
 import { groupItems } from "../../lib/group-items";
+import { compareNames } from "../../lib/name-order";
 import { SPACING } from "../../theme/dimensions";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
@@ -16,7 +17,7 @@ function openCategory(name: string): void {
 
 export function CategorySection({ articles }: { articles: Article[] }): ReactElement {
   const categories = groupItems(articles, (article) => article.category).sort((left, right) =>
-    left.title.localeCompare(right.title),
+    compareNames(left.title, right.title),
   );
   return (
     <View style={styles.section}>

@@ -67,8 +67,11 @@ export function SignInForm(): ReactElement {
           label="Company sign-in"
           variant="neutral"
           icon="briefcase"
+          isLoading={companySignIn.isPending}
           isDisabled={signIn.isPending}
-          onPress={() => companySignIn.mutateAsync().catch(createErrorReporter("company-sign-in"))}
+          onPress={() =>
+            companySignIn.mutateAsync(undefined).catch(createErrorReporter("company-sign-in"))
+          }
         />
       )}
     </View>

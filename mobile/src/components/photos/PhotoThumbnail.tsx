@@ -22,6 +22,7 @@ export function PhotoThumbnail({ path }: { path: string | null }): ReactElement 
         <Image
           accessibilityLabel=""
           source={source}
+          cachePolicy="memory-disk"
           onError={() => setHasFailedOffline(!isOnline)}
           style={StyleSheet.absoluteFill}
         />

@@ -21,6 +21,7 @@ export function ViewerPhoto({ path, isCurrent, onLoad, onError }: ViewerPhotoPro
       <Image
         accessibilityLabel=""
         source={thumbnailSource}
+        cachePolicy="memory-disk"
         contentFit="contain"
         style={StyleSheet.absoluteFill}
       />

@@ -5,10 +5,12 @@ import { formatCount } from "../../lib/format-text";
 import { Button } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 
+const CONNECTION_NOTE = "You'll need a connection to sign in again.";
+
 function getConfirmationMessage(unsentDraftCount: number): string {
-  if (unsentDraftCount === 0) return "You'll need a connection to sign in again.";
+  if (unsentDraftCount === 0) return CONNECTION_NOTE;
   const subject = formatCount(unsentDraftCount, "draft is", "drafts are");
-  return `${subject} not uploaded yet. Drafts stay on this phone and will be here when you sign in again.`;
+  return `${subject} not uploaded yet. Drafts stay on this phone, but you can't open them while signed out. ${CONNECTION_NOTE}`;
 }
 
 export function SignOutButton(): ReactElement {

@@ -30,6 +30,7 @@ export function UploadProgress({ syncState }: { syncState: StoreSyncState }): Re
           {Array.from({ length: totalPhotoCount }, (_, index) => (
             <View
               key={index}
+              collapsable={false}
               style={[styles.segment, index >= uploadedPhotoCount && styles.unsent]}
             />
           ))}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { getErrorMessage } from "../../api/error-messages";
 import { openAppSettings } from "../../hooks/external-links";
+import { useLostPhoto } from "../../hooks/store-form/useInterruptedForm";
 import type { StoreEditor } from "../../hooks/store-form/useStoreEditor";
 import { reportError } from "../../lib/error-reporting";
 import { formatCount } from "../../lib/format-text";
@@ -47,9 +48,11 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const [lastResult, setLastResult] = useState<AddPhotosResult & { source: PhotoSource }>();
   const { photoPaths, remainingPhotoCount, isAddingPhotos } = editor;
+  const { isPhotoLost, dismissLostPhoto } = useLostPhoto();
 
   function addPhotos(source: PhotoSource): void {
     setIsChoosingSource(false);
+    dismissLostPhoto();
     setLastResult(undefined);
     void editor.addPhotos(source).then((result) => setLastResult({ ...result, source }));
   }
@@ -98,6 +101,14 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
           lastTile={addTile}
         />
       </Section>
+      {isPhotoLost && (
+        <InlineNotice
+          variant="warning"
+          icon="camera-off"
+          title="Take that photo again"
+          message="Your phone closed Awning before the photo was saved. Everything else you entered is still here."
+        />
+      )}
       {lastResult?.isPermissionDenied && (
         <InlineNotice variant="warning" icon="lock" {...DENIED_ACCESS_TEXTS[lastResult.source]}>
           <TextButton label="Open Settings" onPress={openAppSettings} />

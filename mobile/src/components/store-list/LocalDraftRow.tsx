@@ -1,8 +1,8 @@
 import { buildPhotoPath } from "@awning/contract";
-import { router } from "expo-router";
 import { memo, type ReactElement, useState } from "react";
 import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
 import type { UnfinishedForm } from "../../hooks/store-list/useStoreList";
+import { openStoreForm } from "../../lib/stores/navigation";
 import { Avatar } from "../ui/Avatar";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { ListRow } from "../ui/ListRow";
@@ -15,16 +15,15 @@ export const LocalDraftRow = memo(function LocalDraftRow({
 }: UnfinishedForm): ReactElement {
   const { storeId, base, values } = draft;
   const { discardLocalDraft } = useLocalDrafts();
-  // An id, not a flag: the list can recycle this row for another draft.
-  const [confirmingStoreId, setConfirmingStoreId] = useState<string | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [photoId] = draft.addedPhotoIds;
   const name = values.name.trim() || (base?.fields.name ?? "Unnamed store");
   const imagePath = photoId ? buildPhotoPath(storeId, photoId) : null;
   const resumeNote = base ? "Tap to continue editing" : "Tap to continue";
 
   function openDraft(): void {
-    if (!isResumable) setConfirmingStoreId(storeId);
-    else router.navigate(base ? `/stores/${storeId}/edit` : `/stores/new?draftId=${storeId}`);
+    if (!isResumable) setIsConfirming(true);
+    else openStoreForm(storeId, base === null);
   }
 
   return (
@@ -39,14 +38,14 @@ export const LocalDraftRow = memo(function LocalDraftRow({
         onPress={openDraft}
       />
       <ConfirmationSheet
-        isOpen={confirmingStoreId === storeId}
+        isOpen={isConfirming}
         title="Discard your changes?"
         message={`${name} was submitted, transferred, suspended or closed after you started editing, so these changes can't be saved now.`}
         confirmLabel="Discard"
         cancelLabel="Keep"
         isDestructive
         onConfirm={() => discardLocalDraft(storeId)}
-        onClose={() => setConfirmingStoreId(null)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

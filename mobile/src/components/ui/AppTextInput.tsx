@@ -1,5 +1,6 @@
-import { type ReactElement, type Ref, useState } from "react";
+import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
+import { useImmediateValue } from "../../hooks/ui/useImmediateValue";
 import { createThemedStyles, useTheme } from "../../theme/theme";
 import { MAX_FONT_SCALE, TEXT_STYLES } from "../../theme/typography";
 
@@ -17,21 +18,7 @@ export function AppTextInput({
 }: AppTextInputProps): ReactElement {
   const styles = useStyles();
   const { foregrounds } = useTheme();
-
-  // Inside a sheet, `value` arrives one commit after the keystroke. The native input would be reset
-  // to the stale value meanwhile, which moves the caret and cancels IME composition.
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
-
-  function changeText(nextText: string): void {
-    setText(nextText);
-    onChangeText(nextText);
-  }
-
+  const [text, changeText] = useImmediateValue(value, onChangeText);
   return (
     <TextInput
       value={text}

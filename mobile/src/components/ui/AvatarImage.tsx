@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { createContext, type ReactElement, startTransition, useEffect, useState, use } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useImageSource } from "../../hooks/useImageSource";
 
 /** While true, no avatar starts to load its thumbnail. */
@@ -16,21 +16,13 @@ export function AvatarImage({ path }: { path: string }): ReactElement | null {
     return () => cancelAnimationFrame(frameId);
   }, [path, isPaused]);
   const source = useImageSource(deferredPath, "thumbnail");
-  if (!source) return null;
-  // A recycled row keeps its image view, but must not show the previous item's photo.
+  if (!source || deferredPath !== path) return null;
   return (
-    <View
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, deferredPath !== path && styles.hidden]}
-    >
-      <Image
-        accessibilityLabel=""
-        source={source}
-        recyclingKey={deferredPath}
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
+    <Image
+      accessibilityLabel=""
+      source={source}
+      cachePolicy="memory-disk"
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
-
-const styles = StyleSheet.create({ hidden: { opacity: 0 } });

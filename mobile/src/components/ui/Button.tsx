@@ -56,7 +56,7 @@ export function Button({
         style,
       ]}
     >
-      <View style={[styles.content, isBusy && styles.transparent]}>
+      <View collapsable={false} style={[styles.content, isBusy && styles.transparent]}>
         {icon && <Icon name={icon} size={isLarge ? 22 : 18} color={color} />}
         <AppText variant={isLarge ? "heading" : "rowTitle"} color={color} style={styles.label}>
           {label}

@@ -1,11 +1,16 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
+import { FlatList, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRefreshControl } from "../../hooks/ui/useRefreshControl";
 import { SIZES } from "../../theme/dimensions";
 import { CardCell } from "./CardCell";
 import { SCROLL_VIEW_PROPS } from "./scroll-view-props";
 import { SectionHeading } from "./SectionHeading";
+
+/** About one screen of rows. */
+const INITIAL_CELL_COUNT = 12;
+/** The default of 21 would render over a hundred rows for each keystroke of a search. */
+const WINDOW_SCREEN_COUNT = 5;
 
 export interface CardListSection<Item> {
   /** Unique within the list. Without it the section has no heading. */
@@ -18,16 +23,19 @@ type Cell<Item> =
   | { type: "heading"; key: string; title: string; detail?: string | number }
   | { type: "row"; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
-export type CardListRef<Item> = FlashListRef<Cell<Item>>;
+export type CardListRef<Item> = FlatList<Cell<Item>>;
 
-type ManagedProp = "data" | "renderItem" | "keyExtractor" | "getItemType" | "onRefresh";
+type ManagedProp =
+  "data" | "renderItem" | "keyExtractor" | "onRefresh" | "maintainVisibleContentPosition";
 
-interface CardListProps<Item> extends Omit<FlashListProps<Cell<Item>>, ManagedProp> {
+interface CardListProps<Item> extends Omit<FlatListProps<Cell<Item>>, ManagedProp> {
   /** A section without items is omitted. */
   sections: readonly CardListSection<Item>[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   onRefresh?: () => Promise<unknown>;
+  /** Keeps the visible rows in place when rows are inserted above them. */
+  isPositionAnchored?: boolean;
   ref?: Ref<CardListRef<Item>>;
 }
 
@@ -46,16 +54,13 @@ function createCells<Item>(
   return [{ type: "heading", key: `heading:${title}`, title, detail }, ...rowCells];
 }
 
-/**
- * A virtualised list that draws each section as one card. It includes the screen's gutter.
- * `sections` must not change in a transition or through `useDeferredValue`: FlashList mutates its
- * layout while rendering, and reads past the end of its data after an interrupted render.
- */
+/** A virtualised list that draws each section as one card. It includes the screen's gutter. */
 export function CardList<Item>({
   sections,
   getKey,
   renderRow,
   onRefresh,
+  isPositionAnchored,
   ...listProps
 }: CardListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -71,19 +76,19 @@ export function CardList<Item>({
   }
 
   return (
-    <FlashList
+    <FlatList
       {...SCROLL_VIEW_PROPS}
       data={sections.flatMap((section) => createCells(section, getKey))}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
       refreshControl={refreshControl}
-      // The default on phones. The browser's is 500, which renders more rows per keystroke.
-      drawDistance={250}
-      // By default the list anchors to a visible row, which hides rows that a filter adds above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      windowSize={WINDOW_SCREEN_COUNT}
+      // Android's default is true, which React Native documents as a cause of missing content.
+      removeClippedSubviews={false}
       contentContainerStyle={{ paddingHorizontal: SIZES.gutter, paddingBottom: insets.bottom }}
       {...listProps}
+      maintainVisibleContentPosition={isPositionAnchored ? { minIndexForVisible: 0 } : undefined}
     />
   );
 }

@@ -1,9 +1,10 @@
-import { Picker } from "@react-native-picker/picker";
+import type { Picker } from "@react-native-picker/picker";
 import { type ReactElement, type Ref, useId, useImperativeHandle, useRef, useState } from "react";
 import { Keyboard, Platform, View } from "react-native";
 import { type SelectOption, usePickerOptions } from "../../hooks/ui/usePickerOptions";
 import { createThemedStyles } from "../../theme/theme";
 import { TEXT_STYLES } from "../../theme/typography";
+import { AppPicker } from "./AppPicker";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
@@ -39,7 +40,7 @@ export function SelectField({
   const message = error ?? hint ?? undefined;
 
   function activateField(): void {
-    if (Platform.OS !== "web") Keyboard.dismiss();
+    Keyboard.dismiss();
     setIsActive(true);
   }
 
@@ -53,14 +54,7 @@ export function SelectField({
 
   const pickerOptions = usePickerOptions(options, value, placeholder);
   const valueLabel = pickerOptions.find((option) => option.value === value)?.label;
-  const pickerProps = {
-    "aria-label": label,
-    selectedValue: value,
-    onValueChange: (nextValue: string) => onChange(nextValue),
-    children: pickerOptions.map((option) => (
-      <Picker.Item key={option.value} value={option.value} label={option.label} />
-    )),
-  };
+  const pickerProps = { "aria-label": label, options: pickerOptions, value, onChange };
 
   const valueLine = (
     <View aria-hidden style={styles.valueLine}>
@@ -95,13 +89,13 @@ export function SelectField({
             onClose={deactivateField}
             footer={<Button label="Done" onPress={deactivateField} />}
           >
-            <Picker {...pickerProps} itemStyle={styles.wheelItem} />
+            <AppPicker {...pickerProps} itemStyle={styles.wheelItem} />
           </BottomSheet>
         </>
       ) : (
         <>
           {valueLine}
-          <Picker
+          <AppPicker
             {...pickerProps}
             ref={pickerRef}
             prompt={label}

@@ -1,9 +1,12 @@
 import type { StoreSummary } from "@awning/contract";
+import { createNameRanker } from "../name-order";
 
 export const STORE_SORT_ORDERS = ["lastChange", "name", "longestWait"] as const;
 export type StoreSortOrder = (typeof STORE_SORT_ORDERS)[number];
 
 type StoreComparator = (left: StoreSummary, right: StoreSummary) => number;
+
+const rankStoreNames = createNameRanker();
 
 /** ISO 8601 times in UTC sort as text. */
 function compareText(left: string, right: string): number {
@@ -19,18 +22,21 @@ function getPendingSince({ latestApplication }: StoreSummary): string | null {
   return latestApplication?.status === "pending" ? latestApplication.submittedAt : null;
 }
 
-function compareWait(left: StoreSummary, right: StoreSummary): number {
+function comparePendingSince(left: StoreSummary, right: StoreSummary): number {
   const leftTime = getPendingSince(left);
   const rightTime = getPendingSince(right);
   if (leftTime && rightTime) return compareText(leftTime, rightTime);
   return Number(leftTime === null) - Number(rightTime === null);
 }
 
-function createComparator(sortOrder: StoreSortOrder): StoreComparator {
+function createComparator(
+  stores: readonly StoreSummary[],
+  sortOrder: StoreSortOrder,
+): StoreComparator {
   if (sortOrder === "lastChange") return compareLastChange;
-  if (sortOrder === "longestWait") return compareWait;
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  return (left, right) => collator.compare(left.name, right.name);
+  if (sortOrder === "longestWait") return comparePendingSince;
+  const rankByName = rankStoreNames(stores.map(({ name }) => name));
+  return (left, right) => (rankByName.get(left.name) ?? 0) - (rankByName.get(right.name) ?? 0);
 }
 
 /** Returns a sorted copy. Ties, and stores that are not waiting, are ordered by last change. */
@@ -38,7 +44,7 @@ export function sortStores<Store extends StoreSummary>(
   stores: readonly Store[],
   sortOrder: StoreSortOrder,
 ): Store[] {
-  const compareStores = createComparator(sortOrder);
+  const compareStores = createComparator(stores, sortOrder);
   return [...stores].sort(
     (left, right) => compareStores(left, right) || compareLastChange(left, right),
   );

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_COUNT } from "@awning/contract";
+import { ApiError } from "../../api/api-error";
 import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
 import { createId } from "../../lib/create-id";
 import { createErrorReporter, reportError } from "../../lib/error-reporting";
@@ -20,13 +21,40 @@ export interface AddPhotosResult {
   errorMessage: string | null;
 }
 
+/** A form whose picker was open when the app was terminated. */
+export interface InterruptedForm {
+  storeId: string;
+  isNewStore: boolean;
+  isPhotoLost: boolean;
+}
+
+async function importPhoto(
+  { localDrafts, photoFiles }: DraftStorage,
+  baseline: FormBaseline,
+  photo: PickedPhoto,
+): Promise<void> {
+  // The user cannot change the size of a camera shot, and compression brings it below the limit.
+  if (photo.source === "library" && (photo.fileSize ?? 0) > MAX_PHOTO_BYTES)
+    throw new ApiError({ code: "PAYLOAD_TOO_LARGE", message: "fileSize exceeds MAX_PHOTO_BYTES" });
+  const compressedUri = await compressPhoto(photo).catch((error: unknown) => {
+    if (photo.source === "camera") throw error;
+    throw new ApiError({ code: "UNSUPPORTED_MEDIA_TYPE", message: "compressPhoto failed" });
+  });
+  const photoId = createId();
+  await photoFiles.savePhoto(photoId, compressedUri);
+  await updateLocalDraft(localDrafts, baseline, (draft) => ({
+    addedPhotoIds: [...draft.addedPhotoIds, photoId],
+  }));
+}
+
 /** Adds up to `maxCount` usable photos, and returns the reasons for skipping the others. */
 async function importPhotos(
-  { localDrafts, photoFiles }: DraftStorage,
+  draftStorage: DraftStorage,
   baseline: FormBaseline,
   getPhotos: () => Promise<PickedPhoto[]>,
   maxCount: number,
-): Promise<string | null> {
+): Promise<{ addedCount: number; errorMessage: string | null }> {
+  const { localDrafts, photoFiles } = draftStorage;
   const messages = new Set<string>();
   let addedCount = 0;
   let photos: PickedPhoto[] = [];
@@ -38,22 +66,13 @@ async function importPhotos(
         messages.add(getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED"));
         break;
       }
-      const isTooLarge = (photo.fileSize ?? 0) > MAX_PHOTO_BYTES;
-      const compressedUri = isTooLarge
-        ? undefined
-        : await compressPhoto(photo).catch(createErrorReporter("photo-compression"));
-      if (!compressedUri) {
-        messages.add(
-          getErrorCodeMessage(isTooLarge ? "PAYLOAD_TOO_LARGE" : "UNSUPPORTED_MEDIA_TYPE"),
-        );
-        continue;
+      try {
+        await importPhoto(draftStorage, baseline, photo);
+        addedCount += 1;
+      } catch (error) {
+        reportError(error, "photo-import");
+        messages.add(getErrorMessage(error));
       }
-      const photoId = createId();
-      await photoFiles.savePhoto(photoId, compressedUri);
-      await updateLocalDraft(localDrafts, baseline, (draft) => ({
-        addedPhotoIds: [...draft.addedPhotoIds, photoId],
-      }));
-      addedCount += 1;
     }
   } finally {
     // The copies are full-size, keep their GPS position and would outlast the session.
@@ -61,7 +80,7 @@ async function importPhotos(
       photoFiles.deleteTemporaryFile(uri).catch(createErrorReporter("photo-deletion"));
     await updateLocalDraft(localDrafts, baseline, () => ({ isPickerOpen: false }));
   }
-  return messages.size > 0 ? [...messages].join(" ") : null;
+  return { addedCount, errorMessage: messages.size > 0 ? [...messages].join(" ") : null };
 }
 
 /** Lets the user pick photos and adds them to the form's local draft. Never rejects. */
@@ -78,7 +97,7 @@ export async function addFormPhotos(
       return { isPermissionDenied: true, errorMessage: null };
     // This also waits for earlier autosaves: Android may terminate the app behind the camera.
     await updateLocalDraft(draftStorage.localDrafts, baseline, () => ({ isPickerOpen: true }));
-    const errorMessage = await importPhotos(
+    const { errorMessage } = await importPhotos(
       draftStorage,
       baseline,
       () => pickPhotos(source, maxCount),
@@ -93,15 +112,16 @@ export async function addFormPhotos(
 }
 
 /** Completes an `addFormPhotos` call during which the app was terminated. */
-export async function recoverPickedPhotos(draftStorage: DraftStorage): Promise<void> {
-  for (const draft of draftStorage.localDrafts.state.getState().values()) {
+export async function recoverPickedPhotos(
+  draftStorage: DraftStorage,
+): Promise<InterruptedForm | null> {
+  let form: InterruptedForm | null = null;
+  for (const [storeId, draft] of draftStorage.localDrafts.state.getState()) {
     if (!draft.isPickerOpen) continue;
-    const baseline = createFormBaseline(draft.storeId, null, draft);
-    await importPhotos(
-      draftStorage,
-      baseline,
-      getPendingPhotos,
-      MAX_PHOTO_COUNT - draft.addedPhotoIds.length,
-    );
+    const baseline = createFormBaseline(storeId, null, draft);
+    const maxCount = MAX_PHOTO_COUNT - draft.addedPhotoIds.length;
+    const { addedCount } = await importPhotos(draftStorage, baseline, getPendingPhotos, maxCount);
+    form = { storeId, isNewStore: draft.base === null, isPhotoLost: addedCount === 0 };
   }
+  return form;
 }

@@ -1,10 +1,32 @@
-import { html } from "hono/html";
+import type { PdfViewerEvent } from "@awning/contract";
+import { html, raw } from "hono/html";
 import libraryPackage from "pdfjs-dist/package.json" with { type: "json" };
 
 /** Relative to the page. The version lets clients cache the library indefinitely. */
 export const LIBRARY_PATH = `pdfjs-${libraryPackage.version}/`;
 
-export function renderViewerPage(nonce: string | undefined): ReturnType<typeof html> {
+/** The oldest version that pdf.js's legacy build supports. */
+const MIN_WEB_VIEW_VERSION = 118;
+const OUTDATED_EVENT: PdfViewerEvent = { type: "failure", failure: "outdatedWebView" };
+
+function isOutdatedWebView(userAgent: string): boolean {
+  return (
+    userAgent.includes("; wv)") &&
+    Number(/ Chrome\/(\d+)/.exec(userAgent)?.[1]) < MIN_WEB_VIEW_VERSION
+  );
+}
+
+export function renderViewerPage(
+  nonce: string | undefined,
+  userAgent = "",
+): ReturnType<typeof html> {
+  // The viewer's own script cannot report this: such a WebView may fail to load its modules.
+  if (isOutdatedWebView(userAgent)) {
+    return html`<!doctype html>
+      <script nonce="${nonce}">
+        ReactNativeWebView.postMessage(JSON.stringify(${raw(JSON.stringify(OUTDATED_EVENT))}));
+      </script>`;
+  }
   return html`<!doctype html>
     <html lang="en">
       <head>

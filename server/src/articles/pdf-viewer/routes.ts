@@ -51,7 +51,9 @@ export function createPdfViewerRoutes(allowedOrigins: string[]): Router {
 
   routes.use(`${PDF_VIEWER_PATH}*`, createSecurityHeaders(allowedOrigins), compress());
   routes.get(PDF_VIEWER_PATH, (context) =>
-    context.html(renderViewerPage(context.get("secureHeadersNonce"))),
+    context.html(
+      renderViewerPage(context.get("secureHeadersNonce"), context.req.header("User-Agent")),
+    ),
   );
   serveDirectory("static/", STATIC_DIRECTORY, "no-cache");
   serveDirectory(LIBRARY_PATH, LIBRARY_DIRECTORY, "public, max-age=31536000, immutable");
