@@ -48,5 +48,10 @@ export const errorReportSchema = z
 export type ErrorReport = z.infer<typeof errorReportSchema>;
 
 export const errorReportRequestSchema = z.object({
-  reports: z.array(errorReportSchema).min(1).max(MAX_ERROR_REPORT_COUNT),
+  // zod validates every item before it checks the length, so cut an oversized list first.
+  reports: z.preprocess(
+    (items) =>
+      Array.isArray(items) ? (items as unknown[]).slice(0, MAX_ERROR_REPORT_COUNT + 1) : items,
+    z.array(errorReportSchema).min(1).max(MAX_ERROR_REPORT_COUNT),
+  ),
 });

@@ -2,6 +2,10 @@ import * as z from "zod";
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Cc}/u;
+const LONE_SURROGATE_PATTERN =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+/** Allows for decomposed letters, surrogate pairs and separators that normalisation removes. */
+const MAX_CODE_UNITS_PER_CHARACTER = 8;
 
 /** Zero-width, bidirectional and variation characters, which pasted text often carries. */
 export const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}|[\ufe00-\ufe0f]/gu;
@@ -15,7 +19,11 @@ export interface TextRule {
 }
 
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  let count = 0;
+  for (let index = 0; index < text.length; count++) {
+    index += (text.codePointAt(index) ?? 0) > 0xffff ? 2 : 1;
+  }
+  return count;
 }
 
 /** Trims and NFC-normalises `text`. In single-line text, a line break or tab becomes a space. */
@@ -24,35 +32,36 @@ export function normalizeText(text: string, isMultiline = false): string {
   return (isMultiline ? unifiedText : unifiedText.replace(/[\n\t]/g, " ")).trim().normalize("NFC");
 }
 
-function isLoneSurrogate(codePoint: string): boolean {
-  return codePoint.length === 1 && codePoint >= "\ud800" && codePoint <= "\udfff";
-}
-
 function isBlank(text: string): boolean {
   return text.replace(INVISIBLE_CHARACTER_PATTERN, "").trim() === "";
 }
 
 function getTextError(text: string, rule: TextRule): string | null {
-  const codePoints = Array.from(text);
-  if (CONTROL_CHARACTER_PATTERN.test(text) || codePoints.some(isLoneSurrogate)) {
+  if (CONTROL_CHARACTER_PATTERN.test(text) || LONE_SURROGATE_PATTERN.test(text)) {
     return "This has a hidden character that can't be saved. Type it again.";
   }
   if (rule.minLength > 0 && isBlank(text)) return rule.requiredMessage ?? "Fill in this field.";
-  if (codePoints.length < rule.minLength) return `Use at least ${rule.minLength} characters.`;
-  if (codePoints.length > rule.maxLength) {
-    return `Use at most ${rule.maxLength} characters. This has ${codePoints.length}.`;
+  const length = countCodePoints(text);
+  if (length < rule.minLength) return `Use at least ${rule.minLength} characters.`;
+  if (length > rule.maxLength) {
+    return `Use at most ${rule.maxLength} characters. This has ${length}.`;
   }
   return null;
 }
 
-/** Returns a string schema that applies `normalize` and then reports the result of `getError`. */
+/**
+ * Returns a string schema that applies `normalize` and then reports the result of `getError`. Text
+ * far over `maxLength` reaches `getError` as it is: Unicode normalisation can take quadratic time.
+ */
 export function createNormalizedSchema(
   normalize: (text: string) => string,
   getError: (text: string) => string | null,
+  maxLength = 100,
 ): z.ZodString {
+  const maxInputLength = maxLength * MAX_CODE_UNITS_PER_CHARACTER;
   return z
     .string()
-    .overwrite(normalize)
+    .overwrite((text) => (text.trim().length > maxInputLength ? text : normalize(text)))
     .superRefine((text, context) => {
       const message = getError(text);
       if (message !== null) context.addIssue({ code: "custom", message });
@@ -64,6 +73,7 @@ export function createTextSchema(rule: TextRule): z.ZodString {
   return createNormalizedSchema(
     (text) => normalizeText(text, rule.isMultiline),
     (text) => getTextError(text, rule),
+    rule.maxLength,
   ).meta({ minLength: rule.minLength, maxLength: rule.maxLength });
 }
 

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import {
   createTextSchema,
   decisionRequestSchema,
@@ -91,4 +91,16 @@ it("accepts its own output unchanged, and that output survives UTF-8 encoding", 
       expect(text).not.toContain("\0");
     }),
   );
+});
+
+it("refuses text far over the limit without normalising it", () => {
+  const normalize = vi.spyOn(String.prototype, "normalize");
+  onTestFinished(() => normalize.mockRestore());
+  const text = "\u0301\u0316".repeat(1000);
+  const { error } = storeFieldsInputSchema.safeParse({ name: text, contactPhone: text });
+  expect(getFieldErrors(error)).toMatchObject({
+    name: "Use at most 50 characters. This has 2000.",
+    contactPhone: "Use digits only.",
+  });
+  expect(normalize).not.toHaveBeenCalled();
 });
