@@ -1,5 +1,10 @@
 import type { Server as HttpServer } from "node:http";
-import { canDecideApplications, canManageTeam, type ServerToClientEvents } from "@awning/contract";
+import {
+  canDecideApplications,
+  canManageTeam,
+  HTTP_STATUS_BY_ERROR_CODE,
+  type ServerToClientEvents,
+} from "@awning/contract";
 import { Server, type DefaultEventsMap, type Socket } from "socket.io";
 import { equalsAny } from "../database/expressions";
 import { Session, type Actor } from "../database/session";
@@ -15,8 +20,6 @@ const MAX_CLIENT_MESSAGE_BYTES = 4096;
 interface SocketData {
   tokenHash: string;
   rooms: string[];
-  /** The server's `revalidationCount` when the handshake began. */
-  initialRevalidationCount: number;
 }
 
 type UserSocket = Socket<DefaultEventsMap, ServerToClientEvents, DefaultEventsMap, SocketData>;
@@ -77,29 +80,33 @@ export function createSocketServer(httpServer: HttpServer, services: Services): 
     io.to(getUserRoom(userId)).emit("sync:required", {});
   }
 
+  /** A revalidation cannot find a socket that is still in its handshake, so that one repeats. */
+  async function authenticateHandshake(tokenHash: string): Promise<Actor> {
+    for (;;) {
+      const initialRevalidationCount = revalidationCount;
+      const actor = await new Session(services, tokenHash).getActor();
+      if (revalidationCount === initialRevalidationCount) return actor;
+    }
+  }
+
   io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token;
     const tokenHash = hashToken(typeof token === "string" ? token : "");
-    const initialRevalidationCount = revalidationCount;
-    new Session(services, tokenHash).getActor().then(
+    authenticateHandshake(tokenHash).then(
       (actor) => {
-        socket.data = { tokenHash, rooms: getRooms(actor), initialRevalidationCount };
+        socket.data = { tokenHash, rooms: getRooms(actor) };
         next();
       },
       (error: unknown) => {
         const { code } = convertToApiError(error as Error);
+        if (HTTP_STATUS_BY_ERROR_CODE[code] >= 500)
+          services.logger.error(error, "Handshake failed");
         next(Object.assign(new Error(code), { data: { code } }));
       },
     );
   });
 
-  io.on("connection", (socket) => {
-    void socket.join(socket.data.rooms);
-    // An account change during the handshake could not find this socket in its user's room.
-    if (socket.data.initialRevalidationCount !== revalidationCount) {
-      revalidateSockets([socket]).catch(() => socket.disconnect(true));
-    }
-  });
+  io.on("connection", (socket) => void socket.join(socket.data.rooms));
 
   return {
     io,
