@@ -44,6 +44,8 @@ export function loadDevSettings(lanAddress: string | null): DevSettings {
     DATABASE_URL: getDevDatabaseUrl(),
     COMPANY_TIME_ZONE: DEV_TIME_ZONE,
     UPLOAD_DIRECTORY: ".data/uploads",
+    // Clones share the development database, but each has its own upload directory.
+    ALLOW_MISSING_FILES: "true",
     PUBLIC_URL: `http://${lanAddress ?? host}:${port}`,
     HOST: host,
     APP_REDIRECT_URIS: [APP_REDIRECT_URI, ...appOrigins.flatMap(getPreviewRedirectUris)].join(","),

@@ -3,6 +3,7 @@ import { notifyOverdueApplications } from "./applications/overdue-job";
 import { deleteExpiredSignInState } from "./auth/company/sign-in-state";
 import { deleteExpiredSessions } from "./auth/sessions";
 import { deleteOrphanedFiles } from "./file-storage/orphaned-files";
+import { deleteOldTemporaryFiles } from "./file-storage/temporary-files";
 import type { SocketServer } from "./realtime/socket-server";
 import type { Services } from "./services";
 
@@ -14,7 +15,7 @@ interface Job {
 
 /**
  * Runs each job now and on its schedule. Every job is safe to run in several processes at once.
- * Returns a function that stops the schedules and waits for the runs in progress.
+ * Returns a function that stops the schedules and waits for the batches in progress.
  */
 export function startJobs(services: Services, socketServer: SocketServer): () => Promise<void> {
   const stopController = new AbortController();
@@ -25,9 +26,14 @@ export function startJobs(services: Services, socketServer: SocketServer): () =>
       run: () => deleteOrphanedFiles(services, stopController.signal),
     },
     {
+      name: "temporary-files",
+      cronPattern: "@hourly",
+      run: () => deleteOldTemporaryFiles(services.logger),
+    },
+    {
       name: "overdue-applications",
       cronPattern: "* * * * *",
-      run: () => notifyOverdueApplications(services),
+      run: () => notifyOverdueApplications(services, stopController.signal),
     },
     {
       name: "expired-company-sign-ins",

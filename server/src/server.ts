@@ -5,8 +5,7 @@ import type { Logger } from "pino";
 import { createApp } from "./app";
 import { migrateDatabase } from "./database/migrate";
 import { createDatabase } from "./database/pool";
-import { FileStorage, prepareUploadDirectory } from "./file-storage/file-storage";
-import { readDatabaseFingerprint } from "./file-storage/orphaned-files";
+import { openFileStorage } from "./file-storage/open-file-storage";
 import type { Router } from "./http/routing";
 import { startJobs } from "./jobs";
 import { createLogger } from "./logger";
@@ -17,7 +16,8 @@ import type { Services } from "./services";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** For requests in progress. It leaves time to close the pools before `main.ts` forces the exit. */
+const SHUTDOWN_TIMEOUT_MS = 8_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
 /** Longer than the 60 s for which reverse proxies usually reuse an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -35,7 +35,8 @@ export interface AwningServer {
   app: Router;
   httpServer: HttpServer;
   io: SocketServer["io"];
-  listen: () => Promise<void>;
+  /** Binds the port and, unless `runsJobs` is false, starts the scheduled jobs. */
+  listen: (options?: { runsJobs?: boolean }) => Promise<void>;
   /** Lets requests in progress finish, then releases the port, the jobs and the database. */
   close: () => Promise<void>;
 }
@@ -59,10 +60,13 @@ export async function createServer(
   { pushSender, allowedOrigins = [], logger = createLogger(settings.logLevel) }: ServerOptions = {},
 ): Promise<AwningServer> {
   await migrateDatabase(settings.databaseUrl, logger);
-  await prepareUploadDirectory(settings.uploadDirectory);
   const systemDatabase = createDatabase("system", settings, logger);
-  const databaseFingerprint = await readDatabaseFingerprint(systemDatabase);
-  const fileStorage = new FileStorage(settings.uploadDirectory, databaseFingerprint);
+  const fileStorage = await openFileStorage(settings, systemDatabase, logger).catch(
+    async (error: unknown) => {
+      await systemDatabase.destroy();
+      throw error;
+    },
+  );
   const services: Services = {
     settings,
     logger,
@@ -86,9 +90,9 @@ export async function createServer(
     app,
     httpServer,
     io: socketServer.io,
-    listen: async () => {
+    listen: async ({ runsJobs = true } = {}) => {
       await bindPort(httpServer, settings);
-      stopJobs = startJobs(services, socketServer);
+      if (runsJobs) stopJobs = startJobs(services, socketServer);
       logger.info({ host: settings.host, port: settings.port }, "Server listening");
     },
     close: async () => {

@@ -15,3 +15,9 @@ export interface Services {
   fileStorage: FileStorage;
   pushSender: PushSender | undefined;
 }
+
+/** The services of a command, which has no upload directory. */
+export interface DatabaseServices extends Pick<Services, "logger" | "systemDatabase"> {
+  settings: Pick<Settings, "companyTimeZone">;
+  pushSender?: PushSender;
+}

@@ -13,7 +13,10 @@ export interface OidcSettings {
 export interface Settings {
   databaseUrl: string;
   companyTimeZone: string;
+  lockTimeoutMs: number;
   uploadDirectory: string;
+  /** Lets the server start although `uploadDirectory` lacks the database's files. */
+  allowsMissingFiles: boolean;
   /** An origin, without a trailing slash. */
   publicUrl: string;
   host: string;
@@ -27,6 +30,7 @@ export interface Settings {
 export type Environment = Record<string, string | undefined>;
 
 export const DEFAULT_PORT = 3000;
+export const DEFAULT_LOCK_TIMEOUT_MS = 1000;
 const SECURE_URL_PATTERN = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 const OIDC_SETTING_NAMES = ["OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET"] as const;
 
@@ -54,12 +58,17 @@ export const databaseEnvironmentSchema = z.object({
   }),
 });
 
-const environmentSchema = databaseEnvironmentSchema
+export const companyEnvironmentSchema = databaseEnvironmentSchema.extend({
+  COMPANY_TIME_ZONE: z
+    .string({ error: "must be set to an IANA time zone such as Asia/Shanghai" })
+    .refine(isIanaTimeZone, "must be an IANA time zone such as Asia/Shanghai"),
+});
+
+const environmentSchema = companyEnvironmentSchema
   .extend({
-    COMPANY_TIME_ZONE: z
-      .string({ error: "must be set to an IANA time zone such as Asia/Shanghai" })
-      .refine(isIanaTimeZone, "must be an IANA time zone such as Asia/Shanghai"),
     UPLOAD_DIRECTORY: z.string({ error: "must be set to the directory for uploaded files" }),
+    ALLOW_MISSING_FILES: z.stringbool("must be true or false").default(false),
+    DATABASE_LOCK_TIMEOUT_MS: createIntegerSchema(1, 10_000).default(DEFAULT_LOCK_TIMEOUT_MS),
     PUBLIC_URL: z
       .url({
         protocol: /^https?$/,
@@ -68,7 +77,7 @@ const environmentSchema = databaseEnvironmentSchema
       .regex(/^https?:\/\/[^/?#]+\/?$/i, "must be an origin, without a path"),
     HOST: z.string().default("127.0.0.1"),
     PORT: portSchema.default(DEFAULT_PORT),
-    TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
+    TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).optional(),
     APP_REDIRECT_URIS: z
       .string()
       .default(APP_REDIRECT_URI)
@@ -84,6 +93,15 @@ const environmentSchema = databaseEnvironmentSchema
       .enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent")
       .default("info"),
   })
+  // The server speaks plain HTTP, so https implies a proxy, whose address every client would share.
+  .refine(
+    (values) => values.TRUSTED_PROXY_COUNT !== undefined || !/^https:/i.test(values.PUBLIC_URL),
+    {
+      path: ["TRUSTED_PROXY_COUNT"],
+      error:
+        "must be set when PUBLIC_URL is https, to the number of proxies that append to X-Forwarded-For (usually 1)",
+    },
+  )
   .superRefine((values, context) => {
     const missingNames = OIDC_SETTING_NAMES.filter((name) => values[name] === undefined);
     if (missingNames.length === OIDC_SETTING_NAMES.length) return;
@@ -124,11 +142,13 @@ export function parseSettings(environment: Environment): Settings {
   return {
     databaseUrl: values.DATABASE_URL,
     companyTimeZone: values.COMPANY_TIME_ZONE,
+    lockTimeoutMs: values.DATABASE_LOCK_TIMEOUT_MS,
     uploadDirectory: resolve(values.UPLOAD_DIRECTORY),
+    allowsMissingFiles: values.ALLOW_MISSING_FILES,
     publicUrl: new URL(values.PUBLIC_URL).origin,
     host: values.HOST,
     port: values.PORT,
-    trustedProxyCount: values.TRUSTED_PROXY_COUNT,
+    trustedProxyCount: values.TRUSTED_PROXY_COUNT ?? 0,
     appRedirectUris: values.APP_REDIRECT_URIS,
     oidc: issuer && clientId && clientSecret ? { issuer, clientId, clientSecret } : null,
     logLevel: values.LOG_LEVEL,

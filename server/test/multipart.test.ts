@@ -80,3 +80,12 @@ it("refuses a body that ends or is interrupted at any offset", async () => {
     }
   }
 });
+
+it("enforces MAX_FORM_FIELD_COUNT, also for parts without a name", async () => {
+  const parseParts = (part, count) =>
+    parseChunks(FILE_PART, ...Array(count).fill(part), CLOSING_DELIMITER);
+  expect(await parseParts(ID_PART, 99)).toEqual(EXPECTED_FORM);
+  for (const part of [ID_PART, "--b\r\nA: b\r\n\r\n\r\n"]) {
+    await expect(parseParts(part, 100)).rejects.toMatchObject({ code: "PAYLOAD_TOO_LARGE" });
+  }
+});

@@ -1,6 +1,6 @@
 import { afterEach, expect, it } from "vitest";
 import { notifyOverdueApplications } from "../src/applications/overdue-job";
-import { expectSameMembers, waitForAssertion } from "./support/assertions";
+import { expectSameMembers } from "./support/assertions";
 import {
   deactivateUser,
   getIds,
@@ -24,10 +24,7 @@ async function createAgedApplication(owner, interval) {
 
 async function expectRecipientsAfterJob(application, recipients) {
   await notifyOverdueApplications(server.services);
-  // The server's scheduled run may hold the store's lock, in which case the run above skips it.
-  await waitForAssertion(async () =>
-    expectSameMembers(await listRecipientIds(server, application.id), getIds(recipients)),
-  );
+  expectSameMembers(await listRecipientIds(server, application.id), getIds(recipients));
 }
 
 it("acceptance check 9: alerts each recipient once at 25 h, and a second run adds none", async () => {

@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib";
 import { MAX_PHOTO_BYTES } from "@awning/contract";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
@@ -134,6 +135,28 @@ it("refuses more than 120 megapixels from the header alone", async () => {
   expectError(await uploadSize(12_000, 10_001), "PAYLOAD_TOO_LARGE");
   // At the limit the decoder runs, and finds the pixel data incomplete.
   expectError(await uploadSize(12_000, 10_000), "UNSUPPORTED_MEDIA_TYPE");
+});
+
+it("refuses an image whose decoder would need over 256 MB, from the header alone", async () => {
+  const source = sharp(await createImage());
+  const jpeg = await source.clone().jpeg({ progressive: true }).toBuffer();
+  const webp = await source.clone().webp({ lossless: true }).toBuffer();
+  const png = await source.clone().png({ progressive: true }).toBuffer();
+  for (const content of [jpeg, webp, png]) expect((await uploadImage(content)).status).toBe(201);
+
+  const [width, height] = [12_000, 9_000];
+  // After the SOF2 marker, its length and the sample precision.
+  jpeg.writeUInt32BE(height * 2 ** 16 + width, jpeg.indexOf("ffc2", 0, "hex") + 5);
+  // After the VP8L signature, 14 bits each.
+  webp.writeUInt32LE((height - 1) * 2 ** 14 + width - 1, webp.indexOf("VP8L") + 9);
+  // In the IHDR chunk, whose checksum follows.
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  const widePng = createPng({ samples: ORANGE, declaredSize: [900_000, 100] });
+  for (const content of [jpeg, webp, png, widePng]) {
+    expectError(await uploadImage(content), "PAYLOAD_TOO_LARGE");
+  }
 });
 
 it.each(["jpeg", "png", "webp"])("refuses a truncated %s", async (format) => {

@@ -10,9 +10,11 @@ import {
   runConcurrently,
 } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
-import { queueBehindStoreLock } from "./support/store-lock";
+import { LONG_LOCK_TIMEOUT_VARIABLES, queueBehindStoreLock } from "./support/store-lock";
 
-const { server, salesperson, teammate, leader, approver } = setUpTestServer();
+const { server, salesperson, teammate, leader, approver } = setUpTestServer({
+  variables: LONG_LOCK_TIMEOUT_VARIABLES,
+});
 
 function getOutcomes(responses) {
   return responses.map(({ status, body }) => body.code ?? status);

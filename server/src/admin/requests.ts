@@ -7,7 +7,9 @@ import {
 import type { MiddlewareHandler } from "hono";
 import * as z from "zod";
 import { ApiError, createNotFoundError, createValidationError } from "../api-error";
+import { MAX_FORM_TEXT_BYTES, parseFormValues } from "../http/form-values";
 import { limitBodySize, MULTIPART_OVERHEAD_BYTES } from "../http/middleware";
+import { isMultipartRequest } from "../http/multipart";
 import type { AdminContext } from "./environment";
 
 /** The content of a file field. A browser sends a field with no chosen file without a name. */
@@ -29,7 +31,11 @@ interface FormOptions<Input> {
 export type FormErrorsByCode = Partial<Record<ErrorCode, Record<string, string>>>;
 
 export function limitFormSize(maxFileBytes = 0): MiddlewareHandler {
-  return limitBodySize(maxFileBytes + MULTIPART_OVERHEAD_BYTES);
+  const maxBytes = maxFileBytes + MULTIPART_OVERHEAD_BYTES;
+  const limitMultipartForm = limitBodySize(maxBytes);
+  const limitTextForm = limitBodySize(Math.min(maxBytes, MAX_FORM_TEXT_BYTES));
+  return (context, next) =>
+    (isMultipartRequest(context.req.raw) ? limitMultipartForm : limitTextForm)(context, next);
 }
 
 export async function parseInput<Input>(schema: z.ZodType<Input>, values: unknown): Promise<Input> {
@@ -44,10 +50,9 @@ export function getIdParameter(context: AdminContext): string {
   return id;
 }
 
+/** Consumes the body, so call it once per request. */
 export function readFormValues(context: AdminContext): Promise<Record<string, unknown>> {
-  return context.req.parseBody({ all: true }).catch(() => {
-    throw new ApiError("VALIDATION_FAILED", "The request body is not valid form data");
-  });
+  return parseFormValues(context.req.raw);
 }
 
 /** Submits a valid form. Otherwise it renders the form again, with the input and its errors. */

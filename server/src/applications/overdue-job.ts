@@ -66,9 +66,12 @@ async function notifyOverdueBatch(context: TransactionContext): Promise<number> 
 }
 
 /** Notifies the owner, their leader and the approvers, once per application. */
-export async function notifyOverdueApplications(services: Services): Promise<void> {
+export async function notifyOverdueApplications(
+  services: Services,
+  signal?: AbortSignal,
+): Promise<void> {
   let storeCount: number;
   do {
     storeCount = await runSystemTransaction(services, notifyOverdueBatch);
-  } while (storeCount === BATCH_SIZE);
+  } while (storeCount === BATCH_SIZE && !signal?.aborted);
 }

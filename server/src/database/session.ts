@@ -2,6 +2,7 @@ import type { Role } from "@awning/contract";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import { ApiError, createNotFoundError } from "../api-error";
 import type { Services } from "../services";
+import { buildConnectionAssertion } from "./pool";
 import type { Database } from "./tables";
 import { runTransaction, type TransactionContext } from "./transaction";
 
@@ -68,7 +69,8 @@ export class Session {
   ): Promise<SessionRow<Result>> {
     const { rows } = await sql<SessionRow<Result>>`
       select user_id as id, name, team_id as "teamId", roles, active, ${expression} as result
-      from authenticate_session(${this.tokenHash})`.execute(database);
+      from authenticate_session(${this.tokenHash})
+      where ${buildConnectionAssertion("request", this.services.settings)}`.execute(database);
     const [row] = rows;
     if (!row) throw new ApiError("SESSION_EXPIRED", "The token is unknown, revoked or expired");
     if (!row.active) throw new ApiError("ACCOUNT_DEACTIVATED", `userId ${row.id} is deactivated`);

@@ -1,14 +1,15 @@
 import { sql, type Compilable } from "kysely";
-import pg from "pg";
 import { REALTIME_CHANNEL, type RealtimeMessage } from "./channel-messages";
-import type { Services } from "../services";
+import type { DatabaseServices, Services } from "../services";
+import { isRetryable } from "./errors";
+import { buildConnectionAssertion } from "./pool";
 import type { Database } from "./tables";
 
+/** Each attempt queues for a connection again, so a blocked write lets other requests pass. */
 const MAX_ATTEMPT_COUNT = 3;
-const DEADLOCK_SQLSTATE = "40P01";
 
-export interface TransactionContext {
-  services: Services;
+export interface TransactionContext<Available extends DatabaseServices = Services> {
+  services: Available;
   transaction: Database;
   /** Delivers `message` to every server process if, and after, the transaction commits. */
   publishMessage: (message: RealtimeMessage) => void;
@@ -16,19 +17,11 @@ export interface TransactionContext {
   runAfterCommit: (task: () => Promise<void>) => void;
 }
 
-/** `stores_owner_fkey` fails when an administrator renames or moves the owner concurrently. */
-function isRetryable(error: unknown): boolean {
-  return (
-    error instanceof pg.DatabaseError &&
-    (error.code === DEADLOCK_SQLSTATE || error.constraint === "stores_owner_fkey")
-  );
-}
-
 /** Runs `operation` in a transaction. It may run again, so it must have no other side effects. */
-export async function runTransaction<Result>(
-  services: Services,
+export async function runTransaction<Result, Available extends DatabaseServices = Services>(
+  services: Available,
   database: Database,
-  operation: (context: TransactionContext) => Promise<Result>,
+  operation: (context: TransactionContext<Available>) => Promise<Result>,
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     const payloads: string[] = [];
@@ -59,11 +52,15 @@ export async function runTransaction<Result>(
 }
 
 /** Runs `operation` without row-level security. */
-export function runSystemTransaction<Result>(
-  services: Services,
-  operation: (context: TransactionContext) => Promise<Result>,
+export function runSystemTransaction<Result, Available extends DatabaseServices = Services>(
+  services: Available,
+  operation: (context: TransactionContext<Available>) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(services, services.systemDatabase, operation);
+  return runTransaction(services, services.systemDatabase, async (context) => {
+    const assertion = buildConnectionAssertion("system", services.settings);
+    await sql`select ${assertion}`.execute(context.transaction);
+    return operation(context);
+  });
 }
 
 /** Executes a query that was built with `queryBuilder` and returns its first row. */

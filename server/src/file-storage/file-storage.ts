@@ -1,87 +1,82 @@
 import { randomUUID } from "node:crypto";
-import {
-  access,
-  constants,
-  mkdir,
-  open,
-  opendir,
-  readFile,
-  rm,
-  stat,
-  writeFile,
-} from "node:fs/promises";
+import { access, mkdir, opendir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import type { Logger } from "pino";
 import { createNotFoundError } from "../api-error";
-import { StartupError } from "../startup-error";
+import { flushDirectory, ignoreMissingFile } from "./file-system";
 
 /** The length of a UUID's last group of hexadecimal digits. */
 export const FINGERPRINT_LENGTH = 12;
 const SHARD_NAME_PATTERN = /^[\da-f]{2}$/;
 const FILE_ID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
-function ignoreMissingFile(error: unknown): null {
-  if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
-  throw error;
-}
-
-async function flushDirectory(directory: string): Promise<void> {
-  // Windows cannot open a directory for fsync.
-  if (process.platform === "win32") return;
-  const handle = await open(directory);
-  await handle.sync().finally(() => handle.close());
-}
-
-export async function prepareUploadDirectory(directory: string): Promise<void> {
-  try {
-    await mkdir(directory, { recursive: true, mode: 0o750 });
-    await access(directory, constants.W_OK);
-  } catch (error) {
-    throw new StartupError(
-      `UPLOAD_DIRECTORY must be a writable directory: ${(error as Error).message}`,
-    );
-  }
-}
-
 /** Immutable files under server-generated ids. Write a file before the row that refers to it. */
 export class FileStorage {
+  /** Created only at start-up, so it is absent if the volume has been unmounted since. */
+  readonly stateDirectory: string;
+  /** Holds one empty file per orphan, under the orphan's id. */
+  readonly markerDirectory: string;
+
   /** Each new id ends with `databaseFingerprint`, so that no other database's cleanup deletes it. */
   constructor(
     readonly rootDirectory: string,
     private readonly databaseFingerprint: string,
-  ) {}
+    private readonly logger: Logger,
+  ) {
+    this.stateDirectory = join(rootDirectory, ".awning");
+    this.markerDirectory = join(this.stateDirectory, "orphans");
+  }
 
   getFilePath(fileId: string): string {
     return join(this.rootDirectory, fileId.slice(0, 2), fileId);
   }
 
-  /** Returns the new file's id once the content is durable. */
+  /** Returns the new file's id once the content is durable. A failure leaves no file. */
   async writeFile(content: Uint8Array): Promise<string> {
     const fileId = randomUUID().slice(0, -FINGERPRINT_LENGTH) + this.databaseFingerprint;
     const filePath = this.getFilePath(fileId);
+    await access(this.stateDirectory);
     const createdDirectory = await mkdir(dirname(filePath), { recursive: true });
     if (createdDirectory) await flushDirectory(this.rootDirectory);
-    await writeFile(filePath, content, { flush: true });
-    await flushDirectory(dirname(filePath));
+    try {
+      await writeFile(filePath, content, { flush: true });
+      await flushDirectory(dirname(filePath));
+    } catch (error) {
+      await this.deleteFiles([fileId]);
+      throw error;
+    }
     return fileId;
   }
 
-  /** Throws NOT_FOUND if the file was deleted after its row was read. */
+  /** Writes all of `contents`, or none. Returns the ids in the same order. */
+  async writeFiles<Contents extends Uint8Array[]>(
+    ...contents: Contents
+  ): Promise<{ [Index in keyof Contents]: string }> {
+    const results = await Promise.allSettled(contents.map((content) => this.writeFile(content)));
+    const fileIds = results.flatMap((result) =>
+      result.status === "fulfilled" ? result.value : [],
+    );
+    const failure = results.find((result) => result.status === "rejected");
+    if (!failure) return fileIds as { [Index in keyof Contents]: string };
+    await this.deleteFiles(fileIds);
+    throw failure.reason;
+  }
+
+  /** Throws NOT_FOUND if the file is missing. */
   async readFile(fileId: string): Promise<Buffer> {
     const content = await readFile(this.getFilePath(fileId)).catch(ignoreMissingFile);
-    if (!content) throw createNotFoundError(`fileId ${fileId}`);
-    return content;
+    return content ?? this.reportMissingFile(fileId);
   }
 
-  /** Throws NOT_FOUND if the file was deleted after its row was read. */
+  /** Throws NOT_FOUND if the file is missing. */
   async getSizeBytes(fileId: string): Promise<number> {
     const stats = await stat(this.getFilePath(fileId)).catch(ignoreMissingFile);
-    if (!stats) throw createNotFoundError(`fileId ${fileId}`);
-    return stats.size;
+    return stats?.size ?? this.reportMissingFile(fileId);
   }
 
-  /** Returns null if the file does not exist. */
-  async getModificationTimeMs(fileId: string): Promise<number | null> {
-    return (await stat(this.getFilePath(fileId)).catch(ignoreMissingFile))?.mtimeMs ?? null;
+  private reportMissingFile(fileId: string): never {
+    this.logger.error({ filePath: this.getFilePath(fileId) }, "File missing from UPLOAD_DIRECTORY");
+    throw createNotFoundError(`fileId ${fileId}`);
   }
 
   /** Streams the stored ids in batches. It skips every entry that `writeFile` could not have made. */

@@ -1,62 +1,45 @@
+import { readdir, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { HOUR_MS } from "@awning/contract";
-import { sql } from "kysely";
-import type { Database } from "../database/tables";
+import { runSystemTransaction } from "../database/transaction";
 import type { Services } from "../services";
-import { FINGERPRINT_LENGTH } from "./file-storage";
+import { selectOrphanedFileIds } from "./file-references";
+import { getAgeMs } from "./file-system";
 
-/** A file is written before its row commits, so a recent file may be about to get one. */
-export const ORPHAN_GRACE_PERIOD_MS = 24 * HOUR_MS;
+/** A row can still appear: its upload is in progress, or the database is an older snapshot. */
+export const ORPHAN_RETENTION_MS = 30 * 24 * HOUR_MS;
 const BATCH_SIZE = 1000;
 
-export const FILE_ID_COLUMNS = [
-  { table: "articles", column: "file_id" },
-  { table: "photos", column: "file_id" },
-  { table: "photos", column: "thumbnail_file_id" },
-  { table: "users", column: "avatar_file_id" },
-];
+/**
+ * Deletes the files that have had no row for `ORPHAN_RETENTION_MS`. An orphan stays in place, and
+ * an empty marker file records when it was first seen. The markers are outside the database so
+ * that a run against the current database removes those of a run against a snapshot.
+ */
+export async function deleteOrphanedFiles(services: Services, signal?: AbortSignal): Promise<void> {
+  const { fileStorage, logger } = services;
+  const getMarkerPath = (fileId: string): string => join(fileStorage.markerDirectory, fileId);
+  const obsoleteMarkerIds = new Set(await readdir(fileStorage.markerDirectory));
+  let newOrphanCount = 0;
 
-// A stored id would be copied by a dump. This value differs in another cluster, in another
-// database, and after the tables are recreated, so it also differs in a restored backup.
-const DATABASE_FINGERPRINT = sql<string>`(
-  select left(encode(sha256(convert_to(
-    concat_ws(':', system_identifier, pg_database.oid, 'photos'::regclass::oid), 'UTF8'
-  )), 'hex'), ${FINGERPRINT_LENGTH})
-  from pg_control_system(), pg_database where datname = current_database()
-)`;
-
-export async function readDatabaseFingerprint(database: Database): Promise<string> {
-  const { fingerprint } = await database
-    .selectNoFrom(DATABASE_FINGERPRINT.as("fingerprint"))
-    .executeTakeFirstOrThrow();
-  return fingerprint;
-}
-
-/** Returns those of `fileIds` that were written for this database and that no row refers to. */
-async function selectOrphanedFileIds(database: Database, fileIds: string[]): Promise<string[]> {
-  const conditions = FILE_ID_COLUMNS.map(
-    ({ table, column }) =>
-      sql`not exists (select from ${sql.table(table)} where ${sql.ref(column)} = files.id)`,
-  );
-  const { rows } = await sql<{ id: string }>`
-    select files.id from unnest(${fileIds}::uuid[]) files (id)
-    where right(files.id::text, ${FINGERPRINT_LENGTH}) = ${DATABASE_FINGERPRINT}
-      and ${sql.join(conditions, sql` and `)}`.execute(database);
-  return rows.map((row) => row.id);
-}
-
-/** Deletes the files that an interrupted upload or deletion left without a row. */
-export async function deleteOrphanedFiles(
-  { systemDatabase, fileStorage, logger }: Services,
-  signal?: AbortSignal,
-): Promise<void> {
-  const cutoffTimeMs = Date.now() - ORPHAN_GRACE_PERIOD_MS;
   for await (const fileIds of fileStorage.listFileIds(BATCH_SIZE)) {
     if (signal?.aborted) return;
-    for (const fileId of await selectOrphanedFileIds(systemDatabase, fileIds)) {
-      const modificationTimeMs = await fileStorage.getModificationTimeMs(fileId);
-      if (modificationTimeMs === null || modificationTimeMs > cutoffTimeMs) continue;
-      await fileStorage.deleteFiles([fileId]);
-      logger.info({ fileId }, "Orphaned file deleted");
+    const orphanIds = await runSystemTransaction(services, ({ transaction }) =>
+      selectOrphanedFileIds(transaction, fileIds),
+    );
+    for (const fileId of orphanIds) {
+      const markerAgeMs = await getAgeMs(getMarkerPath(fileId));
+      if (markerAgeMs === null) {
+        await writeFile(getMarkerPath(fileId), "");
+        newOrphanCount++;
+      } else if (markerAgeMs < ORPHAN_RETENTION_MS) {
+        obsoleteMarkerIds.delete(fileId);
+      } else {
+        await fileStorage.deleteFiles([fileId]);
+        logger.info({ fileId }, "Orphaned file deleted");
+      }
     }
   }
+
+  for (const fileId of obsoleteMarkerIds) await rm(getMarkerPath(fileId), { force: true });
+  if (newOrphanCount > 0) logger.warn({ newOrphanCount }, "Files without a row found");
 }

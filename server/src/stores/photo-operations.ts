@@ -9,6 +9,7 @@ import {
   type Photo,
 } from "@awning/contract";
 import pLimit from "p-limit";
+import { isRolledBack } from "../database/errors";
 import { equalsAny, queryBuilder } from "../database/expressions";
 import type { Session, UserTransactionContext } from "../database/session";
 import type { Tables } from "../database/tables";
@@ -30,10 +31,7 @@ export async function writePhotoFiles(
 ): Promise<PhotoFileColumns> {
   const image = await convertImage(source, MAX_PHOTO_DIMENSION);
   const thumbnail = await convertImage(image, THUMBNAIL_DIMENSION);
-  const [fileId, thumbnailFileId] = await Promise.all([
-    fileStorage.writeFile(image),
-    fileStorage.writeFile(thumbnail),
-  ]);
+  const [fileId, thumbnailFileId] = await fileStorage.writeFiles(image, thumbnail);
   return {
     file_id: fileId,
     thumbnail_file_id: thumbnailFileId,
@@ -99,9 +97,7 @@ export async function addPhoto(
       insertPhoto(context, { id: photoId, store_id: storeId, path, ...files }, replacedPhotoId),
     )
     .catch(async (error: unknown) => {
-      // After a connection failure the commit may have succeeded, so the files must stay.
-      const isRolledBack = error instanceof ApiError && error.code !== "DATABASE_UNAVAILABLE";
-      if (isRolledBack) await fileStorage.deleteFiles(getFileIds(files));
+      if (isRolledBack(error)) await fileStorage.deleteFiles(getFileIds(files));
       throw error;
     });
   if (!isCreated) await fileStorage.deleteFiles(getFileIds(files));

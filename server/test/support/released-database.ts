@@ -13,6 +13,7 @@ const RELEASED_MIGRATION_COUNT = 8;
  */
 export function startUpgradedServer(insertRows) {
   return startTestServer({
+    variables: { ALLOW_MISSING_FILES: "true" },
     async createInstance(settings) {
       await runWithConnection(settings.databaseUrl, async (client) => {
         await runner({

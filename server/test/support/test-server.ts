@@ -4,7 +4,10 @@ import { createApiClient } from "./api-client";
 import { createAccountFixtures, insertLookupValues } from "./fixtures";
 import { createTestEnvironment } from "./test-environment";
 
-/** Starts a server in this process, on a new database. `close` stops it and drops the database. */
+/**
+ * Starts a server in this process, on a new database. `close` stops it and drops the database.
+ * It runs no scheduled job: a test calls the job that it needs.
+ */
 export async function startTestServer({
   variables = {},
   createInstance = (settings: Settings) => createServer(settings),
@@ -12,7 +15,7 @@ export async function startTestServer({
   const environment = await createTestEnvironment(variables);
   try {
     const instance = await createInstance(parseSettings(environment.variables));
-    await instance.listen();
+    await instance.listen({ runsJobs: false });
     const { services } = instance;
     const url = `http://127.0.0.1:${services.settings.port}`;
     await insertLookupValues(services.systemDatabase);
