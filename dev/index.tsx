@@ -6,6 +6,7 @@ import { startErrorUpload } from "@awning/mobile/src/sync/error-upload";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createBrowserAdapters } from "./adapters/browser-adapters";
+import { completeSignInPopup, isSignInReturnPage } from "./adapters/browser-sign-in-popup";
 import { connectFakePushGateway } from "./adapters/push-connection";
 
 /** Loaded on demand, because importing expo-notifications in a browser logs a warning. */
@@ -14,12 +15,17 @@ function loadDeviceAdapters(): typeof DeviceAdapters {
   return require("@awning/mobile/src/adapters/device-adapters") as typeof DeviceAdapters;
 }
 
-const adapters = {
-  ...(Platform.OS === "web"
-    ? createBrowserAdapters()
-    : loadDeviceAdapters().createDeviceAdapters()),
-  pushGateway: connectFakePushGateway(),
-};
+function startApp(): void {
+  const adapters = {
+    ...(Platform.OS === "web"
+      ? createBrowserAdapters()
+      : loadDeviceAdapters().createDeviceAdapters()),
+    pushGateway: connectFakePushGateway(),
+  };
 
-startErrorUpload(adapters);
-registerRootComponent(() => <App adapters={adapters} />);
+  startErrorUpload(adapters);
+  registerRootComponent(() => <App adapters={adapters} />);
+}
+
+if (Platform.OS === "web" && isSignInReturnPage()) completeSignInPopup();
+else startApp();

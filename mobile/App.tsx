@@ -1,6 +1,7 @@
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 import { AdaptersContext, type Adapters } from "./src/adapters/adapters";
+import { PlatformUiContext } from "./src/adapters/platform-ui";
 import { SystemThemeProvider } from "./src/theme/SystemThemeProvider";
 
 const routeContext = require.context("./app");
@@ -8,9 +9,11 @@ const routeContext = require.context("./app");
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
   return (
     <AdaptersContext value={adapters}>
-      <SystemThemeProvider>
-        <ExpoRoot context={routeContext} />
-      </SystemThemeProvider>
+      <PlatformUiContext value={adapters.platformUi}>
+        <SystemThemeProvider>
+          <ExpoRoot context={routeContext} />
+        </SystemThemeProvider>
+      </PlatformUiContext>
     </AdaptersContext>
   );
 }

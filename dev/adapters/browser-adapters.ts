@@ -3,6 +3,7 @@ import { createBrowserKeyValueStorage } from "./browser-key-value-storage";
 import { createBrowserNotificationPresenter } from "./browser-notification-presenter";
 import { createBrowserPhotoStorage } from "./browser-photo-storage";
 import { createBrowserTokenStorage } from "./browser-token-storage";
+import { BROWSER_UI } from "./browser-ui";
 import { addBrowserErrorListener } from "./browser-uncaught-errors";
 import { BrowserDocumentView } from "./BrowserDocumentView";
 
@@ -11,6 +12,7 @@ export function createBrowserAdapters(): Adapters {
     tokenStorage: createBrowserTokenStorage(),
     keyValueStorage: createBrowserKeyValueStorage(),
     photoStorage: createBrowserPhotoStorage(),
+    platformUi: BROWSER_UI,
     DocumentView: BrowserDocumentView,
     notificationPresenter: createBrowserNotificationPresenter(),
     addUncaughtErrorListener: addBrowserErrorListener,

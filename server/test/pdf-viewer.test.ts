@@ -1,3 +1,4 @@
+import { runInNewContext } from "node:vm";
 import { PDF_VIEWER_PATH } from "@awning/contract";
 import { expect, it } from "vitest";
 import { LIBRARY_PATH } from "../src/articles/pdf-viewer/page";
@@ -41,3 +42,24 @@ it.each(["routes.ts", "static/..%2Froutes.ts", `${LIBRARY_PATH}..%2Fhono/package
     expect(headers.get("cache-control")).toBe("no-store");
   },
 );
+
+it.each([
+  [74, [{ type: "failure", failure: "outdatedWebView" }]],
+  [117, [{ type: "failure", failure: "outdatedWebView" }]],
+  [118, []],
+])("makes Android System WebView %i report %j", async (version, expectedEvents) => {
+  const userAgent = `Mozilla/5.0 (Linux; Android 10; K; wv) AppleWebKit/537.36 (KHTML, like Gecko) Version/4.0 Chrome/${version}.0.0.0 Mobile Safari/537.36`;
+  const response = await fetch(server.url + PDF_VIEWER_PATH, {
+    headers: { "User-Agent": userAgent },
+  });
+  const [, script = ""] =
+    /<script nonce="[^"]+">(.*?)<\/script>/s.exec(await response.text()) ?? [];
+  const events = [];
+
+  runInNewContext(script, {
+    ReactNativeWebView: { postMessage: (text) => events.push(JSON.parse(text)) },
+  });
+
+  expect(response.status).toBe(200);
+  expect(events).toEqual(expectedEvents);
+});

@@ -1,7 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
-import { BrowserScreen } from "../../src/components/shell/BrowserScreen";
+import { usePlatformUi } from "../../src/adapters/platform-ui";
 import { ScreenErrorBoundary } from "../../src/components/shell/CrashScreen";
 import { usePushNotifications } from "../../src/hooks/notifications/usePushNotifications";
 import { useReopenInterruptedForm } from "../../src/hooks/store-form/useInterruptedForm";
@@ -15,21 +14,18 @@ export const unstable_settings = {
 
 /** The root layout admits only a signed-in user to the routes of this directory. */
 export default function SignedInLayout(): ReactElement {
+  const { ScreenLayout, stackPresentation } = usePlatformUi();
   const isMotionReduced = useReducedMotion();
   useReopenInterruptedForm();
   usePushNotifications();
-  if (Platform.OS === "web") {
-    return (
-      <Stack
-        // Only this presentation keeps the covered screen in the layout.
-        screenOptions={{ headerShown: false, presentation: "transparentModal" }}
-        screenLayout={({ children }) => <BrowserScreen>{children}</BrowserScreen>}
-      />
-    );
-  }
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "ios_from_right" }}
+      screenOptions={{
+        headerShown: false,
+        presentation: stackPresentation,
+        animation: isMotionReduced ? "none" : "ios_from_right",
+      }}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { DocumentView } from "./document-view";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { NotificationPresenter } from "./notification-presenter";
 import type { PhotoStorage } from "./photo-storage";
+import type { PlatformUi } from "./platform-ui";
 import type { PushGateway } from "./push-gateway";
 import type { TokenStorage } from "./token-storage";
 import type { AddUncaughtErrorListener } from "./uncaught-errors";
@@ -12,6 +13,7 @@ export interface Adapters {
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
   photoStorage: PhotoStorage;
+  platformUi: PlatformUi;
   DocumentView: DocumentView;
   notificationPresenter: NotificationPresenter;
   addUncaughtErrorListener: AddUncaughtErrorListener;

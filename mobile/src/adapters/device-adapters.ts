@@ -3,6 +3,7 @@ import { DeviceDocumentView } from "./DeviceDocumentView";
 import { createDeviceKeyValueStorage } from "./key-value-storage";
 import { createSystemNotificationPresenter } from "./notification-presenter";
 import { createFilePhotoStorage } from "./photo-storage";
+import { DEVICE_UI } from "./platform-ui";
 import { createSecureTokenStorage } from "./token-storage";
 import { addDeviceErrorListener } from "./uncaught-errors";
 
@@ -11,6 +12,7 @@ export function createDeviceAdapters(): Adapters {
     tokenStorage: createSecureTokenStorage(),
     keyValueStorage: createDeviceKeyValueStorage(),
     photoStorage: createFilePhotoStorage(),
+    platformUi: DEVICE_UI,
     DocumentView: DeviceDocumentView,
     notificationPresenter: createSystemNotificationPresenter(),
     addUncaughtErrorListener: addDeviceErrorListener,

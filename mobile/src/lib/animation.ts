@@ -1,14 +1,9 @@
-import { Animated, Easing, Platform } from "react-native";
+import { Animated, Easing } from "react-native";
 
-export function createTransition(
-  value: Animated.Value,
-  toValue: number,
-  durationMs: number,
-): Animated.CompositeAnimation {
-  return Animated.timing(value, {
-    toValue,
-    duration: durationMs,
-    easing: Easing.out(Easing.poly(3)),
-    useNativeDriver: Platform.OS !== "web",
-  });
+export type AnimateValue = (value: Animated.Value, toValue: number, durationMs: number) => void;
+
+export function createAnimator({ useNativeDriver }: { useNativeDriver: boolean }): AnimateValue {
+  const easing = Easing.out(Easing.poly(3));
+  return (value, toValue, duration) =>
+    Animated.timing(value, { toValue, duration, easing, useNativeDriver }).start();
 }

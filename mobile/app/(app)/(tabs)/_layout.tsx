@@ -1,13 +1,13 @@
 import { canOwnStores } from "@awning/contract";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
-import { BrowserScreen } from "../../../src/components/shell/BrowserScreen";
+import { usePlatformUi } from "../../../src/adapters/platform-ui";
 import { TabBar } from "../../../src/components/shell/TabBar";
 import { InsetBoundary } from "../../../src/components/ui/InsetBoundary";
 import { useProfile } from "../../../src/hooks/useProfile";
 
 export default function TabsLayout(): ReactElement {
+  const { ScreenLayout } = usePlatformUi();
   const profile = useProfile();
   return (
     <Tabs
@@ -15,7 +15,7 @@ export default function TabsLayout(): ReactElement {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenLayout={({ children }) => (
         <InsetBoundary edge="bottom" isConsumed>
-          {Platform.OS === "web" ? <BrowserScreen>{children}</BrowserScreen> : children}
+          <ScreenLayout>{children}</ScreenLayout>
         </InsetBoundary>
       )}
     >

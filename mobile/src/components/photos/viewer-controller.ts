@@ -1,5 +1,6 @@
 import { Animated } from "react-native";
-import { createTransition } from "../../lib/animation";
+import { DEVICE_UI } from "../../adapters/platform-ui";
+import type { AnimateValue } from "../../lib/animation";
 import {
   clampValue,
   clampZoom,
@@ -20,6 +21,7 @@ interface ViewerOptions {
   photoCount: number;
   initialIndex: number;
   durationMs: number;
+  animateValue?: AnimateValue;
   /** Called when a gesture or a command ends, not on each frame. */
   onChange: (state: ViewerState) => void;
 }
@@ -43,7 +45,13 @@ const SWIPE_PROJECTION_MS = 150;
 const SWIPE_WIDTH_RATIO = 0.25;
 
 export function createViewerController(options: ViewerOptions): ViewerController {
-  const { viewport, photoCount, durationMs, onChange } = options;
+  const {
+    viewport,
+    photoCount,
+    durationMs,
+    animateValue = DEVICE_UI.animateValue,
+    onChange,
+  } = options;
   let index = options.initialIndex;
   let zoom = INITIAL_ZOOM;
   let imageSize = viewport;
@@ -63,7 +71,7 @@ export function createViewerController(options: ViewerOptions): ViewerController
   function animateTo(nextZoom: Zoom): void {
     zoom = clampZoom(nextZoom, imageSize, viewport);
     swipeDistance = 0;
-    updateValues((value, target) => createTransition(value, target, durationMs).start());
+    updateValues((value, target) => animateValue(value, target, durationMs));
     onChange({ index, scale: zoom.scale });
   }
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { AccessibilityInfo, Animated, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
-import { createTransition } from "../../lib/animation";
 import { hideToast, type ToastVariant, useToast } from "../../state/toast";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";
 import { createThemedStyles } from "../../theme/theme";
@@ -28,6 +28,7 @@ export function ToastHost({ topOffset }: ToastHostProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
+  const { animateValue } = usePlatformUi();
   const durationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const [opacity] = useState(() => new Animated.Value(0));
 
@@ -35,14 +36,14 @@ export function ToastHost({ topOffset }: ToastHostProps): ReactElement {
     if (!toast) return;
     const { timeoutMs } = TOAST_SETTINGS[toast.variant];
     AccessibilityInfo.announceForAccessibility(toast.message);
-    createTransition(opacity, 1, durationMs).start();
-    const fadeTimer = setTimeout(() => createTransition(opacity, 0, durationMs).start(), timeoutMs);
+    animateValue(opacity, 1, durationMs);
+    const fadeTimer = setTimeout(() => animateValue(opacity, 0, durationMs), timeoutMs);
     const hideTimer = setTimeout(hideToast, timeoutMs + durationMs);
     return () => {
       clearTimeout(fadeTimer);
       clearTimeout(hideTimer);
     };
-  }, [toast, opacity, durationMs]);
+  }, [toast, opacity, durationMs, animateValue]);
 
   return (
     <View role="status" style={[styles.host, { top: insets.top + topOffset }]}>

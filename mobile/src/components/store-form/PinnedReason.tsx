@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import {
   APPLICATION_STATUS_LABELS,
   APPLICATION_STATUS_VARIANTS,
@@ -8,17 +9,17 @@ import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { RADII, SIZES, SPACING } from "../../theme/dimensions";
 import { InlineNotice } from "../ui/InlineNotice";
-import { SCROLL_VIEW_PROPS } from "../ui/scroll-view-props";
 
 /** Keeps the approver's reason in view. A long one scrolls, so that the form keeps most of the height. */
 export function PinnedReason({ store }: { store: StoreView }): ReactElement | null {
+  const { scrollViewProps } = usePlatformUi();
   const application = store.latestApplication;
   if (!application?.reason) return null;
   const statusLabel = APPLICATION_STATUS_LABELS[application.status];
   const approverName = findLatestApplication(store)?.approverName;
   return (
     <ScrollView
-      {...SCROLL_VIEW_PROPS}
+      {...scrollViewProps}
       alwaysBounceVertical={false}
       persistentScrollbar
       style={styles.container}

@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useRefreshControl } from "../../hooks/ui/useRefreshControl";
 import { SIZES } from "../../theme/dimensions";
 import { CardCell } from "./CardCell";
-import { SCROLL_VIEW_PROPS } from "./scroll-view-props";
 import { SectionHeading } from "./SectionHeading";
 
 /** About one screen of rows. */
@@ -63,6 +63,7 @@ export function CardList<Item>({
   isPositionAnchored,
   ...listProps
 }: CardListProps<Item>): ReactElement {
+  const { scrollViewProps } = usePlatformUi();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -77,7 +78,7 @@ export function CardList<Item>({
 
   return (
     <FlatList
-      {...SCROLL_VIEW_PROPS}
+      {...scrollViewProps}
       data={sections.flatMap((section) => createCells(section, getKey))}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}

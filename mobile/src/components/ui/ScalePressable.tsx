@@ -7,8 +7,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
-import { createTransition } from "../../lib/animation";
 import { PRESS_DURATION_MS, PRESS_SCALE } from "../../theme/motion";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -20,13 +20,14 @@ interface ScalePressableProps extends Omit<PressableProps, "onPressIn" | "onPres
 
 /** Shrinks while pressed. With reduced motion it dims instead. */
 export function ScalePressable({ style, ...pressableProps }: ScalePressableProps): ReactElement {
+  const { animateValue } = usePlatformUi();
   const isMotionReduced = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(1));
   const [isDimmed, setIsDimmed] = useState(false);
 
   function showPressState(isPressed: boolean): void {
     if (isMotionReduced) setIsDimmed(isPressed);
-    else createTransition(scale, isPressed ? PRESS_SCALE : 1, PRESS_DURATION_MS).start();
+    else animateValue(scale, isPressed ? PRESS_SCALE : 1, PRESS_DURATION_MS);
   }
 
   return (

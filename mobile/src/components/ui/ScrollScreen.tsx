@@ -1,11 +1,11 @@
 import type { ReactElement, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { useRefreshControl } from "../../hooks/ui/useRefreshControl";
 import { SIZES, SPACING } from "../../theme/dimensions";
 import { Screen, type ScreenProps } from "./Screen";
 import { IsFullBleedContext } from "./ScreenBlock";
-import { SCROLL_VIEW_PROPS } from "./scroll-view-props";
 
 interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, "onScroll"> {
   /** Enables pull to refresh. */
@@ -21,12 +21,13 @@ export function ScrollScreen({
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
+  const { scrollViewProps } = usePlatformUi();
   const insetStyles = useInsetStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <Screen {...screenProps}>
       <ScrollView
-        {...SCROLL_VIEW_PROPS}
+        {...scrollViewProps}
         ref={scrollRef}
         refreshControl={refreshControl}
         onScroll={onScroll}

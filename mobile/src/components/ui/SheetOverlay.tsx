@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Animated, Pressable, StyleSheet } from "react-native";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useCloseRequest } from "../../hooks/ui/useCloseRequest";
 import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
-import { createTransition } from "../../lib/animation";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";
 import { createThemedStyles } from "../../theme/theme";
 import { InertView } from "./InertView";
@@ -23,17 +23,18 @@ export function SheetOverlay({ sheet, isTop, onExited }: SheetOverlayProps): Rea
   const { content, isClosing } = sheet;
   const styles = useStyles();
   const insetStyles = useInsetStyles();
+  const { animateValue } = usePlatformUi();
   const durationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const [progress] = useState(() => new Animated.Value(0));
   const notifyExited = useEffectEvent(onExited);
   useCloseRequest(isTop, content.onClose);
 
   useEffect(() => {
-    createTransition(progress, isClosing ? 0 : 1, durationMs).start();
+    animateValue(progress, isClosing ? 0 : 1, durationMs);
     if (!isClosing) return;
     const timer = setTimeout(notifyExited, durationMs);
     return () => clearTimeout(timer);
-  }, [progress, isClosing, durationMs]);
+  }, [progress, isClosing, durationMs, animateValue]);
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   return (

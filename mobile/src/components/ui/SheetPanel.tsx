@@ -1,15 +1,16 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { SCROLL_VIEW_PROPS } from "./scroll-view-props";
 import type { SheetContent } from "./sheet-context";
 
 export function SheetPanel({ title, onClose, footer, children }: SheetContent): ReactElement {
   const styles = useStyles();
+  const { scrollViewProps } = usePlatformUi();
   const insetStyles = useInsetStyles();
   useAnnouncement(title);
   return (
@@ -34,7 +35,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetContent): 
         <IconButton icon="x" label="Close" onPress={onClose} />
       </View>
       <ScrollView
-        {...SCROLL_VIEW_PROPS}
+        {...scrollViewProps}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >

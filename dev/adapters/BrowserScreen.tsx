@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 /**
  * Hides a covered screen but keeps its layout. The browser's stack would use `display: none`, under
- * which FlashList measures every row as 0 high, renders all of them and loses its scroll offset.
+ * which a list measures every row as 0 high and loses its scroll offset.
  * The browser's tabs would leave a covered screen's controls in the tab order.
  */
 export function BrowserScreen({ children }: PropsWithChildren): ReactElement {
