@@ -137,7 +137,7 @@ it("refuses more than 120 megapixels from the header alone", async () => {
   expectError(await uploadSize(12_000, 10_000), "UNSUPPORTED_MEDIA_TYPE");
 });
 
-it("refuses an image whose decoder would need over 256 MB, from the header alone", async () => {
+it("refuses an image whose decoder would need over 128 MB, from the header alone", async () => {
   const source = sharp(await createImage());
   const jpeg = await source.clone().jpeg({ progressive: true }).toBuffer();
   const webp = await source.clone().webp({ lossless: true }).toBuffer();

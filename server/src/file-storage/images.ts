@@ -5,9 +5,10 @@ import sharp, { type Metadata } from "sharp";
 import { ApiError } from "../api-error";
 
 const MAX_PIXEL_COUNT = 120_000_000;
-const MAX_DECODER_BYTES = 256 * 1024 * 1024;
+/** Admits a progressive 24-megapixel JPEG. The allocator retains a multiple of this amount. */
+const MAX_DECODER_BYTES = 128 * 1024 * 1024;
 /** Images that need more are converted one at a time. */
-const MAX_CONCURRENT_DECODER_BYTES = 48 * 1024 * 1024;
+const MAX_CONCURRENT_DECODER_BYTES = 24 * 1024 * 1024;
 /** About how many full-width rows libvips holds while it shrinks an image. */
 const BUFFERED_ROW_COUNT = 2000;
 /** The first 12 bytes of a JPEG, PNG or WebP file, in hexadecimal. */
