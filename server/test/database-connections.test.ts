@@ -7,7 +7,7 @@ import { setUpLogRecorder } from "./support/log-recorder";
 import { queryRows, readServerState, runConcurrently } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
 import { connectSocket } from "./support/sockets";
-import { queueBehindStoreLock, waitForLockWaiters } from "./support/store-lock";
+import { LOCK_WAITER_QUERY, queueBehindStoreLock, waitForLockWaiters } from "./support/store-lock";
 
 const { logger, logEntries } = setUpLogRecorder("error");
 const { server, salesperson, otherTeamSalesperson } = setUpTestServer({
@@ -19,7 +19,7 @@ function alterNextConnection(statement) {
   return queryRows(server.services.requestDatabase, statement);
 }
 
-it.each(["reset role", "set timezone = 'America/Lima'"])(
+it.each(["reset role", "discard all", "set timezone = 'America/Lima'"])(
   "fails closed after %s on a pooled connection, logs the cause and replaces the connection",
   async (statement) => {
     const store = await salesperson.api.createStore();
@@ -38,7 +38,7 @@ it.each(["reset role", "set timezone = 'America/Lima'"])(
     await alterNextConnection(statement);
     await expect(connectSocket(server.url, token)).rejects.toThrow("DATABASE_UNAVAILABLE");
 
-    const message = expect.stringMatching(/expected awning_app .* transaction mode/);
+    const message = expect.stringMatching(/pooler .*in transaction mode/);
     expect(logEntries).toMatchObject(Array(5).fill({ err: { message } }));
     expect(await readServerState(server)).toEqual(initialState);
     expectError(await api.get(`/stores/${store.id}`), "NOT_FOUND");
@@ -73,9 +73,7 @@ it("fails only the writes that wait for a held lock, and leaves no backend or fi
     for (const response of [...(await pendingEdits), await pendingUpload]) {
       expectError(response, "DATABASE_UNAVAILABLE");
     }
-    const text = `select from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`;
-    expect(await queryRows(server.database, text)).toEqual([]);
+    expect(await queryRows(server.database, LOCK_WAITER_QUERY)).toEqual([]);
   });
   expect(await readServerState(server)).toMatchObject({ files });
   expect((await editStore()).status).toBe(200);

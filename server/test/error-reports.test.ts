@@ -3,10 +3,20 @@ import { expect, it, onTestFinished, vi } from "vitest";
 import { createApp } from "../src/app";
 import { generateToken } from "../src/database/tokens";
 import { MAX_REQUESTS_PER_MINUTE } from "../src/http/error-report-routes";
-import { DEFAULT_ERROR_REPORT } from "./support/error-reports";
 import { setUpLogRecorder } from "./support/log-recorder";
 
 const APP_ORIGIN = "http://localhost:8081";
+const DEFAULT_ERROR_REPORT = {
+  occurredAt: "2026-03-02T08:00:00.000Z",
+  appVersion: "1.1.0",
+  platform: "android",
+  source: "draft-upload",
+  isFatal: false,
+  name: "TypeError",
+  message: "Cannot read property 'id' of undefined",
+  stack: "at uploadDraft (address at index.android.bundle:1:1834412)",
+};
+
 const { logger, logEntries } = setUpLogRecorder();
 
 /** Returns a function that calls the route of a new app, which has no database. */

@@ -5,12 +5,16 @@ const DEADLOCK_SQLSTATE = "40P01";
 const LOCK_TIMEOUT_SQLSTATE = "55P03";
 const STATEMENT_TIMEOUT_SQLSTATE = "57014";
 const READ_ONLY_SQLSTATE = "25006";
+/** A prepared statement is missing, or exists already. */
+const PREPARED_STATEMENT_SQLSTATES = ["26000", "42P05"];
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const CONNECTION_FAILURE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
 export function createUnavailableError(cause: unknown): ApiError {
-  const error = new ApiError("DATABASE_UNAVAILABLE", "The database is unavailable");
-  return Object.assign(error, { cause });
+  const message = PREPARED_STATEMENT_SQLSTATES.includes(findDatabaseError(cause)?.code ?? "")
+    ? "The database connection lost its state, as behind a pooler in transaction mode"
+    : "The database is unavailable";
+  return Object.assign(new ApiError("DATABASE_UNAVAILABLE", message), { cause });
 }
 
 /** Returns PostgreSQL's own error: `error` itself, or its cause. */
@@ -28,7 +32,12 @@ export function isServerTimeout(error: unknown): boolean {
 /** A read-only connection counts: after a failover, only a new one reaches the new primary. */
 export function isConnectionFailure(queryError: unknown): boolean {
   const code = findDatabaseError(queryError)?.code;
-  return !code || code === READ_ONLY_SQLSTATE || CONNECTION_FAILURE_SQLSTATE_PATTERN.test(code);
+  return (
+    !code ||
+    code === READ_ONLY_SQLSTATE ||
+    PREPARED_STATEMENT_SQLSTATES.includes(code) ||
+    CONNECTION_FAILURE_SQLSTATE_PATTERN.test(code)
+  );
 }
 
 /** `stores_owner_fkey` fails when an administrator renames or moves the owner concurrently. */

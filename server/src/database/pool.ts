@@ -5,6 +5,7 @@ import type { ApiError } from "../api-error";
 import { DEFAULT_LOCK_TIMEOUT_MS, type Settings } from "../settings";
 import { createUnavailableError, isConnectionFailure, isServerTimeout } from "./errors";
 import type { Database, Tables } from "./tables";
+import { hashToken } from "./tokens";
 
 /** Also the longest wait for a pooled connection. */
 export const CONNECTION_TIMEOUT_MS = 5_000;
@@ -49,7 +50,8 @@ const statementNames = new Map<string, string>();
 
 function getStatementName(text: string, parameterCount: number): string | undefined {
   if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETER_COUNT) return undefined;
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  // A hash, so that a name means the same statement in every process that shares a pooler.
+  const name = statementNames.get(text) ?? hashToken(text);
   statementNames.set(text, name);
   return name;
 }

@@ -5,7 +5,7 @@ import { queryRows } from "./records";
 /** Settings for a server whose queued requests must keep their order on a slow machine. */
 export const LONG_LOCK_TIMEOUT_VARIABLES = { DATABASE_LOCK_TIMEOUT_MS: "10000" };
 
-const LOCK_WAITER_QUERY = `select from pg_stat_activity
+export const LOCK_WAITER_QUERY = `select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock'`;
 
 export function waitForLockWaiters(server, waiterCount: number) {
