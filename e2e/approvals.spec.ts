@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { findViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { getButton, getStatusChips, getTimelineEntries, openStore } from "./support/store-pages";
 
@@ -63,6 +64,7 @@ test("of two approvers who decide at once, one continues and the other sees the 
 }) => {
   const { storeId } = await salesperson.api.createPendingApplication({ name: "Sunrise Tea" });
   await salesperson.api.createPendingApplication({ name: "Fresh Mart" });
+  await salesperson.api.createPendingApplication({ name: "Jade Tea" });
   const pages = await Promise.all([openApp(approver), openApp(secondApprover)]);
   // Neither request reaches the server before both approvers have tapped.
   const pausedRoutes = [];
@@ -83,5 +85,76 @@ test("of two approvers who decide at once, one continues and the other sees the 
     secondPage.getByRole("alert").filter({ hasText: `Approved by ${approverName}` }),
   ).toContainText("Already decided by another approver");
   await getButton(secondPage, "Next pending application").click();
-  await expect(secondPage.getByRole("heading", { name: "Fresh Mart" })).toBeVisible();
+  await expect(secondPage.getByRole("heading", { name: "Jade Tea" })).toBeVisible();
+});
+
+test("a duplicate is returned with flags, and approving it later needs a confirmation", async ({
+  staff: { salesperson, teammate, approver },
+  openApp,
+}) => {
+  async function submitWithPhoto({ api }, name: string, licenceNo: string) {
+    const { id } = await api.createStore({ name, licenceNo });
+    await api.addPhoto(id);
+    return api.submitStore(id);
+  }
+  const original = await submitWithPhoto(teammate, "Sunrise Tea", "9131-AB77");
+  await approver.api.decideApplication(original, "approved");
+  const { storeId, snapshot } = await submitWithPhoto(salesperson, "Jade Tea", "9131 ab 77");
+  const getApplication = async () => (await salesperson.api.getStore(storeId)).applications[0];
+  const warning =
+    "An active store of another salesperson has the same licence number, photo and phone.";
+  const page = await openApp(approver, { reducedMotion: "reduce" });
+  await openApplication(page, "Jade Tea");
+  await expect(page.getByText(warning)).toBeVisible();
+
+  await getButton(page, "View photo 1").click();
+  await expect(page.getByLabel("Photo viewer")).toContainText(/Jade Tea.*18 Canal.*9131 ab 77/);
+  await getButton(page, "Close").click();
+
+  await getButton(page, "Return").click();
+  for (const name of ["Photo 1", "Licence"]) await page.getByRole("checkbox", { name }).click();
+  await page.getByLabel("Reason").fill("This is another store's licence.");
+  expect(await findViolations(page)).toEqual([]);
+  await getButton(page, "Return application").click();
+  await expect(page.getByText("Nothing to review")).toBeVisible();
+  expect(await getApplication()).toMatchObject({
+    flaggedFields: ["licenceNo"],
+    flaggedPhotoPaths: snapshot.photoPaths,
+  });
+
+  await salesperson.api.post(`/stores/${storeId}/applications`, { note: "A second branch." });
+  await page.getByRole("button", { name: "Jade Tea" }).click();
+  await expect(page.getByText("Marked but not changed: Licence, Photo 1")).toBeVisible();
+  await getButton(page, "Approve").click();
+  await expect(page.getByRole("dialog")).toContainText(warning);
+  await getButton(page, "Approve anyway").click();
+  await expect.poll(getApplication).toMatchObject({ version: 2, status: "approved" });
+});
+
+test("approvers get different applications, and Done opens at the latest decision", async ({
+  staff: { salesperson, approver, secondApprover },
+  openApp,
+}) => {
+  const submitStore = (name: string) => salesperson.api.createPendingApplication({ name });
+  for (let index = 1; index <= 24; index++) {
+    await approver.api.decideApplication(await submitStore(`Kiosk ${index}`), "approved");
+  }
+  await submitStore("Sunrise Tea");
+  await secondApprover.api.post(`/applications/${(await submitStore("Fresh Mart")).id}/claim`);
+  await submitStore("Jade Tea");
+  const page = await openApp(approver);
+  await expect(page.getByRole("button", { name: "Fresh Mart" })).toContainText(
+    "Tomás Varga is reviewing",
+  );
+
+  await openApplication(page, "Sunrise Tea");
+  await getButton(page, "Approve").click();
+  await expect(page.getByRole("heading", { name: "Jade Tea" })).toBeVisible();
+
+  await getButton(page, "Back").click();
+  await page.getByRole("tab", { name: "Done" }).click();
+  await expect(page.getByRole("button", { name: "Sunrise Tea" })).toBeInViewport();
+  await getButton(page, "Show earlier").click();
+  await expect(getButton(page, "Show earlier")).toBeHidden();
+  await expect(page.getByRole("button", { name: "Kiosk 5" })).toBeInViewport();
 });

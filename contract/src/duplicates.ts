@@ -10,6 +10,8 @@ import { storeFieldsInputSchema, type StoreFieldName } from "./store-fields";
 import { LATEST_APPLICATION_STATUSES, storeStatusSchema } from "./stores";
 
 export const MAX_DUPLICATE_CHECK_STORE_COUNT = 100;
+/** The limit of the SQL function `list_store_duplicates`. */
+export const MAX_DUPLICATE_COUNT = 10;
 
 /** Strongest first. `name` and `address` only match together. */
 export const MATCHED_FIELDS = [

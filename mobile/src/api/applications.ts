@@ -1,9 +1,12 @@
 import {
   applicationDetailSchema,
   applicationSchema,
+  queuePositionSchema,
   type Application,
   type ApplicationDetail,
+  type QueuePosition,
 } from "@awning/contract";
+import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "./client";
 import { queryKeys } from "./query-keys";
 import { createQueryOptions, type ApiQueryOptions } from "./query-options";
@@ -19,15 +22,28 @@ export function getApplicationQueryOptions(
   });
 }
 
+/** Not persisted: a position is outdated within minutes. */
+export function getQueuePositionQueryOptions(
+  apiClient: ApiClient,
+  applicationId: string,
+): ApiQueryOptions<QueuePosition> {
+  const path = `/applications/${applicationId}/queue-position`;
+  return queryOptions<QueuePosition>({
+    queryKey: [...queryKeys.applications, applicationId, "queuePosition"],
+    queryFn: ({ signal }) => apiClient.sendRequest({ path, schema: queuePositionSchema, signal }),
+  });
+}
+
 export function submitApplication(
   apiClient: ApiClient,
   storeId: string,
   applicationId: string,
+  note?: string | null,
 ): Promise<Application> {
   return apiClient.sendRequest({
     method: "POST",
     path: `/stores/${storeId}/applications`,
-    body: { id: applicationId },
+    body: { id: applicationId, note },
     schema: applicationSchema,
   });
 }

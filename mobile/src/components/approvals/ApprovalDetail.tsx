@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
+import { useApplicationClaim } from "../../hooks/approvals/useApplicationClaim";
 import { useApproval } from "../../hooks/approvals/useApproval";
+import { useSelfApprovalMessage } from "../../hooks/approvals/useSelfApprovalMessage";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { useProfile } from "../../hooks/useProfile";
 import { useNameVisibility } from "../../hooks/store-detail/useNameVisibility";
@@ -7,17 +10,21 @@ import { EmptyState } from "../ui/EmptyState";
 import { QueryState } from "../ui/QueryState";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollScreen } from "../ui/ScrollScreen";
-import { ApplicationReview } from "./ApplicationReview";
-import { describeOutcome } from "./decision-text";
+import { describeOutcome, OFFLINE_DECISION_MESSAGE } from "./decision-text";
 import { DecisionBar } from "./DecisionBar";
 import { NextApplicationBar } from "./NextApplicationBar";
-import { OutcomeNotice } from "./OutcomeNotice";
+import { PinnedNotice } from "./PinnedNotice";
+import { ReviewContent } from "./ReviewContent";
 
 export function ApprovalDetail({ applicationId }: { applicationId: string }): ReactElement {
   const userId = useProfile().id;
   const nowMs = useNow();
   const query = useApproval(applicationId);
-  const { application, outcome } = query.data ?? {};
+  const { application, review, outcome } = query.data ?? {};
+  const isOnline = useIsOnline();
+  const selfApprovalMessage = useSelfApprovalMessage(application);
+  const isDecidable = application?.status === "pending" && selfApprovalMessage === null;
+  const claim = useApplicationClaim(applicationId, isDecidable);
   const { isNameHidden, handleScroll } = useNameVisibility();
   const header = (
     <>
@@ -26,21 +33,32 @@ export function ApprovalDetail({ applicationId }: { applicationId: string }): Re
         repeatedTitle={isNameHidden ? application?.snapshot.name : undefined}
       />
       {application && outcome && outcome.approverId !== userId && (
-        <OutcomeNotice outcome={outcome} />
+        <PinnedNotice variant="warning" {...describeOutcome(outcome, nowMs)} />
+      )}
+      {claim && claim.approverId !== userId && (
+        <PinnedNotice
+          variant="info"
+          title={`${claim.approverName} is reviewing this`}
+          message="The first decision counts."
+        />
       )}
     </>
   );
   const footer = application ? (
-    <DecisionBar application={application} />
+    <DecisionBar
+      application={application}
+      duplicates={review?.duplicates ?? []}
+      disabledReason={selfApprovalMessage ?? (isOnline ? null : OFFLINE_DECISION_MESSAGE)}
+    />
   ) : (
-    outcome && <NextApplicationBar />
+    outcome && <NextApplicationBar applicationId={applicationId} />
   );
   return (
     <ScrollScreen header={header} footer={footer} onRefresh={query.refetch} onScroll={handleScroll}>
       <QueryState query={query}>
         {() =>
           application ? (
-            <ApplicationReview application={application} />
+            <ReviewContent application={application} review={review} />
           ) : (
             outcome && (
               <EmptyState icon="archive" variant="neutral" {...describeOutcome(outcome, nowMs)} />

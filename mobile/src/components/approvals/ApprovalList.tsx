@@ -1,9 +1,11 @@
-import type { ApprovalTab } from "@awning/contract";
-import type { ReactElement } from "react";
+import type { ApprovalItem, ApprovalTab } from "@awning/contract";
+import { type ReactElement, useRef } from "react";
+import { DONE_PAGE_SIZE } from "../../api/approvals";
 import { useApprovals } from "../../hooks/approvals/useApprovals";
+import { useEndAnchor } from "../../hooks/approvals/useEndAnchor";
 import { useNow } from "../../hooks/useNow";
 import { loadNextPage } from "../../lib/pagination";
-import { CardList } from "../ui/CardList";
+import { CardList, type CardListRef } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { NextPageButton } from "../ui/NextPageButton";
 import { QueryState } from "../ui/QueryState";
@@ -30,12 +32,15 @@ const EMPTY_STATES: Record<ApprovalTab, ReactElement> = {
 export function ApprovalList({ tab }: { tab: ApprovalTab }): ReactElement {
   const query = useApprovals(tab);
   const nowMs = useNow();
+  const listRef = useRef<CardListRef<ApprovalItem>>(null);
+  const endAnchorProps = useEndAnchor(listRef);
   const paginationProps =
     tab === "done"
       ? {
           ListHeaderComponent: <NextPageButton query={query} label="Show earlier" />,
-          // Earlier rows are inserted above the visible ones, which must not move.
-          maintainVisibleContentPosition: { disabled: false },
+          isPositionAnchored: true,
+          initialNumToRender: DONE_PAGE_SIZE,
+          ...endAnchorProps,
         }
       : {
           ListFooterComponent: <NextPageButton query={query} />,
@@ -45,6 +50,7 @@ export function ApprovalList({ tab }: { tab: ApprovalTab }): ReactElement {
     <QueryState query={query} isEmpty={(applications) => applications.length === 0}>
       {(applications) => (
         <CardList
+          ref={listRef}
           sections={[{ items: applications }]}
           getKey={({ id }) => id}
           renderRow={(application) => <ApprovalRow application={application} nowMs={nowMs} />}

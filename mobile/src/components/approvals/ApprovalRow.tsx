@@ -1,6 +1,7 @@
-import { getWaitingHours, isOverdue, type Application } from "@awning/contract";
+import { getWaitingHours, isOverdue, type ApprovalItem } from "@awning/contract";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useProfile } from "../../hooks/useProfile";
 import { formatDateTime, formatHours } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
 import { Avatar } from "../ui/Avatar";
@@ -8,23 +9,25 @@ import { ListRow } from "../ui/ListRow";
 import { ApplicationStatusChip, StatusChip } from "../ui/StatusChip";
 
 interface ApprovalRowProps {
-  application: Application;
+  application: ApprovalItem;
   nowMs: number;
 }
 
 export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElement {
-  const { id, storeId, status, version, submitterName, submittedAt, decidedAt } = application;
+  const userId = useProfile().id;
+  const { id, storeId, status, version, submitterName, submittedAt, decidedAt, claim } =
+    application;
   const { name, photoPaths } = application.snapshot;
   const waitingTime = formatHours(
     getWaitingHours(submittedAt, decidedAt ? Date.parse(decidedAt) : nowMs),
   );
-  const versionText = version > 1 && `version ${version}`;
   const rowProps = {
     title: name,
     subtitle: joinDetails(
       submitterName,
-      formatDateTime(submittedAt, nowMs),
-      !decidedAt && versionText,
+      `submitted ${formatDateTime(submittedAt, nowMs)}`,
+      version > 1 && `version ${version}`,
+      decidedAt && `waited ${waitingTime}`,
     ),
     leading: <Avatar id={storeId} name={name} imagePath={photoPaths[0]} />,
     onPress: () => router.navigate(`/approvals/${id}`),
@@ -34,21 +37,30 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
     return (
       <ListRow
         {...rowProps}
-        note={joinDetails(`Waited ${waitingTime}`, versionText)}
+        note={`Decided ${formatDateTime(decidedAt, nowMs)}`}
         chips={<ApplicationStatusChip status={status} />}
       />
     );
   }
+  const isClaimed = claim && claim.approverId !== userId && Date.parse(claim.expiresAt) > nowMs;
+  const claimText = isClaimed ? `${claim.approverName} is reviewing` : null;
   if (isOverdue(submittedAt, nowMs)) {
     return (
       <ListRow
         {...rowProps}
         titleColor="error"
-        note="Overdue"
+        note={joinDetails("Overdue", claimText)}
         noteColor="error"
         trailing={<StatusChip label={waitingTime} variant="error" />}
       />
     );
   }
-  return <ListRow {...rowProps} trailing={<StatusChip label={waitingTime} />} />;
+  return (
+    <ListRow
+      {...rowProps}
+      note={claimText}
+      noteColor="info"
+      trailing={<StatusChip label={waitingTime} />}
+    />
+  );
 }

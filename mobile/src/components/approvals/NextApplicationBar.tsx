@@ -1,4 +1,3 @@
-import type { Application } from "@awning/contract";
 import type { ReactElement } from "react";
 import { useOpenNextApplication } from "../../hooks/approvals/useOpenNextApplication";
 import { useProfile } from "../../hooks/useProfile";
@@ -7,8 +6,8 @@ import { Button } from "../ui/Button";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 
 /** Replaces the decision buttons of a closed application. */
-export function NextApplicationBar({ application }: { application?: Application }): ReactElement {
-  const openNextApplication = useOpenNextApplication(application);
+export function NextApplicationBar({ applicationId }: { applicationId: string }): ReactElement {
+  const openNextApplication = useOpenNextApplication(applicationId);
   const hasPendingApplications = useProfile().pendingApprovalCount > 0;
   return (
     <DoubleTapGuard>

@@ -1,84 +1,103 @@
-import { decisionRequestSchema, type DecisionRequest } from "@awning/contract";
+import {
+  decisionRequestSchema,
+  type Application,
+  type ApplicationFlags,
+  type DecisionRequest,
+  type DecisionWithReason,
+} from "@awning/contract";
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { UseMutationResult } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { ignoreError } from "../../lib/tasks";
-import { AppText } from "../ui/AppText";
+import { useRecentReasons } from "../../hooks/approvals/useRecentReasons";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
+import { DisabledReason } from "../ui/DisabledReason";
 import { InlineNotice } from "../ui/InlineNotice";
 import { ReasonField } from "../ui/ReasonField";
-import { DisabledReason } from "../ui/DisabledReason";
-import { getDecisionErrorMessage, OFFLINE_DECISION_MESSAGE } from "./decision-text";
+import { getDecisionErrorMessage } from "./decision-text";
+import { FlagFields } from "./FlagFields";
+import { RecentReasonList } from "./RecentReasonList";
 
 const SHEET_CONTENT = {
   returned: {
     title: "Return for changes",
-    hint: "Say what to change. The owner and their leader will see this.",
     button: { label: "Return application", variant: "primary" },
   },
   rejected: {
     title: "Reject application",
-    hint: "Say why. The owner and their leader will see this.",
     button: { label: "Reject application", variant: "destructive" },
   },
 } as const;
 
-export type DecisionWithReason = keyof typeof SHEET_CONTENT;
-
 interface ReasonSheetProps {
-  /** Null closes the sheet. The typed reason is kept. */
-  decision: DecisionWithReason | null;
-  storeName: string;
-  version: number;
-  mutation: UseMutationResult<void, Error, DecisionRequest>;
+  /** The input is kept while the sheet is closed. */
+  isOpen: boolean;
+  decision: DecisionWithReason;
+  application: Application;
+  disabledReason: string | null;
+  /** The failure of the last request. */
+  error: Error | null;
+  onSubmit: (request: DecisionRequest) => Promise<void>;
   onClose: () => void;
 }
 
 export function ReasonSheet({
+  isOpen,
   decision,
-  storeName,
-  version,
-  mutation,
+  application,
+  disabledReason,
+  error,
+  onSubmit,
   onClose,
-}: ReasonSheetProps): ReactElement | null {
-  const isOnline = useIsOnline();
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(decisionRequestSchema),
-    defaultValues: { reason: "", version },
+}: ReasonSheetProps): ReactElement {
+  const recentReasons = useRecentReasons()?.[decision] ?? [];
+  const [flags, setFlags] = useState<ApplicationFlags>({
+    flaggedFields: [],
+    flaggedPhotoPaths: [],
   });
-  if (decision === null) return null;
+  const { control, handleSubmit, getValues, setValue } = useForm({
+    resolver: zodResolver(decisionRequestSchema),
+    defaultValues: { decision, reason: "", version: application.version },
+  });
 
-  const submitForm = (): Promise<unknown> => {
-    setValue("decision", decision);
-    return handleSubmit((request) => mutation.mutateAsync(request).catch(ignoreError))();
-  };
+  /** Replaces an earlier choice, but keeps text that the user typed. */
+  function insertReason(reason: string): void {
+    const currentText = getValues("reason")?.trim() ?? "";
+    const typedText = recentReasons.includes(currentText) ? "" : currentText;
+    if (typedText.includes(reason)) return;
+    setValue("reason", `${typedText} ${reason}`.trim(), { shouldValidate: true });
+  }
 
-  const { title, hint, button } = SHEET_CONTENT[decision];
+  const { title, button } = SHEET_CONTENT[decision];
   const footer = (
     <>
-      {!isOnline && <DisabledReason>{OFFLINE_DECISION_MESSAGE}</DisabledReason>}
+      {error && (
+        <InlineNotice
+          variant="error"
+          icon="alert-circle"
+          message={getDecisionErrorMessage(error)}
+        />
+      )}
+      {disabledReason ? <DisabledReason>{disabledReason}</DisabledReason> : null}
       <Button
         {...button}
-        isDisabled={!isOnline}
-        isLoading={mutation.isPending}
-        onPress={submitForm}
+        isDisabled={disabledReason !== null}
+        onPress={handleSubmit((request) => onSubmit({ ...request, ...flags }))}
       />
     </>
   );
   return (
-    <BottomSheet isOpen title={title} onClose={onClose} footer={footer}>
-      {mutation.isError && (
-        <InlineNotice
-          variant="error"
-          icon="alert-circle"
-          message={getDecisionErrorMessage(mutation.error)}
-        />
+    <BottomSheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
+      <FlagFields photoPaths={application.snapshot.photoPaths} flags={flags} onChange={setFlags} />
+      <ReasonField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="The owner and their leader will see this."
+      />
+      {recentReasons.length > 0 && (
+        <RecentReasonList reasons={recentReasons} onSelect={insertReason} />
       )}
-      <AppText color="secondary">{storeName}</AppText>
-      <ReasonField control={control} name="reason" label="Reason" hint={hint} autoFocus />
     </BottomSheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { StoreFields } from "@awning/contract";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -10,6 +11,8 @@ export interface PhotoGridProps {
   photoPaths: readonly string[];
   /** Empty tiles for photos whose paths have not loaded. */
   placeholderCount?: number;
+  /** The viewer shows their name, address and licence number. */
+  captionFields?: StoreFields;
   /** Drawn over a photo's tile. */
   renderOverlay?: (path: string, index: number) => ReactNode;
   /** Fills the rest of the last line. */
@@ -20,6 +23,7 @@ export interface PhotoGridProps {
 export function PhotoGrid({
   photoPaths,
   placeholderCount = 0,
+  captionFields,
   renderOverlay,
   lastTile,
 }: PhotoGridProps): ReactElement {
@@ -51,7 +55,13 @@ export function PhotoGrid({
         </View>
       ))}
       {lastTile ? <View style={[styles.cell, styles.lastCell]}>{lastTile}</View> : null}
-      {selection && isFocused && <PhotoViewer {...selection} onClose={() => setSelection(null)} />}
+      {selection && isFocused && (
+        <PhotoViewer
+          {...selection}
+          captionFields={captionFields}
+          onClose={() => setSelection(null)}
+        />
+      )}
     </View>
   );
 }

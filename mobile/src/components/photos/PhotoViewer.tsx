@@ -1,5 +1,6 @@
+import type { StoreFields } from "@awning/contract";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Animated, Modal, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
@@ -8,6 +9,7 @@ import { VIEWER_COLORS } from "../../theme/colors";
 import { TRANSITION_DURATION_MS } from "../../theme/motion";
 import { createViewerController, type ViewerState } from "./viewer-controller";
 import { createViewerGestures } from "./viewer-gestures";
+import { ViewerCaption } from "./ViewerCaption";
 import { ViewerControls } from "./ViewerControls";
 import { ViewerPhoto } from "./ViewerPhoto";
 
@@ -15,12 +17,16 @@ interface PhotoViewerProps {
   /** Must not change while the viewer is mounted. */
   photoPaths: readonly string[];
   initialIndex: number;
+  /** Their name, address and licence number are shown below the photo. */
+  captionFields?: StoreFields;
   onClose: () => void;
 }
 
 /** A full-screen viewer. The system back action and Escape call `onClose`. */
-export function PhotoViewer(props: PhotoViewerProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+export function PhotoViewer({ captionFields, ...props }: PhotoViewerProps): ReactElement {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const [captionTop, setCaptionTop] = useState<number>();
+  const height = captionTop ?? windowHeight;
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -34,11 +40,19 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
       <StatusBar style="light" />
       <SafeAreaProvider style={styles.viewer} onAccessibilityEscape={props.onClose}>
         <PhotoPager
-          key={width}
+          key={`${width}x${String(captionTop)}`}
           viewport={{ width, height }}
           durationMs={isMotionReduced ? 0 : TRANSITION_DURATION_MS}
+          maxHeight={captionTop}
           {...props}
-        />
+        >
+          {captionFields && (
+            <ViewerCaption
+              fields={captionFields}
+              onLayout={({ nativeEvent }) => setCaptionTop(Math.round(nativeEvent.layout.y))}
+            />
+          )}
+        </PhotoPager>
       </SafeAreaProvider>
     </Modal>
   );
@@ -46,15 +60,20 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
 
 interface PhotoPagerProps extends PhotoViewerProps {
   viewport: Size;
+  maxHeight: number | undefined;
   durationMs: number;
+  /** The caption. */
+  children: ReactNode;
 }
 
 function PhotoPager({
   photoPaths,
   initialIndex,
   viewport,
+  maxHeight,
   durationMs,
   onClose,
+  children,
 }: PhotoPagerProps): ReactElement {
   const photoCount = photoPaths.length;
   const [state, setState] = useState<ViewerState>({ index: initialIndex, scale: 1 });
@@ -94,7 +113,7 @@ function PhotoPager({
 
   return (
     <>
-      <View collapsable={false} style={styles.surface} {...gestureHandlers}>
+      <View collapsable={false} style={[styles.surface, { maxHeight }]} {...gestureHandlers}>
         <Animated.View style={[styles.layer, stripStyle]}>
           {photoPaths.map(renderPage)}
         </Animated.View>
@@ -105,7 +124,9 @@ function PhotoPager({
         photoCount={photoCount}
         loadStatus={lastLoad?.index === state.index ? lastLoad.status : "loading"}
         onClose={onClose}
-      />
+      >
+        {children}
+      </ViewerControls>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../../hooks/ui/useAnnouncement";
 import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
@@ -17,6 +17,8 @@ interface ViewerControlsProps extends ViewerState {
   photoCount: number;
   loadStatus: "loading" | "loaded" | "failed";
   onClose: () => void;
+  /** Shown above the bottom buttons. */
+  children?: ReactNode;
 }
 
 export function ViewerControls({
@@ -26,6 +28,7 @@ export function ViewerControls({
   photoCount,
   loadStatus,
   onClose,
+  children,
 }: ViewerControlsProps): ReactElement {
   const insetStyles = useInsetStyles();
   const position = `Photo ${index + 1} of ${photoCount}`;
@@ -51,6 +54,7 @@ export function ViewerControls({
           </AppText>
         </View>
       )}
+      {children}
       <View style={styles.capsule}>
         <IconButton
           {...buttonProps}

@@ -1,4 +1,4 @@
-import type { ApplicationDetail } from "@awning/contract";
+import type { Application, ApplicationDetail } from "@awning/contract";
 import type { ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime } from "../../lib/format-date";
@@ -12,19 +12,22 @@ import { PhotoSection } from "./PhotoSection";
 import { StoreFieldRows } from "./StoreFieldRows";
 import { StoreIdentity } from "./StoreIdentity";
 
-/** The store as it was when `application` was submitted. */
-export function SnapshotView({ application }: { application: ApplicationDetail }): ReactElement {
+export function SnapshotIdentity({ application }: { application: Application }): ReactElement {
+  const { storeId, snapshot, status, version } = application;
+  return (
+    <StoreIdentity storeId={storeId} name={snapshot.name} coverPhotoPath={snapshot.photoPaths[0]}>
+      <ApplicationStatusChip status={status} />
+      <StatusChip label={`Version ${version}`} />
+    </StoreIdentity>
+  );
+}
+
+export function SnapshotContent({ application }: { application: Application }): ReactElement {
   const nowMs = useNow();
-  const { storeId, snapshot, status, version, submitterName, submittedAt } = application;
-  const diff = diffWithPreviousVersion(application, application.priorApplications);
+  const { snapshot, submitterName, submittedAt } = application;
   return (
     <>
-      <StoreIdentity storeId={storeId} name={snapshot.name} coverPhotoPath={snapshot.photoPaths[0]}>
-        <ApplicationStatusChip status={status} />
-        <StatusChip label={`Version ${version}`} />
-      </StoreIdentity>
-      <ApplicationSummaryCard application={application} />
-      <PhotoSection photoPaths={snapshot.photoPaths} />
+      <PhotoSection photoPaths={snapshot.photoPaths} captionFields={snapshot} />
       <StoreFieldRows fields={snapshot}>
         <DetailRow
           icon="send"
@@ -32,6 +35,19 @@ export function SnapshotView({ application }: { application: ApplicationDetail }
           value={joinDetails(submitterName, formatDateTime(submittedAt, nowMs))}
         />
       </StoreFieldRows>
+    </>
+  );
+}
+
+/** The store as it was when `application` was submitted. */
+export function SnapshotView({ application }: { application: ApplicationDetail }): ReactElement {
+  const { version, priorApplications } = application;
+  const diff = diffWithPreviousVersion(application, priorApplications);
+  return (
+    <>
+      <SnapshotIdentity application={application} />
+      <ApplicationSummaryCard application={application} />
+      <SnapshotContent application={application} />
       {diff && <DiffSection title={`Changed since version ${version - 1}`} diff={diff} />}
     </>
   );

@@ -5,7 +5,7 @@ import { decideApplication, getOutcomeQueryOptions } from "../../api/approvals";
 import { queryKeys } from "../../api/query-keys";
 import { playHaptic } from "../../lib/haptics";
 import { APPLICATION_STATUS_LABELS } from "../../lib/stores/status-labels";
-import { ignoreError } from "../../lib/tasks";
+import { createErrorReporter } from "../../lib/error-reporting";
 import { showToast } from "../../state/toast";
 import { useApiClient } from "../useApiClient";
 import { useOpenNextApplication } from "./useOpenNextApplication";
@@ -25,7 +25,7 @@ export function useDecideApplication(
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const userId = useProfile().id;
-  const openNextApplication = useOpenNextApplication(application);
+  const openNextApplication = useOpenNextApplication(application.id);
   const outcomeQueryOptions = getOutcomeQueryOptions(apiClient, application.id);
 
   /** A request whose response was lost succeeds if the outcome shows its effect. */
@@ -36,7 +36,9 @@ export function useDecideApplication(
     } catch (error) {
       // A second request could double the wait. The refetch after a reconnect shows the outcome.
       if (error instanceof TimeoutError) throw error;
-      const outcome = await queryClient.query(outcomeQueryOptions).catch(ignoreError);
+      const outcome = await queryClient
+        .query(outcomeQueryOptions)
+        .catch(createErrorReporter("decision-outcome"));
       if (outcome?.approverId !== userId || outcome.status !== request.decision) throw error;
     } finally {
       for (const queryKey of AFFECTED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });

@@ -1,20 +1,23 @@
-import type { Application } from "@awning/contract";
 import { router, useNavigation } from "expo-router";
-import { fetchNextApplication } from "../../api/approvals";
-import { ignoreError } from "../../lib/tasks";
+import { claimNextApplication } from "../../api/approvals";
+import { createErrorReporter } from "../../lib/error-reporting";
 import { useApiClient } from "../useApiClient";
 
 /**
- * Returns a function that replaces this screen with the next pending application. It returns to
+ * Returns a function that replaces this screen with the next unclaimed application. It returns to
  * the queue if there is none or the lookup fails.
  */
-export function useOpenNextApplication(current: Application | undefined): () => Promise<void> {
+export function useOpenNextApplication(currentId: string): () => Promise<void> {
   const apiClient = useApiClient();
   const navigation = useNavigation();
   return async () => {
-    const next = await fetchNextApplication(apiClient, current).catch(ignoreError);
+    const nextId = navigation.isFocused()
+      ? await claimNextApplication(apiClient, currentId).catch(
+          createErrorReporter("next-application"),
+        )
+      : null;
     if (!navigation.isFocused()) return;
-    if (next) router.replace(`/approvals/${next.id}`);
+    if (nextId) router.replace(`/approvals/${nextId}`);
     else router.dismissTo("/approvals");
   };
 }

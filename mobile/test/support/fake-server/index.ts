@@ -2,6 +2,7 @@ import { fakeNetInfo, isNetworkConnected } from "../fake-device";
 import { addAccountRoutes } from "./account-routes";
 import { createHttpServer, HttpError } from "./http";
 import { createRecords } from "./records";
+import { addReviewRoutes } from "./review-routes";
 import { createSocketEmitter } from "./socket-emitter";
 import { addStoreRoutes } from "./store-routes";
 import { addSyncRoutes } from "./sync-routes";
@@ -61,5 +62,6 @@ export function createFakeServer() {
   addAccountRoutes(server);
   addStoreRoutes(server);
   addSyncRoutes(server);
+  addReviewRoutes(server);
   return server;
 }

@@ -1,52 +1,84 @@
 import { randomUUID } from "node:crypto";
 import { decisionRequestSchema, transferRequestSchema, userSchema } from "@awning/contract";
 import { HttpError } from "./http";
+import {
+  getApplication,
+  listApplications,
+  listDuplicates,
+  listPendingApplications,
+} from "./review-routes";
 import { createPage } from "./store-routes";
+
+function assertApplicationPending({ status, approverName, decidedAt }) {
+  if (status === "withdrawn") throw new HttpError("APPLICATION_WITHDRAWN");
+  if (status !== "pending") {
+    throw new HttpError("APPLICATION_ALREADY_DECIDED", { status, approverName, decidedAt });
+  }
+}
 
 /** Adds the approver's routes. An application that someone else closed becomes invisible. */
 export function addApprovalRoutes(server) {
-  const listApplications = () => [...server.stores.values()].flatMap((store) => store.applications);
-
-  function getApplication(applicationId) {
-    const application = listApplications().find(({ id }) => id === applicationId);
-    if (!application) throw new HttpError("NOT_FOUND");
-    return application;
-  }
-
-  server.addRoute("GET /approvals", ({ user, query }) => {
-    if (query.tab === "pending") {
-      const applications = listApplications()
-        .filter(({ status, submitterId }) => status === "pending" && submitterId !== user.id)
-        .sort((left, right) => left.submittedAt.localeCompare(right.submittedAt));
-      return createPage(applications, query);
-    }
-    const applications = listApplications()
+  const listQueue = (user) =>
+    listPendingApplications(server).filter(({ submitterId }) => submitterId !== user.id);
+  const listDecisions = (user) =>
+    listApplications(server)
       .filter(({ approverId }) => approverId === user.id)
       .sort((left, right) => right.decidedAt.localeCompare(left.decidedAt));
-    const page = createPage(applications, query);
-    return { ...page, items: page.items.reverse() };
+
+  server.addRoute("GET /approvals", ({ user, query }) => {
+    const isPendingTab = query.tab === "pending";
+    const page = createPage(isPendingTab ? listQueue(user) : listDecisions(user), query);
+    const items = page.items.map((item) => ({ ...item, claim: server.getClaim(item.id) }));
+    return { ...page, items: isPendingTab ? items : items.reverse() };
+  });
+  server.addRoute("GET /approvals/recent-reasons", ({ user }) => {
+    const listReasons = (decision) => {
+      const decisions = listDecisions(user).filter(({ status }) => status === decision);
+      return [...new Set(decisions.flatMap(({ reason }) => reason ?? []))];
+    };
+    return { returned: listReasons("returned"), rejected: listReasons("rejected") };
   });
   server.addRoute("GET /applications/:id", ({ user, params }) => {
-    const application = getApplication(params.id);
-    if (application.status !== "pending" && application.approverId !== user.id) {
-      throw new HttpError("NOT_FOUND");
-    }
-    const { applications } = server.stores.get(application.storeId);
+    const application = getApplication(server, params.id);
+    const isPending = application.status === "pending";
+    if (!isPending && application.approverId !== user.id) throw new HttpError("NOT_FOUND");
+    const store = server.stores.get(application.storeId);
     return {
       ...application,
-      priorApplications: applications.slice(applications.indexOf(application) + 1),
+      priorApplications: store.applications.slice(store.applications.indexOf(application) + 1),
+      duplicates: isPending ? listDuplicates(server, store) : [],
+      store: isPending ? store : null,
     };
   });
-  server.addRoute("GET /applications/:id/outcome", ({ params }) => getApplication(params.id));
+  server.addRoute("GET /applications/:id/outcome", ({ params }) =>
+    getApplication(server, params.id),
+  );
   server.addRoute("POST /applications/:id/decision", ({ user, params, body }) => {
     const { decision, version, ...details } = decisionRequestSchema.parse(body);
-    const { status, storeId, approverName, decidedAt } = getApplication(params.id);
-    if (status === "withdrawn") throw new HttpError("APPLICATION_WITHDRAWN");
-    if (status !== "pending") {
-      throw new HttpError("APPLICATION_ALREADY_DECIDED", { status, approverName, decidedAt });
-    }
+    const application = getApplication(server, params.id);
+    if (application.approverId === user.id && application.status === decision) return application;
+    assertApplicationPending(application);
     const approver = { approverId: user.id, approverName: user.name };
-    return server.closeApplication(storeId, decision, { ...approver, ...details });
+    return server.closeApplication(application.storeId, decision, { ...approver, ...details });
+  });
+
+  const canClaim = (user, applicationId) =>
+    (server.getClaim(applicationId)?.approverId ?? user.id) === user.id;
+  server.addRoute("POST /applications/:id/claim", ({ user, params }) => {
+    assertApplicationPending(getApplication(server, params.id));
+    if (canClaim(user, params.id)) server.setClaim(params.id, user);
+    return server.getClaim(params.id);
+  });
+  server.addRoute("DELETE /applications/:id/claim", ({ user, params }) => {
+    if (canClaim(user, params.id)) server.setClaim(params.id, null);
+  });
+  server.addRoute("POST /approvals/claim-next", ({ user, body }) => {
+    const previous = getApplication(server, body.previousId);
+    const candidates = listQueue(user).filter(({ id }) => canClaim(user, id));
+    const next =
+      candidates.find(({ submittedAt }) => submittedAt > previous.submittedAt) ?? candidates[0];
+    if (next) server.setClaim(next.id, user);
+    return { applicationId: next?.id ?? null };
   });
 }
 
