@@ -31,7 +31,7 @@ function getNewPasswordError(password: string): string | null {
 const existingPasswordSchema = z
   .string()
   .min(1, "Enter your password.")
-  .max(200, "This password is too long.")
+  .max(200, { error: "This password is too long.", abort: true })
   .overwrite(normalizePassword);
 
 export const loginRequestSchema = z.object({

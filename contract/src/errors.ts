@@ -38,6 +38,7 @@ const errorDetailsSchema = z
     approverName: z.string().nullable(),
     decidedAt: z.string().nullable(),
     storeIds: z.array(z.string()),
+    lockedUntil: z.string().meta({ description: "When password sign-in is possible again." }),
   })
   .partial();
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;

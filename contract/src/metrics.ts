@@ -42,7 +42,11 @@ export const metricsSchema = z
     totals: metricValuesSchema,
     trend: z.array(metricValuesSchema.extend({ startDate: z.iso.date() })),
     ranking: z.array(
-      metricValuesSchema.extend({ rank: z.int(), userId: idSchema, name: z.string() }),
+      metricValuesSchema.extend({
+        rank: z.int().meta({ description: "Members without an approval share the last rank." }),
+        userId: idSchema,
+        name: z.string(),
+      }),
     ),
   })
   .meta({ id: "Metrics" });

@@ -17,8 +17,9 @@ export function canDecideApplications({ roles }: UserRoles): boolean {
   return roles.includes("approver");
 }
 
+/** The scopes that the app offers. The API also accepts `own` from a user who cannot own stores. */
 export function getAllowedMetricScopes(user: UserRoles): MetricScope[] {
-  const scopes: MetricScope[] = ["own"];
+  const scopes: MetricScope[] = canOwnStores(user) ? ["own"] : [];
   if (canManageTeam(user)) scopes.push("team");
   if (canDecideApplications(user)) scopes.push("company");
   return scopes;

@@ -2,6 +2,7 @@ export interface SocketEventPayloads {
   "store:updated": { storeId: string };
   "application:updated": { applicationId: string; storeId: string };
   "notification:created": { notificationId: string };
+  "notification:read": Record<string, never>;
   "sync:required": Record<string, never>;
 }
 

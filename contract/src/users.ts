@@ -25,7 +25,14 @@ export const userSchema = z
 export type User = z.infer<typeof userSchema>;
 
 export const profileSchema = userSchema
-  .extend({ pendingApprovalCount: z.int(), unreadNotificationCount: z.int() })
+  .extend({
+    pendingApprovalCount: z.int(),
+    unreadNotificationCount: z.int(),
+    isPasswordTemporary: z.boolean().default(false).meta({
+      description:
+        "This session was opened with a generated password, which the user must replace.",
+    }),
+  })
   .meta({ id: "Profile" });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -8,6 +8,8 @@ import { runCommand } from "./process-lifecycle";
 import { databaseEnvironmentSchema, loadEnvironment, parseEnvironment } from "./settings";
 import { StartupError } from "./startup-error";
 
+const AUDIT_ACTOR = { command: "npm run admin:create" };
+
 // A leading dash is refused so that an option such as --help creates no account.
 const argumentsSchema = z.tuple([usernameSchema.regex(/^[^-]/)]);
 
@@ -22,9 +24,11 @@ await runCommand(async () => {
   const logger = createLogger("warn");
   await migrateDatabase(databaseUrl, logger);
   const database = createDatabase("system", { databaseUrl, companyTimeZone: "UTC" }, logger);
-  const { password, isCreated } = await upsertAdministrator(database, username).finally(() =>
-    database.destroy(),
-  );
+  const { password, isCreated } = await upsertAdministrator(
+    database,
+    AUDIT_ACTOR,
+    username,
+  ).finally(() => database.destroy());
   console.log(
     [
       isCreated ? "Created an administrator." : "Reset the password and ended every session.",

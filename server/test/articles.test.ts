@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { articleListSchema, articleSchema } from "@awning/contract";
 import { expect, it } from "vitest";
 import { createArticle, deleteArticle, updateArticle } from "../src/articles/operations";
+import { runAuditedTransaction } from "../src/audit/transaction";
 import { expectError, expectSameMembers } from "./support/assertions";
 import { getIds, listItems, queryRows } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
@@ -73,7 +74,11 @@ it("serves a PDF at the article's fileUrl", async () => {
 it("makes connected apps refetch after each change", async () => {
   const connection = await connectSocket(server.url, salesperson.token);
   const id = await publishArticle();
-  await updateArticle(server.services, id, { ...TEXT_ARTICLE, title: "Renamed" });
-  await deleteArticle(server.services, id);
+  const administrator = await server.createAdministrator();
+  for (const changeArticle of [updateArticle, deleteArticle]) {
+    await runAuditedTransaction(server.services, administrator, (context) =>
+      changeArticle(context, id, { ...TEXT_ARTICLE, title: "Renamed" }),
+    );
+  }
   expect(await drainEvents(server, connection)).toEqual(Array(3).fill(["sync:required", {}]));
 });

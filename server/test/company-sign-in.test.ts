@@ -65,7 +65,7 @@ async function getSubject({ id }) {
   return (await readRows("users")).find((user) => user.id === id).auth_subject;
 }
 
-function ageRows(table, interval: string) {
+function backdateExpiry(table, interval: string) {
   const expiresAt = sql`expires_at - ${interval}::interval`;
   return server.database.updateTable(table).set({ expires_at: expiresAt }).execute();
 }
@@ -180,7 +180,7 @@ describe("GET /auth/company/callback", () => {
 
   it("returns to the app without a code after the attempt has expired", async () => {
     const callbackUrl = await signIn.submitLogin({ email: user.email });
-    await ageRows("company_sign_in_attempts", "31 minutes");
+    await backdateExpiry("company_sign_in_attempts", "31 minutes");
     await deleteExpiredSignInState(server.database);
     expectAppError(await signIn.openCallback(callbackUrl), "OIDC_CANCELLED");
   });
@@ -225,7 +225,7 @@ describe("POST /auth/company/exchange", () => {
   });
 
   it("refuses an expired code", async () => {
-    await ageRows("company_sign_in_codes", "121 seconds");
+    await backdateExpiry("company_sign_in_codes", "121 seconds");
     expect(await exchangeCode(result)).toMatchObject(INVALID_CODE_RESPONSE);
   });
 
@@ -264,8 +264,8 @@ it("returns to the app and accepts passwords while the provider is down, then re
 it("deletes only expired attempts and codes, and stores a code as its hash", async () => {
   const { email } = await server.createUser();
   await Promise.all([startSignIn(server.url), completeBrowserSteps(email)]);
-  await ageRows("company_sign_in_attempts", "2 hours");
-  await ageRows("company_sign_in_codes", "2 hours");
+  await backdateExpiry("company_sign_in_attempts", "2 hours");
+  await backdateExpiry("company_sign_in_codes", "2 hours");
   const { location } = await startSignIn(server.url);
   const { code } = await completeBrowserSteps(email);
   await deleteExpiredSignInState(server.database);
@@ -282,6 +282,7 @@ describe("OIDC_ISSUER", () => {
       COMPANY_TIME_ZONE: "UTC",
       UPLOAD_DIRECTORY: "uploads",
       PUBLIC_URL: "https://awning.example.com",
+      TRUSTED_PROXY_COUNT: "1",
       OIDC_ISSUER: issuer,
       OIDC_CLIENT_ID: "awning",
       OIDC_CLIENT_SECRET: "secret",

@@ -1,4 +1,4 @@
-import { DECISIONS, HOUR_MS, metricsSchema } from "@awning/contract";
+import { DECISIONS, getAllowedMetricScopes, HOUR_MS, metricsSchema } from "@awning/contract";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { expectError, expectInvalidFields, expectSameMembers } from "./support/assertions";
@@ -111,6 +111,8 @@ it("defaults to each role's scope, and refuses a wider one before validation", a
     expect(metrics.ranking).toHaveLength(memberCount);
   }
   expect((await getMetrics(leader, "date=2018-04-02&scope=own")).totals.approvals).toBe(0);
+  expect(getAllowedMetricScopes({ roles: ["approver"] })).toEqual(["company"]);
+  expect((await getMetrics(approver, "scope=own")).scope).toBe("own");
   expectError(await leader.api.get("/metrics?scope=company"), "FORBIDDEN");
   expectError(await salesperson.api.get("/metrics?scope=team&period=year"), "FORBIDDEN");
   const response = await salesperson.api.get("/metrics?scope=all&period=year&date=2023-02-29");

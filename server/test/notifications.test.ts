@@ -14,6 +14,7 @@ import {
   runConcurrently,
 } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
+import { connectSocket, drainEvents, waitForEvent } from "./support/sockets";
 
 const sendMessages = vi.fn();
 const { server, salesperson, teammate, leader, approver } = setUpTestServer({
@@ -90,6 +91,27 @@ describe("the list", () => {
     await salesperson.api.post("/notifications/read", { markAll: true });
     expect([await getUnreadCount(salesperson), await getUnreadCount(leader)]).toEqual([0, 3]);
   });
+
+  it("sends notification:read to the user's devices when a notification becomes read", async () => {
+    await createRejection();
+    const connection = await connectSocket(server.url, salesperson.token);
+    for (const { api } of [leader, salesperson, salesperson]) {
+      await api.post("/notifications/read", { markAll: true });
+    }
+    expect(await drainEvents(server, connection)).toEqual([["notification:read", {}]]);
+  });
+
+  it.each(["returned", "rejected"])(
+    "marks a %s store's notifications as read on resubmission",
+    async (type) => {
+      await createRejection();
+      const { storeId } = await createDecidedApplication(salesperson, approver, type);
+      const connection = await connectSocket(server.url, leader.token);
+      await salesperson.api.submitStore(storeId);
+      expect([await getUnreadCount(salesperson), await getUnreadCount(leader)]).toEqual([1, 1]);
+      await waitForEvent(connection, "notification:read", {});
+    },
+  );
 
   it("requires exactly one of ids and markAll", async () => {
     for (const request of [{}, { markAll: false }, { ids: [], markAll: true }]) {

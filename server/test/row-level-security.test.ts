@@ -129,7 +129,7 @@ describe("a write", () => {
     "update application_events set note = 'Edited'",
     "delete from application_events",
     "update daily_metrics set approvals = 9",
-    "select increment_metrics(get_user_id(), now(), 9)",
+    "select increment_metrics(get_user_id(), get_team_id(), current_date, 9)",
     "update users set roles = '{approver}'",
     "update teams set leader_id = get_user_id()",
     "insert into notifications (user_id, type, title, body) values (get_user_id(), 'rejected', '', '')",

@@ -57,7 +57,8 @@ describe("POST /auth/login", () => {
   });
 
   it("starts no session if the password was replaced after its verification", async () => {
-    const session = createSession(server.services, salesperson.id, await hashPassword("replaced"));
+    const credential = { column: "password_hash", value: await hashPassword("replaced") };
+    const session = createSession(server.services, salesperson.id, credential);
     await expect(session).rejects.toMatchObject({ code: "INVALID_CREDENTIALS" });
   });
 });
@@ -68,6 +69,21 @@ describe("lockout", () => {
       await failSignIns(salesperson, MAX_FAILED_LOGIN_COUNT - 1);
       expect((await signIn(salesperson)).status).toBe(200);
     }
+  });
+
+  it("reports the end of the lock with the fifth wrong password and with each later attempt", async () => {
+    for (const { body } of await failSignIns(salesperson, MAX_FAILED_LOGIN_COUNT - 1)) {
+      expect(body.details).toBeUndefined();
+    }
+    const [response] = await failSignIns(salesperson, 1);
+    const [user] = await queryRows(
+      server.database,
+      "select * from users where id = $1",
+      salesperson.id,
+    );
+    const details = { lockedUntil: user.locked_until.toISOString() };
+    expectError(response, "INVALID_CREDENTIALS", details);
+    expectError(await signIn(salesperson), "ACCOUNT_LOCKED", details);
   });
 
   it("locks one account for 15 minutes after five failures, concurrent ones included", async () => {

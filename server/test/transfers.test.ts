@@ -59,6 +59,21 @@ it("moves the 400 stores of a deactivated member in one request", async () => {
   ]);
 });
 
+it("names each recipient's stores in the notification, with the whole reason", async () => {
+  const reason = "r".repeat(200);
+  const storeIds = [
+    ...(await insertStores(server, salesperson, 2)),
+    ...(await insertStores(server, leader, 12)),
+  ];
+  await postTransfer(storeIds, { reason });
+  expect(await listItems(salesperson, "/notifications")).toMatchObject([
+    { body: `Sam Okafor: ${reason}\nKiosk 1 and Kiosk 2` },
+  ]);
+  expect((await listItems(leader, "/notifications"))[0].body).toMatch(
+    /Kiosk 9, Kiosk 10 and 2 more$/,
+  );
+});
+
 it("accepts the leader as a source and as the target", async () => {
   const [leaderStoreId] = await insertStores(server, leader, 1);
   const storeIds = [leaderStoreId, ...(await insertStores(server, salesperson, 2))];
@@ -77,7 +92,9 @@ it("changes nothing when one store of the batch is invalid", async () => {
   const targetStoreIds = await insertStores(server, teammate, 1);
   const initialState = await readServerState(server);
   expectError(await postTransfer([...storeIds, randomUUID()]), "NOT_FOUND");
-  expectError(await postTransfer([...storeIds, otherTeamStoreId]), "NOT_FOUND");
+  expectError(await postTransfer([...storeIds, otherTeamStoreId]), "NOT_FOUND", {
+    storeIds: [otherTeamStoreId],
+  });
   const response = await postTransfer([...storeIds, ...targetStoreIds]);
   expectError(response, "ALREADY_OWNER", { storeIds: targetStoreIds });
   expect(await readServerState(server)).toEqual(initialState);

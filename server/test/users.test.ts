@@ -1,8 +1,10 @@
 import { userListSchema } from "@awning/contract";
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
+import { createNotFoundError } from "../src/api-error";
+import { createApiClient } from "./support/api-client";
 import { expectError } from "./support/assertions";
 import { createImage } from "./support/images";
-import { deactivateUser, getIds, listItems } from "./support/records";
+import { deactivateUser, getIds, listItems, runConcurrently } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
 
 const { server, salesperson, teammate, leader, approver } = setUpTestServer();
@@ -51,4 +53,23 @@ it("serves a current directory after a user or a team changes", async () => {
   expect(await findEntry()).toMatchObject({ teamName: "Harbour" });
   await deactivateUser(server, teammate);
   expect(await findEntry()).toBeUndefined();
+});
+
+it("rebuilds the directory once for concurrent requests, and again after a failure", async () => {
+  const executeQuery = vi.spyOn(server.database, "executeQuery");
+  executeQuery.mockRejectedValueOnce(createNotFoundError("The directory"));
+  expect((await salesperson.api.get("/directory")).status).toBe(404);
+  const responses = await runConcurrently(20, () => salesperson.api.get("/directory"));
+  expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200]));
+  expect(executeQuery).toHaveBeenCalledTimes(2);
+  executeQuery.mockRestore();
+});
+
+it("returns 304 for the directory's current ETag, to a signed-in user only", async () => {
+  const headers = { "if-none-match": (await leader.api.get("/directory")).headers.get("etag") };
+  const getStatus = async (token) =>
+    (await createApiClient(server.url, token, headers).get("/directory")).status;
+  expect([await getStatus(leader.token), await getStatus("unknown")]).toEqual([304, 401]);
+  await deactivateUser(server, teammate);
+  expect(await getStatus(leader.token)).toBe(200);
 });

@@ -2,6 +2,7 @@ import type { RequestListener } from "node:http";
 import { generateToken } from "../../../server/src/database/tokens";
 import type { AwningServer } from "../../../server/src/server";
 import type { OidcSettings, Settings } from "../../../server/src/settings";
+import { buildStandardClaims } from "./claims";
 
 export const PROVIDER_PATH = "/dev/oidc";
 
@@ -18,13 +19,14 @@ export function createLocalOidcSettings({ host, port, publicUrl }: Settings): Oi
 export function mountLocalProvider(
   { httpServer, services }: AwningServer,
   oidc: OidcSettings,
+  buildClaims = buildStandardClaims,
 ): void {
   const serverListeners = httpServer.listeners("request") as RequestListener[];
   let providerListener: Promise<RequestListener> | undefined;
   httpServer.removeAllListeners("request").on("request", (request, response) => {
     if (request.url?.startsWith(`${PROVIDER_PATH}/`)) {
       providerListener ??= import("./request-listener").then(({ createProviderListener }) =>
-        createProviderListener(services, oidc),
+        createProviderListener(services, oidc, buildClaims),
       );
       void providerListener.then((listener) => listener(request, response));
     } else {

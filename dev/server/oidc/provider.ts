@@ -1,7 +1,8 @@
 import { generateKeyPairSync } from "node:crypto";
-import Provider, { type AccountClaims } from "oidc-provider";
+import Provider from "oidc-provider";
 import { generateToken } from "../../../server/src/database/tokens";
 import type { OidcSettings } from "../../../server/src/settings";
+import type { ClaimSets } from "./claims";
 import { createMemoryAdapter } from "./memory-adapter";
 import { renderErrorPage } from "./pages";
 
@@ -10,7 +11,7 @@ const TTL_SECONDS = 3600;
 export function createProvider(
   { issuer, clientId, clientSecret }: OidcSettings,
   callbackUrl: string,
-  claimsBySubject: ReadonlyMap<string, AccountClaims>,
+  claimsBySubject: ReadonlyMap<string, ClaimSets>,
 ): Provider {
   const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
   return new Provider(issuer, {
@@ -23,7 +24,8 @@ export function createProvider(
         token_endpoint_auth_method: "client_secret_post",
       },
     ],
-    claims: { email: ["email", "email_verified"] },
+    claims: { email: ["email", "email_verified", "xms_edov"] },
+    conformIdTokenClaims: false,
     cookies: { keys: [generateToken()], long: { sameSite: "lax" } },
     jwks: { keys: [privateKey.export({ format: "jwk" })] },
     features: { devInteractions: { enabled: false }, rpInitiatedLogout: { enabled: false } },
@@ -37,7 +39,12 @@ export function createProvider(
     },
     findAccount(_context, subject) {
       const claims = claimsBySubject.get(subject);
-      return claims && { accountId: subject, claims: () => claims };
+      return (
+        claims && {
+          accountId: subject,
+          claims: (use) => ({ sub: subject, ...claims[use as keyof ClaimSets] }),
+        }
+      );
     },
     async renderError(context, { error, error_description: description = error }) {
       context.type = "html";

@@ -1,10 +1,11 @@
 import type { RequestListener } from "node:http";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
-import type { AccountClaims, InteractionResults } from "oidc-provider";
+import type { InteractionResults } from "oidc-provider";
 import { CALLBACK_PATH, OIDC_SCOPE } from "../../../server/src/auth/company/oidc-client";
 import type { Services } from "../../../server/src/services";
 import type { OidcSettings } from "../../../server/src/settings";
+import type { ClaimBuilder, ClaimSets } from "./claims";
 import { renderErrorPage, renderLoginPage } from "./pages";
 import { createProvider } from "./provider";
 
@@ -12,8 +13,9 @@ import { createProvider } from "./provider";
 export function createProviderListener(
   { settings, systemDatabase }: Services,
   oidc: OidcSettings,
+  buildClaims: ClaimBuilder,
 ): RequestListener {
-  const claimsBySubject = new Map<string, AccountClaims>();
+  const claimsBySubject = new Map<string, ClaimSets>();
   const provider = createProvider(oidc, settings.publicUrl + CALLBACK_PATH, claimsBySubject);
   const basePath = new URL(oidc.issuer).pathname;
   const app = new Hono<{ Bindings: HttpBindings }>().basePath(basePath);
@@ -23,7 +25,7 @@ export function createProviderListener(
     isVerified: boolean,
   ): Promise<InteractionResults> {
     const accountId = `local:${email.toLowerCase()}`;
-    claimsBySubject.set(accountId, { sub: accountId, email, email_verified: isVerified });
+    claimsBySubject.set(accountId, buildClaims(email, isVerified));
     const grant = new provider.Grant({ accountId, clientId: oidc.clientId });
     grant.addOIDCScope(OIDC_SCOPE);
     return { login: { accountId }, consent: { grantId: await grant.save() } };

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { runAuditedTransaction } from "../../../server/src/audit/transaction";
 import { createSession, revokeSession } from "../../../server/src/auth/sessions";
 import { Session } from "../../../server/src/database/session";
 import type { Database } from "../../../server/src/database/tables";
@@ -15,14 +16,16 @@ import { generateStore, insertStore, type GeneratedStore } from "./stores";
 
 async function seedTransfersAndStatusChanges(
   services: Services,
-  { users, administratorId }: SeededStaff,
+  { users, administrator }: SeededStaff,
   stores: GeneratedStore[],
 ): Promise<void> {
   const { token } = await createSession(services, users.leader1.id);
   const leaderSession = new Session(services, hashToken(token));
   for (const { id, statusChange, transferTargetUsername } of stores) {
     if (statusChange) {
-      await changeStoreStatus(services, { storeId: id, administratorId, ...statusChange });
+      await runAuditedTransaction(services, administrator, (context) =>
+        changeStoreStatus(context, { storeId: id, ...statusChange }),
+      );
     }
     if (transferTargetUsername) {
       const toUserId = users[transferTargetUsername].id;

@@ -1,4 +1,5 @@
 import type { Role } from "@awning/contract";
+import type { Administrator } from "../../../server/src/audit/transaction";
 import { hashPassword } from "../../../server/src/auth/passwords";
 import type { Database } from "../../../server/src/database/tables";
 import accounts from "../../accounts.json" with { type: "json" };
@@ -31,7 +32,7 @@ export type Username = keyof typeof STAFF_BY_USERNAME;
 
 export interface SeededStaff {
   users: Record<Username, SeededUser>;
-  administratorId: string;
+  administrator: Administrator;
 }
 
 function getStaffEmail(username: string): string {
@@ -88,7 +89,7 @@ export async function seedStaff(database: Database): Promise<SeededStaff> {
   const administrator = await database
     .insertInto("administrators")
     .values({ username: "admin", password_hash: await hashAccountPassword("admin") })
-    .returning("id")
+    .returning(["id", "username"])
     .executeTakeFirstOrThrow();
-  return { users, administratorId: administrator.id };
+  return { users, administrator };
 }

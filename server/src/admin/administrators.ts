@@ -1,5 +1,7 @@
 import type { LoginRequest } from "@awning/contract";
 import { sql } from "kysely";
+import { recordAuditEntry } from "../audit/entries";
+import type { Administrator, AuditActor } from "../audit/transaction";
 import {
   authenticateAccount,
   createInvalidCredentialsError,
@@ -13,14 +15,10 @@ import { generateToken, hashToken } from "../database/tokens";
 const SESSION_IDLE_TIMEOUT_HOURS = 8;
 const SESSION_EXPIRY = sql<Date>`now() + make_interval(hours => ${SESSION_IDLE_TIMEOUT_HOURS})`;
 
-export interface Administrator {
-  id: string;
-  username: string;
-}
-
 /** Creates the administrator, or unlocks an existing one and replaces their password and sessions. */
 export async function upsertAdministrator(
   database: Database,
+  auditActor: AuditActor,
   username: string,
 ): Promise<{ password: string; isCreated: boolean }> {
   const password = generatePassword();
@@ -43,6 +41,8 @@ export async function upsertAdministrator(
         .values({ username, ...columns })
         .execute();
     }
+    const action = administrator ? "administrator.passwordReset" : "administrator.created";
+    await recordAuditEntry({ transaction, auditActor }, { action, subject: { name: username } });
     return { password, isCreated: !administrator };
   });
 }
@@ -70,7 +70,7 @@ export async function signInAdministrator(
       .select("id")
       .where((builder) => builder.and({ id, password_hash: passwordHash }))
       .forShare()
-      .executeTakeFirstOrThrow(createInvalidCredentialsError);
+      .executeTakeFirstOrThrow(() => createInvalidCredentialsError());
     await transaction
       .insertInto("administrator_sessions")
       .values({ token_hash: hashToken(token), administrator_id: id, expires_at: SESSION_EXPIRY })

@@ -1,6 +1,6 @@
 import type { Context } from "hono";
+import type { Administrator } from "../audit/transaction";
 import type { HttpEnvironment } from "../http/environment";
-import type { Administrator } from "./administrators";
 
 /** The result of an action, shown once on the page that it redirects to. */
 export interface Notice {

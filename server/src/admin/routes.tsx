@@ -9,10 +9,12 @@ import { convertToApiError } from "../http/error-handler";
 import type { Settings } from "../settings";
 import { articleRoutes } from "./articles/routes";
 import { assetRoutes } from "./asset-routes";
+import { auditRoutes } from "./audit/routes";
 import { ErrorPage } from "./components/ErrorPage";
 import type { AdminEnvironment } from "./environment";
 import { createLookupRoutes } from "./lookup-values/routes";
 import { overviewRoutes } from "./overview/routes";
+import { reassignmentRoutes } from "./reassignment/routes";
 import { createSignInRoutes, requireAdministrator } from "./sign-in/routes";
 import { accessRoutes } from "./staff/access-routes";
 import { staffRoutes } from "./staff/routes";
@@ -71,6 +73,8 @@ export function createAdminRoutes({ publicUrl }: Settings): Hono<AdminEnvironmen
   routes.route("/districts", createLookupRoutes("district", "Districts"));
   routes.route("/articles", articleRoutes);
   routes.route("/stores", storeRoutes);
+  routes.route("/", reassignmentRoutes);
+  routes.route("/audit", auditRoutes);
   routes.all("*", (context) => {
     if (context.req.path === "/admin/") return context.redirect("/admin");
     throw createNotFoundError(`Page ${context.req.path}`);

@@ -1,8 +1,14 @@
 import { buildSearchText, normalizeText } from "@awning/contract";
 import type { Insertable } from "kysely";
 import MarkdownIt from "markdown-it";
-import type { Tables } from "../database/tables";
-import { runSystemTransaction, type TransactionContext } from "../database/transaction";
+import { recordAuditEntry, type AuditValues } from "../audit/entries";
+import {
+  runAuditedTransaction,
+  type AdministratorContext,
+  type AuditActor,
+} from "../audit/transaction";
+import type { Database, Tables } from "../database/tables";
+import type { TransactionContext } from "../database/transaction";
 import { createNotFoundError, createValidationError } from "../api-error";
 import type { Services } from "../services";
 import { writePdfFile } from "./pdf-files";
@@ -45,50 +51,77 @@ function publishArticleChange(context: TransactionContext, unusedFileId: string 
   }
 }
 
+function buildAuditValues(article: ArticleColumns): AuditValues {
+  return {
+    Title: article.title,
+    Category: article.category,
+    Text: article.markdown ?? null,
+    "PDF file": article.file_id ?? null,
+  };
+}
+
+export function lockArticle(transaction: Database, articleId: string): Promise<ArticleColumns> {
+  return transaction
+    .selectFrom("articles")
+    .select(["title", "category", "kind", "search_text", "markdown", "file_id"])
+    .where("id", "=", articleId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError(`articleId ${articleId}`));
+}
+
 /** Returns the new article's id. */
-export async function createArticle(services: Services, input: ArticleInput): Promise<string> {
+export async function createArticle(
+  services: Services,
+  input: ArticleInput,
+  auditActor: AuditActor = { command: "script" },
+): Promise<string> {
   const columns = await prepareColumns(services, input);
-  return runSystemTransaction(services, async (context) => {
-    const { id } = await context.transaction
+  return runAuditedTransaction(services, auditActor, async (context) => {
+    const subject = await context.transaction
       .insertInto("articles")
       .values({ ...columns, file_id: resolveFileId(columns, null) })
-      .returning("id")
+      .returning(["id", "title as name"])
       .executeTakeFirstOrThrow();
     publishArticleChange(context, null);
-    return id;
+    const newValues = buildAuditValues(columns);
+    await recordAuditEntry(context, { action: "article.created", subject, newValues });
+    return subject.id;
   });
 }
 
 export async function updateArticle(
-  services: Services,
+  context: AdministratorContext,
   articleId: string,
   input: ArticleInput,
 ): Promise<void> {
-  const columns = await prepareColumns(services, input);
-  await runSystemTransaction(services, async (context) => {
-    const article = await context.transaction
-      .selectFrom("articles")
-      .select("file_id")
-      .where("id", "=", articleId)
-      .forUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError(`articleId ${articleId}`));
-    const fileId = resolveFileId(columns, article.file_id);
-    await context.transaction
-      .updateTable("articles")
-      .set({ ...columns, file_id: fileId })
-      .where("id", "=", articleId)
-      .execute();
-    publishArticleChange(context, fileId === article.file_id ? null : article.file_id);
+  const article = await lockArticle(context.transaction, articleId);
+  const previousFileId = article.file_id ?? null;
+  const columns = await prepareColumns(context.services, input);
+  columns.file_id = resolveFileId(columns, previousFileId);
+  await context.transaction
+    .updateTable("articles")
+    .set(columns)
+    .where("id", "=", articleId)
+    .execute();
+  publishArticleChange(context, columns.file_id === previousFileId ? null : previousFileId);
+  await recordAuditEntry(context, {
+    action: "article.updated",
+    subject: { id: articleId, name: input.title },
+    oldValues: buildAuditValues(article),
+    newValues: buildAuditValues(columns),
   });
 }
 
-export function deleteArticle(services: Services, articleId: string): Promise<void> {
-  return runSystemTransaction(services, async (context) => {
-    const article = await context.transaction
-      .deleteFrom("articles")
-      .where("id", "=", articleId)
-      .returning("file_id")
-      .executeTakeFirst();
-    if (article) publishArticleChange(context, article.file_id);
+export async function deleteArticle(
+  context: AdministratorContext,
+  articleId: string,
+): Promise<void> {
+  const article = await lockArticle(context.transaction, articleId);
+  await context.transaction.deleteFrom("articles").where("id", "=", articleId).execute();
+  publishArticleChange(context, article.file_id ?? null);
+  await recordAuditEntry(context, {
+    action: "article.deleted",
+    subject: { id: articleId, name: article.title },
+    oldValues: buildAuditValues(article),
   });
 }

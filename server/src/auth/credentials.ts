@@ -1,4 +1,9 @@
-import { LOCKOUT_MINUTES, MAX_FAILED_LOGIN_COUNT, type LoginRequest } from "@awning/contract";
+import {
+  LOCKOUT_MINUTES,
+  MAX_FAILED_LOGIN_COUNT,
+  type ErrorDetails,
+  type LoginRequest,
+} from "@awning/contract";
 import { verify } from "@node-rs/argon2";
 import { sql } from "kysely";
 import type { Database } from "../database/tables";
@@ -15,8 +20,12 @@ const FAILED_ATTEMPT_VALUES = {
     then now() + make_interval(mins => ${LOCKOUT_MINUTES}) end`,
 };
 
-export function createInvalidCredentialsError(): ApiError {
-  return new ApiError("INVALID_CREDENTIALS", "username or password is incorrect");
+export function createInvalidCredentialsError(details?: ErrorDetails): ApiError {
+  return new ApiError("INVALID_CREDENTIALS", "username or password is incorrect", details);
+}
+
+function buildLockDetails({ lockedUntil }: { lockedUntil: Date | null }): ErrorDetails | undefined {
+  return lockedUntil ? { lockedUntil: lockedUntil.toISOString() } : undefined;
 }
 
 /** Checks a password and applies the lockout rule. Returns the hash that the password matched. */
@@ -42,14 +51,19 @@ export async function authenticateAccount(
     .set(isCorrect ? UNLOCKED_ACCOUNT_VALUES : FAILED_ATTEMPT_VALUES)
     .where("id", "=", account.id)
     .where(IS_ACCOUNT_LOCKED, "=", false)
-    .returning("password_hash")
+    .returning(["password_hash", "locked_until as lockedUntil"])
     .executeTakeFirst();
   if (!updatedAccount) {
     const message = `The account is locked after ${MAX_FAILED_LOGIN_COUNT} failed sign-ins`;
-    throw new ApiError("ACCOUNT_LOCKED", message);
+    const lock = await systemDatabase
+      .selectFrom(table)
+      .select("locked_until as lockedUntil")
+      .where("id", "=", account.id)
+      .executeTakeFirstOrThrow();
+    throw new ApiError("ACCOUNT_LOCKED", message, buildLockDetails(lock));
   }
   if (!isCorrect || updatedAccount.password_hash !== account.password_hash) {
-    throw createInvalidCredentialsError();
+    throw createInvalidCredentialsError(buildLockDetails(updatedAccount));
   }
   return { id: account.id, passwordHash: account.password_hash };
 }

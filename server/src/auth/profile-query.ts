@@ -39,5 +39,7 @@ const PROFILE_QUERY = USER_QUERY.select([
 ]).where("users.id", "=", CURRENT_USER_ID);
 
 export function getProfile(session: Session): Promise<Profile> {
-  return session.readRow(PROFILE_QUERY, "The current user");
+  const isPasswordTemporary = sql<boolean>`has_temporary_password(${session.tokenHash})`;
+  const query = PROFILE_QUERY.select(isPasswordTemporary.as("isPasswordTemporary"));
+  return session.readRow(query, "The current user");
 }

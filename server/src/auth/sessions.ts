@@ -10,6 +10,12 @@ import { authenticateAccount, UNLOCKED_ACCOUNT_VALUES } from "./credentials";
 import { hashPassword } from "./passwords";
 import { getProfile } from "./profile-query";
 
+/** What a sign-in has verified, as the column of `users` that holds it. */
+export interface Credential {
+  column: "password_hash" | "auth_subject";
+  value: string;
+}
+
 /** A user starts without updates: changes before their first sign-in count as seen. */
 async function recordFirstSignIn(transaction: Database, userId: string): Promise<void> {
   const { numUpdatedRows } = await transaction
@@ -28,13 +34,13 @@ async function recordFirstSignIn(transaction: Database, userId: string): Promise
 }
 
 /**
- * Starts a session for an authenticated user. Fails if the user is deactivated, or if their
- * password was replaced after the caller checked it against `verifiedPasswordHash`.
+ * Starts a session for an authenticated user. Fails if the user is deactivated, or if
+ * `credential` was replaced after the caller verified it.
  */
 export async function createSession(
   services: Services,
   userId: string,
-  verifiedPasswordHash?: string,
+  credential?: Credential,
 ): Promise<LoginResponse> {
   const token = generateToken();
   const tokenHash = hashToken(token);
@@ -43,17 +49,21 @@ export async function createSession(
     // With this lock, a concurrent password change is either seen here or revokes the new session.
     const user = await transaction
       .selectFrom("users")
-      .select(["active", "password_hash"])
+      .select(["active", "password_hash", "auth_subject"])
       .where("id", "=", userId)
       .forShare()
       .executeTakeFirstOrThrow();
-    if (verifiedPasswordHash && verifiedPasswordHash !== user.password_hash) {
-      throw new ApiError("INVALID_CREDENTIALS", "password was replaced during sign-in");
+    if (credential && credential.value !== user[credential.column]) {
+      throw new ApiError("INVALID_CREDENTIALS", `${credential.column} was replaced during sign-in`);
     }
     if (!user.active) throw new ApiError("ACCOUNT_DEACTIVATED", `userId ${userId} is deactivated`);
     await transaction
       .insertInto("sessions")
-      .values({ token_hash: tokenHash, user_id: userId })
+      .values({
+        token_hash: tokenHash,
+        user_id: userId,
+        is_company_sign_in: credential?.column === "auth_subject",
+      })
       .execute();
   });
   return { token, user: await getProfile(new Session(services, tokenHash)) };
@@ -64,7 +74,7 @@ export async function signInWithPassword(
   request: LoginRequest,
 ): Promise<LoginResponse> {
   const user = await authenticateAccount(services.systemDatabase, "users", request);
-  return createSession(services, user.id, user.passwordHash);
+  return createSession(services, user.id, { column: "password_hash", value: user.passwordHash });
 }
 
 export async function revokeSession(session: Session): Promise<void> {
@@ -75,18 +85,29 @@ export async function revokeSession(session: Session): Promise<void> {
   });
 }
 
-/** Stores `passwordHash`, unlocks the user and revokes every session except `keptTokenHash`. */
-export async function replaceUserPassword(
-  { transaction, publishMessage }: TransactionContext,
+/** Also unlocks the user. */
+export async function setUserPassword(
+  transaction: Database,
   userId: string,
-  passwordHash: string,
-  keptTokenHash: string | null,
+  { passwordHash, isTemporary }: { passwordHash: string; isTemporary: boolean },
 ): Promise<void> {
   await transaction
     .updateTable("users")
-    .set({ password_hash: passwordHash, ...UNLOCKED_ACCOUNT_VALUES })
+    .set({
+      password_hash: passwordHash,
+      is_password_temporary: isTemporary,
+      ...UNLOCKED_ACCOUNT_VALUES,
+    })
     .where("id", "=", userId)
     .execute();
+}
+
+/** Revokes every session except `keptTokenHash`, with its sockets and device token. */
+export async function revokeUserSessions(
+  { transaction, publishMessage }: Pick<TransactionContext, "transaction" | "publishMessage">,
+  userId: string,
+  keptTokenHash: string | null = null,
+): Promise<void> {
   await transaction
     .deleteFrom("sessions")
     .where("user_id", "=", userId)
@@ -112,7 +133,8 @@ export async function changePassword(
     if (!(await verify(user.password_hash, request.current))) {
       throw new ApiError("INVALID_CREDENTIALS", "current is not the account's password");
     }
-    await replaceUserPassword(context, actor.id, passwordHash, session.tokenHash);
+    await setUserPassword(context.transaction, actor.id, { passwordHash, isTemporary: false });
+    await revokeUserSessions(context, actor.id, session.tokenHash);
   });
 }
 

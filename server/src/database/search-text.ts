@@ -4,15 +4,42 @@ import type { Logger } from "pino";
 
 const BATCH_SIZE = 2_000;
 
-/** `sourceExpression` is SQL that gives the argument of `buildText` for a row of `tableName`. */
-async function rebuildTable(
-  client: pg.ClientBase,
-  tableName: "stores" | "articles",
-  sourceExpression: string,
-  buildText: (source: never) => string,
-): Promise<void> {
+interface SearchTextColumn {
+  tableName: string;
+  columnName?: string;
+  /** SQL that selects the rows that have the text. */
+  condition?: string;
+  /** SQL that gives the argument of `buildText` for a row. */
+  sourceExpression: string;
+  buildText: (source: never) => string;
+}
+
+const SEARCH_TEXT_COLUMNS: SearchTextColumn[] = [
+  {
+    tableName: "stores",
+    sourceExpression: "get_store_fields(stores)",
+    buildText: buildStoreSearchText,
+  },
+  {
+    tableName: "stores",
+    columnName: "approved_search_text",
+    condition: "has_unapproved_changes",
+    sourceExpression: "approved_snapshot",
+    buildText: buildStoreSearchText,
+  },
+  { tableName: "articles", sourceExpression: "ARRAY[title]", buildText: buildSearchText },
+  {
+    tableName: "audit_entries",
+    sourceExpression: "ARRAY[actor_name, subject_name]",
+    buildText: buildSearchText,
+  },
+];
+
+async function rebuildColumn(client: pg.ClientBase, column: SearchTextColumn): Promise<void> {
+  const { tableName, columnName = "search_text", condition = "true", buildText } = column;
   await client.query(
-    `DECLARE source_rows CURSOR FOR SELECT id, ${sourceExpression} AS source FROM ${tableName}`,
+    `DECLARE source_rows CURSOR FOR
+     SELECT id, ${column.sourceExpression} AS source FROM ${tableName} WHERE ${condition}`,
   );
   for (;;) {
     const { rows } = await client.query<{ id: string; source: never }>(
@@ -20,7 +47,7 @@ async function rebuildTable(
     );
     if (rows.length === 0) break;
     await client.query(
-      `UPDATE ${tableName} SET search_text = batch.text
+      `UPDATE ${tableName} SET ${columnName} = batch.text
        FROM unnest($1::uuid[], $2::text[]) batch (row_id, text) WHERE id = batch.row_id`,
       [rows.map(({ id }) => id), rows.map(({ source }) => buildText(source))],
     );
@@ -40,8 +67,7 @@ export async function migrateSearchText(client: pg.ClientBase, logger: Logger): 
   );
   if (rowCount) {
     logger.info({ version: SEARCH_TEXT_VERSION }, "Rebuilding search text");
-    await rebuildTable(client, "stores", "get_store_fields(stores)", buildStoreSearchText);
-    await rebuildTable(client, "articles", "ARRAY[title]", buildSearchText);
+    for (const column of SEARCH_TEXT_COLUMNS) await rebuildColumn(client, column);
   }
   await client.query("COMMIT");
 }

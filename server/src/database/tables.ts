@@ -2,6 +2,7 @@ import type { Kysely } from "kysely";
 import type { AccountTables } from "./schema/accounts";
 import type { ApplicationTables } from "./schema/applications";
 import type { ArticleTables } from "./schema/articles";
+import type { AuditTables } from "./schema/audit";
 import type { MetricTables } from "./schema/metrics";
 import type { NotificationTables } from "./schema/notifications";
 import type { StoreTables } from "./schema/stores";
@@ -12,6 +13,7 @@ export interface Tables
     AccountTables,
     ApplicationTables,
     ArticleTables,
+    AuditTables,
     MetricTables,
     NotificationTables,
     StoreTables,

@@ -40,13 +40,19 @@ function compareResults(left: MetricValues, right: MetricValues): number {
   );
 }
 
-/** Sorts by approvals, then by lower average hours. Equal members share a rank: 1, 2, 2, 4. */
+/**
+ * Sorts by approvals, then by lower average hours. Equal members share a rank: 1, 2, 2, 4. Members
+ * without an approval share the last rank, so that a period without approvals has no winner.
+ */
 export function rankMembers(members: Omit<RankingEntry, "rank">[]): RankingEntry[] {
   const sortedMembers = members.toSorted(
     (left, right) => compareResults(left, right) || left.name.localeCompare(right.name),
   );
   return sortedMembers.map((member) => ({
-    rank: sortedMembers.findIndex((other) => compareResults(other, member) === 0) + 1,
+    rank:
+      member.approvals === 0
+        ? members.length
+        : sortedMembers.findIndex((other) => compareResults(other, member) === 0) + 1,
     ...member,
   }));
 }

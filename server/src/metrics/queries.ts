@@ -1,5 +1,5 @@
 import {
-  canOwnStores,
+  canReceiveStores,
   getDefaultMetricScope,
   getPeriodEndDate,
   getPeriodStartDate,
@@ -16,19 +16,20 @@ import { CURRENT_TEAM_ID, CURRENT_USER_ID } from "../database/expressions";
 import type { Session } from "../database/session";
 import { calculateMetricValues, rankMembers, ZERO_METRIC_SUMS, type MetricSums } from "./formulas";
 
-type MemberRow = MetricSums & Pick<User, "id" | "name" | "roles" | "active">;
+type MemberRow = MetricSums &
+  Pick<User, "id" | "name" | "roles" | "active"> & { wasMember: boolean };
 
 /** The connection's time zone is the company's. */
 const CURRENT_DATE_QUERY = sql<{ currentDate: string }>`(select current_date as "currentDate")`;
 
-const METRIC_SUMS = sql`
+export const METRIC_SUMS = sql`
   coalesce(sum(new_stores), 0) as "newStores", coalesce(sum(submissions), 0) as submissions,
   coalesce(sum(approvals), 0) as approvals, coalesce(sum(rejections), 0) as rejections,
   coalesce(sum(approval_hours_sum), 0) as "approvalHoursSum"`;
 
 const SOURCE_BY_SCOPE: Record<MetricScope, RawBuilder<unknown>> = {
-  own: sql`daily_metrics join users on users.id = user_id and users.id = ${CURRENT_USER_ID}`,
-  team: sql`daily_metrics join users on users.id = user_id and users.team_id = ${CURRENT_TEAM_ID}`,
+  own: sql`(select * from daily_metrics where user_id = ${CURRENT_USER_ID}) metrics`,
+  team: sql`(select * from daily_metrics where team_id = ${CURRENT_TEAM_ID}) metrics`,
   company: sql`company_daily_metrics`,
 };
 
@@ -49,8 +50,9 @@ async function readPeriodSums(
   return new Map(rows.map((row) => [row.startDate, row]));
 }
 
+/** Everyone with figures is ranked, so that the ranking sums to the team's total. */
 function isRanked(member: MemberRow): boolean {
-  if (member.active) return canOwnStores(member);
+  if (member.wasMember && canReceiveStores(member)) return true;
   return member.newStores + member.submissions + member.approvals + member.rejections > 0;
 }
 
@@ -60,12 +62,11 @@ async function readRanking(
   endDate: string,
 ): Promise<RankingEntry[]> {
   const members = await session.readRows(sql<MemberRow>`(
-    select users.id, users.name, users.roles, users.active, sums.*
-    from users, lateral (
-      select ${METRIC_SUMS} from daily_metrics
-      where user_id = users.id and date between ${startDate} and ${endDate}
+    select id, name, roles, active, was_member as "wasMember", sums.*
+    from list_team_history(${endDate}) members, lateral (
+      select ${METRIC_SUMS} from ${SOURCE_BY_SCOPE.team}
+      where user_id = members.id and date between ${startDate} and ${endDate}
     ) sums
-    where users.team_id = ${CURRENT_TEAM_ID}
   )`);
   return rankMembers(
     members.filter(isRanked).map((member) => ({

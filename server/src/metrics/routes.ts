@@ -11,7 +11,7 @@ import { getMetrics } from "./queries";
 /** An absent or invalid `scope` passes here; validation reports the latter. */
 const canUseMetricScope: AuthorizationRule = (actor, request) => {
   const scope = metricScopeSchema.options.find((option) => option === request.query("scope"));
-  return scope === undefined || getAllowedMetricScopes(actor).includes(scope);
+  return scope === undefined || scope === "own" || getAllowedMetricScopes(actor).includes(scope);
 };
 
 export const metricRoutes = createRouter();

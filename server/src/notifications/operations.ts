@@ -15,7 +15,8 @@ import {
 } from "../database/expressions";
 import { readPage, type PageOrder } from "../database/pagination";
 import type { Session } from "../database/session";
-import { runSystemTransaction } from "../database/transaction";
+import { runSystemTransaction, type TransactionContext } from "../database/transaction";
+import { getUserRoom } from "../realtime/rooms";
 
 const NOTIFICATION_QUERY = queryBuilder
   .selectFrom("notifications")
@@ -44,18 +45,41 @@ export function listNotifications(
   return readPage(session, NOTIFICATION_QUERY, PAGE_ORDER, pageQuery);
 }
 
+function publishNotificationRead(context: TransactionContext, userId: string): void {
+  context.publishMessage({
+    kind: "event",
+    name: "notification:read",
+    payload: {},
+    rooms: [getUserRoom(userId)],
+  });
+}
+
 export function markNotificationsRead(
   session: Session,
   { ids }: MarkNotificationsReadRequest,
 ): Promise<void> {
-  return session.runTransaction(async ({ transaction, actor }) => {
+  return session.runTransaction(async (context) => {
+    const { transaction, actor } = context;
     const query = transaction
       .updateTable("notifications")
       .set({ read: true })
       .where("user_id", "=", actor.id)
       .where(sql<boolean>`not read`);
-    await (ids ? query.where(equalsAny("id", ids)) : query).execute();
+    const result = await (ids ? query.where(equalsAny("id", ids)) : query).executeTakeFirst();
+    if (result.numUpdatedRows > 0n) publishNotificationRead(context, actor.id);
   });
+}
+
+/** After a resubmission, marks the store's returns and rejections as read for every recipient. */
+export async function resolveDecisionNotifications(
+  context: TransactionContext,
+  storeId: string,
+): Promise<void> {
+  const { rows } = await sql<{ userId: string }>`
+    select distinct resolve_decision_notifications(${storeId}) as "userId"`.execute(
+    context.transaction,
+  );
+  for (const { userId } of rows) publishNotificationRead(context, userId);
 }
 
 /** Binds `token` to this session. It replaces the token's previous user and the session's previous token. */

@@ -1,4 +1,5 @@
 import {
+  canOwnStores,
   getLatestApplicationStatus,
   type ErrorCode,
   type StoreDetail,
@@ -9,7 +10,7 @@ import type { Updateable } from "kysely";
 import { equalsAny } from "../database/expressions";
 import type { UserTransactionContext } from "../database/session";
 import type { Database, Tables } from "../database/tables";
-import { ApiError, createNotFoundError } from "../api-error";
+import { ApiError } from "../api-error";
 import { publishStoreUpdate } from "./events";
 import { STORE_ROW_QUERY } from "./selections";
 
@@ -35,14 +36,13 @@ export async function lockStores(
     .select("id")
     .where(hasRequestedId)
     .execute();
-  const findMissingId = (rows: { id: string }[]): string | undefined =>
-    storeIds.find((storeId) => !rows.some((row) => row.id === storeId));
-  const invisibleId = findMissingId(visibleStores);
-  if (invisibleId) throw createNotFoundError(`storeId ${invisibleId}`);
-  throw new ApiError(
-    "FORBIDDEN",
-    `storeId ${String(findMissingId(stores))} is read-only for this user`,
-  );
+  const listMissingIds = (rows: { id: string }[]): string[] =>
+    storeIds.filter((storeId) => !rows.some((row) => row.id === storeId));
+  const details = { storeIds: listMissingIds(stores) };
+  const [invisibleId] = listMissingIds(visibleStores);
+  if (invisibleId) throw new ApiError("NOT_FOUND", `storeId ${invisibleId} was not found`, details);
+  const message = `storeId ${String(details.storeIds[0])} is read-only for this user`;
+  throw new ApiError("FORBIDDEN", message, details);
 }
 
 export async function lockStore(transaction: Database, storeId: string): Promise<LockedStore> {
@@ -57,6 +57,9 @@ export async function lockOwnStore(
   const store = await lockStore(transaction, storeId);
   if (store.ownerId !== actor.id) {
     throw new ApiError("FORBIDDEN", `userId ${actor.id} does not own storeId ${storeId}`);
+  }
+  if (!canOwnStores(actor)) {
+    throw new ApiError("FORBIDDEN", `roles [${actor.roles.join(", ")}] cannot change a store`);
   }
   return store;
 }

@@ -1,35 +1,101 @@
-import type { LookupKind } from "../database/schema/stores";
-import { runSystemTransaction } from "../database/transaction";
+import { sql } from "kysely";
 import { createNotFoundError, createValidationError } from "../api-error";
-import type { Services } from "../services";
+import { recordAuditEntry, type AuditValues } from "../audit/entries";
+import type { AuditedContext } from "../audit/transaction";
+import type { LookupKind } from "../database/schema/stores";
+import type { Database } from "../database/tables";
 
-export function addLookupValue(services: Services, kind: LookupKind, name: string): Promise<void> {
-  return runSystemTransaction(services, async ({ transaction, publishMessage }) => {
-    await transaction
-      .insertInto("lookup_values")
-      .values({ kind, name })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning("name")
-      .executeTakeFirstOrThrow(() =>
-        createValidationError({ name: `This ${kind} is already in the list.` }),
-      );
-    publishMessage({ kind: "syncRequired" });
+export interface LookupValue {
+  name: string;
+  isRetired: boolean;
+}
+
+/** Finds `name` in any letter case. */
+function lockLookupValue(
+  transaction: Database,
+  kind: LookupKind,
+  name: string,
+): Promise<LookupValue | undefined> {
+  return transaction
+    .selectFrom("lookup_values")
+    .select(["name", "is_retired as isRetired"])
+    .where("kind", "=", kind)
+    .where(sql<boolean>`lower(name) = lower(${name})`)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+function buildAuditValues({ name, isRetired }: LookupValue): AuditValues {
+  return { Name: name, Status: isRetired ? "Retired" : "In use" };
+}
+
+async function updateLookupValue(
+  context: AuditedContext,
+  kind: LookupKind,
+  previousValue: LookupValue,
+  value: LookupValue,
+): Promise<void> {
+  await context.transaction
+    .updateTable("lookup_values")
+    .set({
+      name: value.name,
+      is_retired: value.isRetired,
+      former_names: sql`array_remove(former_names || name, ${value.name})`,
+    })
+    .where((builder) => builder.and({ kind, name: previousValue.name }))
+    .execute();
+  context.publishMessage({ kind: "syncRequired" });
+  await recordAuditEntry(context, {
+    action: `${kind}.updated`,
+    subject: value,
+    oldValues: buildAuditValues(previousValue),
+    newValues: buildAuditValues(value),
   });
 }
 
-export function setLookupValueRetired(
-  services: Services,
+/** Throws a field error if the list has `name` in any letter case. */
+export async function addLookupValue(
+  context: AuditedContext,
+  kind: LookupKind,
+  name: string,
+): Promise<void> {
+  const subject = await context.transaction
+    .insertInto("lookup_values")
+    .values({ kind, name })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("name")
+    .executeTakeFirstOrThrow(() =>
+      createValidationError({ name: `This ${kind} is already in the list.` }),
+    );
+  context.publishMessage({ kind: "syncRequired" });
+  await recordAuditEntry(context, { action: `${kind}.created`, subject });
+}
+
+/**
+ * Adds `name`. If the list has it in another letter case, it renames and restores that value, and
+ * returns its previous name. Stores keep their spelling, which is part of what was approved.
+ */
+export async function addOrRenameLookupValue(
+  context: AuditedContext,
+  kind: LookupKind,
+  name: string,
+): Promise<string | null> {
+  const value = await lockLookupValue(context.transaction, kind, name);
+  if (!value || value.name === name) {
+    await addLookupValue(context, kind, name);
+    return null;
+  }
+  await updateLookupValue(context, kind, value, { name, isRetired: false });
+  return value.name;
+}
+
+export async function setLookupValueRetired(
+  context: AuditedContext,
   kind: LookupKind,
   name: string,
   isRetired: boolean,
 ): Promise<void> {
-  return runSystemTransaction(services, async ({ transaction, publishMessage }) => {
-    await transaction
-      .updateTable("lookup_values")
-      .set({ is_retired: isRetired })
-      .where((builder) => builder.and({ kind, name }))
-      .returning("name")
-      .executeTakeFirstOrThrow(() => createNotFoundError(`${kind} ${name}`));
-    publishMessage({ kind: "syncRequired" });
-  });
+  const value = await lockLookupValue(context.transaction, kind, name);
+  if (!value) throw createNotFoundError(`${kind} ${name}`);
+  await updateLookupValue(context, kind, value, { ...value, isRetired });
 }

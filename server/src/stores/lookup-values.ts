@@ -1,4 +1,6 @@
 import type { Config, StoreFields } from "@awning/contract";
+import { sql } from "kysely";
+import { collateName } from "../database/collation";
 import { queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
 import type { LookupKind } from "../database/schema/stores";
@@ -11,7 +13,7 @@ const CURRENT_VALUE_QUERY = queryBuilder
   .selectFrom("lookup_values")
   .select(["kind", "name"])
   .where("is_retired", "=", false)
-  .orderBy("name");
+  .orderBy(collateName("name"));
 
 export async function getConfig(session: Session): Promise<Config> {
   const values = await session.readRows(CURRENT_VALUE_QUERY);
@@ -24,13 +26,17 @@ export async function getConfig(session: Session): Promise<Config> {
   };
 }
 
-/** Retired values are accepted, so that existing stores and queued drafts stay valid. */
+/** Accepts retired values and former spellings, so that stores and queued drafts stay valid. */
 export async function validateLookupValues(database: Database, fields: StoreFields): Promise<void> {
   const values = await database
     .selectFrom("lookup_values")
     .select("kind")
     .where((builder) =>
-      builder.or(LOOKUP_KINDS.map((kind) => builder.and({ kind, name: fields[kind] }))),
+      builder.or(
+        LOOKUP_KINDS.map(
+          (kind) => sql<boolean>`(kind = ${kind} and ${fields[kind]} = any(former_names || name))`,
+        ),
+      ),
     )
     .execute();
   const unknownKinds = LOOKUP_KINDS.filter((kind) => !values.some((value) => value.kind === kind));

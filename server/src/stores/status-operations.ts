@@ -1,9 +1,9 @@
 import { getLatestApplicationStatus, type StoreState, type StoreStatus } from "@awning/contract";
+import { recordAuditEntry } from "../audit/entries";
+import type { AdministratorContext } from "../audit/transaction";
 import type { Database } from "../database/tables";
-import { runSystemTransaction } from "../database/transaction";
 import { ApiError, createValidationError } from "../api-error";
 import { createNotifications, getOwnerAndLeaderIds } from "../notifications/delivery";
-import type { Services } from "../services";
 import { publishApplicationUpdate, publishStoreUpdate } from "./events";
 import { lockStore } from "./locking";
 
@@ -14,7 +14,6 @@ export interface StoreStatusChange {
   storeId: string;
   action: StoreStatusAction;
   reason: string;
-  administratorId: string;
 }
 
 interface StatusColumns {
@@ -23,7 +22,7 @@ interface StatusColumns {
 }
 
 /** The timeline's actor name. Staff do not see administrators' usernames. */
-const ADMINISTRATOR_ACTOR_NAME = "Administrator";
+export const ADMINISTRATOR_ACTOR_NAME = "Administrator";
 
 const ACTIONS_BY_STATUS: Record<StoreStatus, StoreStatusAction[]> = {
   draft: ["close"],
@@ -68,43 +67,50 @@ async function getNextStatus(
 }
 
 /** Applies an administrator's action. A suspension notifies the owner and their leader. */
-export function changeStoreStatus(services: Services, change: StoreStatusChange): Promise<void> {
-  return runSystemTransaction(services, async (context) => {
-    const { transaction } = context;
-    const { storeId, action, reason } = change;
-    const store = await lockStore(transaction, storeId);
-    if (!getStoreStatusActions(store).includes(action)) {
-      throw createValidationError({
-        action: `You can't ${action} a store that is ${store.status}.`,
-      });
-    }
-    if (action === "close" && getLatestApplicationStatus(store) === "pending") {
-      throw new ApiError("APPLICATION_PENDING", `storeId ${storeId} has a pending application`);
-    }
-    const columns = await getNextStatus(transaction, change);
-    await transaction.updateTable("stores").set(columns).where("id", "=", storeId).execute();
-    await transaction
-      .insertInto("store_status_events")
-      .values({
-        store_id: storeId,
-        administrator_id: change.administratorId,
-        actor_name: ADMINISTRATOR_ACTOR_NAME,
-        from_status: store.status,
-        to_status: columns.status,
-        note: reason,
-      })
-      .execute();
-    publishStoreUpdate(context, store);
-    if (store.latestApplication?.status === "pending") {
-      publishApplicationUpdate(context, store, store.latestApplication.id);
-    }
-    if (action !== "suspend") return;
-    await createNotifications(context, await getOwnerAndLeaderIds(transaction, store), {
-      type: "suspended",
-      title: `${store.name} was suspended`,
-      body: reason,
-      storeId,
-      applicationId: null,
+export async function changeStoreStatus(
+  context: AdministratorContext,
+  change: StoreStatusChange,
+): Promise<void> {
+  const { transaction } = context;
+  const { storeId, action, reason } = change;
+  const store = await lockStore(transaction, storeId);
+  if (!getStoreStatusActions(store).includes(action)) {
+    throw createValidationError({
+      action: `You can't ${action} a store that is ${store.status}.`,
     });
+  }
+  if (action === "close" && getLatestApplicationStatus(store) === "pending") {
+    throw new ApiError("APPLICATION_PENDING", `storeId ${storeId} has a pending application`);
+  }
+  const columns = await getNextStatus(transaction, change);
+  await transaction.updateTable("stores").set(columns).where("id", "=", storeId).execute();
+  await transaction
+    .insertInto("store_status_events")
+    .values({
+      store_id: storeId,
+      administrator_id: context.auditActor.id,
+      actor_name: ADMINISTRATOR_ACTOR_NAME,
+      from_status: store.status,
+      to_status: columns.status,
+      note: reason,
+    })
+    .execute();
+  publishStoreUpdate(context, store);
+  if (store.latestApplication?.status === "pending") {
+    publishApplicationUpdate(context, store, store.latestApplication.id);
+  }
+  await recordAuditEntry(context, {
+    action: "store.statusChanged",
+    subject: store,
+    oldValues: { Status: store.status },
+    newValues: { Status: columns.status, Reason: reason },
+  });
+  if (action !== "suspend") return;
+  await createNotifications(context, await getOwnerAndLeaderIds(transaction, store), {
+    type: "suspended",
+    title: `${store.name} was suspended`,
+    body: reason,
+    storeId,
+    applicationId: null,
   });
 }

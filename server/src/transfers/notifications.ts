@@ -1,35 +1,44 @@
-import type { StoreSummary } from "@awning/contract";
-import type { UserTransactionContext } from "../database/session";
+import { equalsAny } from "../database/expressions";
+import type { TransactionContext } from "../database/transaction";
 import { createNotifications } from "../notifications/delivery";
+import type { TransferBatch, TransferredStore } from "./batch";
 
-export interface TeamMember {
-  id: string;
-  name: string;
-  active: boolean;
+/** Ten names and a reason, each of the greatest length, fit a push payload of 4 KB. */
+const MAX_NAMED_STORE_COUNT = 10;
+
+function formatStoreNames(stores: TransferredStore[]): string {
+  const names = stores
+    .map(({ name }) => name)
+    .sort(new Intl.Collator("en", { numeric: true }).compare)
+    .slice(0, MAX_NAMED_STORE_COUNT);
+  const otherCount = stores.length - names.length;
+  if (otherCount > 0) names.push(`${otherCount.toLocaleString("en")} more`);
+  return new Intl.ListFormat("en-GB").format(names);
 }
 
-/** Notifies the target and each active previous owner once. `stores` have their previous owners. */
+/** Notifies the target and each active previous owner once. */
 export async function notifyTransfer(
-  context: UserTransactionContext,
-  stores: StoreSummary[],
-  members: TeamMember[],
-  target: TeamMember,
-  reason: string | null,
+  context: TransactionContext,
+  { stores, target, actorName, reason }: TransferBatch,
 ): Promise<void> {
-  for (const member of members) {
-    const isTarget = member.id === target.id;
-    const affectedStores = isTarget
-      ? stores
-      : stores.filter(({ ownerId }) => ownerId === member.id);
-    if (!member.active || affectedStores.length === 0) continue;
+  const recipients = await context.transaction
+    .selectFrom("users")
+    .select("id")
+    .where(equalsAny("id", [target.id, ...new Set(stores.map(({ ownerId }) => ownerId))]))
+    .where("active", "=", true)
+    .execute();
+  const explanation = reason ? `${actorName}: ${reason}` : `Transferred by ${actorName}.`;
+  for (const { id } of recipients) {
+    const isTarget = id === target.id;
+    const affectedStores = isTarget ? stores : stores.filter(({ ownerId }) => ownerId === id);
     const singleStore = affectedStores.length === 1 ? affectedStores[0] : undefined;
     const subject = singleStore
       ? `${singleStore.name} was`
-      : `${affectedStores.length} stores were`;
-    await createNotifications(context, [member.id], {
+      : `${affectedStores.length.toLocaleString("en")} stores were`;
+    await createNotifications(context, [id], {
       type: "transferred",
       title: `${subject} transferred to ${isTarget ? "you" : target.name}`,
-      body: reason ? `${context.actor.name}: ${reason}` : `Transferred by ${context.actor.name}.`,
+      body: singleStore ? explanation : `${explanation}\n${formatStoreNames(affectedStores)}`,
       storeId: singleStore?.id ?? null,
       applicationId: null,
     });

@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { canReceiveStores, type Transfer, type TransferRequest } from "@awning/contract";
-import { sql } from "kysely";
-import { equalsAny, formatTimestamp } from "../database/expressions";
+import type { NotNull } from "kysely";
+import { formatTimestamp } from "../database/expressions";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
 import { ApiError } from "../api-error";
 import { publishApplicationUpdate, publishStoreUpdate } from "../stores/events";
 import { lockStores } from "../stores/locking";
+import { insertTransfers } from "./batch";
 import { notifyTransfer } from "./notifications";
 
 function listBatchTransfers(database: Database, batchId: string): Promise<Transfer[]> {
@@ -23,6 +24,8 @@ function listBatchTransfers(database: Database, batchId: string): Promise<Transf
       formatTimestamp("at").as("at"),
     ])
     .where("batch_id", "=", batchId)
+    .where("by_user_id", "is not", null)
+    .$narrowType<{ byUserId: NotNull }>()
     .orderBy("store_id")
     .execute();
 }
@@ -40,7 +43,7 @@ function assertSameBatch(transfers: Transfer[], request: TransferRequest): void 
   }
 }
 
-/** Transfers all of `request.storeIds` or none. Inserting a `transfers` row changes the owner. */
+/** Transfers all of `request.storeIds` or none. */
 export function transferStores(
   session: Session,
   request: TransferRequest,
@@ -55,12 +58,11 @@ export function transferStores(
       return { value: existingTransfers, isCreated: false };
     }
 
-    const members = await transaction
+    const target = await transaction
       .selectFrom("users")
       .select(["id", "name", "roles", "active"])
-      .where("team_id", "=", actor.teamId)
-      .execute();
-    const target = members.find((member) => member.id === toUserId);
+      .where((builder) => builder.and({ id: toUserId, team_id: actor.teamId }))
+      .executeTakeFirst();
     if (!target || !canReceiveStores(target)) {
       const message = `toUserId ${toUserId} is not an active salesperson or leader of teamId ${actor.teamId}`;
       throw new ApiError("INVALID_TRANSFER_TARGET", message);
@@ -71,12 +73,15 @@ export function transferStores(
       throw new ApiError("ALREADY_OWNER", message, { storeIds: ownedIds });
     }
 
-    await sql`
-      insert into transfers (store_id, from_user_id, from_user_name, to_user_id, to_user_name,
-        by_user_id, by_user_name, batch_id, reason)
-      select id, owner_id, owner_name, ${target.id}, ${target.name}, ${actor.id}, ${actor.name},
-        ${batchId}, ${reason}
-      from stores where ${equalsAny("id", storeIds)}`.execute(transaction);
+    const batch = {
+      id: batchId,
+      stores,
+      target,
+      leaderId: actor.id,
+      actorName: actor.name,
+      reason,
+    };
+    await insertTransfers(transaction, batch);
     for (const store of stores) {
       publishStoreUpdate(context, store, toUserId);
       // The owner may not decide, so the transfer can change an approver's queue.
@@ -88,7 +93,7 @@ export function transferStores(
         );
       }
     }
-    await notifyTransfer(context, stores, members, target, reason);
+    await notifyTransfer(context, batch);
     return { value: await listBatchTransfers(transaction, batchId), isCreated: true };
   });
 }

@@ -3,7 +3,7 @@ import { getLeaderRoom } from "../realtime/rooms";
 
 /** Revalidates the user's sockets, and makes the leaders refetch their members and stores. */
 export function publishUserChange(
-  context: TransactionContext,
+  context: Pick<TransactionContext, "publishMessage">,
   userId: string,
   teamId: string,
   previousTeamId = teamId,

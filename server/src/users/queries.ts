@@ -1,9 +1,12 @@
 import type { User } from "@awning/contract";
 import { USER_QUERY } from "../auth/profile-query";
+import { collateName } from "../database/collation";
 import { LED_TEAM_ID, queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
 
-const TEAM_MEMBER_QUERY = USER_QUERY.where("users.team_id", "=", LED_TEAM_ID).orderBy("users.name");
+const TEAM_MEMBER_QUERY = USER_QUERY.where("users.team_id", "=", LED_TEAM_ID).orderBy(
+  collateName("users.name"),
+);
 
 export function listTeamMembers(session: Session): Promise<User[]> {
   return session.readRows(TEAM_MEMBER_QUERY);

@@ -1,7 +1,8 @@
 import { canManageTeam, idParamsSchema, userListSchema } from "@awning/contract";
+import { etag } from "hono/etag";
 import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
 import { createRouter, defineRoute, describeJsonResponse } from "../http/routing";
-import { readDirectoryJson } from "./directory";
+import { readDirectory } from "./directory";
 import { listTeamMembers, readAvatar } from "./queries";
 
 export const userRoutes = createRouter();
@@ -11,12 +12,20 @@ userRoutes.openapi(
     method: "get",
     path: "/directory",
     summary: "List active staff",
-    responses: { 200: describeJsonResponse(userListSchema, "Ordered by team, then by name") },
+    middleware: etag(),
+    responses: {
+      200: describeJsonResponse(userListSchema, "Ordered by team, then by name"),
+      304: { description: "If-None-Match has the current ETag" },
+    },
   }),
   async (context) => {
-    const headers = { "Content-Type": "application/json" };
-    // The router's types accept only `context.json`, which would serialise again.
-    return new Response(await readDirectoryJson(context.get("session")), { headers }) as never;
+    const { version, json } = await readDirectory(context.get("session"));
+    const headers = {
+      "Content-Type": "application/json",
+      "Cache-Control": "private, no-cache",
+      ETag: `"${version}"`,
+    };
+    return new Response(json, { headers });
   },
 );
 

@@ -1,75 +1,126 @@
 import type { Role } from "@awning/contract";
 import { sql } from "kysely";
-import type { Database } from "../database/tables";
-import type { TransactionContext } from "../database/transaction";
 import { createNotFoundError, createValidationError } from "../api-error";
-import type { Services } from "../services";
-import { runOrganizationTransaction } from "./organization-transaction";
+import { recordAuditEntry, type AuditValues } from "../audit/entries";
+import type { AuditedContext } from "../audit/transaction";
+import type { Database } from "../database/tables";
 
-export interface Team {
+// Call the operations that write inside `runOrganizationTransaction`.
+
+export interface TeamInput {
   id: string;
   name: string;
   leaderId: string | null;
 }
 
-const ROLES_WITH_LEADER = sql<Role[]>`array_append(array_remove(roles, 'leader'), 'leader')`;
-/** A former leader with no other role becomes a salesperson, and so keeps their own stores. */
-const ROLES_WITHOUT_LEADER = sql<Role[]>`
-  coalesce(nullif(array_remove(roles, 'leader'), '{}'), '{sales}')`;
-
-export function getTeam(database: Database, teamId: string): Promise<Team> {
-  return database
-    .selectFrom("teams")
-    .select(["id", "name", "leader_id as leaderId"])
-    .where("id", "=", teamId)
-    .executeTakeFirstOrThrow(() => createNotFoundError(`teamId ${teamId}`));
+export interface Team extends TeamInput {
+  /** The leader's name and employee number, which tells namesakes apart. */
+  leaderLabel: string | null;
 }
 
-/** Sets `teams.leader_id` and moves the `leader` role from the previous leader to the new one. */
-export async function assignLeader(
-  { transaction, publishMessage }: TransactionContext,
-  team: Team,
+export function findTeam(database: Database, teamId: string): Promise<Team | undefined> {
+  const leaderLabel = sql<string | null>`
+    (select name || ' (' || employee_no || ')' from users where users.id = leader_id)`;
+  return database
+    .selectFrom("teams")
+    .select(["id", "name", "leader_id as leaderId", leaderLabel.as("leaderLabel")])
+    .where("id", "=", teamId)
+    .executeTakeFirst();
+}
+
+export async function getTeam(database: Database, teamId: string): Promise<Team> {
+  const team = await findTeam(database, teamId);
+  if (!team) throw createNotFoundError(`teamId ${teamId}`);
+  return team;
+}
+
+/** A former leader with no other role becomes a salesperson, and so keeps their own stores. */
+export function removeLeaderRole(roles: Role[]): Role[] {
+  const otherRoles = roles.filter((role) => role !== "leader");
+  return otherRoles.length > 0 ? otherRoles : ["sales"];
+}
+
+/** The caller keeps the `leader` role in `users.roles` in agreement. */
+export async function setLeaderId(
+  transaction: Database,
+  teamId: string,
   leaderId: string | null,
 ): Promise<void> {
-  if (leaderId === team.leaderId) return;
-  if (leaderId) {
-    await transaction
-      .updateTable("users")
-      .set({ roles: ROLES_WITH_LEADER })
-      .where((builder) => builder.and({ id: leaderId, team_id: team.id, active: true }))
-      .returning("id")
-      .executeTakeFirstOrThrow(() =>
-        createValidationError({ leaderId: "Only an active member of the team can lead it." }),
-      );
-    publishMessage({ kind: "accountChanged", userId: leaderId });
-  }
-  if (team.leaderId) {
-    await transaction
-      .updateTable("users")
-      .set({ roles: ROLES_WITHOUT_LEADER })
-      .where("id", "=", team.leaderId)
-      .execute();
-    publishMessage({ kind: "accountChanged", userId: team.leaderId });
-  }
   await transaction
     .updateTable("teams")
     .set({ leader_id: leaderId })
-    .where("id", "=", team.id)
+    .where("id", "=", teamId)
     .execute();
 }
 
-export function createTeam(services: Services, name: string): Promise<void> {
-  return runOrganizationTransaction(services, async ({ transaction }) => {
-    await transaction.insertInto("teams").values({ name }).execute();
-  });
+/** Sets the team's leader and moves the `leader` role from the previous leader to the new one. */
+async function replaceLeader(
+  { transaction, publishMessage }: AuditedContext,
+  team: Team,
+  leaderId: string | null,
+): Promise<void> {
+  const members = await transaction
+    .selectFrom("users")
+    .select(["id", "roles", "active"])
+    .where("team_id", "=", team.id)
+    .where("id", "in", [team.leaderId, leaderId])
+    .execute();
+  if (leaderId && !members.some(({ id, active }) => id === leaderId && active)) {
+    throw createValidationError({ leaderId: "Only an active member of the team can lead it." });
+  }
+  for (const { id, roles } of members) {
+    await transaction
+      .updateTable("users")
+      .set({ roles: id === leaderId ? [...roles, "leader"] : removeLeaderRole(roles) })
+      .where("id", "=", id)
+      .execute();
+    publishMessage({ kind: "accountChanged", userId: id });
+  }
+  await setLeaderId(transaction, team.id, leaderId);
 }
 
-export function updateTeam(services: Services, { id, name, leaderId }: Team): Promise<void> {
-  return runOrganizationTransaction(services, async (context) => {
-    const team = await getTeam(context.transaction, id);
-    await assignLeader(context, team, leaderId);
-    if (name === team.name) return;
-    await context.transaction.updateTable("teams").set({ name }).where("id", "=", id).execute();
+async function assertUniqueName(database: Database, name: string, teamId?: string): Promise<void> {
+  const team = await database
+    .selectFrom("teams")
+    .select("id")
+    .where(sql<boolean>`lower(name) = lower(${name})`)
+    .executeTakeFirst();
+  if (team && team.id !== teamId)
+    throw createValidationError({ name: "Another team has this name." });
+}
+
+function buildAuditValues(team: Team): AuditValues {
+  return { Name: team.name, Leader: team.leaderLabel };
+}
+
+/** Returns the new team's id. */
+export async function createTeam(context: AuditedContext, name: string): Promise<string> {
+  await assertUniqueName(context.transaction, name);
+  const team = await context.transaction
+    .insertInto("teams")
+    .values({ name })
+    .returning(["id", "name"])
+    .executeTakeFirstOrThrow();
+  await recordAuditEntry(context, { action: "team.created", subject: team });
+  return team.id;
+}
+
+export async function updateTeam(
+  context: AuditedContext,
+  { id, name, leaderId }: TeamInput,
+): Promise<void> {
+  const { transaction } = context;
+  const team = await getTeam(transaction, id);
+  await assertUniqueName(transaction, name, id);
+  if (leaderId !== team.leaderId) await replaceLeader(context, team, leaderId);
+  if (name !== team.name) {
+    await transaction.updateTable("teams").set({ name }).where("id", "=", id).execute();
     context.publishMessage({ kind: "syncRequired" });
+  }
+  await recordAuditEntry(context, {
+    action: "team.updated",
+    subject: { id, name },
+    oldValues: buildAuditValues(team),
+    newValues: buildAuditValues(await getTeam(transaction, id)),
   });
 }

@@ -1,119 +1,179 @@
-import type { Role } from "@awning/contract";
+import { formatRoles, type Role } from "@awning/contract";
 import type { Insertable } from "kysely";
-import { generatePassword, hashPassword } from "../auth/passwords";
-import type { Tables } from "../database/tables";
-import type { TransactionContext } from "../database/transaction";
-import { convertImage } from "../file-storage/images";
 import { createNotFoundError, createValidationError } from "../api-error";
-import type { Services } from "../services";
+import { diffAuditValues, recordAuditEntry, type AuditValues } from "../audit/entries";
+import type { AuditedContext } from "../audit/transaction";
+import { revokeUserSessions } from "../auth/sessions";
+import type { Database, Tables } from "../database/tables";
 import { publishUserChange } from "./events";
-import { runOrganizationTransaction } from "./organization-transaction";
-import { assignLeader, getTeam } from "./team-operations";
+import { findTeam, getTeam, removeLeaderRole, setLeaderId, type Team } from "./team-operations";
+import { assertUniqueIdentifiers, type UserInput } from "./user-validation";
 
-const AVATAR_DIMENSION = 400;
+// Call these operations inside `runOrganizationTransaction`. Each throws its field errors before
+// its first write, so the transaction can continue after one.
 
-export interface UserInput {
-  name: string;
-  username: string;
-  employeeNo: string;
-  phone: string;
-  email: string;
-  authSubject: string | null;
-  teamId: string;
-  roles: Role[];
-  /** An image replaces the avatar, null removes it, and undefined keeps it. */
-  avatar: Uint8Array | null | undefined;
+export interface StoredUser extends Required<UserInput> {
+  id: string;
+  active: boolean;
+  isSubjectLinkedByEmail: boolean;
+  avatarFileId: string | null;
 }
 
-type ProfileColumns = Omit<Insertable<Tables["users"]>, "password_hash">;
+export interface UserUpdateResult {
+  isChanged: boolean;
+  isSignedOut: boolean;
+  leaderlessTeamName: string | null;
+}
 
-/** Writes the input's avatar, if it has one. */
-async function prepareColumns(services: Services, input: UserInput): Promise<ProfileColumns> {
-  const image = input.avatar && (await convertImage(input.avatar, AVATAR_DIMENSION));
+export function lockUser(transaction: Database, userId: string): Promise<StoredUser> {
+  return transaction
+    .selectFrom("users")
+    .select([
+      "id",
+      "name",
+      "username",
+      "employee_no as employeeNo",
+      "phone",
+      "email",
+      "auth_subject as authSubject",
+      "is_subject_linked_by_email as isSubjectLinkedByEmail",
+      "avatar_file_id as avatarFileId",
+      "team_id as teamId",
+      "roles",
+      "active",
+    ])
+    .where("id", "=", userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError(`userId ${userId}`));
+}
+
+function buildColumns(user: UserInput): Omit<Insertable<Tables["users"]>, "password_hash"> {
   return {
-    name: input.name,
-    username: input.username,
-    employee_no: input.employeeNo,
-    phone: input.phone,
-    email: input.email,
-    auth_subject: input.authSubject,
-    team_id: input.teamId,
-    roles: input.roles,
-    avatar_file_id: image && (await services.fileStorage.writeFile(image)),
+    name: user.name,
+    username: user.username,
+    employee_no: user.employeeNo,
+    phone: user.phone,
+    email: user.email,
+    auth_subject: user.authSubject ?? null,
+    team_id: user.teamId,
+    roles: user.roles,
   };
 }
 
-/** Makes the user the leader of a team that has none. Only `updateTeam` replaces a leader. */
-async function assignFirstLeader(
-  context: TransactionContext,
-  teamId: string,
-  userId: string,
-): Promise<void> {
-  const team = await getTeam(context.transaction, teamId);
-  if (team.leaderId) {
-    throw createValidationError({
-      roles: `${team.name} already has a leader. You can replace them under Teams.`,
-    });
-  }
-  await assignLeader(context, team, userId);
+function buildAuditValues(user: UserInput, team: Team): AuditValues {
+  return {
+    Name: user.name,
+    "Employee number": user.employeeNo,
+    Phone: user.phone,
+    "E-mail": user.email,
+    Team: team.name,
+    Roles: formatRoles(user.roles),
+    Username: user.username,
+    "Company sign-in subject": user.authSubject ?? null,
+  };
 }
 
-/** Returns the new user's id and generated password. */
+async function getChosenTeam(database: Database, teamId: string): Promise<Team> {
+  const team = await findTeam(database, teamId);
+  if (!team) throw createValidationError({ teamId: "Choose a team." });
+  return team;
+}
+
+/** Only `updateTeam` replaces a leader. */
+function assertNoLeader(team: Team): void {
+  if (!team.leaderId) return;
+  throw createValidationError({
+    roles: `${team.name} already has a leader. You can replace them under Teams.`,
+  });
+}
+
+/** Returns the new user's id. `passwordHash` is that of a generated, temporary password. */
 export async function createUser(
-  services: Services,
+  context: AuditedContext,
   input: UserInput,
-): Promise<{ id: string; password: string }> {
-  const password = generatePassword();
-  const passwordHash = await hashPassword(password);
-  const columns = await prepareColumns(services, input);
-  return runOrganizationTransaction(services, async (context) => {
-    const { id } = await context.transaction
-      .insertInto("users")
-      .values({ ...columns, password_hash: passwordHash })
-      .returning("id")
-      .executeTakeFirstOrThrow();
-    if (input.roles.includes("leader")) await assignFirstLeader(context, input.teamId, id);
-    publishUserChange(context, id, input.teamId);
-    return { id, password };
+  passwordHash: string,
+): Promise<string> {
+  const { transaction } = context;
+  const team = await getChosenTeam(transaction, input.teamId);
+  await assertUniqueIdentifiers(transaction, null, input);
+  const isLeader = input.roles.includes("leader");
+  if (isLeader) assertNoLeader(team);
+
+  const { id } = await transaction
+    .insertInto("users")
+    .values({ ...buildColumns(input), password_hash: passwordHash, is_password_temporary: true })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  if (isLeader) await setLeaderId(transaction, team.id, id);
+  publishUserChange(context, id, team.id);
+  await recordAuditEntry(context, {
+    action: "user.created",
+    subject: { id, name: input.name },
+    newValues: buildAuditValues(input, team),
   });
+  return id;
 }
 
-/** A user who changes team takes their stores along, by foreign key cascade, and stops leading. */
+function resolveRoles(user: StoredUser, previousTeam: Team, team: Team, roles: Role[]): Role[] {
+  if (!roles.includes("leader") || team.leaderId === user.id) return roles;
+  if (previousTeam.leaderId === user.id) return removeLeaderRole(roles);
+  if (!user.active) {
+    throw createValidationError({ roles: "Reactivate them before you make them a leader." });
+  }
+  assertNoLeader(team);
+  return roles;
+}
+
+/**
+ * A user who changes team takes their stores along, by foreign key cascade, and stops leading. A new
+ * e-mail address removes a subject that the previous one linked, and a change of either signs them out.
+ */
 export async function updateUser(
-  services: Services,
+  context: AuditedContext,
   userId: string,
   input: UserInput,
-): Promise<{ leaderlessTeamName: string | null }> {
-  const columns = await prepareColumns(services, input);
-  return runOrganizationTransaction(services, async (context) => {
-    const { transaction } = context;
-    const { previousTeamId, previousAvatarFileId, active } = await transaction
-      .selectFrom("users")
-      .select(["team_id as previousTeamId", "avatar_file_id as previousAvatarFileId", "active"])
-      .where("id", "=", userId)
-      .executeTakeFirstOrThrow(() => createNotFoundError(`userId ${userId}`));
-    const previousTeam = await getTeam(transaction, previousTeamId);
-    const wasLeader = previousTeam.leaderId === userId;
-    const hasLeaderRole = input.roles.includes("leader");
-    const stopsLeading = wasLeader && (!hasLeaderRole || input.teamId !== previousTeamId);
-    const startsLeading = !wasLeader && hasLeaderRole;
-    if (startsLeading && !active) {
-      throw createValidationError({ roles: "Reactivate them before you make them a leader." });
-    }
+): Promise<UserUpdateResult> {
+  const { transaction } = context;
+  const previousUser = await lockUser(transaction, userId);
+  const previousTeam = await getTeam(transaction, previousUser.teamId);
+  const team = await getChosenTeam(transaction, input.teamId);
+  const { authSubject = previousUser.authSubject } = input;
+  const isEmailChanged = input.email.toLowerCase() !== previousUser.email.toLowerCase();
+  const isLinkedByEmail =
+    previousUser.isSubjectLinkedByEmail && authSubject === previousUser.authSubject;
+  const user = {
+    ...input,
+    authSubject: isEmailChanged && isLinkedByEmail ? null : authSubject,
+    roles: resolveRoles(previousUser, previousTeam, team, input.roles),
+  };
+  const oldValues = buildAuditValues(previousUser, previousTeam);
+  const newValues = buildAuditValues(user, team);
+  if (diffAuditValues(oldValues, newValues).length === 0) {
+    return { isChanged: false, isSignedOut: false, leaderlessTeamName: null };
+  }
+  // An address that two users have shared since release 1.0.0 must not block other changes.
+  const email = isEmailChanged ? user.email : undefined;
+  await assertUniqueIdentifiers(transaction, userId, { ...user, email });
 
-    // assignLeader derives the final roles from these, and teams_leader_fkey needs it to run
-    // before team_id changes.
-    const { roles, ...otherColumns } = columns;
-    const userUpdate = transaction.updateTable("users").where("id", "=", userId);
-    await userUpdate.set({ roles }).execute();
-    if (stopsLeading) await assignLeader(context, previousTeam, null);
-    await userUpdate.set(otherColumns).execute();
-    if (startsLeading) await assignFirstLeader(context, input.teamId, userId);
+  const isLeader = user.roles.includes("leader");
+  const stopsLeading = previousTeam.leaderId === userId && !isLeader;
+  // teams_leader_fkey requires this order when team_id changes.
+  if (stopsLeading) await setLeaderId(transaction, previousTeam.id, null);
+  await transaction
+    .updateTable("users")
+    .set({ ...buildColumns(user), is_subject_linked_by_email: isLinkedByEmail && !isEmailChanged })
+    .where("id", "=", userId)
+    .execute();
+  if (isLeader) await setLeaderId(transaction, team.id, userId);
 
-    if (previousAvatarFileId && input.avatar !== undefined) {
-      context.runAfterCommit(() => services.fileStorage.deleteFiles([previousAvatarFileId]));
-    }
-    publishUserChange(context, userId, input.teamId, previousTeamId);
-    return { leaderlessTeamName: stopsLeading ? previousTeam.name : null };
-  });
+  const isSignedOut = isEmailChanged || user.authSubject !== previousUser.authSubject;
+  if (isSignedOut) await revokeUserSessions(context, userId);
+  publishUserChange(context, userId, team.id, previousTeam.id);
+  const subject = { id: userId, name: user.name };
+  await recordAuditEntry(context, { action: "user.updated", subject, oldValues, newValues });
+  return {
+    isChanged: true,
+    isSignedOut,
+    leaderlessTeamName: stopsLeading ? previousTeam.name : null,
+  };
 }

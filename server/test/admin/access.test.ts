@@ -1,5 +1,6 @@
 import { MAX_FAILED_LOGIN_COUNT } from "@awning/contract";
 import { expect, it } from "vitest";
+import { createApiClient } from "../support/api-client";
 import { expectError } from "../support/assertions";
 import { queryRows } from "../support/records";
 import { connectSocket, waitForDisconnection, waitForEvent } from "../support/sockets";
@@ -58,4 +59,15 @@ it("resets a password and revokes the user's sessions", async () => {
   expectError(await salesperson.api.get("/me"), "SESSION_EXPIRED");
   expectError(await signInWith(salesperson.password), "INVALID_CREDENTIALS");
   expect((await signInWith(password)).status).toBe(200);
+});
+
+it("reports a generated password as temporary until the user replaces it", async () => {
+  expect((await signInWith(salesperson.password)).body.user.isPasswordTemporary).toBe(false);
+  const password = getGeneratedPassword(await submitAction("reset-password"));
+  const api = createApiClient(server.url, (await signInWith(password)).body.token);
+  expect((await api.get("/me")).body.isPasswordTemporary).toBe(true);
+  expect((await api.get("/stores")).status).toBe(200);
+
+  await api.post("/auth/password", { current: password, new: "replacement-9" });
+  expect((await api.get("/me")).body.isPasswordTemporary).toBe(false);
 });

@@ -10,6 +10,28 @@ function encodeForm(fields: Record<string, unknown>) {
   return form;
 }
 
+const CHARACTER_BY_ENTITY = { "&amp;": "&", "&lt;": "<", "&gt;": ">", "&quot;": '"', "&#39;": "'" };
+const CONTROL_PATTERNS = [
+  /<input(?![^>]*type="(?:checkbox|file)")(?=[^>]* name="(\w+)")[^>]* value="([^"]*)"/g,
+  /<textarea[^>]* name="(\w+)"[^>]*>([^<]*)/g,
+  /<select[^>]* name="(\w+)"(?:(?:(?!<\/select).)*?value="([^"]*)" selected)?/g,
+];
+
+/** Returns the values that a browser would submit for the first form of the page's content. */
+export function readForm({ html }) {
+  const [form] = /<form class="card stack".*?<\/form>/s.exec(html);
+  const values = {};
+  for (const [, name, text = ""] of CONTROL_PATTERNS.flatMap((pattern) => [
+    ...form.matchAll(pattern),
+  ])) {
+    values[name] = text.replace(/&[#\w]+;/g, (entity) => CHARACTER_BY_ENTITY[entity]);
+  }
+  for (const [, name, value] of form.matchAll(/name="(\w+)" value="(\w+)" checked/g)) {
+    (values[name] ??= []).push(value);
+  }
+  return values;
+}
+
 /** Returns a client that keeps cookies and follows redirects, as a browser at `origin` does. */
 export function createConsoleClient(baseUrl: string, origin = baseUrl) {
   const cookies = new Map<string, string>();
@@ -48,13 +70,16 @@ export function createConsoleClient(baseUrl: string, origin = baseUrl) {
     sendRequest,
     openPage,
     submitForm,
+    /** Opens the form at `path` and submits it with `fields` changed. */
+    editForm: async (path: string, fields = {}) =>
+      submitForm(path, { ...readForm(await openPage(path)), ...fields }),
     signIn: ({ username, password }) => submitForm("/admin/sign-in", { username, password }),
   };
 }
 
 /** Like `setUpTestServer`, with `admin`: a console client that is signed in for each test. */
-export function setUpConsole() {
-  const fixtures = setUpTestServer();
+export function setUpConsole(options?) {
+  const fixtures = setUpTestServer(options);
   const admin = {} as ReturnType<typeof createConsoleClient>;
   beforeEach(async () => {
     Object.assign(admin, createConsoleClient(fixtures.server.url));
@@ -81,6 +106,10 @@ export function buildStaffForm(fields: object) {
 
 export function getGeneratedPassword({ html }) {
   return /id="generated-password">(\w+)</.exec(html)?.[1];
+}
+
+export function getPageText({ html }) {
+  return html.replace(/(<[^>]*>|\s)+/g, " ");
 }
 
 export function getRecordId({ path }) {

@@ -97,13 +97,16 @@ it("refuses malformed forms with a 4xx page and changes nothing", async () => {
   expect(await readRecords()).toEqual(records);
 });
 
-it.each(["/admin/staff", "/admin/stores"])("validates the query string of %s", async (path) => {
-  expect((await admin.openPage(`${path}?page=1e99&status=x&teamId=x`)).status).toBe(200);
-  expect(await admin.openPage(`${path}?q=%00`)).toMatchObject({
-    status: 400,
-    html: expect.stringContaining("hidden character"),
-  });
-});
+it.each(["/admin/staff", "/admin/stores", "/admin/audit"])(
+  "validates the query string of %s",
+  async (path) => {
+    expect((await admin.openPage(`${path}?page=1e99&status=x&teamId=x`)).status).toBe(200);
+    expect(await admin.openPage(`${path}?q=%00`)).toMatchObject({
+      status: 400,
+      html: expect.stringContaining("hidden character"),
+    });
+  },
+);
 
 it.each(["/admin", "/admin/sign-in", "/admin/missing"])(
   "sends a content security policy and forbids caching for %s",
@@ -136,6 +139,8 @@ it("shows raw HTML in names, reasons, articles and searches as text", async () =
     await admin.openPage(`/admin/stores?q=${encodeURIComponent(markup)}`),
     await admin.openPage(`/admin/staff/${userId}/deactivate`),
     await admin.openPage("/admin/articles"),
+    await admin.openPage(`/admin/stores/${storeId}/reassign`),
+    await admin.openPage("/admin/audit"),
   ];
   for (const { path, html } of pages) {
     expect(html, path).toContain("&lt;script&gt;alert(1)&lt;/script&gt;");

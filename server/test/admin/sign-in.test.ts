@@ -30,17 +30,19 @@ it("does not redirect outside the console after sign-in", async () => {
 
 it("keeps the username but not the password after a failure, and locks the account", async () => {
   const administrator = await server.createAdministrator();
-  for (let attemptCount = 0; attemptCount < MAX_FAILED_LOGIN_COUNT; attemptCount++) {
+  for (let attemptCount = 1; attemptCount < MAX_FAILED_LOGIN_COUNT; attemptCount++) {
     const page = await admin.signIn({ ...administrator, password: "incorrect-1" });
     expectFieldErrors(page, WRONG_PASSWORD_ERRORS, 401);
     expect(page.html).toContain(`value="${administrator.username}"`);
     expect(page.html).not.toContain("incorrect-1");
   }
+  const lockErrors = { username: expect.stringMatching(/locked.* Try again in \d+ minutes/) };
   expectFieldErrors(
-    await admin.signIn(administrator),
-    { username: expect.stringContaining("locked") },
-    403,
+    await admin.signIn({ ...administrator, password: "incorrect-1" }),
+    lockErrors,
+    401,
   );
+  expectFieldErrors(await admin.signIn(administrator), lockErrors, 403);
 });
 
 it("keeps staff accounts and administrator accounts separate", async () => {

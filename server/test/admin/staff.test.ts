@@ -16,8 +16,8 @@ import {
 
 const { server, admin, leader, salesperson, approver, secondApprover } = setUpConsole();
 
-function editUser({ id, name, teamId }, fields) {
-  return admin.submitForm(`/admin/staff/${id}`, buildStaffForm({ name, teamId, ...fields }));
+function editUser({ id, name, email, teamId }, fields) {
+  return admin.submitForm(`/admin/staff/${id}`, buildStaffForm({ name, email, teamId, ...fields }));
 }
 
 it("creates a user from unnormalised input and shows a working password once", async () => {
@@ -38,6 +38,7 @@ it("creates a user from unnormalised input and shows a working password once", a
     phone: "13900000142",
     roles: fields.roles,
     avatarUrl: null,
+    isPasswordTemporary: true,
   });
   expect(page.path).toBe(`/admin/staff/${body.user.id}`);
   expect((await admin.openPage(page.path)).html).not.toContain(password);

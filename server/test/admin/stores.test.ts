@@ -1,8 +1,8 @@
-import { DEFAULT_PAGE_SIZE } from "@awning/contract";
+import { DEFAULT_PAGE_SIZE, pickStoreFields } from "@awning/contract";
 import { expect, it } from "vitest";
-import { createDecidedApplication, insertStores } from "../support/records";
+import { createDecidedApplication, insertStores, queryRows } from "../support/records";
 import { connectSocket, drainEvents } from "../support/sockets";
-import { expectFieldErrors, getRowTitles, setUpConsole } from "./console-client";
+import { expectFieldErrors, getPageText, getRowTitles, setUpConsole } from "./console-client";
 
 const { server, admin, salesperson, otherTeamSalesperson, approver } = setUpConsole();
 
@@ -25,6 +25,54 @@ it("finds stores of every team by the app's search rule", async () => {
   expect(await searchStores({ q: "便利" })).toEqual(["全家便利 Cafe"]);
   expect(await searchStores({ q: "137-1234-5678" })).toEqual(["Café Nord"]);
   expect(await searchStores({ q: "%" })).toEqual([]);
+});
+
+it("finds stores by their owner's name, and by text that is too long for the index", async () => {
+  const owner = await server.createUser({ name: "Søren Müller" });
+  await owner.api.createStore({ name: "Seoul Grill", address: `${"닭".repeat(190)} Quay` });
+  expect(await searchStores({ q: "muller soren" })).toEqual(["Seoul Grill"]);
+  expect(await searchStores({ q: "quay", ownerId: owner.id })).toEqual(["Seoul Grill"]);
+  expect(await searchStores({ q: "quay", ownerId: salesperson.id })).toEqual([]);
+});
+
+it("shows the approved values of an edited store, and marks the unapproved ones", async () => {
+  const { api } = salesperson;
+  const { id } = await api.createStore({ name: "Jade Garden" });
+  const approvedPhoto = await api.addPhoto(id);
+  await approver.api.decideApplication(await api.submitStore(id), "approved");
+  await api.updateStore(id, { name: "Lucky Arcade" });
+  const addedPhoto = await api.addPhoto(id, { replaces: approvedPhoto.id });
+  await api.post(`/stores/${id}/notes`, { id: crypto.randomUUID(), text: "Ask for Mr Zhou." });
+
+  const page = await admin.openPage(`/admin/stores/${id}`);
+  expect(page.html).toContain("<h1>Jade Garden</h1>");
+  for (const text of [
+    "Jade Garden Not approved: Lucky Arcade",
+    "Removal not approved Added, not approved",
+    "Store name: Jade Garden → Lucky Arcade Version 1 approved",
+    "Ask for Mr Zhou.",
+  ]) {
+    expect(getPageText(page)).toContain(text);
+  }
+  for (const { path } of [approvedPhoto, addedPhoto]) {
+    expect(page.html).toContain(`href="/admin${path}"`);
+    expect((await admin.sendRequest(`/admin${path}`)).headers.get("content-type")).toBe(
+      "image/jpeg",
+    );
+  }
+  expect(await searchStores({ q: "arcade" })).toEqual(["Jade Garden"]);
+  expect((await admin.openPage("/admin/stores?q=jade")).html).toContain('class="chip edited"');
+});
+
+it("shows an imported store as imported, and links its duplicate", async () => {
+  const licenceNo = "9131 0000 0077";
+  const store = await salesperson.api.createStore({ licenceNo });
+  const text = "update stores set status = 'active', approved_snapshot = $2 where id = $1";
+  await queryRows(server.database, text, store.id, { ...pickStoreFields(store), photoPaths: [] });
+  const { storeId } = await otherTeamSalesperson.api.createPendingApplication({ licenceNo });
+  const { html } = await admin.openPage(`/admin/stores/${store.id}`);
+  expect(html).toContain('class="chip imported"');
+  expect(html).toContain(`href="/admin/stores/${storeId}"`);
 });
 
 it("lists each match on exactly one page", async () => {
@@ -74,6 +122,24 @@ it.each(["categories", "districts"])("adds, retires and restores %s", async (lis
     expect((await salesperson.api.get("/config")).body[listName].includes(name)).toBe(isListed);
     expect(await drainEvents(server, connection)).toEqual([["sync:required", {}]]);
   }
-  const page = await admin.submitForm(`/admin/${listName}`, { name: name.toLowerCase() });
+  const page = await admin.submitForm(`/admin/${listName}`, { name });
   expectFieldErrors(page, { name: expect.stringContaining("already in the list") });
+});
+
+it("corrects the letter case of a category, and still accepts stores with the former spelling", async () => {
+  const { api } = salesperson;
+  await admin.submitForm("/admin/categories", { name: "bakery" });
+  const store = await api.createStore({ category: "bakery" });
+  await admin.submitForm("/admin/categories", { name: "Bakery" });
+  const { categories } = (await api.get("/config")).body;
+  expect(categories.filter((name) => /bakery/i.test(name))).toEqual(["Bakery"]);
+  expect((await api.updateStore(store.id, { name: "Renamed" })).category).toBe("bakery");
+  expect((await api.put("/stores", { ...store, category: "BAKERY" })).status).toBe(400);
+});
+
+it("orders districts alphabetically under any database locale", async () => {
+  const names = ["Çankaya", "de Pijp", "Ward 2", "Ward 10", "Zeytinburnu"];
+  for (const name of names.toReversed()) await admin.submitForm("/admin/districts", { name });
+  const { districts } = (await salesperson.api.get("/config")).body;
+  expect(districts.filter((name) => names.includes(name))).toEqual(names);
 });

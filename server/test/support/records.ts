@@ -1,5 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { CompiledQuery } from "kysely";
+import { runAuditedTransaction } from "../../src/audit/transaction";
 import { changeStoreStatus } from "../../src/stores/status-operations";
 
 export function getIds(records: { id: string }[]) {
@@ -45,8 +46,9 @@ export function deactivateUser(server, user) {
 }
 
 export async function applyStatusAction(server, storeId: string, action, reason = "Under review.") {
-  const { id: administratorId } = await server.createAdministrator();
-  await changeStoreStatus(server.services, { storeId, action, reason, administratorId });
+  await runAuditedTransaction(server.services, await server.createAdministrator(), (context) =>
+    changeStoreStatus(context, { storeId, action, reason }),
+  );
 }
 
 /** Creates and submits a store of `owner`, and returns the application after the decision. */

@@ -2,7 +2,7 @@ import type { Article } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { FileField, TextAreaField, TextField } from "../components/Fields";
 import { FormActions, FormCard } from "../components/Form";
-import { PDF_RULE } from "./form-schema";
+import { buildArticleRecord, PDF_RULE } from "./form-schema";
 import type { EditableArticle } from "./queries";
 
 interface ArticleFormProps {
@@ -14,7 +14,11 @@ interface ArticleFormProps {
 
 export function ArticleForm({ kind, categories, article }: ArticleFormProps): JSX.Element {
   return (
-    <FormCard hasFile={kind === "pdf"}>
+    <FormCard
+      path={article ? undefined : "/admin/articles/new"}
+      hasFile={kind === "pdf"}
+      record={article && buildArticleRecord(article)}
+    >
       <input type="hidden" name="kind" value={kind} />
       <div class="field-grid">
         <TextField name="title" label="Title" value={article?.title} />

@@ -1,7 +1,9 @@
 import { createTextSchema, MAX_PDF_BYTES } from "@awning/contract";
 import * as z from "zod";
 import type { FileRule } from "../components/Fields";
+import type { FormRecord } from "../record-versions";
 import { optionalFileSchema, type FormErrorsByCode } from "../requests";
+import type { EditableArticle } from "./queries";
 
 export const PDF_RULE: FileRule = {
   accept: "application/pdf",
@@ -32,3 +34,12 @@ export const articleFormSchema = z.discriminatedUnion("kind", [
   }),
   z.object({ ...commonFields, kind: z.literal("pdf"), file: optionalFileSchema }),
 ]);
+
+export function buildArticleRecord(article: EditableArticle): FormRecord {
+  return {
+    title: { label: "Title", value: article.title },
+    category: { label: "Category", value: article.category },
+    markdown: { label: "Text", value: article.markdown },
+    fileId: { label: "PDF file", value: article.fileId, text: "A new one" },
+  };
+}

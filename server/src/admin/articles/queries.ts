@@ -1,5 +1,6 @@
 import type { Article } from "@awning/contract";
 import { ARTICLE_QUERY } from "../../articles/queries";
+import { collateName } from "../../database/collation";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
 import { createNotFoundError } from "../../api-error";
@@ -12,7 +13,11 @@ export async function listAllArticles(database: Database): Promise<ArticleSummar
 }
 
 export async function listArticleCategories(database: Database): Promise<string[]> {
-  const query = database.selectFrom("articles").select("category").distinct().orderBy("category");
+  const query = database
+    .selectFrom("articles")
+    .select("category")
+    .groupBy("category")
+    .orderBy(collateName("category"));
   return (await query.execute()).map((row) => row.category);
 }
 

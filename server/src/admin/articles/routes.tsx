@@ -1,17 +1,26 @@
 import { MAX_PDF_BYTES } from "@awning/contract";
 import { Hono } from "hono";
-import { createArticle, deleteArticle, updateArticle } from "../../articles/operations";
+import * as z from "zod";
+import {
+  createArticle,
+  deleteArticle,
+  lockArticle,
+  updateArticle,
+} from "../../articles/operations";
 import { createPdfResponse } from "../../articles/pdf-files";
 import { createNotFoundError } from "../../api-error";
+import type { Database } from "../../database/tables";
+import { runChange } from "../changes";
 import { ConfirmationPage } from "../components/ConfirmationPage";
 import { Page } from "../components/Page";
 import type { AdminContext, AdminEnvironment } from "../environment";
+import { handleRecordForm, type FormRecord } from "../record-versions";
 import { getIdParameter, handleForm, limitFormSize } from "../requests";
 import { redirectWithNotice, renderPage } from "../responses";
 import { ArticleForm } from "./ArticleForm";
 import { ArticleListPage } from "./ArticleListPage";
 import { ArticlePage } from "./ArticlePage";
-import { articleFormSchema, PDF_ERRORS_BY_CODE } from "./form-schema";
+import { articleFormSchema, buildArticleRecord, PDF_ERRORS_BY_CODE } from "./form-schema";
 import {
   getEditableArticle,
   listAllArticles,
@@ -19,12 +28,22 @@ import {
   type EditableArticle,
 } from "./queries";
 
+const REMOVED_ARTICLE_ERRORS = {
+  action: "Nothing was saved, because this article was removed. You can publish it as a new one.",
+};
+
 function getRequestedArticle(context: AdminContext): Promise<EditableArticle> {
   return getEditableArticle(context.get("services").systemDatabase, getIdParameter(context));
 }
 
+async function lockArticleRecord(transaction: Database, articleId: string): Promise<FormRecord> {
+  await lockArticle(transaction, articleId);
+  return buildArticleRecord(await getEditableArticle(transaction, articleId));
+}
+
 async function renderNewArticlePage(context: AdminContext): Promise<Response> {
-  const kind = context.req.query("kind") === "pdf" ? "pdf" : "richtext";
+  const requestedKind = context.get("rejectedForm")?.values.kind ?? context.req.query("kind");
+  const kind = requestedKind === "pdf" ? "pdf" : "richtext";
   const categories = await listArticleCategories(context.get("services").systemDatabase);
   return renderPage(
     context,
@@ -38,6 +57,20 @@ async function renderArticlePage(context: AdminContext): Promise<Response> {
   const article = await getRequestedArticle(context);
   const categories = await listArticleCategories(context.get("services").systemDatabase);
   return renderPage(context, <ArticlePage article={article} categories={categories} />);
+}
+
+async function renderRemovalPage(context: AdminContext): Promise<Response> {
+  const article = await getRequestedArticle(context);
+  return renderPage(
+    context,
+    <ConfirmationPage
+      title={`Remove “${article.title}”?`}
+      description="It leaves the Knowledge Base on every phone. You can't undo this."
+      record={buildArticleRecord(article)}
+      submitLabel="Remove article"
+      cancelPath={`/admin/articles/${article.id}`}
+    />,
+  );
 }
 
 export const articleRoutes = new Hono<AdminEnvironment>();
@@ -57,7 +90,7 @@ articleRoutes.post("/new", (context) =>
     errorsByCode: PDF_ERRORS_BY_CODE,
     renderForm: renderNewArticlePage,
     submitInput: async (input) => {
-      const id = await createArticle(context.get("services"), input);
+      const id = await createArticle(context.get("services"), input, context.get("administrator"));
       return redirectWithNotice(
         context,
         `/admin/articles/${id}`,
@@ -70,12 +103,19 @@ articleRoutes.post("/new", (context) =>
 articleRoutes.get("/:id", renderArticlePage);
 
 articleRoutes.post("/:id", (context) =>
-  handleForm(context, {
+  handleRecordForm(context, {
     schema: articleFormSchema,
-    errorsByCode: PDF_ERRORS_BY_CODE,
-    renderForm: renderArticlePage,
-    submitInput: async (input) => {
-      await updateArticle(context.get("services"), getIdParameter(context), input);
+    errorsByCode: { ...PDF_ERRORS_BY_CODE, NOT_FOUND: REMOVED_ARTICLE_ERRORS },
+    renderForm: () =>
+      context.get("rejectedForm")?.errors === REMOVED_ARTICLE_ERRORS
+        ? renderNewArticlePage(context)
+        : renderArticlePage(context),
+    submitInput: async (input, assertCurrent) => {
+      const articleId = getIdParameter(context);
+      await runChange(context, async (change) => {
+        assertCurrent(await lockArticleRecord(change.transaction, articleId));
+        await updateArticle(change, articleId, input);
+      });
       return redirectWithNotice(context, context.req.path, "Changes saved.");
     },
   }),
@@ -87,21 +127,19 @@ articleRoutes.get("/:id/file", async (context) => {
   return createPdfResponse(context.get("services").fileStorage, fileId);
 });
 
-articleRoutes.get("/:id/remove", async (context) => {
-  const { id, title } = await getRequestedArticle(context);
-  return renderPage(
-    context,
-    <ConfirmationPage
-      title={`Remove “${title}”?`}
-      submitLabel="Remove article"
-      cancelPath={`/admin/articles/${id}`}
-    >
-      It leaves the Knowledge Base on every phone. You can't undo this.
-    </ConfirmationPage>,
-  );
-});
+articleRoutes.get("/:id/remove", renderRemovalPage);
 
-articleRoutes.post("/:id/remove", async (context) => {
-  await deleteArticle(context.get("services"), getIdParameter(context));
-  return redirectWithNotice(context, "/admin/articles", "The article was removed.");
-});
+articleRoutes.post("/:id/remove", (context) =>
+  handleRecordForm(context, {
+    schema: z.object({}),
+    renderForm: renderRemovalPage,
+    submitInput: async (_, assertCurrent) => {
+      const articleId = getIdParameter(context);
+      await runChange(context, async (change) => {
+        assertCurrent(await lockArticleRecord(change.transaction, articleId));
+        await deleteArticle(change, articleId);
+      });
+      return redirectWithNotice(context, "/admin/articles", "The article was removed.");
+    },
+  }),
+);

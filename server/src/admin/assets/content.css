@@ -18,13 +18,13 @@ time {
   text-transform: uppercase;
 }
 
-.chip:is(.active, .approved, .done),
+.chip:is(.active, .approved, .imported, .done),
 .notice {
   background: var(--success-tint);
   color: var(--success-text);
 }
 
-.chip:is(.pending, .locked) {
+.chip:is(.pending, .edited, .locked) {
   background: var(--warning-tint);
   color: var(--warning-text);
 }
@@ -176,4 +176,60 @@ dt {
 
 .prose th {
   white-space: normal;
+}
+
+.unapproved {
+  color: var(--warning-text);
+  font-weight: 700;
+}
+
+.photos {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(7rem, 1fr));
+  gap: 12px;
+}
+
+.photos img {
+  display: block;
+  width: 100%;
+  aspect-ratio: 1;
+  margin-bottom: 4px;
+  border-radius: 12px;
+  background: var(--separator);
+  object-fit: cover;
+}
+
+.value-change {
+  white-space: pre-wrap;
+}
+
+.value-change :is(del, ins) {
+  unicode-bidi: isolate;
+}
+
+.value-change del {
+  color: var(--text-secondary);
+}
+
+.value-change ins {
+  text-decoration: none;
+}
+
+.audit-list {
+  padding-block: 4px;
+  list-style: none;
+}
+
+.audit-list li {
+  padding-block: 12px;
+}
+
+.audit-list li + li {
+  border-top: 1px solid var(--separator);
+}
+
+.audit-list .audit-entry {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 20rem), 1fr));
+  gap: 4px 24px;
 }

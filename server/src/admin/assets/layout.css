@@ -116,6 +116,10 @@ main {
   gap: 12px;
 }
 
+.spread {
+  justify-content: space-between;
+}
+
 .actions {
   flex-wrap: wrap;
   gap: 8px;

@@ -1,24 +1,30 @@
 import type { PropsWithChildren } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import { FormActions, FormCard } from "./Form";
+import type { FormRecord } from "../record-versions";
+import { FormActions, FormCard, type FormActionsProps } from "./Form";
 import { Page } from "./Page";
 
-type ConfirmationPageProps = PropsWithChildren<{
+interface ConfirmationPageProps extends FormActionsProps {
   title: string;
-  submitLabel: string;
-  cancelPath: string;
-}>;
+  description: string;
+  record: FormRecord;
+  errorMessage?: string;
+}
 
 export function ConfirmationPage({
   title,
+  description,
+  record,
+  errorMessage,
   children,
   ...actionProps
-}: ConfirmationPageProps): JSX.Element {
+}: PropsWithChildren<ConfirmationPageProps>): JSX.Element {
   return (
     <Page title={title}>
       <div class="narrow">
-        <FormCard>
-          <p>{children}</p>
+        <FormCard record={record} errorMessage={errorMessage}>
+          <p>{description}</p>
+          {children}
           <FormActions variant="destructive" {...actionProps} />
         </FormCard>
       </div>

@@ -1,11 +1,12 @@
 import type { PropsWithChildren } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import { isFieldEdited } from "../record-versions";
 import { useAdminContext } from "./useAdminContext";
 
 interface FieldProps {
   name: string;
   label: string;
-  /** The stored value. A rejected form shows the submitted value in its place. */
+  /** The stored value. A rejected form shows an edited value in its place. */
   value?: string | null;
   hint?: string;
 }
@@ -33,7 +34,8 @@ type TextFieldProps = FieldProps & Omit<JSX.IntrinsicElements["input"], "value">
 
 function useField({ name, value: storedValue, hint }: FieldProps): FieldState {
   const form = useAdminContext().get("rejectedForm");
-  const value = form ? form.values[name] : storedValue;
+  const keepsInput = form && (storedValue === undefined || isFieldEdited(form.values, name));
+  const value = keepsInput ? form.values[name] : storedValue;
   const error = form?.errors[name];
   return {
     value: typeof value === "string" ? value : "",
@@ -141,7 +143,8 @@ export function Checkbox({
   isChecked = false,
 }: FieldOption & { name: string; isChecked?: boolean }): JSX.Element {
   const form = useAdminContext().get("rejectedForm");
-  const checked = form ? [form.values[name]].flat().includes(value) : isChecked;
+  const keepsInput = form && isFieldEdited(form.values, name);
+  const checked = keepsInput ? [form.values[name]].flat().includes(value) : isChecked;
   return (
     <label class="checkbox">
       <input type="checkbox" name={name} value={value} checked={checked} />

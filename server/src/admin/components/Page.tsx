@@ -12,6 +12,9 @@ const SECTION_PATHS = {
   Categories: "/admin/categories",
   Districts: "/admin/districts",
   Articles: "/admin/articles",
+  Import: "/admin/import",
+  Export: "/admin/export",
+  Audit: "/admin/audit",
 };
 
 export type SectionName = keyof typeof SECTION_PATHS;
@@ -65,7 +68,10 @@ function NoticeBanner({ message, credentials }: Notice): JSX.Element {
               <dd id="generated-password">{credentials.password}</dd>
             </div>
           </dl>
-          <p>Copy the password now and give it to them. It won't be shown again.</p>
+          <p>
+            Copy the password now and give it to them. It won't be shown again. The app asks them to
+            choose their own.
+          </p>
         </>
       )}
     </div>

@@ -1,7 +1,8 @@
-import type { LatestApplicationStatus, StoreStatus } from "@awning/contract";
+import type { DisplayStatus, StoreStatus } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 
-type Status = StoreStatus | LatestApplicationStatus | "locked" | "deactivated" | "retired" | "done";
+type Status =
+  StoreStatus | DisplayStatus | "archived" | "locked" | "deactivated" | "retired" | "done";
 
 /** The stylesheet capitalises the text and colours the chip by its class. */
 export function StatusChip({ status }: { status: Status }): JSX.Element {

@@ -24,15 +24,17 @@ export const NO_MATCHES_TEXT: EmptyText = {
   advice: "Try fewer words or another filter.",
 };
 
+export function EmptyState({ title, advice }: EmptyText): JSX.Element {
+  return (
+    <div class="card stack empty">
+      <h2>{title}</h2>
+      <p class="secondary">{advice}</p>
+    </div>
+  );
+}
+
 export function Table<Row>({ rows, columns, emptyText }: TableProps<Row>): JSX.Element {
-  if (rows.length === 0) {
-    return (
-      <div class="card stack empty">
-        <h2>{emptyText.title}</h2>
-        <p class="secondary">{emptyText.advice}</p>
-      </div>
-    );
-  }
+  if (rows.length === 0) return <EmptyState {...emptyText} />;
   return (
     <div class="card">
       <table>

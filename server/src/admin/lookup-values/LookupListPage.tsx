@@ -1,10 +1,10 @@
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { LookupKind } from "../../database/schema/stores";
+import type { LookupValue } from "../../stores/lookup-operations";
 import { AddNameForm } from "../components/AddNameForm";
 import { getSectionPath, Page, type SectionName } from "../components/Page";
 import { StatusChip } from "../components/StatusChip";
 import { Table, type Column } from "../components/Table";
-import type { LookupValue } from "./queries";
 
 interface LookupListPageProps {
   kind: LookupKind;
@@ -49,7 +49,10 @@ export function LookupListPage({ kind, section, values }: LookupListPageProps): 
       title={section}
       subtitle={`Staff choose a store's ${kind} from this list. A retired one stays on existing stores.`}
     >
-      <AddNameForm noun={kind} />
+      <AddNameForm
+        noun={kind}
+        hint="To correct capital letters, add the name again as it should read."
+      />
       <Table rows={values} columns={columns} emptyText={emptyText} />
     </Page>
   );

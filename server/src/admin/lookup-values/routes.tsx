@@ -2,7 +2,8 @@ import { createTextSchema, MAX_LOOKUP_VALUE_LENGTH } from "@awning/contract";
 import { Hono } from "hono";
 import * as z from "zod";
 import type { LookupKind } from "../../database/schema/stores";
-import { addLookupValue, setLookupValueRetired } from "../../stores/lookup-operations";
+import { addOrRenameLookupValue, setLookupValueRetired } from "../../stores/lookup-operations";
+import { runChange } from "../changes";
 import { getSectionPath, type SectionName } from "../components/Page";
 import type { AdminContext, AdminEnvironment } from "../environment";
 import { handleForm, limitFormSize, parseInput, readFormValues } from "../requests";
@@ -36,8 +37,13 @@ export function createLookupRoutes(kind: LookupKind, section: SectionName): Hono
       schema: lookupFormSchema,
       renderForm: renderListPage,
       submitInput: async ({ name }) => {
-        await addLookupValue(context.get("services"), kind, name);
-        return redirectWithNotice(context, listPath, `${name} was added.`);
+        const previousName = await runChange(context, (change) =>
+          addOrRenameLookupValue(change, kind, name),
+        );
+        const message = previousName
+          ? `${previousName} is now listed as ${name}. Existing stores keep their spelling.`
+          : `${name} was added.`;
+        return redirectWithNotice(context, listPath, message);
       },
     }),
   );
@@ -45,7 +51,9 @@ export function createLookupRoutes(kind: LookupKind, section: SectionName): Hono
   for (const action of ["retire", "restore"]) {
     routes.post(`/${action}`, async (context) => {
       const { name } = await parseInput(lookupFormSchema, await readFormValues(context));
-      await setLookupValueRetired(context.get("services"), kind, name, action === "retire");
+      await runChange(context, (change) =>
+        setLookupValueRetired(change, kind, name, action === "retire"),
+      );
       return redirectWithNotice(context, listPath, `${name} was ${action}d.`);
     });
   }

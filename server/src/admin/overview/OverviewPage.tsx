@@ -1,5 +1,7 @@
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { OrphanedStoreOwner } from "../../users/orphaned-stores";
 import { getSectionPath, Page, type SectionName } from "../components/Page";
+import { Section } from "../components/Section";
 import { StatusChip } from "../components/StatusChip";
 import type { RecordCounts } from "./queries";
 
@@ -92,7 +94,35 @@ function SetupChecklist({ counts }: { counts: RecordCounts }): JSX.Element {
   );
 }
 
-export function OverviewPage({ counts }: { counts: RecordCounts }): JSX.Element {
+function OrphanedStoreSection({ owners }: { owners: OrphanedStoreOwner[] }): JSX.Element | null {
+  if (owners.length === 0) return null;
+  return (
+    <Section title="Stores that need a new owner">
+      <p class="secondary">
+        These people can't work on their stores, and their team has no leader to transfer them.
+      </p>
+      {owners.map(({ id, name }) => (
+        <div class="row spread">
+          <strong>{name}</strong>
+          <a
+            class="button"
+            href={`/admin/staff/${id}/reassign`}
+            aria-label={`Reassign the stores of ${name}`}
+          >
+            Reassign
+          </a>
+        </div>
+      ))}
+    </Section>
+  );
+}
+
+interface OverviewPageProps {
+  counts: RecordCounts;
+  orphanedStoreOwners: OrphanedStoreOwner[];
+}
+
+export function OverviewPage({ counts, orphanedStoreOwners }: OverviewPageProps): JSX.Element {
   return (
     <Page title="Overview">
       {counts.staff > 0 && (
@@ -104,6 +134,7 @@ export function OverviewPage({ counts }: { counts: RecordCounts }): JSX.Element 
           ))}
         </div>
       )}
+      <OrphanedStoreSection owners={orphanedStoreOwners} />
       <SetupChecklist counts={counts} />
     </Page>
   );

@@ -1,5 +1,6 @@
-import { LOCKOUT_MINUTES, loginRequestSchema } from "@awning/contract";
+import { loginRequestSchema } from "@awning/contract";
 import { Hono, type MiddlewareHandler } from "hono";
+import { ApiError } from "../../api-error";
 import { createSignInRateLimiter } from "../../auth/rate-limit";
 import {
   hasAdministrator,
@@ -40,6 +41,18 @@ async function renderSignInPage(context: AdminContext): Promise<Response> {
   return context.render(<SignInPage hasAdministrator={await hasAdministrator(systemDatabase)} />);
 }
 
+/** Rethrows `error`, as a field error that gives the remaining time if it reports a lock. */
+function throwLockError(error: unknown): never {
+  if (!(error instanceof ApiError) || !error.details?.lockedUntil) throw error;
+  const minuteCount = Math.ceil((Date.parse(error.details.lockedUntil) - Date.now()) / 60_000);
+  const remainingTime = new Intl.RelativeTimeFormat("en").format(
+    Math.max(1, minuteCount),
+    "minute",
+  );
+  const username = `This account is locked after too many wrong passwords. Try again ${remainingTime}.`;
+  throw new ApiError(error.code, error.message, { fields: { username } });
+}
+
 /** A function, because each server has its own rate limit counters. */
 export function createSignInRoutes(): Hono<AdminEnvironment> {
   const routes = new Hono<AdminEnvironment>();
@@ -49,16 +62,12 @@ export function createSignInRoutes(): Hono<AdminEnvironment> {
   routes.post("/sign-in", createSignInRateLimiter(), limitFormSize(), (context) =>
     handleForm(context, {
       schema: loginRequestSchema,
-      errorsByCode: {
-        INVALID_CREDENTIALS: { password: "Wrong username or password." },
-        ACCOUNT_LOCKED: {
-          username: `This account is locked after too many attempts. Try again in ${LOCKOUT_MINUTES} minutes.`,
-        },
-      },
+      errorsByCode: { INVALID_CREDENTIALS: { password: "Wrong username or password." } },
       renderForm: renderSignInPage,
       submitInput: async (credentials) => {
         const { systemDatabase } = context.get("services");
-        setSessionToken(context, await signInAdministrator(systemDatabase, credentials));
+        const token = await signInAdministrator(systemDatabase, credentials).catch(throwLockError);
+        setSessionToken(context, token);
         const returnPath = context.req.query("next") ?? "";
         return context.redirect(RETURN_PATH_PATTERN.test(returnPath) ? returnPath : "/admin", 303);
       },

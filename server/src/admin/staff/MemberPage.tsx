@@ -1,21 +1,28 @@
 import { formatRoles, LOCKOUT_MINUTES } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import type { FieldOption } from "../components/Fields";
+import { RecordVersionInput } from "../components/Form";
 import { Page } from "../components/Page";
+import { Section } from "../components/Section";
 import { StatusChip } from "../components/StatusChip";
+import { NO_MATCHES_TEXT } from "../components/Table";
+import { formatStoreCount } from "../formatting";
+import type { StoreRow } from "../stores/queries";
+import { StoreTable } from "../stores/StoreTable";
+import { buildMemberRecord } from "./form-schema";
 import type { StaffMember } from "./queries";
-import { StaffForm } from "./StaffForm";
+import { StaffForm, type StaffFormProps } from "./StaffForm";
 
 const STATUS_DESCRIPTIONS: Record<StaffMember["status"], string> = {
   active: "They can sign in to the app.",
   locked: `Too many wrong passwords locked this account for ${LOCKOUT_MINUTES} minutes.`,
-  deactivated: "They can't sign in. Their leader can still transfer their stores.",
+  deactivated: "They can't sign in.",
 };
 
 function AccessCard({ member }: { member: StaffMember }): JSX.Element {
   const path = `/admin/staff/${member.id}`;
   return (
     <form class="card stack" method="post">
+      <RecordVersionInput record={buildMemberRecord(member)} />
       <div class="row">
         <h2>Access</h2>
         <StatusChip status={member.status} />
@@ -44,11 +51,18 @@ function AccessCard({ member }: { member: StaffMember }): JSX.Element {
   );
 }
 
-export function MemberPage(props: {
+interface MemberPageProps extends StaffFormProps {
   member: StaffMember;
-  teamOptions: FieldOption[];
-}): JSX.Element {
-  const { member } = props;
+  storeCount: number;
+  recentStores: StoreRow[];
+}
+
+export function MemberPage({
+  storeCount,
+  recentStores,
+  ...formProps
+}: MemberPageProps): JSX.Element {
+  const { member } = formProps;
   return (
     <Page
       title={member.name}
@@ -56,9 +70,27 @@ export function MemberPage(props: {
       parent="Staff"
     >
       <div class="stack columns">
-        <StaffForm {...props} />
-        <AccessCard member={member} />
+        <StaffForm {...formProps} />
+        <div class="stack">
+          <AccessCard member={member} />
+          {storeCount > 0 && (
+            <Section title={formatStoreCount(storeCount)}>
+              <a class="button" href={`/admin/stores?ownerId=${member.id}`}>
+                Show all
+              </a>
+              <a class="button" href={`/admin/staff/${member.id}/reassign`}>
+                Reassign all
+              </a>
+            </Section>
+          )}
+        </div>
       </div>
+      {storeCount > 0 && (
+        <>
+          <h2>{storeCount > recentStores.length ? "Recently changed stores" : "Their stores"}</h2>
+          <StoreTable rows={recentStores} emptyText={NO_MATCHES_TEXT} />
+        </>
+      )}
     </Page>
   );
 }

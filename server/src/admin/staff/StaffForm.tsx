@@ -1,5 +1,6 @@
 import { ROLE_LABELS, ROLES, type Role } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { OwnerCandidate } from "../../users/owner-candidates";
 import {
   Checkbox,
   CheckboxGroup,
@@ -9,14 +10,16 @@ import {
   type FieldOption,
 } from "../components/Fields";
 import { FormActions, FormCard } from "../components/Form";
+import { NewOwnerField } from "../reassignment/NewOwnerField";
 import { Avatar } from "./Avatar";
-import { AVATAR_RULE } from "./form-schema";
+import { AVATAR_RULE, buildMemberRecord } from "./form-schema";
 import type { StaffMember } from "./queries";
 
-interface StaffFormProps {
+export interface StaffFormProps {
   /** Absent for a new person. */
   member?: StaffMember;
   teamOptions: FieldOption[];
+  ownerSuggestions?: OwnerCandidate[] | null;
 }
 
 const ROLE_HINTS: Record<Role, string> = {
@@ -31,10 +34,10 @@ function getTeamHint(member: StaffMember): string {
     : "If you change the team, their stores move with them.";
 }
 
-export function StaffForm({ member, teamOptions }: StaffFormProps): JSX.Element {
+export function StaffForm({ member, teamOptions, ownerSuggestions }: StaffFormProps): JSX.Element {
   const roles = member?.roles ?? ["sales"];
   return (
-    <FormCard hasFile>
+    <FormCard hasFile record={member && buildMemberRecord(member)}>
       <h2>Profile</h2>
       <div class="field-grid">
         <TextField name="name" label="Full name" value={member?.name} />
@@ -46,6 +49,7 @@ export function StaffForm({ member, teamOptions }: StaffFormProps): JSX.Element 
           inputmode="email"
           autocapitalize="none"
           value={member?.email}
+          hint={member && "Changing it signs them out."}
         />
       </div>
       <FileField
@@ -81,6 +85,7 @@ export function StaffForm({ member, teamOptions }: StaffFormProps): JSX.Element 
           />
         ))}
       </CheckboxGroup>
+      {ownerSuggestions && <NewOwnerField suggestions={ownerSuggestions} />}
 
       <h2>Sign-in</h2>
       <div class="field-grid">

@@ -2,7 +2,7 @@ import type { JSX } from "hono/jsx/jsx-runtime";
 import { SelectField, type FieldOption } from "../components/Fields";
 import { Page } from "../components/Page";
 import { Pager } from "../components/Pager";
-import { SearchForm } from "../components/SearchForm";
+import { SearchForm, StatusFilter } from "../components/SearchForm";
 import { NO_MATCHES_TEXT } from "../components/Table";
 import { isListFiltered, type NumberedPage } from "../paging";
 import { ACCOUNT_STATUSES, type StaffFilter, type StaffMember } from "./queries";
@@ -27,11 +27,7 @@ export function StaffListPage({ page, filter, teamOptions }: StaffListPageProps)
         </a>
       }
     >
-      <SearchForm
-        filter={filter}
-        placeholder="Name, username, number or e-mail"
-        statuses={ACCOUNT_STATUSES}
-      >
+      <SearchForm filter={filter} placeholder="Name, username, number or e-mail">
         <SelectField
           name="teamId"
           label="Team"
@@ -39,6 +35,7 @@ export function StaffListPage({ page, filter, teamOptions }: StaffListPageProps)
           emptyLabel="All"
           options={teamOptions}
         />
+        <StatusFilter statuses={ACCOUNT_STATUSES} value={filter.status} />
       </SearchForm>
       <StaffTable
         rows={page.items}

@@ -1,15 +1,11 @@
-import {
-  createOptionalTextSchema,
-  createTextSchema,
-  MAX_PHOTO_BYTES,
-  phoneSchema,
-  ROLES,
-  usernameSchema,
-} from "@awning/contract";
+import { createOptionalTextSchema, formatRoles, MAX_PHOTO_BYTES, ROLES } from "@awning/contract";
 import * as z from "zod";
-import type { UserInput } from "../../users/user-operations";
+import { USER_FIELD_SCHEMAS } from "../../users/field-schemas";
 import type { FileRule } from "../components/Fields";
+import { optionalNewOwnerSchema } from "../reassignment/form-schema";
+import type { FormRecord } from "../record-versions";
 import { optionalFileSchema, type FormErrorsByCode } from "../requests";
+import type { StaffMember } from "./queries";
 
 export const AVATAR_RULE: FileRule = {
   accept: "image/jpeg,image/png,image/webp",
@@ -22,33 +18,40 @@ export const AVATAR_ERRORS_BY_CODE: FormErrorsByCode = {
   UNSUPPORTED_MEDIA_TYPE: { avatar: "This file isn't a readable JPEG, PNG or WebP photo." },
 };
 
-export const staffFormSchema = z
-  .object({
-    name: createTextSchema({ minLength: 1, maxLength: 50, requiredMessage: "Enter their name." }),
-    employeeNo: createTextSchema({
-      minLength: 1,
-      maxLength: 50,
-      requiredMessage: "Enter their employee number.",
-    }),
-    phone: phoneSchema,
-    email: createTextSchema({
-      minLength: 1,
-      maxLength: 254,
-      requiredMessage: "Enter their e-mail address.",
-    }).regex(z.regexes.unicodeEmail, "Enter an address such as name@example.com."),
-    avatar: optionalFileSchema,
-    removeAvatar: z.coerce.boolean().default(false),
-    teamId: z.guid("Choose a team.").toLowerCase(),
-    // A form sends one value per checked box, and no value if none is checked.
-    roles: z
-      .unknown()
-      .optional()
-      .transform((values) => ROLES.filter((role) => [values].flat().includes(role)))
-      .refine((roles) => roles.length > 0, "Choose at least one role."),
-    username: z.string().trim().min(1, "Enter a username.").pipe(usernameSchema),
-    authSubject: createOptionalTextSchema({ maxLength: 255 }),
-  })
-  .transform(({ avatar, removeAvatar, ...fields }): UserInput => ({
-    ...fields,
-    avatar: avatar ?? (removeAvatar ? null : undefined),
-  }));
+const { username, ...profileSchemas } = USER_FIELD_SCHEMAS;
+
+/** The fields are in the form's order, because the first invalid one gets the focus. */
+export const staffFormSchema = z.object({
+  ...profileSchemas,
+  avatar: optionalFileSchema,
+  removeAvatar: z.coerce.boolean().default(false),
+  teamId: z.guid("Choose a team.").toLowerCase(),
+  // A form sends one value per checked box, and no value if none is checked.
+  roles: z
+    .unknown()
+    .optional()
+    .transform((values) => ROLES.filter((role) => [values].flat().includes(role)))
+    .refine((roles) => roles.length > 0, "Choose at least one role."),
+  username,
+  authSubject: createOptionalTextSchema({ maxLength: 255 }),
+  newOwner: optionalNewOwnerSchema,
+});
+
+export function buildMemberRecord(member: StaffMember): FormRecord {
+  return {
+    name: { label: "Full name", value: member.name },
+    employeeNo: { label: "Employee number", value: member.employeeNo },
+    phone: { label: "Phone", value: member.phone },
+    email: { label: "E-mail", value: member.email },
+    avatarFileId: {
+      label: "Photo",
+      value: member.avatarFileId,
+      text: member.avatarFileId && "A new one",
+    },
+    teamId: { label: "Team", value: member.teamId, text: member.teamName },
+    roles: { label: "Roles", value: member.roles, text: formatRoles(member.roles) },
+    username: { label: "Username", value: member.username },
+    authSubject: { label: "Company sign-in subject", value: member.authSubject },
+    active: { label: "Access", value: member.active ? "Active" : "Deactivated" },
+  };
+}

@@ -1,19 +1,15 @@
-import {
-  idSchema,
-  buildSearchText,
-  matchesSearchQuery,
-  parseSearchQuery,
-  type User,
-} from "@awning/contract";
+import { idSchema, type User } from "@awning/contract";
 import { sql } from "kysely";
 import * as z from "zod";
 import { IS_ACCOUNT_LOCKED } from "../../auth/credentials";
 import { USER_QUERY } from "../../auth/profile-query";
+import { collateName } from "../../database/collation";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
 import { createNotFoundError } from "../../api-error";
+import { searchUserIds } from "../../users/search";
 import type { AdminContext } from "../environment";
-import { listQuerySchema } from "../paging";
+import { listQuerySchema, readNumberedPage, type NumberedPage } from "../paging";
 import { getIdParameter } from "../requests";
 
 export const ACCOUNT_STATUSES = ["active", "locked", "deactivated"] as const;
@@ -42,27 +38,31 @@ const STAFF_QUERY = USER_QUERY.select([
   ACCOUNT_STATUS.as("status"),
 ]);
 
-/** The search runs in memory: `users` has no normalised text, and only thousands of rows. */
 export async function listStaff(
   database: Database,
-  { q = "", teamId, status }: Partial<StaffFilter>,
-): Promise<StaffMember[]> {
-  let query = STAFF_QUERY.orderBy("users.name").orderBy("users.id");
+  { q, teamId, status, page }: StaffFilter,
+): Promise<NumberedPage<StaffMember>> {
+  let query = STAFF_QUERY.orderBy(collateName("users.name")).orderBy("users.id");
   if (teamId) query = query.where("users.team_id", "=", teamId);
   if (status) query = query.where(ACCOUNT_STATUS, "=", status);
-  const searchQuery = parseSearchQuery(q);
-  const { rows } = await database.executeQuery(query);
-  return rows.filter(({ name, username, employeeNo, phone, email }) => {
-    const searchText = buildSearchText([name, username, employeeNo, phone, email]);
-    return matchesSearchQuery(searchText, searchQuery);
-  });
+  if (q) {
+    // Unlike `= any($1)`, a subquery is hashed also in a prepared statement's generic plan.
+    const userIds = await searchUserIds(database, q, "profile");
+    query = query.where(sql<boolean>`users.id in (select unnest(${userIds}::uuid[]))`);
+  }
+  return readNumberedPage(
+    page,
+    async (offset, limit) => (await database.executeQuery(query.offset(offset).limit(limit))).rows,
+  );
+}
+
+export async function getMember(database: Database, userId: string): Promise<StaffMember> {
+  const member = await findRow(database, STAFF_QUERY.where("users.id", "=", userId));
+  if (!member) throw createNotFoundError(`userId ${userId}`);
+  return member;
 }
 
 /** Returns the user that the route's `id` parameter names. */
-export async function getRequestedMember(context: AdminContext): Promise<StaffMember> {
-  const userId = getIdParameter(context);
-  const query = STAFF_QUERY.where("users.id", "=", userId);
-  const member = await findRow(context.get("services").systemDatabase, query);
-  if (!member) throw createNotFoundError(`userId ${userId}`);
-  return member;
+export function getRequestedMember(context: AdminContext): Promise<StaffMember> {
+  return getMember(context.get("services").systemDatabase, getIdParameter(context));
 }

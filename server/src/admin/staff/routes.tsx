@@ -1,18 +1,38 @@
 import { MAX_PHOTO_BYTES } from "@awning/contract";
 import { Hono } from "hono";
 import { createNotFoundError } from "../../api-error";
+import { generatePassword, hashPassword } from "../../auth/passwords";
 import { createJpegResponse } from "../../http/jpeg-response";
-import { createUser, updateUser } from "../../users/user-operations";
+import { convertAvatar, setUserAvatar } from "../../users/avatar-operations";
+import {
+  createUser,
+  lockUser,
+  updateUser,
+  type UserUpdateResult,
+} from "../../users/user-operations";
+import { runOrganizationChange } from "../changes";
 import type { AdminContext, AdminEnvironment } from "../environment";
-import { readNumberedPage } from "../paging";
+import { suggestOwnersIfRequired } from "../reassignment/NewOwnerField";
+import { handleRecordForm } from "../record-versions";
 import { getIdParameter, handleForm, limitFormSize, parseInput } from "../requests";
 import { redirectWithNotice, renderPage } from "../responses";
+import { countOwnedStores } from "../stores/queries";
+import { searchStores } from "../stores/search";
 import { listTeamOptions } from "../teams/queries";
-import { AVATAR_ERRORS_BY_CODE, staffFormSchema } from "./form-schema";
+import { AVATAR_ERRORS_BY_CODE, buildMemberRecord, staffFormSchema } from "./form-schema";
 import { MemberPage } from "./MemberPage";
 import { NewMemberPage } from "./NewMemberPage";
-import { getRequestedMember, listStaff, staffFilterSchema } from "./queries";
+import { getMember, getRequestedMember, listStaff, staffFilterSchema } from "./queries";
 import { StaffListPage } from "./StaffListPage";
+
+const RECENT_STORE_COUNT = 10;
+
+function formatUpdateResult({ isSignedOut, leaderlessTeamName }: UserUpdateResult): string {
+  const sentences = ["Changes saved."];
+  if (isSignedOut) sentences.push("They were signed out on every phone.");
+  if (leaderlessTeamName) sentences.push(`${leaderlessTeamName} now has no leader.`);
+  return sentences.join(" ");
+}
 
 async function renderNewMemberPage(context: AdminContext): Promise<Response> {
   const teamOptions = await listTeamOptions(context.get("services").systemDatabase);
@@ -21,8 +41,18 @@ async function renderNewMemberPage(context: AdminContext): Promise<Response> {
 
 async function renderMemberPage(context: AdminContext): Promise<Response> {
   const member = await getRequestedMember(context);
-  const teamOptions = await listTeamOptions(context.get("services").systemDatabase);
-  return renderPage(context, <MemberPage member={member} teamOptions={teamOptions} />);
+  const { systemDatabase } = context.get("services");
+  const ownerFilter = { ownerId: member.id };
+  return renderPage(
+    context,
+    <MemberPage
+      member={member}
+      teamOptions={await listTeamOptions(systemDatabase)}
+      ownerSuggestions={await suggestOwnersIfRequired(context, member.teamId)}
+      storeCount={await countOwnedStores(systemDatabase, member.id)}
+      recentStores={await searchStores(systemDatabase, ownerFilter, 0, RECENT_STORE_COUNT)}
+    />,
+  );
 }
 
 export const staffRoutes = new Hono<AdminEnvironment>();
@@ -32,10 +62,7 @@ staffRoutes.use(limitFormSize(MAX_PHOTO_BYTES));
 staffRoutes.get("/", async (context) => {
   const { systemDatabase } = context.get("services");
   const filter = await parseInput(staffFilterSchema, context.req.query());
-  const members = await listStaff(systemDatabase, filter);
-  const page = await readNumberedPage(filter.page, (offset, limit) =>
-    members.slice(offset, offset + limit),
-  );
+  const page = await listStaff(systemDatabase, filter);
   const teamOptions = await listTeamOptions(systemDatabase);
   return renderPage(
     context,
@@ -51,7 +78,14 @@ staffRoutes.post("/new", (context) =>
     errorsByCode: AVATAR_ERRORS_BY_CODE,
     renderForm: renderNewMemberPage,
     submitInput: async (input) => {
-      const { id, password } = await createUser(context.get("services"), input);
+      const avatar = input.avatar && (await convertAvatar(input.avatar));
+      const password = generatePassword();
+      const passwordHash = await hashPassword(password);
+      const id = await runOrganizationChange(context, null, async (change) => {
+        const userId = await createUser(change, input, passwordHash);
+        if (avatar) await setUserAvatar(change, userId, avatar);
+        return userId;
+      });
       return redirectWithNotice(context, `/admin/staff/${id}`, `${input.name} was added.`, {
         username: input.username,
         password,
@@ -63,17 +97,21 @@ staffRoutes.post("/new", (context) =>
 staffRoutes.get("/:id", renderMemberPage);
 
 staffRoutes.post("/:id", (context) =>
-  handleForm(context, {
+  handleRecordForm(context, {
     schema: staffFormSchema,
     errorsByCode: AVATAR_ERRORS_BY_CODE,
     renderForm: renderMemberPage,
-    submitInput: async (input) => {
+    submitInput: async (input, assertCurrent) => {
       const userId = getIdParameter(context);
-      const { leaderlessTeamName } = await updateUser(context.get("services"), userId, input);
-      const message = leaderlessTeamName
-        ? `Changes saved. ${leaderlessTeamName} now has no leader.`
-        : "Changes saved.";
-      return redirectWithNotice(context, context.req.path, message);
+      const avatar = input.avatar && (await convertAvatar(input.avatar));
+      const result = await runOrganizationChange(context, input.newOwner, async (change) => {
+        await lockUser(change.transaction, userId);
+        assertCurrent(buildMemberRecord(await getMember(change.transaction, userId)));
+        const updateResult = await updateUser(change, userId, input);
+        if (avatar || input.removeAvatar) await setUserAvatar(change, userId, avatar);
+        return updateResult;
+      });
+      return redirectWithNotice(context, context.req.path, formatUpdateResult(result));
     },
   }),
 );

@@ -1,8 +1,14 @@
-import { MAX_REASON_LENGTH, MIN_REASON_LENGTH, type StoreStatus } from "@awning/contract";
+import {
+  MAX_REASON_LENGTH,
+  MIN_REASON_LENGTH,
+  type StoreStatus,
+  type StoreSummary,
+} from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { getStoreStatusActions, type StoreStatusAction } from "../../stores/status-operations";
 import { TextAreaField } from "../components/Fields";
 import { FormCard } from "../components/Form";
+import type { FormRecord } from "../record-versions";
 
 const STATUS_DESCRIPTIONS: Record<StoreStatus, string> = {
   draft: "A draft can be closed. Only an approved store can be suspended.",
@@ -19,11 +25,18 @@ const ACTION_BUTTONS: Record<StoreStatusAction, { label: string; class: string }
   reopen: { label: "Reopen", class: "button primary" },
 };
 
-export function StatusForm({ status }: { status: StoreStatus }): JSX.Element {
+export function buildStatusRecord(store: StoreSummary): FormRecord {
+  return {
+    status: { label: "Status", value: store.status },
+    statusReason: { label: "Reason", value: store.statusReason },
+  };
+}
+
+export function StatusForm({ store }: { store: StoreSummary }): JSX.Element {
   return (
-    <FormCard>
+    <FormCard record={buildStatusRecord(store)}>
       <h2>Change status</h2>
-      <p class="secondary">{STATUS_DESCRIPTIONS[status]}</p>
+      <p class="secondary">{STATUS_DESCRIPTIONS[store.status]}</p>
       <TextAreaField
         name="reason"
         label="Reason"
@@ -31,7 +44,7 @@ export function StatusForm({ status }: { status: StoreStatus }): JSX.Element {
         hint={`${MIN_REASON_LENGTH}–${MAX_REASON_LENGTH} characters. Staff see it in the timeline.`}
       />
       <div class="actions">
-        {getStoreStatusActions({ status }).map((action) => (
+        {getStoreStatusActions(store).map((action) => (
           <button class={ACTION_BUTTONS[action].class} name="action" value={action}>
             {ACTION_BUTTONS[action].label}
           </button>

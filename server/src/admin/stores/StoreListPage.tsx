@@ -1,50 +1,48 @@
-import { getLatestApplicationStatus, STORE_STATUSES, type StoreSummary } from "@awning/contract";
+import { STORE_STATUSES } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import { SelectField } from "../components/Fields";
 import { Page } from "../components/Page";
 import { Pager } from "../components/Pager";
-import { SearchForm } from "../components/SearchForm";
-import { StatusChip } from "../components/StatusChip";
-import { NO_MATCHES_TEXT, RowLink, Table, type Column } from "../components/Table";
+import { SearchForm, StatusFilter } from "../components/SearchForm";
+import { NO_MATCHES_TEXT } from "../components/Table";
 import { isListFiltered, type NumberedPage } from "../paging";
-import type { StoreFilter } from "./queries";
+import type { StaffMember } from "../staff/queries";
+import type { StoreRow } from "./queries";
+import type { StoreFilter } from "./search";
+import { StoreTable } from "./StoreTable";
 
 const NO_STORES_TEXT = {
   title: "No stores yet",
-  advice: "Stores appear here when sales staff register them in the app.",
+  advice: "Stores appear here when sales staff register them in the app, or when you import them.",
 };
 
-const COLUMNS: Column<StoreSummary>[] = [
-  {
-    heading: "Store",
-    renderCell: ({ id, name, address, district }) => (
-      <RowLink path={`/admin/stores/${id}`} title={name} subtitle={`${district} · ${address}`} />
-    ),
-  },
-  { heading: "Owner", class: "wide-only", renderCell: (store) => store.ownerName },
-  {
-    heading: "Application",
-    class: "wide-only",
-    renderCell: (store) => <StatusChip status={getLatestApplicationStatus(store)} />,
-  },
-  { heading: "Status", class: "end", renderCell: (store) => <StatusChip status={store.status} /> },
-];
-
 interface StoreListPageProps {
-  page: NumberedPage<StoreSummary>;
+  page: NumberedPage<StoreRow>;
   filter: StoreFilter;
+  /** The user that `filter.ownerId` names. */
+  owner: StaffMember | null;
 }
 
-export function StoreListPage({ page, filter }: StoreListPageProps): JSX.Element {
+export function StoreListPage({ page, filter, owner }: StoreListPageProps): JSX.Element {
   return (
-    <Page title="Stores" subtitle="Find a store to suspend, reactivate, close or reopen it.">
-      <SearchForm
-        filter={filter}
-        placeholder="Name, contact, phone, address or licence"
-        statuses={STORE_STATUSES}
-      />
-      <Table
+    <Page
+      title="Stores"
+      subtitle="Find a store to see what was approved, reassign it or change its status."
+    >
+      <SearchForm filter={filter} placeholder="Name, contact, phone, address, licence or owner">
+        {owner && (
+          <SelectField
+            name="ownerId"
+            label="Owner"
+            value={owner.id}
+            emptyLabel="All"
+            options={[{ value: owner.id, label: owner.name }]}
+          />
+        )}
+        <StatusFilter statuses={STORE_STATUSES} value={filter.status} />
+      </SearchForm>
+      <StoreTable
         rows={page.items}
-        columns={COLUMNS}
         emptyText={isListFiltered(filter) ? NO_MATCHES_TEXT : NO_STORES_TEXT}
       />
       <Pager page={page} />

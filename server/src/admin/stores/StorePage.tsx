@@ -1,47 +1,59 @@
-import { getLatestApplicationStatus, type StoreDetail } from "@awning/contract";
+import { getDisplayStatus, type StoreDetail } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { StoreDuplicate } from "../../duplicates/queries";
 import { Page } from "../components/Page";
+import { Section } from "../components/Section";
 import { StatusChip } from "../components/StatusChip";
 import { Timestamp } from "../components/Timestamp";
+import { DuplicateSection } from "./DuplicateSection";
+import { getApprovedValues } from "./queries";
 import { StatusForm } from "./StatusForm";
-import { Timeline } from "./Timeline";
+import { FieldSection, PhotoSection } from "./StoreDetails";
+import { NoteSection, TimelineSection } from "./Timeline";
 
-export function StorePage({
-  store,
-  teamName,
-}: {
+interface StorePageProps {
   store: StoreDetail;
   teamName: string;
-}): JSX.Element {
-  const details = {
-    Status: <StatusChip status={store.status} />,
-    Application: <StatusChip status={getLatestApplicationStatus(store)} />,
-    Owner: `${store.ownerName} · ${teamName}`,
-    Contact: store.contactName,
-    Phone: store.contactPhone,
-    Address: store.address,
-    Licence: store.licenceNo ?? "None",
-    Registered: <Timestamp value={store.createdAt} />,
-  };
+  duplicates: StoreDuplicate[];
+}
+
+export function StorePage({ store, teamName, duplicates }: StorePageProps): JSX.Element {
+  const subtitle = (
+    <>
+      Added <Timestamp value={store.createdAt} />
+    </>
+  );
+  const chips = (
+    <>
+      <StatusChip status={getDisplayStatus(store)} />
+      <StatusChip status={store.status} />
+      {store.isArchived && <StatusChip status="archived" />}
+    </>
+  );
   return (
-    <Page title={store.name} subtitle={`${store.category} · ${store.district}`} parent="Stores">
+    <Page title={getApprovedValues(store).name} subtitle={subtitle} parent="Stores" actions={chips}>
       <div class="stack columns">
-        <section class="card stack">
-          <h2>Details</h2>
-          <dl class="details">
-            {Object.entries(details).map(([label, value]) => (
-              <div>
-                <dt>{label}</dt>
-                <dd>{value}</dd>
-              </div>
-            ))}
-          </dl>
-        </section>
-        <StatusForm status={store.status} />
-        <section class="card stack">
-          <h2>Timeline</h2>
-          <Timeline entries={store.timeline} />
-        </section>
+        <div class="stack">
+          <FieldSection store={store} />
+          <PhotoSection store={store} />
+          <DuplicateSection duplicates={duplicates} />
+          <TimelineSection store={store} />
+        </div>
+        <div class="stack">
+          <Section title="Owner">
+            <div>
+              <a href={`/admin/staff/${store.ownerId}`}>
+                <strong>{store.ownerName}</strong>
+              </a>
+              <small>{teamName}</small>
+            </div>
+            <a class="button" href={`/admin/stores/${store.id}/reassign`}>
+              Reassign
+            </a>
+          </Section>
+          <StatusForm store={store} />
+          <NoteSection notes={store.notes} />
+        </div>
       </div>
     </Page>
   );

@@ -1,8 +1,18 @@
-import type { TimelineEntry } from "@awning/contract";
+import {
+  STORE_FIELD_LABELS,
+  type StoreDetail,
+  type StoreEdit,
+  type StoreNote,
+  type TimelineEntry,
+} from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import { Section } from "../components/Section";
 import { Timestamp } from "../components/Timestamp";
+import { ValueChange } from "../components/ValueChange";
 
-function getEntryTitle(entry: TimelineEntry): string {
+type Entry = TimelineEntry | (StoreEdit & { kind: "edit" });
+
+function getEntryTitle(entry: Entry): string {
   switch (entry.kind) {
     case "application":
       return `Version ${entry.version} ${entry.toStatus === "pending" ? "submitted" : entry.toStatus}`;
@@ -10,22 +20,50 @@ function getEntryTitle(entry: TimelineEntry): string {
       return `Transferred from ${entry.fromUserName} to ${entry.toUserName}`;
     case "storeStatus":
       return `Changed from ${entry.fromStatus} to ${entry.toStatus}`;
+    case "edit":
+      return "Details edited";
   }
 }
 
-export function Timeline({ entries }: { entries: TimelineEntry[] }): JSX.Element {
-  if (entries.length === 0) return <p class="secondary">This store hasn't been submitted yet.</p>;
+export function TimelineSection({ store }: { store: StoreDetail }): JSX.Element | null {
+  const edits = store.edits.map((edit): Entry => ({ ...edit, kind: "edit" }));
+  const entries = [...store.timeline, ...edits].sort(
+    (left, right) => Date.parse(right.at) - Date.parse(left.at),
+  );
+  if (entries.length === 0) return null;
   return (
-    <ol class="stack timeline">
-      {entries.map((entry) => (
-        <li>
-          <strong>{getEntryTitle(entry)}</strong>
+    <Section title="Timeline">
+      <ol class="stack timeline">
+        {entries.map((entry) => (
+          <li>
+            <strong>{getEntryTitle(entry)}</strong>
+            <small>
+              {entry.actorName} · <Timestamp value={entry.at} />
+            </small>
+            {entry.kind === "edit"
+              ? entry.changes.map(({ field, ...values }) => (
+                  <ValueChange label={STORE_FIELD_LABELS[field]} {...values} />
+                ))
+              : entry.note && <p class="note">{entry.note}</p>}
+          </li>
+        ))}
+      </ol>
+    </Section>
+  );
+}
+
+export function NoteSection({ notes }: { notes: StoreNote[] }): JSX.Element | null {
+  if (notes.length === 0) return null;
+  return (
+    <Section title="Notes">
+      {notes.map(({ authorName, at, text }) => (
+        <div>
           <small>
-            {entry.actorName} · <Timestamp value={entry.at} />
+            {authorName} · <Timestamp value={at} />
           </small>
-          {entry.note && <p class="note">{entry.note}</p>}
-        </li>
+          <p class="note">{text}</p>
+        </div>
       ))}
-    </ol>
+    </Section>
   );
 }

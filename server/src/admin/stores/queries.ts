@@ -1,36 +1,42 @@
-import { storeStatusSchema, type StoreDetail, type StoreSummary } from "@awning/contract";
+import type { StoreDetail, StoreSnapshot } from "@awning/contract";
 import { sql } from "kysely";
-import type * as z from "zod";
-import { buildSearchCondition, queryBuilder } from "../../database/expressions";
+import { createNotFoundError } from "../../api-error";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
-import { createNotFoundError } from "../../api-error";
-import { STORE_DETAIL_QUERY, STORE_SUMMARY_QUERY } from "../../stores/selections";
-import { listQuerySchema, readNumberedPage, type NumberedPage } from "../paging";
+import type { LockedStore } from "../../stores/locking";
+import { STORE_DETAIL_QUERY } from "../../stores/selections";
 
-export const storeFilterSchema = listQuerySchema.extend({
-  status: storeStatusSchema.optional().catch(undefined),
-});
-export type StoreFilter = z.infer<typeof storeFilterSchema>;
+export type StoreRow = LockedStore;
 
-/** Scans the table: a company-wide text index would slow every write for this rare query. */
-export function searchStores(
-  database: Database,
-  { q, status, page }: StoreFilter,
-): Promise<NumberedPage<StoreSummary>> {
-  const order = sql`updated_at desc, id`;
-  let idQuery = queryBuilder.selectFrom("stores").select("id").orderBy(order);
-  if (q) idQuery = idQuery.where(buildSearchCondition(q));
-  if (status) idQuery = idQuery.where("status", "=", status);
-  return readNumberedPage(page, async (offset, limit) => {
-    // Selecting the ids first formats the columns of one page, not of every match.
-    const query = STORE_SUMMARY_QUERY.where("id", "in", idQuery.offset(offset).limit(limit));
-    return (await database.executeQuery(query.orderBy(order))).rows;
-  });
+/** Returns the company's record of the store or, if it was never approved, the working copy. */
+export function getApprovedValues(store: StoreRow): StoreSnapshot {
+  return store.approvedSnapshot ?? store;
 }
 
 export async function getStore(database: Database, storeId: string): Promise<StoreDetail> {
   const store = await findRow(database, STORE_DETAIL_QUERY.where("id", "=", storeId));
   if (!store) throw createNotFoundError(`storeId ${storeId}`);
   return store;
+}
+
+export async function countOwnedStores(database: Database, ownerId: string): Promise<number> {
+  const { storeCount } = await database
+    .selectFrom("stores")
+    .select(sql<number>`count(*)::integer`.as("storeCount"))
+    .where("owner_id", "=", ownerId)
+    .executeTakeFirstOrThrow();
+  return storeCount;
+}
+
+export async function getPhotoFileId(
+  database: Database,
+  { id: storeId, photoId }: { id: string; photoId: string },
+  isThumbnail: boolean,
+): Promise<string> {
+  const { fileId } = await database
+    .selectFrom("photos")
+    .select(isThumbnail ? "thumbnail_file_id as fileId" : "file_id as fileId")
+    .where((builder) => builder.and({ id: photoId, store_id: storeId }))
+    .executeTakeFirstOrThrow(() => createNotFoundError(`photoId ${photoId}`));
+  return fileId;
 }

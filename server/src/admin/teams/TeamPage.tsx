@@ -1,8 +1,13 @@
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { OwnerCandidate } from "../../users/owner-candidates";
 import type { Team } from "../../users/team-operations";
-import { SelectField, TextField } from "../components/Fields";
+import { SelectField, TextField, type FieldOption } from "../components/Fields";
 import { FormActions, FormCard } from "../components/Form";
 import { Page } from "../components/Page";
+import { Pager } from "../components/Pager";
+import type { NumberedPage } from "../paging";
+import { NewOwnerField } from "../reassignment/NewOwnerField";
+import type { FormRecord } from "../record-versions";
 import type { StaffMember } from "../staff/queries";
 import { StaffTable } from "../staff/StaffTable";
 
@@ -11,16 +16,29 @@ const NO_MEMBERS_TEXT = {
   advice: "Choose this team when you add or edit a person under Staff.",
 };
 
-export function TeamPage({ team, members }: { team: Team; members: StaffMember[] }): JSX.Element {
-  const leaderOptions = members
-    .filter((member) => member.active || member.id === team.leaderId)
-    .map(({ id, name, employeeNo, active }) => ({
-      value: id,
-      label: `${name} (${active ? employeeNo : "deactivated"})`,
-    }));
+interface TeamPageProps {
+  team: Team;
+  leaderOptions: FieldOption[];
+  memberPage: NumberedPage<StaffMember>;
+  ownerSuggestions: OwnerCandidate[] | null;
+}
+
+export function buildTeamRecord(team: Team): FormRecord {
+  return {
+    name: { label: "Team name", value: team.name },
+    leaderId: { label: "Leader", value: team.leaderId, text: team.leaderLabel },
+  };
+}
+
+export function TeamPage({
+  team,
+  leaderOptions,
+  memberPage,
+  ownerSuggestions,
+}: TeamPageProps): JSX.Element {
   return (
     <Page title={team.name} parent="Teams">
-      <FormCard>
+      <FormCard record={buildTeamRecord(team)}>
         <div class="field-grid">
           <TextField name="name" label="Team name" value={team.name} />
           <SelectField
@@ -32,10 +50,12 @@ export function TeamPage({ team, members }: { team: Team; members: StaffMember[]
             hint="The Team leader role moves to the member you choose."
           />
         </div>
+        {ownerSuggestions && <NewOwnerField suggestions={ownerSuggestions} />}
         <FormActions submitLabel="Save changes" cancelPath="/admin/teams" />
       </FormCard>
       <h2>Members</h2>
-      <StaffTable rows={members} emptyText={NO_MEMBERS_TEXT} />
+      <StaffTable rows={memberPage.items} emptyText={NO_MEMBERS_TEXT} />
+      <Pager page={memberPage} />
     </Page>
   );
 }

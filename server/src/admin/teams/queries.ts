@@ -1,5 +1,7 @@
 import { sql } from "kysely";
+import { collateName } from "../../database/collation";
 import type { Database } from "../../database/tables";
+import type { Team } from "../../users/team-operations";
 import type { FieldOption } from "../components/Fields";
 
 export interface TeamSummary {
@@ -23,7 +25,7 @@ export function listTeams(database: Database): Promise<TeamSummary[]> {
         "activeMemberCount",
       ),
     ])
-    .orderBy("teams.name")
+    .orderBy(collateName("teams.name"))
     .execute();
 }
 
@@ -31,6 +33,18 @@ export function listTeamOptions(database: Database): Promise<FieldOption[]> {
   return database
     .selectFrom("teams")
     .select(["id as value", "name as label"])
-    .orderBy("name")
+    .orderBy(collateName("name"))
+    .execute();
+}
+
+/** Returns the active members, and the present leader even if deactivated. */
+export function listLeaderOptions(database: Database, team: Team): Promise<FieldOption[]> {
+  const label = sql<string>`name || ' (' || case when active then employee_no else 'deactivated' end || ')'`;
+  return database
+    .selectFrom("users")
+    .select(["id as value", label.as("label")])
+    .where("team_id", "=", team.id)
+    .where(sql<boolean>`(active or id = ${team.leaderId})`)
+    .orderBy(collateName("name"))
     .execute();
 }

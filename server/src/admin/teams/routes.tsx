@@ -1,25 +1,26 @@
-import { createTextSchema, idSchema } from "@awning/contract";
+import { idSchema } from "@awning/contract";
 import { Hono } from "hono";
 import * as z from "zod";
+import { teamNameSchema } from "../../users/field-schemas";
 import { createTeam, getTeam, updateTeam } from "../../users/team-operations";
+import { runOrganizationChange } from "../changes";
 import type { AdminContext, AdminEnvironment } from "../environment";
-import { getIdParameter, handleForm, limitFormSize } from "../requests";
+import { listQuerySchema } from "../paging";
+import { optionalNewOwnerSchema } from "../reassignment/form-schema";
+import { suggestOwnersIfRequired } from "../reassignment/NewOwnerField";
+import { handleRecordForm } from "../record-versions";
+import { getIdParameter, handleForm, limitFormSize, parseInput } from "../requests";
 import { redirectWithNotice, renderPage } from "../responses";
 import { listStaff } from "../staff/queries";
-import { listTeams } from "./queries";
+import { listLeaderOptions, listTeams } from "./queries";
 import { TeamListPage } from "./TeamListPage";
-import { TeamPage } from "./TeamPage";
+import { buildTeamRecord, TeamPage } from "./TeamPage";
 
-const newTeamFormSchema = z.object({
-  name: createTextSchema({
-    minLength: 1,
-    maxLength: 50,
-    requiredMessage: "Enter the team's name.",
-  }),
-});
+const newTeamFormSchema = z.object({ name: teamNameSchema });
 
 const teamFormSchema = newTeamFormSchema.extend({
   leaderId: z.union([idSchema, z.literal("").transform(() => null)], "Choose a leader."),
+  newOwner: optionalNewOwnerSchema,
 });
 
 async function renderTeamListPage(context: AdminContext): Promise<Response> {
@@ -30,8 +31,16 @@ async function renderTeamListPage(context: AdminContext): Promise<Response> {
 async function renderTeamPage(context: AdminContext): Promise<Response> {
   const { systemDatabase } = context.get("services");
   const team = await getTeam(systemDatabase, getIdParameter(context));
-  const members = await listStaff(systemDatabase, { teamId: team.id });
-  return renderPage(context, <TeamPage team={team} members={members} />);
+  const listQuery = await parseInput(listQuerySchema, context.req.query());
+  return renderPage(
+    context,
+    <TeamPage
+      team={team}
+      leaderOptions={await listLeaderOptions(systemDatabase, team)}
+      memberPage={await listStaff(systemDatabase, { ...listQuery, teamId: team.id })}
+      ownerSuggestions={await suggestOwnersIfRequired(context, team.id)}
+    />,
+  );
 }
 
 export const teamRoutes = new Hono<AdminEnvironment>();
@@ -45,7 +54,7 @@ teamRoutes.post("/", (context) =>
     schema: newTeamFormSchema,
     renderForm: renderTeamListPage,
     submitInput: async ({ name }) => {
-      await createTeam(context.get("services"), name);
+      await runOrganizationChange(context, null, (change) => createTeam(change, name));
       return redirectWithNotice(
         context,
         context.req.path,
@@ -58,11 +67,15 @@ teamRoutes.post("/", (context) =>
 teamRoutes.get("/:id", renderTeamPage);
 
 teamRoutes.post("/:id", (context) =>
-  handleForm(context, {
+  handleRecordForm(context, {
     schema: teamFormSchema,
     renderForm: renderTeamPage,
-    submitInput: async (input) => {
-      await updateTeam(context.get("services"), { id: getIdParameter(context), ...input });
+    submitInput: async ({ newOwner, ...input }, assertCurrent) => {
+      const id = getIdParameter(context);
+      await runOrganizationChange(context, newOwner, async (change) => {
+        assertCurrent(buildTeamRecord(await getTeam(change.transaction, id)));
+        await updateTeam(change, { id, ...input });
+      });
       return redirectWithNotice(context, context.req.path, "Changes saved.");
     },
   }),

@@ -4,6 +4,7 @@ import type { OidcSettings } from "../../settings";
 export const CALLBACK_PATH = "/auth/company/callback";
 export const OIDC_SCOPE = "openid email";
 const PROVIDER_TIMEOUT_SECONDS = 8;
+const GOOGLE_HOSTNAME = "accounts.google.com";
 
 /** The random values that bind the provider's response to one authorization request. */
 export interface AuthorizationChecks {
@@ -16,6 +17,19 @@ export interface ProviderIdentity {
   subject: string;
   /** May send a userinfo request. Resolves to null unless the provider verified the address. */
   getVerifiedEmail: () => Promise<string | null>;
+}
+
+/**
+ * The provider's cookie outlives a sign-out and must not silently sign in a phone's next user.
+ * Google documents no `login` prompt, and Entra ID refuses a list of prompts.
+ */
+export function getPrompt(issuer: string): "login" | "select_account" {
+  return new URL(issuer).hostname === GOOGLE_HOSTNAME ? "select_account" : "login";
+}
+
+/** Entra ID sends no `email_verified`. Its optional claim `xms_edov` has the same purpose. */
+function getVerificationClaim(claims: Record<string, unknown>): unknown {
+  return claims.email_verified ?? claims.xms_edov;
 }
 
 export class OidcClient {
@@ -37,8 +51,7 @@ export class OidcClient {
       nonce,
       code_challenge: await openid.calculatePKCECodeChallenge(codeVerifier),
       code_challenge_method: "S256",
-      // The provider's cookie outlives a sign-out and must not sign in a phone's next user.
-      prompt: "login",
+      prompt: getPrompt(this.settings.issuer),
     });
   }
 
@@ -58,12 +71,13 @@ export class OidcClient {
     return {
       subject: idToken.sub,
       async getVerifiedEmail() {
-        const hasEmailClaims = "email" in idToken && "email_verified" in idToken;
-        const { email, email_verified: isVerified } =
+        const hasEmailClaims = "email" in idToken && getVerificationClaim(idToken) !== undefined;
+        const claims =
           hasEmailClaims || !configuration.serverMetadata().userinfo_endpoint
             ? idToken
             : await openid.fetchUserInfo(configuration, tokens.access_token, idToken.sub);
-        return isVerified === true && typeof email === "string" ? email : null;
+        const isVerified = getVerificationClaim(claims) === true;
+        return isVerified && typeof claims.email === "string" ? claims.email : null;
       },
     };
   }

@@ -35,7 +35,8 @@ async function authorizeIdentity(
     return { error: "ACCOUNT_NOT_FOUND" };
   }
   if (!user.active) return { error: "ACCOUNT_DEACTIVATED" };
-  return { code: await issueCode(systemDatabase, user.id, codeChallenge) };
+  const linkedIdentity = { userId: user.id, subject: identity.subject };
+  return { code: await issueCode(systemDatabase, linkedIdentity, codeChallenge) };
 }
 
 /** Returns the provider's authorization URL, or the app's URL with an error. */

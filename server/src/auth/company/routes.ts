@@ -64,8 +64,12 @@ export function createCompanySignInRoutes(services: Services): Router {
       responses: { 200: describeJsonResponse(loginResponseSchema, "A new session") },
     }),
     async (context) => {
-      const userId = await consumeCode(services.systemDatabase, context.req.valid("json"));
-      return context.json(await createSession(services, userId), 200);
+      const { userId, subject } = await consumeCode(
+        services.systemDatabase,
+        context.req.valid("json"),
+      );
+      const credential = { column: "auth_subject", value: subject } as const;
+      return context.json(await createSession(services, userId, credential), 200);
     },
   );
 

@@ -8,6 +8,11 @@ import type { AuthorizationChecks } from "./oidc-client";
 
 export type SignInAttempt = AuthorizationChecks & CompanySignInQuery;
 
+export interface LinkedIdentity {
+  userId: string;
+  subject: string;
+}
+
 const IS_EXPIRED = sql<boolean>`(expires_at <= now())`;
 
 export async function insertAttempt(database: Database, attempt: SignInAttempt): Promise<void> {
@@ -46,34 +51,39 @@ export async function consumeAttempt(
 
 export async function issueCode(
   database: Database,
-  userId: string,
+  { userId, subject }: LinkedIdentity,
   codeChallenge: string,
 ): Promise<string> {
   const code = generateToken();
   await database
     .insertInto("company_sign_in_codes")
-    .values({ code_hash: hashToken(code), user_id: userId, app_code_challenge: codeChallenge })
+    .values({
+      code_hash: hashToken(code),
+      user_id: userId,
+      auth_subject: subject,
+      app_code_challenge: codeChallenge,
+    })
     .execute();
   return code;
 }
 
-/** Returns the id of the code's user. A wrong `codeVerifier` also invalidates the code. */
+/** A wrong `codeVerifier` also invalidates the code. */
 export async function consumeCode(
   database: Database,
   { code, codeVerifier }: CompanySignInExchangeRequest,
-): Promise<string> {
+): Promise<LinkedIdentity> {
   const codeChallenge = await calculatePKCECodeChallenge(codeVerifier);
   const row = await database
     .deleteFrom("company_sign_in_codes")
     .where("code_hash", "=", hashToken(code))
     .where(IS_EXPIRED, "=", false)
-    .returning(["user_id", "app_code_challenge"])
+    .returning(["user_id", "auth_subject", "app_code_challenge"])
     .executeTakeFirst();
   if (row?.app_code_challenge !== codeChallenge) {
     const message = "code is unknown, used or expired, or codeVerifier does not match it";
     throw new ApiError("INVALID_CREDENTIALS", message);
   }
-  return row.user_id;
+  return { userId: row.user_id, subject: row.auth_subject };
 }
 
 export async function deleteExpiredSignInState(database: Database): Promise<void> {

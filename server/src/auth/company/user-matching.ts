@@ -1,10 +1,15 @@
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/tables";
 import type { ProviderIdentity } from "./oidc-client";
 
+/** The "C" collation folds ASCII only. Others would equate the Kelvin sign (U+212A) with "k". */
+export function buildEmailCondition(email: string | null): RawBuilder<boolean> {
+  return sql`lower(email collate "C") = lower(${email} collate "C")`;
+}
+
 /**
- * Returns the user who has the identity's subject. Failing that, returns the only user who has its
- * verified e-mail address and no subject, and links the subject to them if they are active.
+ * Returns the user who has the identity's subject. Failing that, links the subject to the only
+ * active user who has its verified e-mail address and no subject, and returns that user.
  */
 export async function findOrLinkUser(
   systemDatabase: Database,
@@ -17,19 +22,17 @@ export async function findOrLinkUser(
 
   const email = await getVerifiedEmail();
   if (!email) return undefined;
-  const [candidate, ...otherCandidates] = await userQuery
-    // The "C" collation folds ASCII only. Others would equate the Kelvin sign (U+212A) with "k".
-    .where(sql<boolean>`lower(email collate "C") = lower(${email} collate "C")`)
-    .where("auth_subject", "is", null)
-    .execute();
+  const isLinkable = sql<boolean>`${buildEmailCondition(email)} and auth_subject is null`;
+  const users = await userQuery.where(isLinkable).execute();
+  const [candidate, ...otherCandidates] = users.filter((user) => user.active);
+  // A former employee's address may have been reassigned, so it is not linked.
+  if (!candidate && users.length > 0) return users[0];
   if (candidate && otherCandidates.length === 0) {
-    // A former employee's address may have been reassigned, so it is not linked.
-    if (!candidate.active) return candidate;
     await systemDatabase
       .updateTable("users")
-      .set({ auth_subject: subject })
+      .set({ auth_subject: subject, is_subject_linked_by_email: true })
       .where("id", "=", candidate.id)
-      .where("auth_subject", "is", null)
+      .where(isLinkable)
       .execute();
   }
   // A concurrent sign-in may have linked this subject, or another subject to the candidate.

@@ -23,7 +23,10 @@ export interface AccountTables {
     roles: Role[];
     active: Generated<boolean>;
     has_signed_in: Generated<boolean>;
+    is_password_temporary: Generated<boolean>;
+    is_subject_linked_by_email: Generated<boolean>;
   };
+  team_changes: { user_id: string; at: Timestamp; previous_team_id: string };
   company_sign_in_attempts: {
     state_hash: string;
     nonce: string;
@@ -35,12 +38,19 @@ export interface AccountTables {
   company_sign_in_codes: {
     code_hash: string;
     user_id: string;
+    auth_subject: string;
     app_code_challenge: string;
     expires_at: Timestamp;
   };
-  sessions: { token_hash: string; user_id: string; last_used_at: Timestamp };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    last_used_at: Timestamp;
+    is_company_sign_in: Generated<boolean>;
+  };
   unexpired_sessions: {
     token_hash: string;
+    last_used_at: Timestamp;
     user_id: string;
     name: string;
     team_id: string;

@@ -8,6 +8,7 @@ export interface ApplicationTables {
     store_id: string;
     submitter_id: string;
     submitter_name: string;
+    submitter_team_id: Generated<string>;
     submitted_at: Timestamp;
     version: number;
     is_overdue_notified: Generated<boolean>;

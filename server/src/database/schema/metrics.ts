@@ -8,6 +8,6 @@ interface MetricColumns {
 }
 
 export interface MetricTables {
-  daily_metrics: MetricColumns & { user_id: string };
+  daily_metrics: MetricColumns & { user_id: string; team_id: string };
   company_daily_metrics: MetricColumns & { shard_index: number };
 }

@@ -13,7 +13,12 @@ import type { TimelineColumns, Timestamp } from "./columns";
 export type LookupKind = "category" | "district";
 
 export interface StoreTables {
-  lookup_values: { kind: LookupKind; name: string; is_retired: Generated<boolean> };
+  lookup_values: {
+    kind: LookupKind;
+    name: string;
+    is_retired: Generated<boolean>;
+    former_names: Generated<string[]>;
+  };
   search_text_version: { version: number };
   stores: {
     id: string;
@@ -46,6 +51,9 @@ export interface StoreTables {
     unseen_update: ColumnType<StoreUpdate | null, never, null>;
     match_keys: GeneratedAlways<string[]>;
     stage: GeneratedAlways<StoreStage>;
+    approved_search_text: GeneratedAlways<string | null>;
+    credited_team_id: GeneratedAlways<string | null>;
+    credited_date: GeneratedAlways<string | null>;
   };
   photos: {
     id: string;

@@ -7,7 +7,8 @@ export interface TransferTables {
     from_user_name: string;
     to_user_id: string;
     to_user_name: string;
-    by_user_id: string;
+    by_user_id: string | null;
+    administrator_id: string | null;
     by_user_name: string;
     reason: string | null;
   };
