@@ -68,6 +68,10 @@ export const applicationPageSchema = createPageSchema(applicationSchema);
 export const submitApplicationRequestSchema = z.object({
   id: optionalIdSchema,
   note: optionalReasonSchema,
+  syncVersion: z
+    .int()
+    .optional()
+    .meta({ description: "Submits the store only if it still has this version." }),
 });
 export type SubmitApplicationRequest = Partial<z.infer<typeof submitApplicationRequestSchema>>;
 

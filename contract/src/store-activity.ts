@@ -59,3 +59,10 @@ export type StoreUpdate = z.infer<typeof storeUpdateSchema>;
 
 /** `ids` are those of updates, so a late request cannot mark a newer update of the same store. */
 export const markUpdatesSeenRequestSchema = createIdListSchema(MAX_PAGE_SIZE);
+
+export const storeOwnershipSchema = z.object({
+  isTransferred: z
+    .boolean()
+    .meta({ description: "True if the user owned the store and someone else owns it now." }),
+});
+export type StoreOwnership = z.infer<typeof storeOwnershipSchema>;

@@ -84,6 +84,8 @@ function createRequests({ salesperson, teammate, leader, approver }) {
     restoreStore: () => sendRequest("POST", `${path}/restore`, { revision: 2 }),
     syncStores: () => sendRequest("POST", "/stores/sync", { digests: computeSyncDigests([]) }),
     submitStore: () => sendRequest("POST", `${path}/applications`, { id: applicationId }),
+    submitStaleVersion: () =>
+      sendRequest("POST", `${path}/applications`, { id: applicationId, syncVersion: 0 }),
     withdrawApplication: () => sendRequest("POST", `/applications/${applicationId}/withdraw`),
     approveApplication: () => postDecision("approved"),
     returnApplication: () => postDecision("returned"),
@@ -126,6 +128,10 @@ const SCENARIOS = [
   [
     "archiveStore submitStore archiveStore=APPLICATION_PENDING approveApplication archiveStore=STORE_ALREADY_APPROVED",
     { isArchived: false },
+  ],
+  [
+    "submitStaleVersion=REVISION_CONFLICT submitStore submitStaleVersion",
+    { applications: [{ version: 1 }] },
   ],
   ["submitStore addNote addNote", { notes: [{ text: "Call first." }] }],
   [

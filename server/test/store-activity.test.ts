@@ -144,3 +144,20 @@ describe("updates", () => {
     }
   });
 });
+
+it("reports a transfer to the store's previous owner only, and only while the store exists", async () => {
+  const { id } = await salesperson.api.createStore();
+  const readFlags = () =>
+    Promise.all(
+      [salesperson, teammate, leader, approver].map(
+        async ({ api }) => (await api.get(`/stores/${id}/ownership`)).body.isTransferred,
+      ),
+    );
+  expect(await readFlags()).toEqual([false, false, false, false]);
+  await leader.api.transferStores([id], teammate.id);
+  expect(await readFlags()).toEqual([true, false, false, false]);
+  await leader.api.transferStores([id], salesperson.id);
+  expect(await readFlags()).toEqual([false, true, false, false]);
+  await salesperson.api.delete(`/stores/${id}`);
+  expect(await readFlags()).toEqual([false, false, false, false]);
+});

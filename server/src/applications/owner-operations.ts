@@ -11,6 +11,7 @@ import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
 import { ApiError, createNotFoundError } from "../api-error";
 import { assertStoreRule, lockOwnStore } from "../stores/locking";
+import { assertSyncVersion } from "../stores/operations";
 import { APPLICATION_COLUMNS } from "../stores/selections";
 import { findApplication, getApplication } from "./queries";
 import { assertApplicationPending, recordTransition } from "./transitions";
@@ -18,7 +19,7 @@ import { assertApplicationPending, recordTransition } from "./transitions";
 export function submitApplication(
   session: Session,
   storeId: string,
-  { id: applicationId = randomUUID(), note }: SubmitApplicationRequest,
+  { id: applicationId = randomUUID(), note, syncVersion }: SubmitApplicationRequest,
 ): Promise<IdempotentResult<Application>> {
   return session.runTransaction(async (context) => {
     const { transaction, actor } = context;
@@ -28,6 +29,7 @@ export function submitApplication(
       return { value: existingApplication, isCreated: false };
     }
     assertStoreRule(store, getModificationError);
+    assertSyncVersion(store, syncVersion);
     const application = await transaction
       .insertInto("applications")
       .values({

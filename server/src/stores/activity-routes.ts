@@ -3,9 +3,11 @@ import {
   idParamsSchema,
   markUpdatesSeenRequestSchema,
   storeNoteSchema,
+  storeOwnershipSchema,
 } from "@awning/contract";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { createNote, markUpdatesSeen } from "./activity-operations";
+import { getStoreOwnership } from "./queries";
 
 export const storeActivityRoutes = createRouter();
 
@@ -38,5 +40,19 @@ storeActivityRoutes.openapi(
   async (context) => {
     await markUpdatesSeen(context.get("session"), context.req.valid("json").ids);
     return context.body(null, 204);
+  },
+);
+
+storeActivityRoutes.openapi(
+  defineRoute({
+    method: "get",
+    path: "/stores/{id}/ownership",
+    summary: "Tell a previous owner whether a store was transferred or no longer exists",
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(storeOwnershipSchema, "Also for an unknown id") },
+  }),
+  async (context) => {
+    const { id } = context.req.valid("param");
+    return context.json(await getStoreOwnership(context.get("session"), id), 200);
   },
 );

@@ -100,6 +100,12 @@ function assertCurrentRevision(store: LockedStore, revision: number): void {
   throw new ApiError("REVISION_CONFLICT", message);
 }
 
+export function assertSyncVersion(store: LockedStore, syncVersion: number | undefined): void {
+  if (syncVersion === undefined || syncVersion === store.syncVersion) return;
+  const message = `syncVersion ${syncVersion} is not the current version ${store.syncVersion}`;
+  throw new ApiError("REVISION_CONFLICT", message);
+}
+
 function buildRevisionColumns(store: LockedStore, fields: StoreFields): StoreColumns {
   return { ...buildFieldColumns(fields), revision: store.revision + 1 };
 }
@@ -162,10 +168,7 @@ export function deleteStore(
   return session.runTransaction(async (context) => {
     const store = await lockOwnStore(context, storeId);
     assertStoreRule(store, getDeletionError);
-    if (syncVersion !== undefined && syncVersion !== store.syncVersion) {
-      const message = `syncVersion ${syncVersion} is not the current version ${store.syncVersion}`;
-      throw new ApiError("REVISION_CONFLICT", message);
-    }
+    assertSyncVersion(store, syncVersion);
     await deleteUnreferencedPhotos(context, store.photoPaths);
     await context.transaction.deleteFrom("stores").where("id", "=", storeId).execute();
     publishStoreUpdate(context, store);

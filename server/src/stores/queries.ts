@@ -5,6 +5,7 @@ import {
   type StoreDetail,
   type StoreFilterQuery,
   type StoreListQuery,
+  type StoreOwnership,
   type StoreSummary,
 } from "@awning/contract";
 import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
@@ -93,4 +94,11 @@ export async function countStores(
 
 export function getStoreDetail(session: Session, storeId: string): Promise<StoreDetail> {
   return session.readRow(STORE_DETAIL_QUERY.where("id", "=", storeId), `storeId ${storeId}`);
+}
+
+export function getStoreOwnership(session: Session, storeId: string): Promise<StoreOwnership> {
+  return session.readRow(
+    sql<StoreOwnership>`(select is_store_transferred(${storeId}) as "isTransferred")`,
+    `storeId ${storeId}`,
+  );
 }

@@ -40,6 +40,10 @@ function countByStatus(stores, statuses, getStatus) {
   );
 }
 
+function assertSyncVersion(store, syncVersion = store.syncVersion) {
+  if (Number(syncVersion) !== store.syncVersion) throw new HttpError("REVISION_CONFLICT");
+}
+
 export function addStoreRoutes(server) {
   function listStores({ user, query }) {
     const { scope, ownerId, status, application, stage, order } = storeListQuerySchema.parse(query);
@@ -117,10 +121,13 @@ export function addStoreRoutes(server) {
     return server.updateStore(id, { ...fields, revision: revision + 1 });
   });
   server.addRoute("DELETE /stores/:id", ({ user, params, query }) => {
-    const { id, syncVersion } = getWritableStore(user, params.id, getDeletionError);
-    if (Number(query.syncVersion ?? syncVersion) !== syncVersion)
-      throw new HttpError("REVISION_CONFLICT");
-    server.deleteStore(id);
+    assertSyncVersion(getWritableStore(user, params.id, getDeletionError), query.syncVersion);
+    server.deleteStore(params.id);
+  });
+  server.addRoute("GET /stores/:id/ownership", ({ user, params }) => {
+    const { ownerId, timeline = [] } = server.stores.get(params.id) ?? {};
+    const wasOwner = timeline.some((entry) => entry.fromUserName === user.name);
+    return { isTransferred: wasOwner && ownerId !== user.id };
   });
   server.addRoute("POST /stores/:id/restore", ({ user, params, body }) => {
     const store = getOwnStore(user, params.id);
@@ -166,11 +173,12 @@ export function addStoreRoutes(server) {
   });
 
   server.addRoute("POST /stores/:id/applications", ({ user, params, body }) => {
-    const { id, note } = submitApplicationRequestSchema.parse(body);
-    return (
-      getOwnStore(user, params.id).applications.find((application) => application.id === id) ??
-      server.submitApplication(getWritableStore(user, params.id).id, { id, submissionNote: note })
-    );
+    const { id, note, syncVersion } = submitApplicationRequestSchema.parse(body);
+    const { applications } = getOwnStore(user, params.id);
+    const existingApplication = applications.find((application) => application.id === id);
+    if (existingApplication) return existingApplication;
+    assertSyncVersion(getWritableStore(user, params.id), syncVersion);
+    return server.submitApplication(params.id, { id, submissionNote: note });
   });
   server.addRoute("GET /applications/:id", ({ params }) => {
     const application = getApplication(params.id);
