@@ -1,4 +1,5 @@
 import type { Adapters } from "@awning/mobile/src/adapters/adapters";
+import { prefetchBrowserImage } from "./browser-image-prefetch";
 import { createBrowserKeyValueStorage } from "./browser-key-value-storage";
 import { createBrowserNotificationPresenter } from "./browser-notification-presenter";
 import { createBrowserPhotoStorage } from "./browser-photo-storage";
@@ -13,6 +14,7 @@ export function createBrowserAdapters(): Adapters {
     keyValueStorage: createBrowserKeyValueStorage(),
     photoStorage: createBrowserPhotoStorage(),
     platformUi: BROWSER_UI,
+    prefetchImage: prefetchBrowserImage,
     DocumentView: BrowserDocumentView,
     notificationPresenter: createBrowserNotificationPresenter(),
     addUncaughtErrorListener: addBrowserErrorListener,

@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 import type { DocumentView } from "./document-view";
+import type { PrefetchImage } from "./image-prefetch";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { NotificationPresenter } from "./notification-presenter";
 import type { PhotoStorage } from "./photo-storage";
@@ -13,6 +14,7 @@ export interface Adapters {
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
   photoStorage: PhotoStorage;
+  prefetchImage: PrefetchImage;
   platformUi: PlatformUi;
   DocumentView: DocumentView;
   notificationPresenter: NotificationPresenter;

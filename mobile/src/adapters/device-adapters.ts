@@ -1,5 +1,6 @@
 import type { Adapters } from "./adapters";
 import { DeviceDocumentView } from "./DeviceDocumentView";
+import { prefetchDeviceImage } from "./image-prefetch";
 import { createDeviceKeyValueStorage } from "./key-value-storage";
 import { createSystemNotificationPresenter } from "./notification-presenter";
 import { createFilePhotoStorage } from "./photo-storage";
@@ -13,6 +14,7 @@ export function createDeviceAdapters(): Adapters {
     keyValueStorage: createDeviceKeyValueStorage(),
     photoStorage: createFilePhotoStorage(),
     platformUi: DEVICE_UI,
+    prefetchImage: prefetchDeviceImage,
     DocumentView: DeviceDocumentView,
     notificationPresenter: createSystemNotificationPresenter(),
     addUncaughtErrorListener: addDeviceErrorListener,

@@ -1,58 +1,11 @@
 import {
-  MAX_PAGE_SIZE,
-  storeCountsSchema,
   storeDetailSchema,
-  storePageSchema,
   type CreateStoreRequest,
-  type Page,
   type StoreDetail,
-  type StoreSummary,
   type UpdateStoreRequest,
 } from "@awning/contract";
 import { hasErrorCode } from "./api-error";
 import { noContentSchema, type ApiClient } from "./client";
-
-/** Pages by id, because a store that is updated meanwhile would be skipped in `updatedAt` order. */
-export async function fetchAllOwnStores(
-  apiClient: ApiClient,
-  signal: AbortSignal,
-): Promise<StoreSummary[]> {
-  const stores: StoreSummary[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<StoreSummary> = await apiClient.sendRequest({
-      path: "/stores",
-      params: { order: "id", limit: MAX_PAGE_SIZE, cursor },
-      schema: storePageSchema,
-      signal,
-      isLargeTransfer: true,
-    });
-    stores.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return stores;
-}
-
-/** Returns the first page of the user's stores, by `updatedAt` descending. */
-export async function fetchRecentOwnStores(
-  apiClient: ApiClient,
-  signal: AbortSignal,
-): Promise<StoreSummary[]> {
-  const page = await apiClient.sendRequest({ path: "/stores", schema: storePageSchema, signal });
-  return page.items;
-}
-
-export async function fetchOwnStoreCount(
-  apiClient: ApiClient,
-  signal: AbortSignal,
-): Promise<number> {
-  const counts = await apiClient.sendRequest({
-    path: "/stores/counts",
-    schema: storeCountsSchema,
-    signal,
-  });
-  return counts.totalCount;
-}
 
 /** Resolves to null if the store does not exist or the user may not see it. */
 export async function fetchStore(

@@ -2,8 +2,7 @@ import { getPhotoId } from "@awning/contract";
 import type { ImageSource } from "expo-image";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { getApiUrl } from "../api/api-url";
-import { getAuthorizationHeaders } from "../api/client";
+import { getRemoteImageSource } from "../api/image-source";
 import { useUserRuntime } from "../sync/sync-context";
 
 /** Returns the source of a photo or avatar path: the local file if there is one, else the API's. */
@@ -12,11 +11,6 @@ export function useImageSource(path: string | null, size?: "thumbnail"): ImageSo
   const localUri = useStore(photoFiles.uriState, (uris) => path && uris.get(getPhotoId(path)));
   return useMemo(() => {
     if (!path) return null;
-    if (localUri) return { uri: localUri };
-    const separator = path.includes("?") ? "&" : "?";
-    return {
-      uri: getApiUrl(size ? `${path}${separator}size=${size}` : path),
-      headers: getAuthorizationHeaders(token),
-    };
+    return localUri ? { uri: localUri } : getRemoteImageSource(token, path, size);
   }, [path, size, localUri, token]);
 }

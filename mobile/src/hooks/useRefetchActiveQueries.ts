@@ -1,7 +1,9 @@
-import { useQueryClient } from "@tanstack/react-query";
+import { useUserRuntime } from "../sync/sync-context";
 
-/** Returns a function that refetches the queries of the mounted screens. It never rejects. */
+/** Returns a function that refreshes the replica and the mounted queries. It never rejects. */
 export function useRefetchActiveQueries(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.refetchQueries({ type: "active" });
+  const { queryClient, replica } = useUserRuntime();
+  return async () => {
+    await Promise.all([replica.synchronize(), queryClient.refetchQueries({ type: "active" })]);
+  };
 }

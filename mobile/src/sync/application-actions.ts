@@ -4,8 +4,8 @@ import { submitApplication, withdrawApplication } from "../api/applications";
 import type { ApiClient } from "../api/client";
 import { createId } from "../lib/create-id";
 import { createErrorReporter } from "../lib/error-reporting";
-import type { StoreCache } from "./cache/store-cache";
 import type { DraftStorage } from "./drafts/draft-storage";
+import type { StoreReplica } from "./replica/store-replica";
 
 /** The owner's online-only actions. Each one refetches the store, whatever its outcome. */
 export interface ApplicationActions {
@@ -15,7 +15,7 @@ export interface ApplicationActions {
 
 export function createApplicationActions(
   apiClient: ApiClient,
-  storeCache: StoreCache,
+  replica: StoreReplica,
   { queuedDrafts }: DraftStorage,
 ): ApplicationActions {
   /** Every attempt to submit the same version of a store sends the same id. */
@@ -29,10 +29,10 @@ export function createApplicationActions(
   ): Promise<Application> {
     try {
       const application = await request;
-      await storeCache.refreshStore(storeId).catch(createErrorReporter("store-refresh"));
+      await replica.refreshStore(storeId).catch(createErrorReporter("store-refresh"));
       return application;
     } catch (error) {
-      const storePromise = storeCache
+      const storePromise = replica
         .refreshStore(storeId)
         .catch(createErrorReporter("store-refresh"));
       // Awaiting the refetch after a timeout could keep the user waiting for a second timeout.
@@ -48,7 +48,7 @@ export function createApplicationActions(
       if (queuedDrafts.state.getState().has(storeId)) {
         throw new Error(`storeId ${storeId} has a queued draft, which the snapshot would omit`);
       }
-      const versionKey = `${storeId}/${storeCache.findStore(storeId)?.latestApplication?.version ?? 0}`;
+      const versionKey = `${storeId}/${replica.getSummary(storeId)?.latestApplication?.version ?? 0}`;
       const applicationId = applicationIdByVersionKey.get(versionKey) ?? createId();
       applicationIdByVersionKey.set(versionKey, applicationId);
       return reconcileRequest(

@@ -1,20 +1,27 @@
 import type { SocketEventName } from "@awning/contract";
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { isTransientApiError } from "../api/api-error";
+import { onlineManager, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { AppState } from "react-native";
 import { queryKeys } from "../api/query-keys";
 import { reportError } from "../lib/error-reporting";
-import { createCoalescedTask, waitForDelay } from "../lib/tasks";
-import type { StoreCache } from "./cache/store-cache";
+import { addCleanup } from "../lib/tasks";
+import type { OtherStoreCache } from "./cache/other-store-cache";
 import { addResumeListener } from "./connectivity";
 import { restartQueries } from "./query-client";
+import type { StoreReplica } from "./replica/store-replica";
 import type { LiveSocket } from "./socket";
+import { createDelayedTrigger, createThrottledTask } from "./task-triggers";
 
 /** Events for more stores than this at once are a burst, such as a bulk transfer. */
-const MAX_CONCURRENT_STORE_FETCH_COUNT = 4;
+const MAX_EVENT_STORE_COUNT = 4;
 const BURST_DELAY_MS = 200;
+/** Lets an event's store reach the screen before the counts and lists are refetched. */
+const INVALIDATION_DELAY_MS = 100;
 const MIN_INVALIDATION_INTERVAL_MS = 300;
 /** A request that always fails beside one that succeeds makes the app resume again and again. */
 const MIN_RESUME_INTERVAL_MS = 3_000;
+/** How long the first round of a start waits for the socket. */
+const MAX_HANDSHAKE_WAIT_MS = 3_000;
+export const POLL_INTERVAL_MS = 15_000;
 
 const EVENT_NAMES_BY_QUERY_KEY: [QueryKey, SocketEventName[]][] = [
   [queryKeys.profile, ["application:updated", "notification:created"]],
@@ -24,79 +31,112 @@ const EVENT_NAMES_BY_QUERY_KEY: [QueryKey, SocketEventName[]][] = [
   [queryKeys.metrics, ["store:updated", "application:updated"]],
   [queryKeys.notifications, ["notification:created"]],
 ];
+const POLLED_QUERY_KEYS = [queryKeys.storeDetails, ...EVENT_NAMES_BY_QUERY_KEY.map(([key]) => key)];
 
 interface LiveUpdateOptions {
   socket: LiveSocket;
   queryClient: QueryClient;
-  storeCache: StoreCache;
+  replica: StoreReplica;
+  otherStoreCache: OtherStoreCache;
   signal: AbortSignal;
 }
 
-/** Returns a handler that refetches one store at once, and the whole list once for a burst. */
-function createStoreEventHandler({
-  queryClient,
-  storeCache,
-  signal,
-}: LiveUpdateOptions): (storeId: string) => void {
-  const fetchingStoreIds = new Set<string>();
-  const outdatedStoreIds = new Set<string>();
-  let isListRefetchScheduled = false;
+/** Fetches the store of an event at once, and runs one round for a burst. */
+function refetchStoresOnEvents(options: LiveUpdateOptions): void {
+  const { socket, queryClient, replica, otherStoreCache, signal } = options;
+  const downloadingStoreIds = new Set<string>();
+  let isBurst = false;
 
-  const refetchList = createCoalescedTask(async () => {
-    isListRefetchScheduled = true;
-    await waitForDelay(BURST_DELAY_MS, signal);
-    isListRefetchScheduled = false;
-    storeCache.requireFullDownload();
-    await Promise.all([
-      restartQueries(queryClient, { queryKey: queryKeys.ownStores }),
-      restartQueries(queryClient, { queryKey: queryKeys.storeDetails }),
-    ]);
-  });
+  function refetchAllStores(): void {
+    isBurst = false;
+    void replica.synchronize();
+    void restartQueries(queryClient, { queryKey: queryKeys.storeDetails });
+  }
+  const scheduleRound = createDelayedTrigger(refetchAllStores, BURST_DELAY_MS, signal);
 
   async function refetchStore(storeId: string): Promise<void> {
-    fetchingStoreIds.add(storeId);
-    do {
-      await storeCache.refreshStore(storeId).catch((error: unknown) => {
-        reportError(error, "store-refresh");
-        // After a network error, the reconnect refetches.
-        if (isTransientApiError(error)) refetchList();
-      });
-    } while (outdatedStoreIds.delete(storeId));
-    fetchingStoreIds.delete(storeId);
+    isBurst ||=
+      downloadingStoreIds.size >= MAX_EVENT_STORE_COUNT && !downloadingStoreIds.has(storeId);
+    if (isBurst) {
+      scheduleRound();
+      return;
+    }
+    downloadingStoreIds.add(storeId);
+    try {
+      otherStoreCache.updateStore(storeId, await replica.downloadStore(storeId));
+    } catch (error) {
+      reportError(error, "store-refresh");
+      scheduleRound();
+    }
+    downloadingStoreIds.delete(storeId);
   }
 
-  return (storeId) => {
-    if (isListRefetchScheduled) return;
-    if (fetchingStoreIds.has(storeId)) outdatedStoreIds.add(storeId);
-    else if (fetchingStoreIds.size < MAX_CONCURRENT_STORE_FETCH_COUNT) void refetchStore(storeId);
-    else refetchList();
-  };
-}
-
-/** Refetches what each socket event affects, and everything whenever events may have been missed. */
-export function applyLiveUpdates(options: LiveUpdateOptions): void {
-  const { socket, queryClient, storeCache, signal } = options;
-
-  function createInvalidator(minIntervalMs: number, queryKey?: QueryKey): () => void {
-    return createCoalescedTask(() =>
-      Promise.all([restartQueries(queryClient, { queryKey }), waitForDelay(minIntervalMs, signal)]),
-    );
-  }
-
-  const handleStoreEvent = createStoreEventHandler(options);
-  socket.on("store:updated", ({ storeId }) => handleStoreEvent(storeId));
+  socket.on("store:updated", ({ storeId }) => void refetchStore(storeId));
   socket.on("application:updated", ({ storeId }) => {
     // An approver receives this event for every store in the company.
-    if (storeCache.findStore(storeId)) handleStoreEvent(storeId);
+    if (replica.getSummary(storeId) || otherStoreCache.hasQuery(storeId))
+      void refetchStore(storeId);
   });
+}
 
+function refetchQueriesOnEvents({ socket, queryClient, signal }: LiveUpdateOptions): void {
   for (const [queryKey, eventNames] of EVENT_NAMES_BY_QUERY_KEY) {
-    const invalidateResource = createInvalidator(MIN_INVALIDATION_INTERVAL_MS, queryKey);
-    for (const eventName of eventNames) socket.on(eventName, invalidateResource);
+    const refetchQueries = createThrottledTask(
+      () => restartQueries(queryClient, { queryKey }),
+      MIN_INVALIDATION_INTERVAL_MS,
+      signal,
+    );
+    const scheduleRefetch = createDelayedTrigger(refetchQueries, INVALIDATION_DELAY_MS, signal);
+    for (const eventName of eventNames) socket.on(eventName, scheduleRefetch);
+  }
+}
+
+/**
+ * Refreshes everything whenever events may have been missed. A round that precedes the handshake
+ * must be repeated after it, so a start that has a list to show waits for the handshake's outcome.
+ */
+function refreshAfterGaps({ socket, queryClient, replica, signal }: LiveUpdateOptions): void {
+  const startTimer = setTimeout(refreshOnce, MAX_HANDSHAKE_WAIT_MS);
+  let hasRefreshed = false;
+
+  function createRefresher(minIntervalMs: number): () => void {
+    const triggers = [replica.synchronize, () => restartQueries(queryClient)].map((runTask) =>
+      createThrottledTask(runTask, minIntervalMs, signal),
+    );
+    return () => {
+      hasRefreshed = true;
+      for (const triggerTask of triggers) triggerTask();
+    };
   }
 
-  const invalidateAll = createInvalidator(MIN_INVALIDATION_INTERVAL_MS);
-  socket.on("connect", invalidateAll);
-  socket.on("sync:required", invalidateAll);
-  addResumeListener(createInvalidator(MIN_RESUME_INTERVAL_MS), signal);
+  const refreshAll = createRefresher(MIN_INVALIDATION_INTERVAL_MS);
+  function refreshOnce(): void {
+    if (!hasRefreshed) refreshAll();
+  }
+
+  socket.on("connect", refreshAll);
+  socket.on("connect_error", refreshOnce);
+  socket.on("sync:required", refreshAll);
+  addResumeListener(createRefresher(MIN_RESUME_INTERVAL_MS), signal);
+  addCleanup(signal, () => clearTimeout(startTimer));
+  if (replica.state.getState().syncedAt === null) void replica.synchronize();
+}
+
+/** Replaces the events while the app is in front, as behind a proxy that blocks WebSockets. */
+function pollWhileDisconnected({ socket, queryClient, replica, signal }: LiveUpdateOptions): void {
+  const timer = setInterval(() => {
+    if (socket.connected || AppState.currentState !== "active" || !onlineManager.isOnline()) return;
+    void replica.synchronize();
+    for (const queryKey of POLLED_QUERY_KEYS)
+      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }, POLL_INTERVAL_MS);
+  addCleanup(signal, () => clearInterval(timer));
+}
+
+/** Keeps the replica and the queries on screen up to date until `signal` aborts. */
+export function applyLiveUpdates(options: LiveUpdateOptions): void {
+  refetchStoresOnEvents(options);
+  refetchQueriesOnEvents(options);
+  refreshAfterGaps(options);
+  pollWhileDisconnected(options);
 }

@@ -26,6 +26,7 @@ export function createSessionManager({
   tokenStorage,
   keyValueStorage,
   photoStorage,
+  prefetchImage,
 }: Adapters): SessionManager {
   const runtimeState = createStore<UserRuntime | null>(() => null);
   const runExclusive = createMutex();
@@ -41,6 +42,7 @@ export function createSessionManager({
       profile,
       keyValueStorage,
       photoStorage,
+      prefetchImage,
       signal,
       onProfileChange: (nextProfile) => useSession.setState({ profile: nextProfile }),
       onSessionEnd(code) {

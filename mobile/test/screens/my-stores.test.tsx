@@ -41,7 +41,7 @@ function openUrl(initialUrl = "/stores") {
 }
 
 function failListRequests() {
-  server.failRequests("GET /stores", "DATABASE_UNAVAILABLE", { count: Infinity });
+  server.failRequests("POST /stores/sync", "DATABASE_UNAVAILABLE", { count: Infinity });
 }
 
 function getRowNames() {
@@ -276,13 +276,13 @@ describe("live changes", () => {
     const teammate = server.addUser();
     server.latencyMs = 50;
     await openUrl();
-    const requestCount = server.getRequests("GET /stores").length;
+    const requestCount = server.getRequests("POST /stores/sync").length;
 
     await applyChange(() => storeIds.forEach((id) => server.transferStore(id, teammate)));
 
     expect(getRowNames()).toEqual(["North Tea", "Fresh Mart"]);
     expect(screen.getByText(/^400 stores were transferred/)).toBeOnTheScreen();
-    expect(server.getRequests("GET /stores")).toHaveLength(requestCount + 1);
+    expect(server.getRequests("POST /stores/sync")).toHaveLength(requestCount + 1);
   });
 
   it("shows a decision that was made while the app was in the background", async () => {
@@ -298,7 +298,7 @@ describe("live changes", () => {
 
   it("keeps a decision that arrives before an older list response", async () => {
     await openUrl();
-    const releaseResponse = server.delayResponse("GET /stores");
+    const releaseResponse = server.delayResponse("POST /stores/sync");
     await pullToRefresh();
     await approveStore();
 
@@ -403,7 +403,7 @@ describe("On this phone", () => {
   it("does not offer to discard an unfinished edit while the list is not loaded", async () => {
     const app = await openUrl(`/stores/${addStore("North Tea")}/edit`);
     await enterText("Store name", "South Tea");
-    await fakeAsyncStorage.multiRemove(fakeAsyncStorage.findKeys("/list/"));
+    await fakeAsyncStorage.multiRemove(fakeAsyncStorage.findKeys("/replica/"));
     failListRequests();
     await app.restartApp("/stores");
 

@@ -39,15 +39,16 @@ async function saveAddressOffline() {
 }
 
 describe("status", () => {
-  it("opens from the list item before the detail request completes", async () => {
+  it("opens without a request", async () => {
     await renderApp({ server, user, initialUrl: "/stores" });
-    server.delayResponse("GET /stores/:id");
+    server.clearRequests();
 
     await pressButton(/North Tea House/);
 
     expect(screen.getByText("12 Canal Street")).toBeOnTheScreen();
     expect(screen.getByText("Lin Wei")).toBeOnTheScreen();
     expect(getButton("Submit application")).toBeEnabled();
+    expect(server.getRequests("GET /stores/:id")).toEqual([]);
   });
 
   it("shows a decision with its reason and approver without a gesture", async () => {
@@ -119,9 +120,10 @@ describe("status", () => {
     expect(screen.queryByText("12 Canal Street")).toBeNull();
   });
 
-  it("keeps the fields when the detail request fails", async () => {
-    server.failRequests("GET /stores/:id", "INTERNAL_ERROR", { count: Infinity });
+  it("keeps the fields when a refresh fails", async () => {
     await renderDetail();
+    server.failRequests("POST /stores/sync", "INTERNAL_ERROR", { count: Infinity });
+    await applyChange(() => setAppState("active"));
     await advanceTime(10_000);
     expect(screen.getByText(/Couldn't refresh/)).toBeOnTheScreen();
     expect(screen.getByText("12 Canal Street")).toBeOnTheScreen();

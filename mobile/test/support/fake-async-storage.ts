@@ -1,4 +1,5 @@
-const ANDROID_CAPACITY_BYTES = 6 * 1024 * 1024;
+/** As set in app.config.ts. */
+const ANDROID_CAPACITY_BYTES = 50 * 1024 * 1024;
 const ANDROID_MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 
 function getByteCount(entries: Map<string, string>) {

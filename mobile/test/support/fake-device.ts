@@ -3,12 +3,17 @@ import { AppState } from "react-native";
 
 const emitter = new EventEmitter().setMaxListeners(0);
 let isConnected = true;
+let isMetered = false;
+
+function getNetworkState() {
+  return { isConnected, details: isConnected ? { isConnectionExpensive: isMetered } : null };
+}
 
 export const fakeNetInfo = {
   configure() {},
   addEventListener(listener) {
     emitter.on("network", listener);
-    listener({ isConnected });
+    listener(getNetworkState());
     return () => emitter.off("network", listener);
   },
 };
@@ -25,7 +30,12 @@ export function isNetworkConnected() {
 /** Airplane mode: NetInfo reports it, requests fail and sockets close. */
 export function setNetworkConnected(value: boolean) {
   isConnected = value;
-  emitter.emit("network", { isConnected });
+  emitter.emit("network", getNetworkState());
+}
+
+export function setNetworkMetered(value: boolean) {
+  isMetered = value;
+  emitter.emit("network", getNetworkState());
 }
 
 export function setAppState(appState: "active" | "background") {
@@ -37,4 +47,5 @@ export function resetDevice() {
   emitter.removeAllListeners();
   AppState.currentState = "active";
   isConnected = true;
+  isMetered = false;
 }

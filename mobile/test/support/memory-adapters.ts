@@ -12,6 +12,7 @@ export function createMemoryAdapters() {
     notificationPresenter: createSystemNotificationPresenter(),
     keyValueStorage: createDeviceKeyValueStorage(),
     addUncaughtErrorListener: addDeviceErrorListener,
+    prefetchImage: jest.fn(async () => true),
     tokenStorage: {
       readTokens: async () => serializedTokens,
       async writeTokens(value: string) {

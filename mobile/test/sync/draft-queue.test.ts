@@ -4,10 +4,8 @@ import { createStoreFields } from "../support/fake-server";
 import { advanceTime, seedOneStore, startApp } from "./start-app";
 
 function getWriteRoutes(server) {
-  return server
-    .getRequests()
-    .map(({ route }) => route)
-    .filter((route) => !route.startsWith("GET"));
+  const routes = server.getRequests().map(({ route }) => route);
+  return routes.filter((route) => !/^GET |\/(sync|summaries|details)$/.test(route));
 }
 
 it("uploads 8 stores with 9 photos each that were saved offline before a restart", async () => {

@@ -5,6 +5,7 @@ import { useImageSource } from "../../src/hooks/useImageSource";
 import { useIsOnline } from "../../src/hooks/useIsOnline";
 import { useLocalDrafts } from "../../src/hooks/drafts/useLocalDrafts";
 import { useOwnStores } from "../../src/hooks/store-list/useOwnStores";
+import { useReplicaProgress } from "../../src/hooks/store-list/useReplicaProgress";
 import { useProfile } from "../../src/hooks/useProfile";
 import { useSignOut } from "../../src/hooks/account/useSignOut";
 import { useStoreDetail } from "../../src/hooks/store-detail/useStoreDetail";
@@ -35,6 +36,7 @@ function useStoreHooks(storeId) {
   return {
     detail,
     list: useOwnStores(),
+    progress: useReplicaProgress(),
     editor: useStoreEditor(storeId, detail.store),
     coverSource: useImageSource(detail.store?.coverPhotoPath ?? null, "thumbnail"),
     localDrafts: useLocalDrafts().localDrafts,
@@ -97,20 +99,43 @@ it("shows a store from its form, through the queue, to the server", async () => 
   });
 });
 
-it("opens a store offline from its list item and counts its unloaded photos", async () => {
+it("opens a store offline in full, although it was never opened online", async () => {
   const { id } = server.addStore(user);
-  const [coverPath] = [server.addPhoto(id), server.addPhoto(id), server.addPhoto(id)];
+  const photoPaths = [server.addPhoto(id), server.addPhoto(id)];
+  server.submitApplication(id);
   const { result, rerender } = await renderStoreHooks(randomUUID());
   await applyChange(() => setNetworkConnected(false));
   rerender(id);
+  await advanceTime(0);
 
-  expect(result.current.detail.store).toMatchObject({
-    id,
-    isDetailLoaded: false,
-    photoPaths: [coverPath],
-    unloadedPhotoCount: 2,
+  expect(result.current.detail).toMatchObject({
+    isFetching: false,
+    store: { isDetailLoaded: true, photoPaths, timeline: [{ toStatus: "pending" }] },
   });
-  expect(result.current.editor.remainingPhotoCount).toBe(6);
+});
+
+it("shows the list and the progress before the details, and an open store first", async () => {
+  const [{ id }] = Array.from({ length: 150 }, () => server.addStore(user));
+  const [coverPath] = [server.addPhoto(id), server.addPhoto(id), server.addPhoto(id)];
+  server.failRequests("POST /stores/details", "FORBIDDEN", { count: Infinity });
+  const { result, rerender } = await renderStoreHooks(randomUUID());
+  rerender(id);
+  await advanceTime();
+  expect(result.current).toMatchObject({
+    list: { isLoaded: true },
+    progress: { detailCount: 0, storeCount: 150 },
+    detail: { store: { isDetailLoaded: false, photoPaths: [coverPath], unloadedPhotoCount: 2 } },
+    editor: { remainingPhotoCount: 6 },
+  });
+
+  server.clearFailures();
+  server.failRequests("POST /stores/details", "FORBIDDEN", { skipCount: 2 });
+  await applyChange(() => result.current.detail.refetch());
+  expect(result.current.detail.store.isDetailLoaded).toBe(true);
+  expect(result.current.progress.detailCount).toBe(101);
+
+  await applyChange(() => result.current.list.refetch());
+  expect(result.current.progress).toBeNull();
 });
 
 it("reports an open store as unavailable after a transfer", async () => {
@@ -147,7 +172,7 @@ it("keeps the identity of the list when a detail or a refresh changes nothing", 
 });
 
 it("does not report a failed first download as an empty list", async () => {
-  server.failRequests("GET /stores", "FORBIDDEN", { count: Infinity });
+  server.failRequests("POST /stores/sync", "FORBIDDEN", { count: Infinity });
   const { result } = await renderStoreHooks(randomUUID());
 
   expect(result.current.list).toMatchObject({ isLoaded: false, error: { code: "FORBIDDEN" } });

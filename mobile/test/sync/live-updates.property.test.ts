@@ -1,12 +1,10 @@
-import { QueryObserver } from "@tanstack/react-query";
 import axios from "axios";
 import fc from "fast-check";
-import { queryKeys } from "../../src/api/query-keys";
 import { setAppState, setNetworkConnected } from "../support/fake-device";
 import { assertCommands, createCommand, TRANSIENT_FAILURES } from "./commands";
 import { advanceTime, seedStores, startApp } from "./start-app";
 
-const CHANGED_STORE_COUNT = 6;
+const STORE_COUNT = 6;
 const delayMs = fc.constantFrom(0, 40, 300, 2_000);
 // Mostly one store, so that its changes overlap.
 const changeParameters = {
@@ -24,7 +22,7 @@ const commandArbitrary = fc.oneof(
   // A later resynchronisation would hide a stale record from a single check at the end.
   createCommand("verify", 5),
   createCommand("fail", 3, {
-    route: fc.constantFrom("*", "GET /stores", "GET /stores/:id", "GET /stores/counts"),
+    route: fc.constantFrom("*", "POST /stores/sync", "GET /stores/:id", "POST /stores/details"),
     failure: fc.constantFrom(...TRANSIENT_FAILURES),
     count: fc.constantFrom(1, 1, 4),
   }),
@@ -36,7 +34,7 @@ const commandArbitrary = fc.oneof(
 );
 
 function getVersions(stores) {
-  return stores.map(({ id, updatedAt }) => `${id} ${updatedAt}`).sort();
+  return stores.map(({ id, syncVersion }) => `${id} ${syncVersion}`).sort();
 }
 
 /** Returns a queue of delays, each of which applies to one later request. */
@@ -54,17 +52,11 @@ function interceptRequests() {
   return delays;
 }
 
-async function runCommands(commands, storeCount) {
-  const { app, server, user, storeIds } = await startApp(seedStores(storeCount));
+async function runCommands(commands) {
+  const { app, server, user, storeIds } = await startApp(seedStores(STORE_COUNT));
   const otherUser = server.addUser();
   const delays = interceptRequests();
-  let detailObserver;
-
-  function openFirstStore() {
-    const { queryClient, storeCache } = app.runtime;
-    detailObserver = new QueryObserver(queryClient, storeCache.getDetailQueryOptions(storeIds[0]));
-    detailObserver.subscribe(() => {});
-  }
+  const openFirstStore = () => app.runtime.replica.openDetail(storeIds[0]);
 
   function transferStore(storeId) {
     const isOwned = server.stores.get(storeId).ownerId === user.id;
@@ -78,19 +70,17 @@ async function runCommands(commands, storeCount) {
     await advanceTime(60_000);
     const ownStores = [...server.stores.values()].filter(({ ownerId }) => ownerId === user.id);
     expect(getVersions(app.listStores())).toEqual(getVersions(ownStores));
-    expect(detailObserver.getCurrentResult().data).toEqual(
-      ownStores.find(({ id }) => id === storeIds[0]) ?? null,
+    const { openDetailById } = app.runtime.replica.state.getState();
+    expect(openDetailById.get(storeIds[0])?.syncVersion).toBe(
+      ownStores.find(({ id }) => id === storeIds[0])?.syncVersion,
     );
   }
 
   const handlers = {
     update: (command) => server.updateStore(storeIds[command.storeIndex], {}),
     transfer: (command) => transferStore(storeIds[command.storeIndex]),
-    transferAll: () => storeIds.slice(0, CHANGED_STORE_COUNT).forEach(transferStore),
-    refresh() {
-      void app.runtime.queryClient.refetchQueries({ queryKey: queryKeys.ownStores });
-      void detailObserver.refetch();
-    },
+    transferAll: () => storeIds.forEach(transferStore),
+    refresh: () => void app.runtime.replica.synchronize(),
     verify: expectServerState,
     fail: ({ route, failure, count }) => server.failRequests(route, failure, { count }),
     setNetwork: ({ isConnected }) => setNetworkConnected(isConnected),
@@ -109,10 +99,8 @@ async function runCommands(commands, storeCount) {
   await expectServerState();
 }
 
-// A list of 110 stores is resynchronised incrementally.
-it.each([CHANGED_STORE_COUNT, 110])(
-  "brings a list of %i stores and an open detail to the server's state without a gesture",
-  (storeCount) =>
-    assertCommands(commandArbitrary, 40, (commands) => runCommands(commands, storeCount)),
+it(
+  "brings the list and an open detail to the server's state without a gesture",
+  () => assertCommands(commandArbitrary, 60, runCommands),
   180_000,
 );

@@ -5,6 +5,7 @@ import { openFormSession } from "../../src/sync/drafts/form-session";
 import { createListItems } from "../../src/sync/drafts/store-view";
 import { startErrorUpload } from "../../src/sync/error-upload";
 import { createSessionManager } from "../../src/sync/session-manager";
+import { setNetworkConnected } from "../support/fake-device";
 import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
 import { createFakeServer, createStoreFields } from "../support/fake-server";
 import { createMemoryAdapters } from "../support/memory-adapters";
@@ -49,18 +50,16 @@ export async function startApp(seedServer = undefined) {
 
     /** Returns what `useOwnStores` would. */
     listStores() {
-      const { queryClient, storeCache, queuedDrafts, draftQueue, initialProfile } = app.runtime;
-      return createListItems(
-        queryClient.getQueryData(storeCache.listQueryOptions.queryKey)?.stores ?? [],
-        {
-          owner: initialProfile,
-          draftByStoreId: queuedDrafts.state.getState(),
-          uploadingStoreId: draftQueue.uploadingStoreIdState.getState(),
-          marks:
-            queryClient.getQueryCache().build(queryClient, storeMarksQueryOptions).state.data ??
-            EMPTY_STORE_MARKS,
-        },
-      );
+      const { queryClient, replica, queuedDrafts, draftQueue, initialProfile } = app.runtime;
+      const { summaryById, syncedAt } = replica.state.getState();
+      return createListItems(syncedAt === null ? [] : [...summaryById.values()], {
+        owner: initialProfile,
+        draftByStoreId: queuedDrafts.state.getState(),
+        uploadingStoreId: draftQueue.uploadingStoreIdState.getState(),
+        marks:
+          queryClient.getQueryCache().build(queryClient, storeMarksQueryOptions).state.data ??
+          EMPTY_STORE_MARKS,
+      });
     },
     findStore: (storeId) => app.listStores().find(({ id }) => id === storeId),
     openForm: (storeId) => openFormSession(app.runtime, storeId, app.findStore(storeId) ?? null),
@@ -78,9 +77,13 @@ export async function startApp(seedServer = undefined) {
         setPickedPhotos(Array.from({ length: photoCount }, () => createPickedPhoto()));
         await form.addPhotos("library", photoCount);
       }
-      await form.saveStore(
-        pickStoreFields({ ...createStoreFields(), ...app.findStore(storeId), ...changes }),
-      );
+      const fields = pickStoreFields({
+        ...createStoreFields(),
+        ...app.findStore(storeId),
+        ...changes,
+      });
+      form.autosaveValues({ ...fields, licenceNo: fields.licenceNo ?? "" });
+      await form.saveStore(fields);
       return storeId;
     },
     deleteStore: (storeId) => app.runtime.draftQueue.deleteStore(app.findStore(storeId)),
@@ -92,6 +95,13 @@ export async function startApp(seedServer = undefined) {
   await advanceTime();
   server.clearRequests();
   return { app, server, user, ...seedResult };
+}
+
+/** Lets pending writes finish first. */
+export async function restartOffline(app) {
+  await advanceTime();
+  setNetworkConnected(false);
+  await app.restartApp();
 }
 
 export function seedStores(storeCount: number, overrides = {}) {

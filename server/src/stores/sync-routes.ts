@@ -6,6 +6,7 @@ import {
   storeSyncRequestSchema,
   storeSyncResponseSchema,
 } from "@awning/contract";
+import { compress } from "hono/compress";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { listChangedBuckets, listOwnDetails, listOwnSummaries } from "./sync-queries";
 
@@ -33,6 +34,7 @@ storeSyncRoutes.openapi(
     method: "post",
     path: "/stores/summaries",
     summary: "Get the summaries of the user's stores by id",
+    middleware: [compress()],
     request: { body: describeJsonBody(storeSummaryBatchRequestSchema) },
     responses: { 200: describeJsonResponse(storeSummaryListSchema, "Those that the user owns") },
   }),
@@ -47,6 +49,7 @@ storeSyncRoutes.openapi(
     method: "post",
     path: "/stores/details",
     summary: "Get the details of the user's stores by id",
+    middleware: [compress()],
     request: { body: describeJsonBody(storeDetailBatchRequestSchema) },
     responses: { 200: describeJsonResponse(storeDetailListSchema, "Those that the user owns") },
   }),

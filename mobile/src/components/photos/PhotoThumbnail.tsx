@@ -1,9 +1,11 @@
 import { Image } from "expo-image";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import { useImageRetry } from "../../hooks/useImageRetry";
 import { useImageSource } from "../../hooks/useImageSource";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { createThemedStyles } from "../../theme/theme";
+import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 
 /** A square of its parent's width. It shows an icon until the photo loads, or if `path` is null. */
@@ -12,18 +14,23 @@ export function PhotoThumbnail({ path }: { path: string | null }): ReactElement 
   // Deferred, so that a screen's first frame does not wait for its image views.
   const source = useImageSource(useDeferredValue(path, null), "thumbnail");
   const isOnline = useIsOnline();
-  // An image does not retry by itself, so one that failed offline is mounted again on reconnect.
-  const [hasFailedOffline, setHasFailedOffline] = useState(false);
-  if (hasFailedOffline && isOnline) setHasFailedOffline(false);
+  const { attemptIndex, hasFailed, handleLoad, handleError } = useImageRetry();
   return (
     <View aria-hidden style={styles.thumbnail}>
-      <Icon name={isOnline ? "image" : "wifi-off"} size={22} color="tertiary" />
-      {source && !hasFailedOffline && (
+      <Icon name={hasFailed && !isOnline ? "wifi-off" : "image"} size={22} color="tertiary" />
+      {hasFailed && (
+        <AppText variant="label" color="secondary" numberOfLines={2} style={styles.reason}>
+          {isOnline ? "Couldn't load" : "Loads when you're online"}
+        </AppText>
+      )}
+      {source && (
         <Image
+          key={attemptIndex}
           accessibilityLabel=""
           source={source}
           cachePolicy="memory-disk"
-          onError={() => setHasFailedOffline(!isOnline)}
+          onLoad={handleLoad}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -31,7 +38,7 @@ export function PhotoThumbnail({ path }: { path: string | null }): ReactElement 
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   thumbnail: {
     width: "100%",
     aspectRatio: 1,
@@ -41,4 +48,5 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.outline,
   },
+  reason: { padding: spacing.xs, textAlign: "center" },
 }));

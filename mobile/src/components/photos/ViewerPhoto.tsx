@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useImageRetry } from "../../hooks/useImageRetry";
 import { useImageSource } from "../../hooks/useImageSource";
 import type { Size } from "../../lib/zoom";
 
@@ -12,10 +13,11 @@ interface ViewerPhotoProps {
   onError: () => void;
 }
 
-/** Shows the thumbnail, which is usually cached, until the full photo covers it. */
+/** Shows the thumbnail, which is cached for use offline, until the full photo covers it. */
 export function ViewerPhoto({ path, isCurrent, onLoad, onError }: ViewerPhotoProps): ReactElement {
   const source = useImageSource(path);
   const thumbnailSource = useImageSource(path, "thumbnail");
+  const { attemptIndex, handleLoad, handleError } = useImageRetry();
   return (
     <>
       <Image
@@ -27,13 +29,20 @@ export function ViewerPhoto({ path, isCurrent, onLoad, onError }: ViewerPhotoPro
       />
       {isCurrent && (
         <Image
+          key={attemptIndex}
           accessibilityLabel="Store photo"
           source={source}
           contentFit="contain"
           // By default the bitmap is reduced to the view's size, which blurs it when zoomed.
           allowDownscaling={false}
-          onLoad={(event) => onLoad(event.source)}
-          onError={onError}
+          onLoad={(event) => {
+            handleLoad();
+            onLoad(event.source);
+          }}
+          onError={() => {
+            handleError();
+            onError();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

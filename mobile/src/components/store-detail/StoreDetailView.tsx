@@ -94,7 +94,7 @@ export function StoreDetailView({
       {changesSinceApproval && (
         <DiffSection title="Changed since approval" diff={changesSinceApproval} />
       )}
-      <StorePhotos store={store} />
+      <StorePhotos store={store} isFetching={isFetching} />
       <StoreFieldRows fields={store}>
         {!isUnavailable && <DetailRow icon="briefcase" label="Owner" value={store.ownerName} />}
       </StoreFieldRows>

@@ -7,7 +7,13 @@ import { StatusChip } from "../ui/StatusChip";
 import { PhotoSection } from "./PhotoSection";
 
 /** The store's photos, with a chip on each one that is not on the server. */
-export function StorePhotos({ store }: { store: StoreView }): ReactElement {
+export function StorePhotos({
+  store,
+  isFetching,
+}: {
+  store: StoreView;
+  isFetching: boolean;
+}): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { photoPaths, unloadedPhotoCount, syncState } = store;
@@ -31,7 +37,11 @@ export function StorePhotos({ store }: { store: StoreView }): ReactElement {
       photoPaths={photoPaths}
       placeholderCount={unloadedPhotoCount}
       renderOverlay={renderUploadChip}
-      note={unloadedPhotoCount > 0 && !isOnline ? "Photos load when you're back online." : null}
+      note={
+        unloadedPhotoCount > 0 && !isOnline && !isFetching
+          ? "Photos load when you're back online."
+          : null
+      }
     />
   );
 }

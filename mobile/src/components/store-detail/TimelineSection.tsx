@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useIsOnline } from "../../hooks/useIsOnline";
 import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { AppText } from "../ui/AppText";
@@ -15,12 +14,10 @@ export function TimelineSection({
   store: StoreView;
   isFetching: boolean;
 }): ReactElement {
-  const isOnline = useIsOnline();
-
   function renderContent(): ReactElement {
     if (store.timeline.length > 0)
       return <StoreTimeline timeline={store.timeline} applications={store.applications} />;
-    if (!store.isDetailLoaded && isFetching && isOnline) return <SkeletonRows rowCount={2} />;
+    if (!store.isDetailLoaded && isFetching) return <SkeletonRows rowCount={2} />;
     return (
       <Card>
         <AppText color="secondary">

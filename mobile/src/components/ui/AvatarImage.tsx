@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { createContext, type ReactElement, startTransition, useEffect, useState, use } from "react";
 import { StyleSheet } from "react-native";
+import { useImageRetry } from "../../hooks/useImageRetry";
 import { useImageSource } from "../../hooks/useImageSource";
 
 /** While true, no avatar starts to load its thumbnail. */
@@ -16,12 +17,16 @@ export function AvatarImage({ path }: { path: string }): ReactElement | null {
     return () => cancelAnimationFrame(frameId);
   }, [path, isPaused]);
   const source = useImageSource(deferredPath, "thumbnail");
+  const { attemptIndex, handleLoad, handleError } = useImageRetry();
   if (!source || deferredPath !== path) return null;
   return (
     <Image
+      key={attemptIndex}
       accessibilityLabel=""
       source={source}
       cachePolicy="memory-disk"
+      onLoad={handleLoad}
+      onError={handleError}
       style={StyleSheet.absoluteFill}
     />
   );

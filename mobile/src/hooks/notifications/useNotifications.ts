@@ -1,41 +1,53 @@
 import type { Notification } from "@awning/contract";
-import { useInfiniteQuery, useMutation, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import {
+  onlineManager,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { useStore } from "zustand";
 import { getNotificationsQueryOptions, markNotificationsRead } from "../../api/notifications";
 import {
+  listCachedUnreadIds,
   markCachedNotificationsRead,
   refetchNotifications,
 } from "../../sync/cache/notification-cache";
 import { useUserRuntime } from "../../sync/sync-context";
-import { useApiClient } from "../useApiClient";
+import type { UserRuntime } from "../../sync/user-runtime";
 
-const MAX_MARK_READ_RETRY_COUNT = 3;
-
-/** The loaded notifications, newest first. */
+/** The loaded notifications, newest first, with the read marks that are still queued. */
 export function useNotifications(): UseInfiniteQueryResult<Notification[]> {
+  const { apiClient, markQueue } = useUserRuntime();
+  const readIds = useStore(markQueue.state, (marks) => marks.notificationRead);
   return useInfiniteQuery({
-    ...getNotificationsQueryOptions(useApiClient()),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...getNotificationsQueryOptions(apiClient),
+    select: ({ pages }) =>
+      pages
+        .flatMap((page) => page.items)
+        .map((item) => (readIds.includes(item.id) ? { ...item, read: true } : item)),
   });
 }
 
-/** The row and the badge change at once. Offline, the request waits in memory for the reconnect. */
-export function useMarkNotificationRead(): (notificationId: string) => void {
-  const { apiClient, queryClient } = useUserRuntime();
-  return useMutation({
-    networkMode: "online",
-    retry: MAX_MARK_READ_RETRY_COUNT,
-    // A paused mutation without an observer restarts its garbage collection timer every `gcTime`.
-    gcTime: Infinity,
-    mutationFn: (id: string) => markNotificationsRead(apiClient, { ids: [id] }),
-    onMutate: (id) => markCachedNotificationsRead(queryClient, { ids: [id] }),
-    onSettled: () => void refetchNotifications(queryClient),
-  }).mutate;
+function enqueueReadMarks({ queryClient, markQueue }: UserRuntime, ids: string[]): void {
+  markCachedNotificationsRead(queryClient, { ids });
+  markQueue.addMarks("notificationRead", ids);
 }
 
-/** Rejects offline: a deferred request would also mark the notifications that arrive meanwhile. */
+/** The row and the badge change at once, offline too. */
+export function useMarkNotificationRead(): (notificationId: string) => void {
+  const runtime = useUserRuntime();
+  return (notificationId) => enqueueReadMarks(runtime, [notificationId]);
+}
+
+/** Offline it marks the loaded ones: a deferred `markAll` would include later notifications. */
 export function useMarkAllNotificationsRead(): () => Promise<void> {
-  const { apiClient, queryClient } = useUserRuntime();
+  const runtime = useUserRuntime();
+  const { apiClient, queryClient } = runtime;
   return async () => {
+    const loadedIds = listCachedUnreadIds(queryClient);
+    if (!onlineManager.isOnline() && loadedIds.length > 0) {
+      enqueueReadMarks(runtime, loadedIds);
+      return;
+    }
     await markNotificationsRead(apiClient, { markAll: true });
     markCachedNotificationsRead(queryClient, { markAll: true });
     void refetchNotifications(queryClient);

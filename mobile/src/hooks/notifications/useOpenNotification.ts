@@ -8,7 +8,7 @@ import { useProfile } from "../useProfile";
 /** Returns a function that marks a notification or a push message read, and opens its subject. */
 export function useOpenNotification(): (notification: PushMessage & { read?: boolean }) => void {
   const profile = useProfile();
-  const { storeCache } = useUserRuntime();
+  const { replica } = useUserRuntime();
   const markRead = useMarkNotificationRead();
 
   return ({ id, type, storeId, applicationId, read }) => {
@@ -19,8 +19,7 @@ export function useOpenNotification(): (notification: PushMessage & { read?: boo
       openMyStores("all");
       return;
     }
-    const canDecide =
-      canDecideApplications(profile) && storeCache.findStore(storeId)?.ownerId !== profile.id;
+    const canDecide = canDecideApplications(profile) && !replica.getSummary(storeId);
     if (type === "overdue" && applicationId !== null && canDecide) {
       router.navigate(`/approvals/${applicationId}`);
     } else {

@@ -1,16 +1,20 @@
-import type { ApplicationDetail, StoreDetail } from "@awning/contract";
-import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Application, ApplicationDetail, StoreDetail } from "@awning/contract";
+import { useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
 import { getApplicationQueryOptions } from "../../api/applications";
 import { queryKeys } from "../../api/query-keys";
 import { useUserRuntime } from "../../sync/sync-context";
 
-function findCachedApplication(
-  queryClient: QueryClient,
+interface SubmittedApplicationResult {
+  data: ApplicationDetail | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+function findApplication(
+  applications: Application[],
   applicationId: string,
 ): ApplicationDetail | undefined {
-  const applications = queryClient
-    .getQueriesData<StoreDetail | null>({ queryKey: queryKeys.storeDetails })
-    .flatMap(([, store]) => store?.applications ?? []);
   const application = applications.find(({ id }) => id === applicationId);
   if (!application) return undefined;
   const priorApplications = applications.filter(
@@ -19,12 +23,21 @@ function findCachedApplication(
   return { ...application, priorApplications };
 }
 
-/** Starts from the copy in a loaded store's detail, so that it opens at once and offline. */
-export function useSubmittedApplication(applicationId: string): UseQueryResult<ApplicationDetail> {
-  const { apiClient, queryClient } = useUserRuntime();
-  return useQuery({
+/** Uses the copy in a loaded store's detail, so that it opens at once and offline. */
+export function useSubmittedApplication(applicationId: string): SubmittedApplicationResult {
+  const { apiClient, queryClient, replica } = useUserRuntime();
+  const openDetailById = useStore(replica.state, (state) => state.openDetailById);
+  const ownApplications = [...openDetailById.values()].flatMap((detail) =>
+    detail === "reading" ? [] : (detail?.applications ?? []),
+  );
+  const ownApplication = findApplication(ownApplications, applicationId);
+  const { data, error, refetch } = useQuery({
     ...getApplicationQueryOptions(apiClient, applicationId),
-    initialData: () => findCachedApplication(queryClient, applicationId),
-    initialDataUpdatedAt: 0,
+    enabled: !ownApplication,
   });
+  if (ownApplication) return { data: ownApplication, error: null, refetch: replica.synchronize };
+  const otherApplications = queryClient
+    .getQueriesData<StoreDetail | null>({ queryKey: queryKeys.storeDetails })
+    .flatMap(([, store]) => store?.applications ?? []);
+  return { data: data ?? findApplication(otherApplications, applicationId), error, refetch };
 }

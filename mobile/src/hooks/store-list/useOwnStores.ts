@@ -1,10 +1,8 @@
-import { canOwnStores } from "@awning/contract";
-import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useStore } from "zustand";
 import { createListItems, type StoreListItem } from "../../sync/drafts/store-view";
 import { useUserRuntime } from "../../sync/sync-context";
 import { useLocalState } from "../drafts/useLocalState";
-import { useProfile } from "../useProfile";
 
 interface OwnStores {
   /** Unordered. Includes queued new stores, also while `isLoaded` is false. */
@@ -19,14 +17,16 @@ interface OwnStores {
 }
 
 export function useOwnStores(): OwnStores {
-  const { storeCache } = useUserRuntime();
+  const { replica } = useUserRuntime();
   const localState = useLocalState();
-  const enabled = canOwnStores(useProfile());
-  const { data: list, error, refetch } = useQuery({ ...storeCache.listQueryOptions, enabled });
-  const serverStores = list?.stores;
-  const stores = useMemo(
-    () => createListItems(serverStores ?? [], localState),
-    [serverStores, localState],
+  const summaryById = useStore(replica.state, (state) =>
+    state.syncedAt === null ? null : state.summaryById,
   );
-  return { stores, isLoaded: list !== undefined, syncedAt: list?.syncedAt ?? null, error, refetch };
+  const syncedAt = useStore(replica.state, (state) => state.syncedAt);
+  const error = useStore(replica.state, (state) => state.error);
+  const stores = useMemo(
+    () => createListItems([...(summaryById?.values() ?? [])], localState),
+    [summaryById, localState],
+  );
+  return { stores, isLoaded: syncedAt !== null, syncedAt, error, refetch: replica.synchronize };
 }

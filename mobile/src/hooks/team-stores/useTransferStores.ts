@@ -4,7 +4,6 @@ import {
   skipToken,
   useMutation,
   useQuery,
-  useQueryClient,
   type QueryClient,
   type UseMutationResult,
 } from "@tanstack/react-query";
@@ -15,12 +14,11 @@ import type { PagedData } from "../../api/query-options";
 import { fetchStore } from "../../api/stores";
 import { TEAM_STORE_LISTS_KEY, transferStores } from "../../api/team";
 import { createId } from "../../lib/create-id";
-import { useApiClient } from "../useApiClient";
+import { useUserRuntime } from "../../sync/sync-context";
 
 const AFFECTED_QUERY_KEYS = [
   queryKeys.teamStores,
   queryKeys.teamMembers,
-  queryKeys.ownStores,
   queryKeys.storeDetails,
   queryKeys.approvals,
   queryKeys.profile,
@@ -53,8 +51,7 @@ function updateCachedOwners(
 export function useTransferStores(
   onTransferred: (request: TransferRequest) => void,
 ): UseMutationResult<void, Error, TransferRequest> {
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
+  const { apiClient, queryClient, replica } = useUserRuntime();
   const [batchIdByRequestKey] = useState(() => new Map<string, string>());
 
   const mutation = useMutation({
@@ -69,6 +66,7 @@ export function useTransferStores(
       onTransferred(request);
     },
     onSettled: () => {
+      void replica.synchronize();
       for (const queryKey of AFFECTED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
     },
   });

@@ -14,6 +14,11 @@ function editQueryData<Data>(
   queryClient.setQueryData<Data>(queryKey, (data) => data && editData(data), { updatedAt });
 }
 
+export function listCachedUnreadIds(queryClient: QueryClient): string[] {
+  const pages = queryClient.getQueryData<PagedData<Notification>>(queryKeys.notifications)?.pages;
+  return (pages ?? []).flatMap(({ items }) => items.flatMap(({ id, read }) => (read ? [] : id)));
+}
+
 /** Applies the request to the cached list and to the unread badge. */
 export function markCachedNotificationsRead(
   queryClient: QueryClient,

@@ -1,24 +1,24 @@
 import { hashKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import * as z from "zod";
 import { queryKeys } from "../../api/query-keys";
 import { createErrorReporter } from "../../lib/error-reporting";
 import { parseJson } from "../../lib/parse-json";
-import { addCleanup, createCoalescedTask, createMutex, waitForDelay } from "../../lib/tasks";
-import type { CacheEntry, CacheStorage, EntryName } from "./cache-storage";
-import type { StoreList } from "./store-list";
-import { createStoreListCodec } from "./store-list-codec";
+import { addCleanup, createMutex } from "../../lib/tasks";
+import { createDelayedTrigger } from "../task-triggers";
+import {
+  WRITE_DELAY_MS,
+  type CacheEntry,
+  type CacheStorage,
+  type EntryName,
+} from "./cache-storage";
 
-/** Keeps serialisation out of the frame that renders new data. */
-const WRITE_DELAY_MS = 100;
-const PINNED_QUERY_HASHES = [queryKeys.profile, queryKeys.config, queryKeys.storeMarks].map(
-  hashKey,
-);
-const STORE_LIST_NAME = getEntryName(queryKeys.ownStores);
+const PINNED_QUERY_HASHES = [queryKeys.profile, queryKeys.config].map(hashKey);
 
 export interface QueryPersistence {
   /** Writes pending changes now. Never rejects, since cached data can be downloaded again. */
   flushWrites(): Promise<void>;
-  deleteQuery(queryKey: QueryKey): void;
+  /** Deletes the matching data under `rootKey` from memory and storage. Mounted queries refetch. */
+  deleteQueries(rootKey: QueryKey, matchesData: (data: unknown) => boolean): void;
 }
 
 function getEntryName(queryKey: QueryKey): EntryName {
@@ -27,28 +27,26 @@ function getEntryName(queryKey: QueryKey): EntryName {
 }
 
 /**
- * Persists the store list and every query that has `meta.persistedSchema`. An entry is parsed and
- * validated when its query is first used, so start-up pays only for what it shows.
+ * Persists every query that has `meta.persistedSchema`. An entry is parsed and validated when its
+ * query is first used, so start-up pays only for what it shows.
  */
 export function persistQueries(
   queryClient: QueryClient,
   cacheStorage: CacheStorage,
   signal: AbortSignal,
 ): QueryPersistence {
-  const listCodec = createStoreListCodec(cacheStorage);
   const pendingWrites = new Map<EntryName, { data: unknown; dataUpdatedAt: number } | null>();
   const runExclusive = createMutex();
 
   function takePendingChanges(): Map<EntryName, CacheEntry | null> {
-    const changes = [...pendingWrites].flatMap(
-      ([name, state]): [EntryName, CacheEntry | null][] => {
-        if (!state) return [[name, null]];
-        if (name === STORE_LIST_NAME) return listCodec.encodeChanges(state.data as StoreList);
-        return [[name, { updatedAt: state.dataUpdatedAt, json: JSON.stringify(state.data) }]];
-      },
-    );
+    const changes = new Map<EntryName, CacheEntry | null>();
+    for (const [name, state] of pendingWrites)
+      changes.set(
+        name,
+        state && { updatedAt: state.dataUpdatedAt, json: JSON.stringify(state.data) },
+      );
     pendingWrites.clear();
-    return new Map(changes);
+    return changes;
   }
 
   function flushWrites(): Promise<void> {
@@ -58,9 +56,7 @@ export function persistQueries(
     }).catch(createErrorReporter("cache-write"));
   }
 
-  const scheduleWrites = createCoalescedTask(() =>
-    waitForDelay(WRITE_DELAY_MS, signal).then(flushWrites),
-  );
+  const scheduleWrites = createDelayedTrigger(() => void flushWrites(), WRITE_DELAY_MS, signal);
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const hasNewData = event.type === "updated" && event.action.type === "success";
@@ -69,15 +65,15 @@ export function persistQueries(
     const queryKey = query.queryKey as QueryKey;
     const name = getEntryName(queryKey);
     const schema = query.meta?.persistedSchema;
-    if (!schema && name !== STORE_LIST_NAME) return;
+    if (!schema) return;
 
     if (hasNewData) {
       pendingWrites.set(name, query.state);
       scheduleWrites();
       return;
     }
-    const entry = cacheStorage.getEntry(name);
-    const data = schema ? parseJson(entry?.json, schema) : listCodec.decodeList();
+    const entry = pendingWrites.get(name) === null ? undefined : cacheStorage.getEntry(name);
+    const data = parseJson(entry?.json, schema);
     if (data === undefined) return;
     queryClient.setQueryData(queryKey, data, { updatedAt: entry?.updatedAt });
     pendingWrites.delete(name);
@@ -85,14 +81,21 @@ export function persistQueries(
   });
   addCleanup(signal, unsubscribe);
 
-  // Timers stop in the background, where the system may terminate the app.
-  const subscription = AppState.addEventListener("change", () => void flushWrites());
-  addCleanup(signal, () => subscription.remove());
-
   return {
     flushWrites,
-    deleteQuery(queryKey) {
-      pendingWrites.set(getEntryName(queryKey), null);
+    deleteQueries(rootKey, matchesData) {
+      // A query's hash is the JSON of its key, so it starts with that of `rootKey` less the "]".
+      const namePrefix = getEntryName(rootKey).slice(0, -1);
+      for (const name of cacheStorage.listNames()) {
+        if (!name.startsWith(namePrefix)) continue;
+        if (matchesData(parseJson(cacheStorage.getEntry(name)?.json, z.unknown())))
+          pendingWrites.set(name, null);
+      }
+      for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: rootKey })) {
+        if (!matchesData(data)) continue;
+        pendingWrites.set(getEntryName(queryKey), null);
+        void queryClient.resetQueries({ queryKey, exact: true });
+      }
       scheduleWrites();
     },
   };

@@ -1,15 +1,18 @@
+import type { QueryClient } from "@tanstack/react-query";
 import { ApiError, isTransientApiError } from "../../api/api-error";
 import type { ApiClient } from "../../api/client";
 import { deletePhoto, uploadPhoto } from "../../api/photos";
 import { createStore, deleteStore, fetchStore, updateStore } from "../../api/stores";
-import type { StoreCache } from "../cache/store-cache";
 import type { PhotoFiles } from "../photos/photo-files";
+import type { StoreReplica } from "../replica/store-replica";
 import type { RequestResult } from "./draft-protocol";
 import type { DraftRequest } from "./draft-schemas";
+import { markStoreSaved } from "../cache/store-marks";
 
 export interface DraftTransportOptions {
   apiClient: ApiClient;
-  storeCache: StoreCache;
+  queryClient: QueryClient;
+  replica: StoreReplica;
   photoFiles: PhotoFiles;
 }
 
@@ -56,10 +59,11 @@ export async function sendDraftRequest(
   storeId: string,
   request: DraftRequest,
 ): Promise<RequestResult> {
-  const { storeCache } = options;
-  const applyResponse = storeCache.beginUpload(storeId);
+  const { replica } = options;
+  const applyResponse = replica.beginWrite(storeId);
   const { failureCode, store } = await callApi(options, storeId, request).catch(convertRefusal);
-  if (failureCode) return { failureCode, store: await storeCache.refreshStore(storeId) };
+  if (failureCode) return { failureCode, store: await replica.refreshStore(storeId) };
   if (store !== undefined) await applyResponse(store);
+  if (store) markStoreSaved(options.queryClient, replica, store);
   return { store };
 }

@@ -7,7 +7,6 @@ import {
   type User,
 } from "@awning/contract";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { isNewerStore } from "../cache/store-list";
 import type { StoreMarks } from "../cache/store-marks";
 import { hasUnsentFields } from "./draft-edits";
 import { FIRST_REVISION } from "./draft-protocol";
@@ -121,12 +120,8 @@ function applyDraft(store: StoreSummary, draft: QueuedDraft, isUploading: boolea
   };
 }
 
-function createListItem(
-  store: StoreSummary,
-  localState: LocalState,
-  hasUnseenChange: boolean,
-): StoreListItem {
-  const item = hasUnseenChange ? { ...store, hasUnseenChange } : store;
+function createListItem(store: StoreSummary, localState: LocalState): StoreListItem {
+  const item = store.unseenUpdate ? { ...store, hasUnseenChange: true } : store;
   const draft = localState.draftByStoreId.get(store.id);
   if (draft) return applyDraft(item, draft, localState.uploadingStoreId === store.id);
   const syncState = getUploadedSyncState(store, localState.marks);
@@ -147,8 +142,7 @@ export function createListItems(
   stores: readonly StoreSummary[],
   localState: LocalState,
 ): StoreListItem[] {
-  const { draftByStoreId, marks } = localState;
-  const unseenStoreIds = new Set(marks.unseenStoreIds);
+  const { draftByStoreId } = localState;
   const unlistedDrafts = new Map(draftByStoreId);
   for (const store of stores) unlistedDrafts.delete(store.id);
   const localStores = [...unlistedDrafts.values()].map((draft) =>
@@ -156,16 +150,14 @@ export function createListItems(
   );
   return [...localStores, ...stores]
     .filter((store) => !isAwaitingDeletion(draftByStoreId.get(store.id)))
-    .map((store) =>
-      reuseEqualItem(store, createListItem(store, localState, unseenStoreIds.has(store.id))),
-    );
+    .map((store) => reuseEqualItem(store, createListItem(store, localState)));
 }
 
 function combineServerData(
   summary: StoreSummary | undefined,
   detail: StoreDetail | null | undefined,
 ): StoreDetail | undefined {
-  if (detail) return summary && isNewerStore(summary, detail) ? { ...detail, ...summary } : detail;
+  if (detail) return detail;
   return summary && { ...summary, photoPaths: getCoverPaths(summary), ...EMPTY_HISTORY };
 }
 
@@ -185,7 +177,7 @@ export function createStoreView(
   const unloadedPhotoCount = Math.max(0, store.photoCount - store.photoPaths.length);
   return {
     ...store,
-    ...createListItem(store, localState, localState.marks.unseenStoreIds.includes(storeId)),
+    ...createListItem(store, localState),
     photoPaths,
     photoCount: photoPaths.length + unloadedPhotoCount,
     coverPhotoPath: photoPaths[0] ?? null,
