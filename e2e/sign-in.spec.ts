@@ -41,3 +41,22 @@ test("shows a distinct message for each password sign-in failure", async ({ serv
   await page.context().setOffline(false);
   await signIn(page, user);
 });
+
+test("asks for a new password after a temporary one, also after a restart", async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ is_password_temporary: true });
+  const page = await openApp();
+  const getField = (label) => page.getByLabel(label, { exact: true });
+  await submitCredentials(page, user);
+  await expect(getField("Current password")).toHaveValue(user.password);
+
+  await page.goto("/stores");
+  await getField("Current password").fill(user.password);
+  await getField("New password").fill("harbour-walk-42");
+  await getField("Confirm new password").fill("harbour-walk-42");
+  await page.getByRole("button", { name: "Change password" }).click();
+
+  await expect(page.getByRole("heading", { name: "Home" })).toBeVisible();
+});

@@ -28,13 +28,19 @@ export default function RootLayout(): ReactElement {
 
 function RootNavigator(): ReactElement {
   const isSignedIn = useSession((session) => session.status === "signedIn");
+  const isPasswordTemporary = useSession(
+    (session) => session.profile?.isPasswordTemporary ?? false,
+  );
   const isOnline = useIsOnline();
   useEffect(() => hideSplashScreen(), []);
   return (
     <AppFrame hasOfflineBanner={isSignedIn && !isOnline}>
       <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
-        <Stack.Protected guard={isSignedIn}>
+        <Stack.Protected guard={isSignedIn && !isPasswordTemporary}>
           <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && isPasswordTemporary}>
+          <Stack.Screen name="(auth)/new-password" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(auth)/sign-in" />

@@ -1,8 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-import { clockOffsetState, getServerTimeMs } from "../lib/server-clock";
-
-const MINUTE_MS = 60_000;
+import { clockOffsetState, getServerTimeMs, MINUTE_MS } from "../lib/server-clock";
 
 function subscribeToClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, MINUTE_MS);

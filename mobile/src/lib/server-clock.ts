@@ -1,5 +1,6 @@
 import { createStore } from "zustand";
 
+export const MINUTE_MS = 60_000;
 const DATE_HEADER_RESOLUTION_MS = 1_000;
 
 /** The server's clock minus the device's, in milliseconds. */

@@ -15,3 +15,6 @@ export const useSession = create<SessionState>(() => ({
   profile: null,
   signOutReason: null,
 }));
+
+/** Kept in memory from Sign-in until it is replaced, so that the user need not type it twice. */
+export const useTemporaryPassword = create(() => "");

@@ -1,8 +1,8 @@
-import { changePasswordRequestSchema, userListSchema } from "@awning/contract";
+import { userListSchema } from "@awning/contract";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { setNetworkConnected } from "../support/fake-device";
-import { createFakeServer, HttpError } from "../support/fake-server";
+import { createFakeServer } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
 import { applyChange, renderApp } from "../support/render-app";
 
@@ -18,11 +18,6 @@ beforeEach(() => {
   server.addRoute("GET /directory", () =>
     userListSchema.parse({ items: [...server.users.values()] }),
   );
-  server.addRoute(PASSWORD_ROUTE, ({ body }) => {
-    const request = changePasswordRequestSchema.parse(body);
-    if (request.current !== user.password) throw new HttpError("INVALID_CREDENTIALS");
-    user.password = request.new;
-  });
 });
 
 describe("Me", () => {

@@ -1,6 +1,8 @@
+import { HOUR_MS } from "@awning/contract";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setNetworkConnected } from "../support/fake-device";
-import { createFakeServer } from "../support/fake-server";
+import { createFakeServer, HttpError } from "../support/fake-server";
+import { enterText, pressButton } from "../support/interactions";
 import { applyChange, renderApp } from "../support/render-app";
 
 const LOGIN_ROUTE = "POST /auth/login";
@@ -53,6 +55,46 @@ it.each([
   expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
   expect(screen.getByLabelText("Work username")).toHaveDisplayValue(user.username);
   expect(screen.getByRole("button", { name: "Sign in" })).toBeEnabled();
+});
+
+it("announces a lock when it starts, and then its remaining time by the server's clock", async () => {
+  server.clockOffsetMs = -48 * HOUR_MS;
+  await renderApp({ server });
+
+  for (const [code, remainingMs, expectedMessage] of [
+    ["INVALID_CREDENTIALS", 900_500, /now locked. Try again in 15 minutes/],
+    ["ACCOUNT_LOCKED", 150_000, /is locked. Try again in 3 minutes/],
+    ["ACCOUNT_LOCKED", 0, /Try again in 1 minute or/],
+  ]) {
+    const lockedUntil = new Date(Date.now() + server.clockOffsetMs + remainingMs).toISOString();
+    server.addRoute(LOGIN_ROUTE, () => Promise.reject(new HttpError(code, { lockedUntil })), {
+      isPublic: true,
+    });
+    await submitCredentials(user.username, "wrong-password");
+    expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
+  }
+});
+
+it("asks for a new password instead of a temporary one, also after a restart from a link", async () => {
+  user.isPasswordTemporary = true;
+  let app = await renderApp({ server });
+  await submitCredentials(user.username, user.password);
+  expect(screen.getByLabelText("Current password")).toHaveDisplayValue(user.password);
+
+  app = await app.restartApp("/stores/new");
+  expect(app.getPathname()).toBe("/new-password");
+  expect(screen.getByLabelText("Current password")).toHaveDisplayValue("");
+  await pressButton("Sign out");
+  await submitCredentials(user.username, user.password);
+  await enterText("New password", "harbour-walk-42");
+  await enterText("Confirm new password", "harbour-walk-42");
+  await pressButton("Change password");
+  expect(user.password).toBe("harbour-walk-42");
+  expect(screen.getByRole("heading", { name: "Home" })).toBeOnTheScreen();
+
+  await applyChange(() => setNetworkConnected(false));
+  await app.restartApp();
+  expect(screen.getByRole("heading", { name: "Home" })).toBeOnTheScreen();
 });
 
 it("ignores Return while a request is in flight", async () => {

@@ -3,16 +3,18 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
-import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
+import { getErrorCodeMessage } from "../../api/error-messages";
 import { useCompanySignIn } from "../../hooks/account/useCompanySignIn";
 import { useIsCompanySignInEnabled } from "../../hooks/account/useIsCompanySignInEnabled";
 import { useSignIn } from "../../hooks/account/useSignIn";
 import { createErrorReporter } from "../../lib/error-reporting";
+import { convertToServerTime } from "../../lib/server-clock";
 import { useSession } from "../../state/session";
 import { createThemedStyles } from "../../theme/theme";
 import { Button } from "../ui/Button";
 import { FormTextField } from "../ui/FormTextField";
 import { InlineNotice } from "../ui/InlineNotice";
+import { getSignInErrorMessage } from "./sign-in-messages";
 
 export function SignInForm(): ReactElement {
   const styles = useStyles();
@@ -37,7 +39,10 @@ export function SignInForm(): ReactElement {
         <InlineNotice
           variant="error"
           icon="alert-circle"
-          message={getErrorMessage(latestAttempt.error)}
+          message={getSignInErrorMessage(
+            latestAttempt.error,
+            convertToServerTime(latestAttempt.submittedAt),
+          )}
         />
       )}
       {latestAttempt.isIdle && signOutReason && (

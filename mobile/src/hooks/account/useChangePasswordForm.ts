@@ -10,8 +10,11 @@ import * as z from "zod";
 import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
 import { changePassword } from "../../api/auth";
+import { getProfileQueryOptions } from "../../api/profile";
 import { createErrorReporter } from "../../lib/error-reporting";
-import { useApiClient } from "../useApiClient";
+import { playHaptic } from "../../lib/haptics";
+import { showToast } from "../../state/toast";
+import { useUserRuntime } from "../../sync/sync-context";
 import { useAsyncAction } from "../ui/useAsyncAction";
 
 const formSchema = changePasswordRequestSchema
@@ -21,6 +24,12 @@ const formSchema = changePasswordRequestSchema
     error: "This doesn't match the new password.",
   });
 type FormValues = z.infer<typeof formSchema>;
+
+export interface ChangePasswordOptions {
+  /** Fills in the first field. */
+  currentPassword?: string;
+  onSuccess?: () => void;
+}
 
 interface ChangePasswordForm {
   control: Control<FormValues>;
@@ -39,15 +48,29 @@ function getFormErrorMessage(error: Error | null): string | null {
     : getErrorMessage(error);
 }
 
-export function useChangePasswordForm(onSuccess: () => void): ChangePasswordForm {
-  const apiClient = useApiClient();
+export function useChangePasswordForm({
+  currentPassword = "",
+  onSuccess,
+}: ChangePasswordOptions): ChangePasswordForm {
+  const { apiClient, queryClient } = useUserRuntime();
   const { control, handleSubmit, setError, setFocus } = useForm<FormValues>({
     resolver: zodResolver(formSchema),
-    defaultValues: { current: "", new: "", confirmation: "" },
+    defaultValues: { current: currentPassword, new: "", confirmation: "" },
   });
   const mutation = useMutation({
     mutationFn: (request: ChangePasswordRequest) => changePassword(apiClient, request),
-    onSuccess,
+    async onSuccess() {
+      const { queryKey } = getProfileQueryOptions(apiClient);
+      // A response that is still in flight would mark the password as temporary again.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(
+        queryKey,
+        (profile) => profile && { ...profile, isPasswordTemporary: false },
+      );
+      playHaptic("success");
+      showToast("Password changed", "success");
+      onSuccess?.();
+    },
     onError: (error) => {
       if (!hasErrorCode(error, "INVALID_CREDENTIALS")) return;
       setError("current", { message: "This isn't your current password." }, { shouldFocus: true });

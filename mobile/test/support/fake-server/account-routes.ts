@@ -1,4 +1,9 @@
-import { errorReportRequestSchema, loginRequestSchema, profileSchema } from "@awning/contract";
+import {
+  changePasswordRequestSchema,
+  errorReportRequestSchema,
+  loginRequestSchema,
+  profileSchema,
+} from "@awning/contract";
 import { HttpError } from "./http";
 
 export function addAccountRoutes(server) {
@@ -17,6 +22,11 @@ export function addAccountRoutes(server) {
     },
     { isPublic: true },
   );
+  server.addRoute("POST /auth/password", ({ user, body }) => {
+    const request = changePasswordRequestSchema.parse(body);
+    if (request.current !== user.password) throw new HttpError("INVALID_CREDENTIALS");
+    Object.assign(user, { password: request.new, isPasswordTemporary: false });
+  });
   server.addRoute("POST /auth/logout", ({ token }) => {
     server.userIdByToken.delete(token);
   });
