@@ -107,7 +107,12 @@ test("a duplicate is returned with flags, and approving it later needs a confirm
   await openApplication(page, "Jade Tea");
   await expect(page.getByText(warning)).toBeVisible();
 
+  await page.route(`**${snapshot.photoPaths[0]}`, (route) => route.abort());
   await getButton(page, "View photo 1").click();
+  await expect(page.getByText("Couldn't load the full photo.")).toBeVisible();
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
+  await expect(page.getByAltText("Store photo")).toHaveJSProperty("naturalWidth", 64);
   await expect(page.getByLabel("Photo viewer")).toContainText(/Jade Tea.*18 Canal.*9131 ab 77/);
   await getButton(page, "Close").click();
 

@@ -1,10 +1,5 @@
 import { createErrorReporter } from "./error-reporting";
 
-/** Rejection handler for a background task whose failure is reported or retried elsewhere. */
-export function ignoreError(): undefined {
-  return undefined;
-}
-
 type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. */

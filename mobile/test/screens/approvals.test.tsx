@@ -194,9 +194,9 @@ describe("deciding", () => {
   });
 
   it.each([
-    ["sheet", () => undefined, "The server didn't confirm your decision."],
-    ["screen", () => router.back(), "Store A: The server didn't confirm your decision."],
-  ])("reports a request that fails after its %s was closed", async (_, navigate, expectedText) => {
+    ["sheet", () => undefined],
+    ["screen", () => router.back()],
+  ])("reports a request that fails after its %s was closed", async (_, navigate) => {
     await openApprovals(addApplication("Store A"));
     server.failRequests(DECISION_ROUTE, "timeout");
     await pressButton("Return");
@@ -207,7 +207,9 @@ describe("deciding", () => {
 
     await advanceTime(REQUEST_TIMEOUT_MS);
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(
+      screen.getByText("The server didn't confirm your decision. (Store A)"),
+    ).toBeOnTheScreen();
   });
 
   it("treats a committed decision whose response was lost as a success", async () => {

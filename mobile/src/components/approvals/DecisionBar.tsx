@@ -5,11 +5,10 @@ import {
   type DecisionRequest,
   type Duplicate,
 } from "@awning/contract";
-import { useFocusEffect } from "expo-router";
-import { type ReactElement, useCallback, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { hasErrorCode } from "../../api/api-error";
 import { useDecideApplication } from "../../hooks/approvals/useDecideApplication";
-import { showToast } from "../../state/toast";
+import { useFallbackToast } from "../../hooks/ui/useFallbackToast";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
@@ -33,29 +32,18 @@ export function DecisionBar({
   const { id, status, version, snapshot } = application;
   const mutation = useDecideApplication(application);
   const [sheetDecision, setSheetDecision] = useState<Decision | null>(null);
-  // A request can outlive its sheet and its screen. Null while the screen does not have focus.
-  const visibleStateRef = useRef<{ sheetDecision: Decision | null }>(null);
-  useFocusEffect(
-    useCallback(() => {
-      visibleStateRef.current = { sheetDecision };
-      return () => {
-        visibleStateRef.current = null;
-      };
-    }, [sheetDecision]),
-  );
+  const reportFailure = useFallbackToast(sheetDecision !== null && sheetDecision !== "approved");
+  // The screen's header says who closed the application, and a toast would cover it.
+  const reportOutcome = useFallbackToast(true);
 
   if (status !== "pending" && !mutation.isPending) return <NextApplicationBar applicationId={id} />;
 
-  /** Shows a failure as a toast, unless the open `ReasonSheet` or `PinnedNotice` shows it. */
   function sendDecision(request: DecisionRequest): Promise<void> {
     return mutation.mutateAsync(request).catch((error: unknown) => {
-      const message = getDecisionErrorMessage(error);
-      const visibleState = visibleStateRef.current;
-      const isShownInline =
-        hasErrorCode(error, "APPLICATION_ALREADY_DECIDED", "APPLICATION_WITHDRAWN") ||
-        (request.decision !== "approved" && request.decision === visibleState?.sheetDecision);
-      if (!visibleState) showToast(`${snapshot.name}: ${message}`, "error");
-      else if (!isShownInline) showToast(message, "error");
+      const isClosed = hasErrorCode(error, "APPLICATION_ALREADY_DECIDED", "APPLICATION_WITHDRAWN");
+      const message = `${getDecisionErrorMessage(error)} (${snapshot.name})`;
+      if (isClosed) reportOutcome(message);
+      else reportFailure(message);
     });
   }
 

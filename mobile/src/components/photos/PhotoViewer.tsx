@@ -1,8 +1,9 @@
 import type { StoreFields } from "@awning/contract";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Animated, Modal, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Animated, Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { usePlatformUi } from "../../adapters/platform-ui";
 import { useReducedMotion } from "../../hooks/ui/useReducedMotion";
 import type { Size } from "../../lib/zoom";
 import { VIEWER_COLORS } from "../../theme/colors";
@@ -75,11 +76,20 @@ function PhotoPager({
   onClose,
   children,
 }: PhotoPagerProps): ReactElement {
+  const { animateValue, gestureSurfaceStyle } = usePlatformUi();
   const photoCount = photoPaths.length;
   const [state, setState] = useState<ViewerState>({ index: initialIndex, scale: 1 });
   const [lastLoad, setLastLoad] = useState<{ index: number; status: "loaded" | "failed" }>();
+  const [retryCount, setRetryCount] = useState(0);
   const [controller] = useState(() =>
-    createViewerController({ viewport, photoCount, initialIndex, durationMs, onChange: setState }),
+    createViewerController({
+      viewport,
+      photoCount,
+      initialIndex,
+      durationMs,
+      animateValue,
+      onChange: setState,
+    }),
   );
   const [gestureHandlers] = useState(() => createViewerGestures(controller, viewport));
   const { pageOffset, scale, x, y } = controller.animatedValues;
@@ -88,6 +98,11 @@ function PhotoPager({
     transform: [{ translateX: pageOffset }],
   };
   const zoomStyle = { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+
+  function retryLoad(): void {
+    setLastLoad(undefined);
+    setRetryCount(retryCount + 1);
+  }
 
   function renderPage(path: string, index: number): ReactElement | null {
     if (Math.abs(index - state.index) > 1) return null;
@@ -98,6 +113,7 @@ function PhotoPager({
       >
         <Animated.View style={[styles.layer, zoomStyle]}>
           <ViewerPhoto
+            key={retryCount}
             path={path}
             isCurrent={index === state.index}
             onLoad={(size) => {
@@ -113,7 +129,11 @@ function PhotoPager({
 
   return (
     <>
-      <View collapsable={false} style={[styles.surface, { maxHeight }]} {...gestureHandlers}>
+      <View
+        collapsable={false}
+        style={[styles.surface, gestureSurfaceStyle, { maxHeight }]}
+        {...gestureHandlers}
+      >
         <Animated.View style={[styles.layer, stripStyle]}>
           {photoPaths.map(renderPage)}
         </Animated.View>
@@ -123,6 +143,7 @@ function PhotoPager({
         controller={controller}
         photoCount={photoCount}
         loadStatus={lastLoad?.index === state.index ? lastLoad.status : "loading"}
+        onRetry={retryLoad}
         onClose={onClose}
       >
         {children}
@@ -133,12 +154,7 @@ function PhotoPager({
 
 const styles = StyleSheet.create({
   viewer: { backgroundColor: VIEWER_COLORS.background },
-  surface: {
-    flex: 1,
-    overflow: "hidden",
-    // A browser would otherwise take a pinch for its own zoom.
-    ...Platform.select({ web: { touchAction: "none" } }),
-  },
+  surface: { flex: 1, overflow: "hidden" },
   layer: { flex: 1, pointerEvents: "none" },
   page: { position: "absolute", height: "100%", overflow: "hidden" },
 });

@@ -9,6 +9,7 @@ import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { Spinner } from "../ui/Spinner";
 import type { ViewerController, ViewerState } from "./viewer-controller";
+import { ViewerFailure } from "./ViewerFailure";
 
 const ZOOM_STEP = 2;
 
@@ -16,6 +17,7 @@ interface ViewerControlsProps extends ViewerState {
   controller: ViewerController;
   photoCount: number;
   loadStatus: "loading" | "loaded" | "failed";
+  onRetry: () => void;
   onClose: () => void;
   /** Shown above the bottom buttons. */
   children?: ReactNode;
@@ -27,6 +29,7 @@ export function ViewerControls({
   scale,
   photoCount,
   loadStatus,
+  onRetry,
   onClose,
   children,
 }: ViewerControlsProps): ReactElement {
@@ -47,13 +50,7 @@ export function ViewerControls({
           </AppText>
         </View>
       </View>
-      {loadStatus === "failed" && (
-        <View style={[styles.capsule, styles.text]}>
-          <AppText role="alert" color="white">
-            Couldn't load the full photo.
-          </AppText>
-        </View>
-      )}
+      {loadStatus === "failed" && <ViewerFailure onRetry={onRetry} />}
       {children}
       <View style={styles.capsule}>
         <IconButton

@@ -1,5 +1,4 @@
 import { Animated } from "react-native";
-import { DEVICE_UI } from "../../adapters/platform-ui";
 import type { AnimateValue } from "../../lib/animation";
 import {
   clampValue,
@@ -21,7 +20,7 @@ interface ViewerOptions {
   photoCount: number;
   initialIndex: number;
   durationMs: number;
-  animateValue?: AnimateValue;
+  animateValue: AnimateValue;
   /** Called when a gesture or a command ends, not on each frame. */
   onChange: (state: ViewerState) => void;
 }
@@ -45,13 +44,7 @@ const SWIPE_PROJECTION_MS = 150;
 const SWIPE_WIDTH_RATIO = 0.25;
 
 export function createViewerController(options: ViewerOptions): ViewerController {
-  const {
-    viewport,
-    photoCount,
-    durationMs,
-    animateValue = DEVICE_UI.animateValue,
-    onChange,
-  } = options;
+  const { viewport, photoCount, durationMs, animateValue, onChange } = options;
   let index = options.initialIndex;
   let zoom = INITIAL_ZOOM;
   let imageSize = viewport;
