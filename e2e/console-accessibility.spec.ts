@@ -20,6 +20,8 @@ async function createPagePaths(server) {
   await salesperson.api.createPendingApplication();
   await createDecidedApplication(salesperson, approver, "returned");
   const { storeId } = await createDecidedApplication(salesperson, approver, "approved");
+  await salesperson.api.updateStore(storeId, { name: "W".repeat(50) });
+  await salesperson.api.addPhoto(storeId);
   await applyStatusAction(server, storeId, "suspend");
   const article = { category: "Guides", title: "Visits" };
   const markdown = "## Before you go\n\n> Read the [rules](https://example.com).";
@@ -32,6 +34,8 @@ async function createPagePaths(server) {
     `/staff/${lockedUser.id}`,
     `/staff/${lockedUser.id}/deactivate`,
     `/staff/${lockedUser.id}/reset-password`,
+    `/staff/${salesperson.id}`,
+    `/staff/${salesperson.id}/reassign`,
     "/teams",
     `/teams/${salesperson.teamId}`,
     "/stores",
@@ -45,6 +49,7 @@ async function createPagePaths(server) {
     `/articles/${textId}`,
     `/articles/${pdfId}`,
     `/articles/${pdfId}/remove`,
+    "/audit",
     "/missing",
     "/sign-in",
   ].map((path) => `/admin${path}`);

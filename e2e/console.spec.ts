@@ -81,6 +81,11 @@ test("an administrator sets up a team, adds a person and suspends their store", 
   await expect(page.getByRole("listitem").first()).toContainText("<i>Licence</i> expired");
   expect((await owner.api.getStore(storeId)).status).toBe("suspended");
 
+  await clickLink(page, "Reassign");
+  await fillFields(page, { "New owner": (await server.createUser()).username });
+  await clickButton(page, "Reassign");
+  await expect(page.getByRole("status")).toContainText("Reassigned Café Nord to");
+
   await clickLink(page, "Staff");
   await clickLink(page, "<b>Lin</b> Wei");
   await clickLink(page, "Deactivate");
@@ -148,4 +153,40 @@ test("a form posted after the session expired is saved by signing in and reloadi
   await signInToConsole(await signInTab, administrator);
   await page.reload();
   await expect(page.getByRole("article")).toHaveText("Greet the owner.");
+});
+
+test("a stale tab keeps its input without restoring a role, and a deactivation asks for a new owner", async ({
+  server,
+  page,
+  context,
+}) => {
+  const user = await server.createUser({ roles: ["sales", "approver"] });
+  const newOwner = await server.createUser({ name: "Ravi Nair" });
+  const store = await user.api.createStore();
+  await signInToConsole(page, await server.createAdministrator());
+  const otherTab = await context.newPage();
+  for (const tab of [page, otherTab]) await tab.goto(`/admin/staff/${user.id}`);
+  await otherTab.getByLabel("Approver").uncheck();
+  await clickButton(otherTab, "Save changes");
+  await expect(otherTab.getByRole("status")).toHaveText("Changes saved.");
+
+  await fillFields(page, { Phone: "13911112222" });
+  await clickButton(page, "Save changes");
+  await expect(page.getByRole("alert")).toContainText("Roles: Salesperson");
+  await clickButton(page, "Save changes");
+  await expect(page.getByRole("status")).toHaveText("Changes saved.");
+  expect((await user.api.get("/me")).body).toMatchObject({
+    phone: "13911112222",
+    roles: ["sales"],
+  });
+
+  await clickLink(page, "Deactivate");
+  await clickButton(page, "Deactivate");
+  await expect(page.getByLabel("New owner")).toBeFocused();
+  await fillFields(page, { "New owner": "ravi nair" });
+  await clickButton(page, "Deactivate");
+  await expect(page.getByRole("status")).toContainText(
+    "was deactivated. Reassigned 1 store to Ravi Nair.",
+  );
+  expect((await newOwner.api.getStore(store.id)).ownerId).toBe(newOwner.id);
 });

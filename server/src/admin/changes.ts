@@ -3,6 +3,7 @@ import { lockStoresForReassignment, reassignStores } from "../transfers/reassign
 import { runOrganizationTransaction } from "../users/organization-transaction";
 import { resolveNewOwner } from "../users/owner-candidates";
 import type { AdminContext } from "./environment";
+import { formatStoreCount } from "./formatting";
 
 type Operation<Result> = (context: AdministratorContext) => Promise<Result>;
 
@@ -20,18 +21,26 @@ export function runOrganizationChange<Result>(
   newOwnerText: string | null,
   operation: Operation<Result>,
 ): Promise<Result> {
+  const reassignOrphanedStores = async (
+    change: AdministratorContext,
+    ownerIds: string[],
+  ): Promise<void> => {
+    const newOwner = await resolveNewOwner(change.transaction, newOwnerText ?? "");
+    let storeCount = 0;
+    for (const ownerId of ownerIds) {
+      const stores = await lockStoresForReassignment(change.transaction, "owner_id", ownerId);
+      await reassignStores(change, stores, newOwner, null);
+      storeCount += stores.length;
+    }
+    context.set(
+      "reassignmentMessage",
+      `Reassigned ${formatStoreCount(storeCount)} to ${newOwner.name}.`,
+    );
+  };
   return runOrganizationTransaction(
     context.get("services"),
     context.get("administrator"),
     operation,
-    newOwnerText === null
-      ? undefined
-      : async (change, ownerIds) => {
-          const newOwner = await resolveNewOwner(change.transaction, newOwnerText);
-          for (const ownerId of ownerIds) {
-            const stores = await lockStoresForReassignment(change.transaction, "owner_id", ownerId);
-            await reassignStores(change, stores, newOwner, null);
-          }
-        },
+    newOwnerText ? reassignOrphanedStores : undefined,
   );
 }

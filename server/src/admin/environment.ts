@@ -19,6 +19,8 @@ export type AdminEnvironment = HttpEnvironment & {
     administrator: Administrator;
     notice?: Notice;
     rejectedForm?: RejectedForm;
+    /** Added to the notice of a change that also reassigned stores. */
+    reassignmentMessage?: string;
   };
 };
 

@@ -14,6 +14,7 @@ export async function redirectWithNotice(
   message: string,
   credentials?: Notice["credentials"],
 ): Promise<Response> {
-  await saveNotice(context, { message, credentials });
+  const sentences = [message, context.get("reassignmentMessage")];
+  await saveNotice(context, { message: sentences.filter(Boolean).join(" "), credentials });
   return context.redirect(path, 303);
 }

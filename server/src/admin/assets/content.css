@@ -220,6 +220,10 @@ dt {
   list-style: none;
 }
 
+.audit-list .value-change {
+  white-space: normal;
+}
+
 .audit-list li {
   padding-block: 12px;
 }

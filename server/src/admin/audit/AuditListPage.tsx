@@ -30,7 +30,7 @@ export function AuditListPage({ page, filter }: AuditListPageProps): JSX.Element
       title="Audit"
       subtitle="Who changed, imported or exported what, in the console or by command."
     >
-      <SearchForm filter={filter} placeholder="Administrator, or the name of what changed">
+      <SearchForm filter={filter} placeholder="Administrator or record name">
         <SelectField
           name="action"
           label="Action"

@@ -63,7 +63,9 @@ function SetupChecklist({ counts }: { counts: RecordCounts }): JSX.Element {
         <p class="secondary">
           {nextStep
             ? "Finish these steps, and your staff can register and submit stores."
-            : "Your staff can sign in to the app, register stores and submit them."}
+            : "Your staff can sign in to the app, register stores and submit them."}{" "}
+          You can also <a href={getSectionPath("Import")}>import staff and stores</a> from a
+          spreadsheet.
         </p>
       </div>
       <ol class="checklist">

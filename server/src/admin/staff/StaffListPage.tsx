@@ -8,7 +8,10 @@ import { isListFiltered, type NumberedPage } from "../paging";
 import { ACCOUNT_STATUSES, type StaffFilter, type StaffMember } from "./queries";
 import { StaffTable } from "./StaffTable";
 
-const NO_STAFF_TEXT = { title: "No staff yet", advice: "Add the people who will use the app." };
+const NO_STAFF_TEXT = {
+  title: "No staff yet",
+  advice: "Add or import the people who will use the app.",
+};
 
 interface StaffListPageProps {
   page: NumberedPage<StaffMember>;

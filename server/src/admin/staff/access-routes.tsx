@@ -29,7 +29,7 @@ const ACTION_BY_PATH: Record<string, AccessAction> = {
     getDescription: ({ roles, teamName }) =>
       `They are signed out at once and can't sign in until you reactivate them. ${
         roles.includes("leader")
-          ? `They lead ${teamName}, which will need a new leader.`
+          ? `They lead ${teamName}. Choose a new leader under Teams first, if their stores should stay there.`
           : `If ${teamName} has a leader, their stores stay there for the leader to transfer.`
       }`,
     applyAction: async (context, { id, name }) => {

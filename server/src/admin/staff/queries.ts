@@ -4,6 +4,7 @@ import * as z from "zod";
 import { IS_ACCOUNT_LOCKED } from "../../auth/credentials";
 import { USER_QUERY } from "../../auth/profile-query";
 import { collateName } from "../../database/collation";
+import { queryBuilder } from "../../database/expressions";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
 import { createNotFoundError } from "../../api-error";
@@ -42,18 +43,19 @@ export async function listStaff(
   database: Database,
   { q, teamId, status, page }: StaffFilter,
 ): Promise<NumberedPage<StaffMember>> {
-  let query = STAFF_QUERY.orderBy(collateName("users.name")).orderBy("users.id");
-  if (teamId) query = query.where("users.team_id", "=", teamId);
-  if (status) query = query.where(ACCOUNT_STATUS, "=", status);
+  const order = sql`${collateName("users.name")}, users.id`;
+  let idQuery = queryBuilder.selectFrom("users").select("id").orderBy(order);
+  if (teamId) idQuery = idQuery.where("team_id", "=", teamId);
+  if (status) idQuery = idQuery.where(ACCOUNT_STATUS, "=", status);
   if (q) {
     // Unlike `= any($1)`, a subquery is hashed also in a prepared statement's generic plan.
     const userIds = await searchUserIds(database, q, "profile");
-    query = query.where(sql<boolean>`users.id in (select unnest(${userIds}::uuid[]))`);
+    idQuery = idQuery.where(sql<boolean>`id in (select unnest(${userIds}::uuid[]))`);
   }
-  return readNumberedPage(
-    page,
-    async (offset, limit) => (await database.executeQuery(query.offset(offset).limit(limit))).rows,
-  );
+  return readNumberedPage(page, async (offset, limit) => {
+    const query = STAFF_QUERY.where("users.id", "in", idQuery.offset(offset).limit(limit));
+    return (await database.executeQuery(query.orderBy(order))).rows;
+  });
 }
 
 export async function getMember(database: Database, userId: string): Promise<StaffMember> {

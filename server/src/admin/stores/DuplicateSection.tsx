@@ -12,7 +12,7 @@ export function DuplicateSection({
   if (duplicates.length === 0) return null;
   return (
     <Section title="Possible duplicates">
-      {duplicates.map(({ id, name, ownerName, matchedFields, storeStatus }) => (
+      {duplicates.map(({ id, name, ownerName, matchedFields, storeStatus, applicationStatus }) => (
         <div class="row spread">
           <div>
             <a href={`/admin/stores/${id}`}>
@@ -22,7 +22,10 @@ export function DuplicateSection({
               {ownerName} · Same {formatMatchedFields(matchedFields)}
             </small>
           </div>
-          <StatusChip status={storeStatus} />
+          <div class="actions">
+            <StatusChip status={applicationStatus === "none" ? "imported" : applicationStatus} />
+            <StatusChip status={storeStatus} />
+          </div>
         </div>
       ))}
     </Section>
