@@ -4,6 +4,7 @@ import { deleteExpiredSignInState } from "./auth/company/sign-in-state";
 import { deleteExpiredSessions } from "./auth/sessions";
 import { deleteOrphanedFiles } from "./file-storage/orphaned-files";
 import { deleteOldTemporaryFiles } from "./file-storage/temporary-files";
+import { deleteExpiredImports } from "./import/records";
 import type { SocketServer } from "./realtime/socket-server";
 import type { Services } from "./services";
 
@@ -39,6 +40,11 @@ export function startJobs(services: Services, socketServer: SocketServer): () =>
       name: "expired-company-sign-ins",
       cronPattern: "@hourly",
       run: () => deleteExpiredSignInState(services.systemDatabase),
+    },
+    {
+      name: "expired-imports",
+      cronPattern: "@hourly",
+      run: () => deleteExpiredImports(services.systemDatabase),
     },
     {
       name: "expired-sessions",

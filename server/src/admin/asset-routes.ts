@@ -10,6 +10,7 @@ const CONTENT_TYPE_BY_MODULE_PATH = {
   "./assets/tables.css": "text/css; charset=utf-8",
   "./assets/content.css": "text/css; charset=utf-8",
   "./assets/forms.css": "text/css; charset=utf-8",
+  "./assets/import.css": "text/css; charset=utf-8",
   "./assets/forms.js": "text/javascript; charset=utf-8",
   "./assets/chevron.svg": "image/svg+xml",
   "./assets/icon.svg": "image/svg+xml",

@@ -12,6 +12,8 @@ import { assetRoutes } from "./asset-routes";
 import { auditRoutes } from "./audit/routes";
 import { ErrorPage } from "./components/ErrorPage";
 import type { AdminEnvironment } from "./environment";
+import { exportRoutes } from "./export/routes";
+import { importRoutes } from "./import/routes";
 import { createLookupRoutes } from "./lookup-values/routes";
 import { overviewRoutes } from "./overview/routes";
 import { reassignmentRoutes } from "./reassignment/routes";
@@ -74,6 +76,8 @@ export function createAdminRoutes({ publicUrl }: Settings): Hono<AdminEnvironmen
   routes.route("/articles", articleRoutes);
   routes.route("/stores", storeRoutes);
   routes.route("/", reassignmentRoutes);
+  routes.route("/import", importRoutes);
+  routes.route("/export", exportRoutes);
   routes.route("/audit", auditRoutes);
   routes.all("*", (context) => {
     if (context.req.path === "/admin/") return context.redirect("/admin");

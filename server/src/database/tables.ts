@@ -3,6 +3,7 @@ import type { AccountTables } from "./schema/accounts";
 import type { ApplicationTables } from "./schema/applications";
 import type { ArticleTables } from "./schema/articles";
 import type { AuditTables } from "./schema/audit";
+import type { ImportTables } from "./schema/imports";
 import type { MetricTables } from "./schema/metrics";
 import type { NotificationTables } from "./schema/notifications";
 import type { StoreTables } from "./schema/stores";
@@ -14,6 +15,7 @@ export interface Tables
     ApplicationTables,
     ArticleTables,
     AuditTables,
+    ImportTables,
     MetricTables,
     NotificationTables,
     StoreTables,

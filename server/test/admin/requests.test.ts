@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from "vitest";
 import { createAdminRoutes } from "../../src/admin/routes";
 import { createArticle } from "../../src/articles/operations";
+import { createImport } from "../../src/import/records";
 import { createDecidedApplication, readServerState } from "../support/records";
 import { buildStaffForm, createConsoleClient, setUpConsole } from "./console-client";
 
@@ -11,10 +12,12 @@ let idBySection;
 
 beforeEach(async () => {
   const article = { category: "Guides", title: "Visits", kind: "richtext", markdown: "Text" };
+  const file = { name: "staff.csv", content: Buffer.from("Name") };
   idBySection = {
     staff: salesperson.id,
     teams: salesperson.teamId,
     stores: (await salesperson.api.createStore()).id,
+    import: (await createImport(server.database, "staff", file)).id,
     articles: await createArticle(server.services, article),
   };
 });
@@ -80,7 +83,7 @@ it("refuses malformed forms with a 4xx page and changes nothing", async () => {
     "reason",
   ];
   const formPaths = listProtectedPaths("POST").filter(
-    (path) => !/activate|unlock|reset|remove/.test(path),
+    (path) => !/activate|unlock|reset|remove|discard|passwords/.test(path),
   );
   for (const path of [...formPaths, "/admin/sign-in"]) {
     const pages = [];

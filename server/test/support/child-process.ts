@@ -20,9 +20,9 @@ export function startChildProcess(command: string, parameters: string[], variabl
         if ("exitCode" in result) throw new Error(`${command} exited: ${JSON.stringify(result)}`);
       }
     },
-    /** Sends SIGTERM to the command only. Its descendants delay `completion` until they exit. */
-    terminateCommand() {
-      child.kill();
+    /** Sends `signal` to the command only. Its descendants delay `completion` until they exit. */
+    terminateCommand(signal = "SIGTERM") {
+      child.kill(signal);
       return completion;
     },
     stop(signal = "SIGKILL") {

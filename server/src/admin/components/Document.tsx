@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
 
-const STYLESHEET_NAMES = ["theme", "layout", "tables", "content", "forms"];
+const STYLESHEET_NAMES = ["theme", "layout", "tables", "content", "forms", "import"];
 const ICON_PATH = "/admin/assets/icon.svg";
 
 type DocumentProps = PropsWithChildren<{ title: string }>;
