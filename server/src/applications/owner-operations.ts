@@ -10,6 +10,7 @@ import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
 import { ApiError, createNotFoundError } from "../api-error";
+import { resolveDecisionNotifications } from "../notifications/operations";
 import { assertStoreRule, lockOwnStore } from "../stores/locking";
 import { assertSyncVersion } from "../stores/operations";
 import { APPLICATION_COLUMNS } from "../stores/selections";
@@ -51,6 +52,7 @@ export function submitApplication(
       );
     }
     await recordTransition(context, store, application);
+    if (store.latestApplication) await resolveDecisionNotifications(context, storeId);
     return { value: application, isCreated: true };
   });
 }
