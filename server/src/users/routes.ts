@@ -1,5 +1,7 @@
 import { canManageTeam, idParamsSchema, userListSchema } from "@awning/contract";
+import type { MiddlewareHandler } from "hono";
 import { etag } from "hono/etag";
+import type { HttpEnvironment } from "../http/environment";
 import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
 import { createRouter, defineRoute, describeJsonResponse } from "../http/routing";
 import { readDirectory } from "./directory";
@@ -12,7 +14,7 @@ userRoutes.openapi(
     method: "get",
     path: "/directory",
     summary: "List active staff",
-    middleware: etag(),
+    middleware: etag() as MiddlewareHandler<HttpEnvironment>,
     responses: {
       200: describeJsonResponse(userListSchema, "Ordered by team, then by name"),
       304: { description: "If-None-Match has the current ETag" },
