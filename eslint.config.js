@@ -29,6 +29,7 @@ const SERVER_LAYERS = [
   ["articles"],
   ["users"],
   ["auth"],
+  ["audit"],
   ["realtime"],
   ["http"],
   ["file-storage"],
