@@ -1,5 +1,5 @@
 import { expect, signIn, test } from "./support/fixtures";
-import { getStoreRow, openMyStores } from "./support/store-pages";
+import { getButton, getStoreRow, openMyStores } from "./support/store-pages";
 
 test("acceptance check 1: a new salesperson sees No stores yet with a New store button", async ({
   staff,
@@ -64,6 +64,61 @@ test("a decision changes Home and the row with no gesture", async ({
   await expect(page.getByRole("radio", { name: "Pending, 0" })).toBeChecked();
 });
 
+test("Home names an overnight approval until it is opened, also after signing out and in", async ({
+  staff: { salesperson, approver },
+  openApp,
+}) => {
+  const [overnight, signedOut, live] = await Promise.all(
+    ["Fresh Mart", "Lotus Bakery", "Sunrise Tea"].map((name) =>
+      salesperson.api.createPendingApplication({ name }),
+    ),
+  );
+  const page = await openApp(salesperson);
+  await page.goto("about:blank");
+  await approver.api.decideApplication(overnight, "approved");
+  await page.goto("/");
+  await expect(getButton(page, /Fresh Mart/)).toContainText(
+    new RegExp(`${approver.name}.*Approved`),
+  );
+
+  await page.getByRole("tab", { name: "Me", exact: true }).click();
+  await approver.api.decideApplication(live, "approved");
+  await getButton(page, "Approved: Sunrise Tea").click();
+  await expect(page.getByRole("heading", { name: "Sunrise Tea" })).toBeVisible();
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Sign Out").click();
+  await getButton(page, "Sign out").click();
+  await expect(page.getByLabel("Work username")).toBeVisible();
+  await approver.api.decideApplication(signedOut, "approved");
+  await signIn(page, salesperson);
+
+  await expect(getButton(page, /Status changed/)).toHaveText([/Lotus Bakery/, /Fresh Mart/]);
+});
+
+test("the exact address is the first of 45 results", async ({
+  staff: { salesperson },
+  openApp,
+}) => {
+  await salesperson.api.createStore({ name: "Golden Noodle House", address: "12 Canal Street" });
+  await Promise.all(
+    Array.from({ length: 44 }, (_, index) =>
+      salesperson.api.createStore({
+        address: `${index % 2 ? `${index}12` : `12${index}`} Canal Street`,
+      }),
+    ),
+  );
+  const page = await openApp(salesperson);
+  await openMyStores(page);
+
+  await page.getByRole("searchbox", { name: "Search stores" }).fill("12 Canal Street");
+
+  const firstRow = getStoreRow(page, "Canal Street").first();
+  await expect(firstRow).toContainText("Golden Noodle House");
+  await expect(firstRow.getByText("12 Canal Street", { exact: true })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "All, 45" })).toBeChecked();
+});
+
 test("catches up on a decision that was made while the socket was down", async ({
   staff: { salesperson, approver },
   openApp,
@@ -93,7 +148,7 @@ test("catches up on a decision that was made while the socket was down", async (
   );
 });
 
-test("Back keeps the query, filter and scroll offset, and a new query starts at the top", async ({
+test("Back keeps the query, filter and scroll offset, and a new query or a shortcut starts at the top", async ({
   staff: { salesperson },
   openApp,
 }) => {
@@ -125,5 +180,13 @@ test("Back keeps the query, filter and scroll offset, and a new query starts at 
   await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 
   await searchField.fill("noodle bar");
-  await expect(getStoreRow(page, "Noodle Bar 10")).toBeInViewport({ ratio: 1 });
+  const firstRow = getStoreRow(page, "Noodle Bar 10");
+  await expect(firstRow).toBeInViewport({ ratio: 1 });
+
+  await searchField.fill("");
+  await row.click({ trial: true });
+  await expect(firstRow).not.toBeInViewport();
+  await page.getByRole("tab", { name: "Home" }).click();
+  await getButton(page, "Not submitted 30").click();
+  await expect(firstRow).toBeInViewport({ ratio: 1 });
 });

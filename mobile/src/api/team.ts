@@ -6,11 +6,13 @@ import {
   userListSchema,
   type Page,
   type StoreCounts,
-  type StoreFilterQuery,
   type StoreSummary,
+  type Transfer,
   type TransferRequest,
   type User,
 } from "@awning/contract";
+import type { QueryKey } from "@tanstack/react-query";
+import { EMPTY_STORE_FILTER, type StoreFilter } from "../lib/stores/filter";
 import type { ApiClient, ApiRequest } from "./client";
 import { queryKeys } from "./query-keys";
 import {
@@ -20,13 +22,26 @@ import {
   type PagedQueryOptions,
 } from "./query-options";
 
-export type TeamStoreCriteria = Omit<Required<StoreFilterQuery>, "scope" | "stage">;
+export interface TeamStoreCriteria {
+  /** The empty string selects the whole team. */
+  ownerId: string;
+  query: string;
+  /** The server filters by stages and store statuses only. */
+  filter: StoreFilter;
+}
+
+export const EMPTY_TEAM_CRITERIA: TeamStoreCriteria = {
+  ownerId: "",
+  query: "",
+  filter: EMPTY_STORE_FILTER,
+};
 
 export const TEAM_STORE_LISTS_KEY = [...queryKeys.teamStores, "list"];
 
 /** Omits empty criteria, which the server would reject or ignore. */
-function buildParams(criteria: TeamStoreCriteria): ApiRequest<unknown>["params"] {
-  const entries = Object.entries(criteria)
+function buildParams({ ownerId, query, filter }: TeamStoreCriteria): ApiRequest<unknown>["params"] {
+  const params = { ownerId, q: query, status: filter.storeStatuses, stage: filter.groups };
+  const entries = Object.entries(params)
     .map(([name, value]) => [name, [value].flat().sort().join(",")] as const)
     .filter(([, value]) => value !== "");
   return { scope: "team", ...Object.fromEntries(entries) };
@@ -42,15 +57,18 @@ export function getTeamMembersQueryOptions(
   });
 }
 
+export function getTeamStoreListKey(criteria: TeamStoreCriteria): QueryKey {
+  return [...TEAM_STORE_LISTS_KEY, buildParams(criteria)];
+}
+
 export function getTeamStoresQueryOptions(
   apiClient: ApiClient,
   criteria: TeamStoreCriteria,
 ): PagedQueryOptions<StoreSummary> {
-  const params = buildParams(criteria);
   return createPagedQueryOptions(apiClient, {
-    queryKey: [...TEAM_STORE_LISTS_KEY, params],
+    queryKey: getTeamStoreListKey(criteria),
     path: "/stores",
-    params,
+    params: buildParams(criteria),
     schema: storePageSchema,
   });
 }
@@ -81,11 +99,15 @@ export function fetchTransferableStores(
   });
 }
 
-export async function transferStores(apiClient: ApiClient, body: TransferRequest): Promise<void> {
-  await apiClient.sendRequest({
+export async function transferStores(
+  apiClient: ApiClient,
+  body: TransferRequest,
+): Promise<Transfer[]> {
+  const { items } = await apiClient.sendRequest({
     method: "POST",
     path: "/transfers",
     body,
     schema: transferListSchema,
   });
+  return items;
 }

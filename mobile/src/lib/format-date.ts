@@ -35,7 +35,8 @@ export function formatLongDate(timestamp: Timestamp): string {
   return format(timestamp, "EEEE d MMMM");
 }
 
-/** Returns "26 h", or "< 1 h" if `hourCount` is below 1. */
+/** Returns "< 1 h", "26 h" or, from 48 hours, whole days: "12 days". */
 export function formatHours(hourCount: number): string {
+  if (hourCount >= 48) return `${Math.floor(hourCount / 24)} days`;
   return hourCount < 1 ? "< 1 h" : `${hourCount} h`;
 }

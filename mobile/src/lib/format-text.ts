@@ -17,3 +17,10 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ");
 }
+
+/** Cuts `text` after `maxLength` code points, and then adds an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const prefix = Array.from(text).slice(0, maxLength).join("");
+  return prefix === text ? text : `${prefix.trimEnd()}…`;
+}

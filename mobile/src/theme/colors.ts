@@ -39,6 +39,7 @@ const LIGHT_COLORS = {
   summary: NAVY,
   summaryPanel: addAlpha(WHITE, 0.13),
   changedRow: addAlpha(MARIGOLD, 0.14),
+  searchMatch: addAlpha(MARIGOLD, 0.35),
   scrim: addAlpha("#121e29", 0.55),
 };
 
@@ -94,6 +95,7 @@ export const DARK_PALETTE: Palette = {
     summary: "#221f1c",
     summaryPanel: "#2a2622",
     changedRow: addAlpha(GOLD, 0.14),
+    searchMatch: addAlpha(GOLD, 0.3),
     scrim: addAlpha("#000000", 0.65),
   },
   foregrounds: {

@@ -17,8 +17,14 @@ it("formats a long date", () => {
   expect(formatLongDate(NOW_MS)).toBe("Thursday 7 January");
 });
 
-it("formats hours", () => {
-  expect([0, 1, 26].map(formatHours)).toEqual(["< 1 h", "1 h", "26 h"]);
+it("formats a duration in hours, and from 48 hours in days", () => {
+  expect([0, 1, 47, 48, 288].map(formatHours)).toEqual([
+    "< 1 h",
+    "1 h",
+    "47 h",
+    "2 days",
+    "12 days",
+  ]);
 });
 
 it("groups only a phone number of 11 digits", () => {

@@ -38,6 +38,7 @@ function listColorPairs({ colors, foregrounds, tints }) {
     ...variants.map((name) => [foregrounds[name], colors.surface, colors.changedRow, tints[name]]),
     [foregrounds.secondary, colors.background, tints.brand],
     [foregrounds.primary, colors.background, tints.error],
+    [foregrounds.primary, colors.surface, colors.changedRow, colors.searchMatch],
     [foregrounds.onBrand, colors.brandFill],
     [foregrounds.onAction, colors.actionFill],
     [foregrounds.onSummary, colors.summary, colors.summaryPanel],

@@ -2,6 +2,7 @@ import { canOwnStores } from "@awning/contract";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { usePlatformUi } from "../../../src/adapters/platform-ui";
+import { DecisionToast } from "../../../src/components/shell/DecisionToast";
 import { TabBar } from "../../../src/components/shell/TabBar";
 import { InsetBoundary } from "../../../src/components/ui/InsetBoundary";
 import { useProfile } from "../../../src/hooks/useProfile";
@@ -10,19 +11,22 @@ export default function TabsLayout(): ReactElement {
   const { ScreenLayout } = usePlatformUi();
   const profile = useProfile();
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-      screenLayout={({ children }) => (
-        <InsetBoundary edge="bottom" isConsumed>
-          <ScreenLayout>{children}</ScreenLayout>
-        </InsetBoundary>
-      )}
-    >
-      <Tabs.Screen name="index" />
-      <Tabs.Protected guard={canOwnStores(profile)}>
-        <Tabs.Screen name="stores" />
-      </Tabs.Protected>
-    </Tabs>
+    <>
+      <DecisionToast />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+        screenLayout={({ children }) => (
+          <InsetBoundary edge="bottom" isConsumed>
+            <ScreenLayout>{children}</ScreenLayout>
+          </InsetBoundary>
+        )}
+      >
+        <Tabs.Screen name="index" />
+        <Tabs.Protected guard={canOwnStores(profile)}>
+          <Tabs.Screen name="stores" />
+        </Tabs.Protected>
+      </Tabs>
+    </>
   );
 }

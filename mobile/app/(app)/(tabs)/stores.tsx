@@ -1,4 +1,6 @@
 import type { ReactElement } from "react";
+import { FieldFilters } from "../../../src/components/store-list/FieldFilters";
+import { GroupHeading } from "../../../src/components/store-list/GroupHeading";
 import { OwnStoreList } from "../../../src/components/store-list/OwnStoreList";
 import { SortOrderSection } from "../../../src/components/store-list/SortOrderSection";
 import { StatusFilterChips } from "../../../src/components/store-list/StatusFilterChips";
@@ -10,32 +12,30 @@ import { Screen } from "../../../src/components/ui/Screen";
 import { ScreenBlock } from "../../../src/components/ui/ScreenBlock";
 import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
 import { SearchField } from "../../../src/components/ui/SearchField";
+import { useStoreCounts } from "../../../src/hooks/store-list/useStoreCounts";
 import { useStoreCriteria } from "../../../src/hooks/store-list/useStoreCriteria";
 import { useStoreList } from "../../../src/hooks/store-list/useStoreList";
-import { useDebouncedValue } from "../../../src/hooks/ui/useDebouncedValue";
-import type { StoreFilter } from "../../../src/lib/stores/filter";
+import { getSingleGroup, OWN_STORE_GROUPS, type StoreFilter } from "../../../src/lib/stores/filter";
 import { openNewStoreForm } from "../../../src/lib/stores/navigation";
-
-const TYPING_PAUSE_MS = 400;
 
 export default function MyStoresScreen(): ReactElement {
   const [criteria, changeCriteria] = useStoreCriteria();
-  const isTyping = useDebouncedValue(criteria.query, TYPING_PAUSE_MS) !== criteria.query;
+  const { query, filter, sortOrder } = criteria;
   const list = useStoreList(criteria);
-  const hasControls = !list.isLoaded || !list.isEmpty;
-  const filterProps = {
-    filter: criteria.filter,
-    counts: list.counts,
-    onChange: (filter: StoreFilter) => changeCriteria({ filter }),
-  };
+  const { stores: allStores, isLoaded } = list.ownStores;
+  const counts = useStoreCounts(isLoaded ? list.searchResults : undefined, filter);
+  const hasControls = !isLoaded || !list.isEmpty;
+  const changeFilter = (nextFilter: StoreFilter): void => changeCriteria({ filter: nextFilter });
+  const filterProps = { groups: OWN_STORE_GROUPS, filter, counts, onChange: changeFilter };
 
   const actions = (
     <>
       {hasControls && (
-        <StoreFilterButton {...filterProps} resultCount={list.matchCount}>
+        <StoreFilterButton {...filterProps}>
+          <FieldFilters stores={allStores} filter={filter} onChange={changeFilter} />
           <SortOrderSection
-            sortOrder={criteria.sortOrder}
-            onChange={(sortOrder) => changeCriteria({ sortOrder })}
+            sortOrder={sortOrder}
+            onChange={(nextOrder) => changeCriteria({ sortOrder: nextOrder })}
           />
         </StoreFilterButton>
       )}
@@ -46,21 +46,20 @@ export default function MyStoresScreen(): ReactElement {
     <Screen header={<ScreenHeader variant="tab" title="My Stores" actions={actions} />}>
       <ScreenBlock>
         {hasControls && (
-          <>
-            <SearchField
-              label="Search stores"
-              placeholder="Name, contact, phone or address"
-              value={criteria.query}
-              onChangeText={(query) => changeCriteria({ query })}
-            />
-            <StatusFilterChips {...filterProps} />
-          </>
+          <SearchField
+            label="Search stores"
+            placeholder="Name, contact, phone or address"
+            value={query}
+            onChangeText={(nextQuery) => changeCriteria({ query: nextQuery })}
+          />
         )}
+        {hasControls && <StatusFilterChips {...filterProps} />}
         <StoreListNotices list={list} />
       </ScreenBlock>
       <OwnStoreList
-        isTyping={isTyping}
         list={list}
+        query={query}
+        header={<GroupHeading group={getSingleGroup(filter)} stores={list.stores} />}
         footer={<StoreListFallback list={list} criteria={criteria} onChange={changeCriteria} />}
       />
     </Screen>

@@ -31,12 +31,7 @@ export function ApproverHome(): ReactElement {
         />
       </SummaryCard>
       {pendingApprovalCount > 0 && (
-        <Button
-          isLarge
-          icon="check-square"
-          label="Review applications"
-          onPress={openApprovalQueue}
-        />
+        <Button icon="check-square" label="Review applications" onPress={openApprovalQueue} />
       )}
       <HomeTiles />
       <OldestApplications />

@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useProfile } from "../../hooks/useProfile";
-import type { ColorVariant } from "../../theme/colors";
 import { SPACING } from "../../theme/dimensions";
 import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "../ui/AppText";
@@ -20,7 +19,6 @@ const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
 interface Tile {
   label: string;
   icon: IconName;
-  variant: ColorVariant;
   href: string;
   isHidden?: boolean;
   badge?: { count: number; description: string };
@@ -31,34 +29,30 @@ function getTiles(profile: Profile): Tile[] {
     {
       label: "My Stores",
       icon: "shopping-bag",
-      variant: "brand",
       href: "/stores?filter=all",
       isHidden: !canOwnStores(profile),
     },
     {
       label: "Team Stores",
       icon: "users",
-      variant: "info",
       href: "/team-stores",
       isHidden: !canManageTeam(profile),
     },
     {
       label: "Approvals",
       icon: "check-square",
-      variant: "success",
       href: "/approvals",
       isHidden: !canDecideApplications(profile),
       badge: { count: profile.pendingApprovalCount, description: "pending" },
     },
-    { label: "Data Overview", icon: "bar-chart-2", variant: "rose", href: "/data" },
+    { label: "Data Overview", icon: "bar-chart-2", href: "/data" },
     {
       label: "Notifications",
       icon: "bell",
-      variant: "orange",
       href: "/notifications",
       badge: { count: profile.unreadNotificationCount, description: "unread" },
     },
-    { label: "Me", icon: "user", variant: "neutral", href: "/me" },
+    { label: "Me", icon: "user", href: "/me" },
   ];
   return tiles.filter((tile) => !tile.isHidden);
 }
@@ -74,14 +68,14 @@ export function HomeTiles(): ReactElement {
   const columnCount = getColumnCount(tiles.length, useScaledWidth());
   return (
     <Card style={styles.grid}>
-      {tiles.map(({ label, icon, variant, href, badge }) => (
+      {tiles.map(({ label, icon, href, badge }) => (
         <ScalePressable
           key={label}
           aria-label={badge?.count ? `${label}, ${badge.count} ${badge.description}` : label}
           onPress={() => router.navigate(href)}
           style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
         >
-          <IconTile icon={icon} variant={variant} size="large" badgeCount={badge?.count} />
+          <IconTile icon={icon} size="large" badgeCount={badge?.count} />
           <AppText
             variant={columnCount === 4 ? "tabLabel" : "label"}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { openNewStoreForm } from "../../lib/stores/navigation";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
+import { DraftSummaryCard } from "./DraftSummaryCard";
 import { HomeTiles } from "./HomeTiles";
-import { LocalWorkCard } from "./LocalWorkCard";
-import { ResubmissionSection } from "./ResubmissionSection";
 import { SalesSummary } from "./SalesSummary";
+import { StoreSections } from "./StoreSections";
 
 /** Home's content for a user who can own stores. */
 export function SalesHome(): ReactElement {
@@ -13,10 +14,12 @@ export function SalesHome(): ReactElement {
   return (
     <>
       <SalesSummary ownStores={ownStores} />
-      <Button isLarge icon="plus" label="New store" onPress={openNewStoreForm} />
+      <ButtonRow>
+        <Button icon="plus" label="New store" onPress={openNewStoreForm} />
+      </ButtonRow>
       <HomeTiles />
-      <LocalWorkCard stores={ownStores.stores} />
-      {ownStores.isLoaded && <ResubmissionSection stores={ownStores.stores} />}
+      <DraftSummaryCard stores={ownStores.stores} />
+      {ownStores.isLoaded && <StoreSections stores={ownStores.stores} />}
     </>
   );
 }

@@ -3,13 +3,13 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import type { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { formatCount } from "../../lib/format-text";
-import { EMPTY_STORE_FILTER } from "../../lib/stores/filter";
+import { countStores, EMPTY_STORE_FILTER } from "../../lib/stores/filter";
 import { openMyStores } from "../../lib/stores/navigation";
-import { filterStores } from "../../lib/stores/search";
 import { DataAgeNote } from "../ui/DataAgeNote";
 import { InlineNotice } from "../ui/InlineNotice";
 import { SummaryCard } from "../ui/SummaryCard";
 import { TextButton } from "../ui/TextButton";
+import { DownloadProgressNote } from "./DownloadProgressNote";
 import { SummaryFigure } from "./SummaryFigure";
 
 export function SalesSummary({
@@ -20,29 +20,30 @@ export function SalesSummary({
   const { stores, isLoaded, syncedAt, error, refetch } = ownStores;
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const counts = isLoaded ? filterStores(stores, EMPTY_STORE_FILTER, nowMs).counts : undefined;
+  const counts = isLoaded ? countStores(stores, EMPTY_STORE_FILTER, nowMs) : undefined;
   return (
     <>
       <SummaryCard>
         <SummaryFigure
           variant="headline"
           label="Waiting for approval"
-          count={counts?.countByApplicationStatus.pending}
+          count={counts?.countByGroup.pending}
           suffix={stores.length > 0 ? `of ${formatCount(stores.length, "store")}` : "stores"}
           onPress={() => openMyStores("pending")}
         />
         <SummaryFigure
           variant="half"
           label="Needs fixing"
-          count={counts?.resubmissionCount}
+          count={counts?.countByGroup.needsFixing}
           onPress={() => openMyStores("needsFixing")}
         />
         <SummaryFigure
           variant="half"
           label="Not submitted"
-          count={counts?.countByApplicationStatus.none}
+          count={counts?.countByGroup.none}
           onPress={() => openMyStores("notSubmitted")}
         />
+        {isOnline && <DownloadProgressNote />}
       </SummaryCard>
       {error && syncedAt === null && (
         <InlineNotice variant="error" icon="alert-circle" message="Couldn't load your stores.">

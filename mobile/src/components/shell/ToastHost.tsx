@@ -8,8 +8,9 @@ import { TRANSITION_DURATION_MS } from "../../theme/motion";
 import { createThemedStyles } from "../../theme/theme";
 import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "../ui/AppText";
-import type { IconName } from "../ui/Icon";
+import { Icon, type IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
+import { ScalePressable } from "../ui/ScalePressable";
 
 const TOAST_SETTINGS: Record<ToastVariant, { icon: IconName; timeoutMs: number }> = {
   success: { icon: "check", timeoutMs: 3500 },
@@ -23,7 +24,7 @@ interface ToastHostProps {
   topOffset: number;
 }
 
-/** Shows the current toast below the screen's header. Touches pass through it. */
+/** Shows the current toast below the screen's header. Touches pass through it unless it has `onPress`. */
 export function ToastHost({ topOffset }: ToastHostProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -45,23 +46,37 @@ export function ToastHost({ topOffset }: ToastHostProps): ReactElement {
     };
   }, [toast, opacity, durationMs, animateValue]);
 
+  const content = toast && (
+    <>
+      <IconTile size="small" icon={TOAST_SETTINGS[toast.variant].icon} variant={toast.variant} />
+      <AppText
+        variant="label"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
+        {toast.message}
+      </AppText>
+    </>
+  );
+
+  function handlePress(): void {
+    hideToast();
+    toast?.onPress?.();
+  }
+
   return (
     <View role="status" style={[styles.host, { top: insets.top + topOffset }]}>
       {toast && (
-        <Animated.View style={[styles.toast, { opacity }]}>
-          <IconTile
-            size="small"
-            icon={TOAST_SETTINGS[toast.variant].icon}
-            variant={toast.variant}
-          />
-          <AppText
-            variant="label"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.message}
-          >
-            {toast.message}
-          </AppText>
+        <Animated.View style={[{ opacity }, toast.onPress ? styles.interactive : styles.passive]}>
+          {toast.onPress ? (
+            <ScalePressable onPress={handlePress} style={styles.toast}>
+              {content}
+              <Icon name="chevron-right" size={18} color="tertiary" />
+            </ScalePressable>
+          ) : (
+            <View style={styles.toast}>{content}</View>
+          )}
         </Animated.View>
       )}
     </View>
@@ -75,8 +90,10 @@ const useStyles = createThemedStyles(
       position: "absolute",
       marginTop: sizes.header + spacing.sm,
       paddingHorizontal: sizes.gutter,
-      pointerEvents: "none",
+      pointerEvents: "box-none",
     },
+    interactive: { pointerEvents: "auto" },
+    passive: { pointerEvents: "none" },
     toast: {
       flexDirection: "row",
       alignItems: "center",

@@ -1,61 +1,81 @@
+import { parseSearchQuery } from "@awning/contract";
 import { useScrollToTop } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
+import { useWindowDimensions } from "react-native";
+import type { DraftEntry } from "../../hooks/drafts/useDraftEntries";
+import type { StoreListState } from "../../hooks/store-list/useStoreList";
+import { useDebouncedValue } from "../../hooks/ui/useDebouncedValue";
+import { useScrollReset } from "../../hooks/ui/useScrollReset";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
-import type { StoreListState, UnfinishedForm } from "../../hooks/store-list/useStoreList";
 import { formatShortDateTime } from "../../lib/format-date";
 import { convertToServerTime } from "../../lib/server-clock";
 import { openStore } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
+import { SIZES } from "../../theme/dimensions";
+import { DraftEntryRow } from "../drafts/DraftEntryRow";
 import { IsThumbnailLoadingPausedContext } from "../ui/AvatarImage";
 import { CardList, type CardListSection } from "../ui/CardList";
-import { useDeferredPrepend } from "../../hooks/ui/useDeferredPrepend";
-import { useScrollReset } from "../../hooks/ui/useScrollReset";
-import { LocalDraftRow } from "./LocalDraftRow";
 import { StoreRow } from "./StoreRow";
 
-type Entry = StoreListItem | UnfinishedForm;
+const TYPING_PAUSE_MS = 400;
+/** The header, the search field, the chips and the tab bar. */
+const CONTROLS_HEIGHT = 224;
 
-/** A store and its unfinished edit share an id. */
+type Entry = StoreListItem | DraftEntry;
+
 function getEntryKey(entry: Entry): string {
-  return "id" in entry ? entry.id : `localDraft:${entry.draft.storeId}`;
+  return "id" in entry ? entry.id : entry.key;
 }
 
 interface OwnStoreListProps {
   list: StoreListState;
+  query: string;
+  header: ReactElement;
   footer: ReactElement;
-  /** The rows of a half-typed query are short-lived, so their thumbnails are not loaded. */
-  isTyping: boolean;
 }
 
-/** Lists the work that the server does not have yet, then the other stores. */
-export function OwnStoreList({ list, footer, isTyping }: OwnStoreListProps): ReactElement {
-  const { unfinishedForms, highlightedStoreIds, criteriaKey, syncedAt } = list;
+/**
+ * Lists the work that the server does not have yet, then the other stores. The rows of a half-typed
+ * query are short-lived, so only one screen of them is rendered, and they load no thumbnails.
+ */
+export function OwnStoreList({ list, query, header, footer }: OwnStoreListProps): ReactElement {
+  const { stores, draftEntries, liveChangeByStoreId } = list;
+  const { syncedAt } = list.ownStores;
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const listRef = useScrollReset<Entry>(criteriaKey);
+  const listRef = useScrollReset<Entry>(list.criteriaKey);
   useScrollToTop(listRef);
-  const { shownItems: stores, handleScroll } = useDeferredPrepend(list.stores, criteriaKey);
+  const searchQuery = useMemo(() => parseSearchQuery(query), [query]);
+  const isTyping = useDebouncedValue(searchQuery, TYPING_PAUSE_MS) !== searchQuery;
+  const screenRowCount = Math.ceil(
+    (useWindowDimensions().height - CONTROLS_HEIGHT) / SIZES.listRow,
+  );
 
-  const localEntries = [...stores.filter((store) => store.hasQueuedDraft), ...unfinishedForms];
-  const sections: CardListSection<Entry>[] = [
-    { title: "On this phone", detail: localEntries.length, items: localEntries },
-    {
-      title: localEntries.length > 0 || !isOnline ? "Stores" : undefined,
-      detail:
-        syncedAt === null
-          ? undefined
-          : `Updated ${formatShortDateTime(convertToServerTime(syncedAt), nowMs)}`,
-      items: stores.filter((store) => !store.hasQueuedDraft),
-    },
-  ];
+  // Search results form one section, so that the best match is the first row.
+  const isRanked = searchQuery.words.length > 0;
+  const queuedStores = isRanked ? [] : stores.filter((store) => store.hasQueuedDraft);
+  const otherStores =
+    queuedStores.length > 0 ? stores.filter((store) => !store.hasQueuedDraft) : stores;
+  const localEntries = [...queuedStores, ...draftEntries];
+  const localSection = { title: "On this phone", detail: localEntries.length, items: localEntries };
+  const storeSection: CardListSection<Entry> = {
+    title: localEntries.length > 0 || !isOnline ? "Stores" : undefined,
+    detail:
+      syncedAt === null
+        ? undefined
+        : `Updated ${formatShortDateTime(convertToServerTime(syncedAt), nowMs)}`,
+    items: isTyping ? otherStores.slice(0, screenRowCount) : otherStores,
+  };
 
   function renderRow(entry: Entry): ReactElement {
-    if (!("id" in entry)) return <LocalDraftRow {...entry} />;
+    if (!("id" in entry)) return <DraftEntryRow entry={entry} />;
     return (
       <StoreRow
         store={entry}
-        isHighlighted={highlightedStoreIds.has(entry.id)}
+        searchQuery={searchQuery}
+        nowMs={nowMs}
+        liveChange={liveChangeByStoreId.get(entry.id)}
         onPress={openStore}
       />
     );
@@ -66,11 +86,12 @@ export function OwnStoreList({ list, footer, isTyping }: OwnStoreListProps): Rea
       <CardList
         ref={listRef}
         testID="own-store-list"
-        sections={sections}
+        sections={isRanked ? [storeSection, localSection] : [localSection, storeSection]}
         getKey={getEntryKey}
         renderRow={renderRow}
         onRefresh={list.refreshList}
-        onScroll={handleScroll}
+        onScroll={list.handleScroll}
+        ListHeaderComponent={header}
         ListFooterComponent={footer}
       />
     </IsThumbnailLoadingPausedContext>

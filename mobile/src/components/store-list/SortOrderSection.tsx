@@ -6,6 +6,7 @@ import { FilterSection } from "./FilterSection";
 const SORT_ORDER_LABELS: Record<StoreSortOrder, string> = {
   lastChange: "Last change",
   name: "Name",
+  address: "Address",
   longestWait: "Longest wait",
 };
 

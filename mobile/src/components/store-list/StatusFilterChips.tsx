@@ -1,27 +1,18 @@
-import type { LatestApplicationStatus } from "@awning/contract";
 import type { ReactElement } from "react";
-import { APPLICATION_STATUS_LABELS, STORE_STATUS_LABELS } from "../../lib/stores/status-labels";
 import {
-  countApplicationFilters,
-  EMPTY_STORE_FILTER,
+  FILTERED_FIELD_NAMES,
+  type SelectableGroup,
   type StoreFilter,
   type StoreFilterCounts,
   toggleStoreStatus,
 } from "../../lib/stores/filter";
+import { STORE_GROUP_LABELS, STORE_STATUS_LABELS } from "../../lib/stores/status-labels";
 import { FilterChip } from "../ui/FilterChip";
 import { FilterChipGroup } from "../ui/FilterChipGroup";
 
-/** The statuses of unfinished work come first. */
-export const APPLICATION_FILTER_ORDER: LatestApplicationStatus[] = [
-  "pending",
-  "none",
-  "approved",
-  "returned",
-  "rejected",
-  "withdrawn",
-];
-
 export interface StoreFilterProps {
+  /** The groups to offer. */
+  groups: readonly SelectableGroup[];
   filter: StoreFilter;
   /** Undefined while unknown: the chips then show no number. */
   counts: StoreFilterCounts | undefined;
@@ -29,13 +20,26 @@ export interface StoreFilterProps {
 }
 
 /**
- * Shortcuts that each select one application status. Store statuses that were selected in the
- * sheet come first, and a press removes them.
+ * Shortcuts that each select one group. The values that only the sheet offers come first while they
+ * are selected, and a press removes them.
  */
-export function StatusFilterChips({ filter, counts, onChange }: StoreFilterProps): ReactElement {
-  const baseFilter = { ...EMPTY_STORE_FILTER, storeStatuses: filter.storeStatuses };
+export function StatusFilterChips({
+  groups,
+  filter,
+  counts,
+  onChange,
+}: StoreFilterProps): ReactElement {
   return (
     <FilterChipGroup label="Filter by status">
+      {FILTERED_FIELD_NAMES.filter((fieldName) => filter[fieldName]).map((fieldName) => (
+        <FilterChip
+          key={fieldName}
+          role="checkbox"
+          label={filter[fieldName]}
+          isSelected
+          onPress={() => onChange({ ...filter, [fieldName]: "" })}
+        />
+      ))}
       {filter.storeStatuses.map((status) => (
         <FilterChip
           key={status}
@@ -48,24 +52,16 @@ export function StatusFilterChips({ filter, counts, onChange }: StoreFilterProps
       <FilterChip
         label="All"
         count={counts?.totalCount}
-        isSelected={countApplicationFilters(filter) === 0}
-        onPress={() => onChange(baseFilter)}
+        isSelected={filter.groups.length === 0}
+        onPress={() => onChange({ ...filter, groups: [] })}
       />
-      {(counts?.resubmissionCount !== undefined || filter.requiresResubmission) && (
+      {groups.map((group) => (
         <FilterChip
-          label="Needs fixing"
-          count={counts?.resubmissionCount}
-          isSelected={filter.requiresResubmission}
-          onPress={() => onChange({ ...baseFilter, requiresResubmission: true })}
-        />
-      )}
-      {APPLICATION_FILTER_ORDER.map((status) => (
-        <FilterChip
-          key={status}
-          label={APPLICATION_STATUS_LABELS[status]}
-          count={counts?.countByApplicationStatus[status]}
-          isSelected={filter.applicationStatuses.includes(status)}
-          onPress={() => onChange({ ...baseFilter, applicationStatuses: [status] })}
+          key={group}
+          label={STORE_GROUP_LABELS[group]}
+          count={counts?.countByGroup[group]}
+          isSelected={filter.groups.includes(group)}
+          onPress={() => onChange({ ...filter, groups: [group] })}
         />
       ))}
     </FilterChipGroup>

@@ -1,11 +1,11 @@
 import { STORE_STATUSES } from "@awning/contract";
 import type { ReactElement, ReactNode } from "react";
 import { formatCount } from "../../lib/format-text";
-import { APPLICATION_STATUS_LABELS, STORE_STATUS_LABELS } from "../../lib/stores/status-labels";
+import { STORE_GROUP_LABELS, STORE_STATUS_LABELS } from "../../lib/stores/status-labels";
 import {
   countActiveFilters,
   EMPTY_STORE_FILTER,
-  toggleApplicationStatus,
+  toggleGroup,
   toggleStoreStatus,
 } from "../../lib/stores/filter";
 import { BottomSheet } from "../ui/BottomSheet";
@@ -13,25 +13,23 @@ import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
 import { FilterChip } from "../ui/FilterChip";
 import { FilterSection } from "./FilterSection";
-import { APPLICATION_FILTER_ORDER, type StoreFilterProps } from "./StatusFilterChips";
+import type { StoreFilterProps } from "./StatusFilterChips";
 
 export interface StoreFilterSheetProps extends StoreFilterProps {
   isOpen: boolean;
   onClose: () => void;
-  /** The number of stores that pass `filter`, if it is known. */
-  resultCount?: number;
-  /** Further `FilterSection` elements. */
+  /** Further controls, shown first. */
   children?: ReactNode;
 }
 
 /** Offers every application status and store status. Each change applies at once. */
 export function StoreFilterSheet({
+  groups,
   filter,
   counts,
   onChange,
   isOpen,
   onClose,
-  resultCount,
   children,
 }: StoreFilterSheetProps): ReactElement {
   const footer = (
@@ -43,33 +41,23 @@ export function StoreFilterSheet({
         onPress={() => onChange(EMPTY_STORE_FILTER)}
       />
       <Button
-        label={`Show ${resultCount === undefined ? "stores" : formatCount(resultCount, "store")}`}
+        label={`Show ${counts ? formatCount(counts.matchCount, "store") : "stores"}`}
         onPress={onClose}
       />
     </ButtonRow>
   );
   return (
     <BottomSheet isOpen={isOpen} title="Filters" onClose={onClose} footer={footer}>
+      {children}
       <FilterSection title="Application status">
-        {counts?.resubmissionCount !== undefined && (
+        {groups.map((group) => (
           <FilterChip
+            key={group}
             role="checkbox"
-            label="Needs fixing"
-            count={counts.resubmissionCount}
-            isSelected={filter.requiresResubmission}
-            onPress={() =>
-              onChange({ ...filter, requiresResubmission: !filter.requiresResubmission })
-            }
-          />
-        )}
-        {APPLICATION_FILTER_ORDER.map((status) => (
-          <FilterChip
-            key={status}
-            role="checkbox"
-            label={APPLICATION_STATUS_LABELS[status]}
-            count={counts?.countByApplicationStatus[status]}
-            isSelected={filter.applicationStatuses.includes(status)}
-            onPress={() => onChange(toggleApplicationStatus(filter, status))}
+            label={STORE_GROUP_LABELS[group]}
+            count={counts?.countByGroup[group]}
+            isSelected={filter.groups.includes(group)}
+            onPress={() => onChange(toggleGroup(filter, group))}
           />
         ))}
       </FilterSection>
@@ -85,7 +73,6 @@ export function StoreFilterSheet({
           />
         ))}
       </FilterSection>
-      {children}
     </BottomSheet>
   );
 }

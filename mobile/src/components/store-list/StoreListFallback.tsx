@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { StoreCriteria } from "../../hooks/store-list/useStoreCriteria";
 import type { StoreListState } from "../../hooks/store-list/useStoreList";
-import { countActiveFilters, EMPTY_STORE_FILTER } from "../../lib/stores/filter";
+import { countActiveFilters, EMPTY_STORE_FILTER, getSingleGroup } from "../../lib/stores/filter";
 import { openNewStoreForm } from "../../lib/stores/navigation";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";
@@ -21,10 +21,11 @@ export function StoreListFallback({
   onChange,
 }: StoreListFallbackProps): ReactElement | null {
   const isOnline = useIsOnline();
-  if (list.error && (!list.isLoaded || (list.isEmpty && isOnline))) {
-    return <ErrorState error={list.error} onRetry={list.refreshList} />;
+  const { error, isLoaded } = list.ownStores;
+  if (error && (!isLoaded || (list.isEmpty && isOnline))) {
+    return <ErrorState error={error} onRetry={list.refreshList} />;
   }
-  if (!list.isLoaded) return <SkeletonRows />;
+  if (!isLoaded) return <SkeletonRows />;
   if (list.isEmpty) {
     return (
       <EmptyState
@@ -35,12 +36,27 @@ export function StoreListFallback({
       />
     );
   }
-  if (list.stores.length + list.unfinishedForms.length > 0) return null;
+  if (list.stores.length + list.draftEntries.length > 0) return null;
 
-  const hasFilter = countActiveFilters(criteria.filter) > 0;
-  const filterMessage = criteria.query.trim()
-    ? "No store with this status matches your search."
-    : "None of your stores has this status.";
+  const filterCount = countActiveFilters(criteria.filter);
+  const hasQuery = criteria.query.trim() !== "";
+  const clearFilter = (): void => onChange({ filter: EMPTY_STORE_FILTER });
+  if (getSingleGroup(criteria.filter) === "updates" && filterCount === 1 && !hasQuery) {
+    return (
+      <EmptyState
+        icon="check"
+        variant="success"
+        title="No updates"
+        message="Decisions and transfers stay here until you open the store."
+        action={{ label: "Show all stores", onPress: clearFilter }}
+      />
+    );
+  }
+
+  const hasFilter = filterCount > 0;
+  const filterMessage = hasQuery
+    ? "No store in these filters matches your search."
+    : "None of your stores matches these filters.";
   return (
     <EmptyState
       icon="search"
@@ -49,7 +65,7 @@ export function StoreListFallback({
       message={hasFilter ? filterMessage : "Check the spelling, or try part of a phone number."}
       action={{
         label: hasFilter ? "Clear filters" : "Show all stores",
-        onPress: () => onChange(hasFilter ? { filter: EMPTY_STORE_FILTER } : { query: "" }),
+        onPress: hasFilter ? clearFilter : () => onChange({ query: "" }),
       }}
     />
   );

@@ -8,7 +8,8 @@ import { InlineNotice } from "../ui/InlineNotice";
 /** Explains a failed refresh, and rows that disappeared without the user's action. */
 export function StoreListNotices({ list }: { list: StoreListState }): ReactElement {
   const isOnline = useIsOnline();
-  const { error, syncedAt, isEmpty, removedStoreCount } = list;
+  const { isEmpty, removedStoreCount } = list;
+  const { error, syncedAt } = list.ownStores;
   const hasRefreshFailed = error !== null && isOnline && !isEmpty;
   return (
     <>

@@ -1,50 +1,60 @@
+import type { SearchQuery } from "@awning/contract";
 import { memo, type ReactElement } from "react";
-import { useNow } from "../../hooks/useNow";
-import { joinDetails } from "../../lib/format-text";
+import { usePreloadStore } from "../../hooks/store-detail/usePreloadStore";
+import type { LiveChange } from "../../hooks/store-list/useStoreList";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
-import { getStoreNote } from "./store-note";
+import { getStoreNote, getUpdateDotLabel, UNMATCHED_NOTE } from "./store-note";
+import { buildRowText } from "./store-row-text";
 import { StoreChips } from "./StoreChips";
 
-export const UNSEEN_CHANGE_LABEL = "Status changed";
-
+/** The row is memoised, so each object and callback should keep its identity. */
 interface StoreRowProps {
   /** A plain `StoreSummary` is sufficient. */
   store: StoreListItem;
+  /** Its matches are highlighted. */
+  searchQuery: SearchQuery;
+  nowMs: number;
+  /** For a team's list, which names the owner and omits the owner's update dot. */
   isOwnerShown?: boolean;
-  isHighlighted?: boolean;
+  liveChange?: LiveChange;
   /** If defined, the row is a check box. */
   isChecked?: boolean;
-  /** The row is memoised, so both callbacks should keep their identity. */
   onPress: (storeId: string) => void;
   onLongPress?: (storeId: string) => void;
 }
 
 export const StoreRow = memo(function StoreRow({
   store,
+  searchQuery,
+  nowMs,
   isOwnerShown = false,
-  isHighlighted,
+  liveChange,
   isChecked,
   onPress,
   onLongPress,
 }: StoreRowProps): ReactElement {
   const { id, name } = store;
-  const note = getStoreNote(store, useNow());
+  const preloadStore = usePreloadStore();
+  const { title, subtitle } = buildRowText(store, searchQuery, isOwnerShown);
+  const note = liveChange === "unmatched" ? UNMATCHED_NOTE : getStoreNote(store, nowMs);
   return (
     <ListRow
-      title={name}
-      subtitle={joinDetails(isOwnerShown && store.ownerName, store.district)}
+      title={title}
+      subtitle={subtitle}
+      isTruncated={false}
       note={note?.text}
       noteColor={note?.color}
       leading={
         <Avatar id={id} name={name} imagePath={store.coverPhotoPath} isChecked={isChecked} />
       }
       chips={<StoreChips store={store} />}
-      dotLabel={store.hasUnseenChange ? UNSEEN_CHANGE_LABEL : undefined}
-      highlight={isHighlighted ? "changed" : undefined}
+      dotLabel={isOwnerShown ? undefined : getUpdateDotLabel(store)}
+      highlight={liveChange && "changed"}
       isChecked={isChecked}
       onPress={() => onPress(id)}
+      onPressIn={() => preloadStore(id)}
       onLongPress={onLongPress && (() => onLongPress(id))}
     />
   );

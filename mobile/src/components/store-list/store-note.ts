@@ -1,59 +1,56 @@
-import { isOverdue, isStoreReadOnly } from "@awning/contract";
-import { collapseWhitespace, formatCount } from "../../lib/format-text";
+import { getDisplayStatus, isOverdue, isStoreReadOnly, type StoreSummary } from "@awning/contract";
+import { collapseWhitespace } from "../../lib/format-text";
 import {
   APPLICATION_STATUS_VARIANTS,
   formatWaitingTime,
   STORE_STATUS_VARIANTS,
 } from "../../lib/stores/status-labels";
 import type { StoreListItem } from "../../sync/drafts/store-view";
-import type { StoreSyncState } from "../../sync/drafts/sync-state";
 import type { ForegroundColor } from "../../theme/colors";
+import { getSyncNote } from "../drafts/sync-labels";
 
-interface StoreNote {
+export interface StoreRowNote {
   text: string;
   color: ForegroundColor;
 }
 
-const SYNC_STATE_COLORS: Record<StoreSyncState["kind"], ForegroundColor> = {
-  waiting: "warning",
-  uploading: "warning",
-  failed: "error",
-  readyToSubmit: "success",
-  savedNotSubmitted: "warning",
+export const UNMATCHED_NOTE: StoreRowNote = {
+  text: "No longer in this filter",
+  color: "secondary",
 };
 
-export function getSyncNote(state: StoreSyncState): StoreNote {
-  const hasOnlyUnsentPhotos =
-    state.kind === "waiting" && state.uploadedPhotoCount === 0 && state.totalPhotoCount > 0;
-  return {
-    text: hasOnlyUnsentPhotos
-      ? `Will upload with ${formatCount(state.totalPhotoCount, "photo")}`
-      : state.label,
-    color: SYNC_STATE_COLORS[state.kind],
-  };
-}
-
-function getReasonNote(reason: string | null, color: ForegroundColor): StoreNote | null {
+function createReasonNote(reason: string | null, color: ForegroundColor): StoreRowNote | null {
   return reason ? { text: collapseWhitespace(reason), color } : null;
 }
 
-/** Returns a row's third line: the upload state, else the reason for a status, else the wait. */
-export function getStoreNote(store: StoreListItem, nowMs: number): StoreNote | null {
-  if (store.syncState) return getSyncNote(store.syncState);
+/** Returns why the store is suspended or closed, or else why it was returned or rejected. */
+export function getReasonNote(store: StoreSummary): StoreRowNote | null {
   if (isStoreReadOnly(store)) {
-    return getReasonNote(store.statusReason, STORE_STATUS_VARIANTS[store.status]);
+    return createReasonNote(store.statusReason, STORE_STATUS_VARIANTS[store.status]);
   }
   const application = store.latestApplication;
-  switch (application?.status) {
-    case "returned":
-    case "rejected":
-      return getReasonNote(application.reason, APPLICATION_STATUS_VARIANTS[application.status]);
-    case "pending":
-      return {
-        text: formatWaitingTime(application.submittedAt, nowMs),
-        color: isOverdue(application.submittedAt, nowMs) ? "error" : "secondary",
-      };
-    default:
-      return null;
-  }
+  if (application?.status !== "returned" && application?.status !== "rejected") return null;
+  return createReasonNote(application.reason, APPLICATION_STATUS_VARIANTS[application.status]);
+}
+
+/** Returns a row's coloured last line. The upload state takes precedence. */
+export function getStoreNote(store: StoreListItem, nowMs: number): StoreRowNote | null {
+  const { syncState, latestApplication: application } = store;
+  if (syncState && store.hasQueuedDraft) return getSyncNote(syncState);
+  if (isStoreReadOnly(store)) return getReasonNote(store);
+  if (store.isArchived) return { text: "No longer pursued", color: "secondary" };
+  if (getDisplayStatus(store) === "edited")
+    return { text: "Changes not submitted", color: "warning" };
+  if (syncState) return getSyncNote(syncState);
+  if (application?.status !== "pending") return getReasonNote(store);
+  return {
+    text: formatWaitingTime(application.submittedAt, nowMs),
+    color: isOverdue(application.submittedAt, nowMs) ? "error" : "secondary",
+  };
+}
+
+/** Returns the screen reader's label for the dot of an unseen update. */
+export function getUpdateDotLabel({ unseenUpdate }: StoreSummary): string | undefined {
+  if (!unseenUpdate) return undefined;
+  return unseenUpdate.kind === "transfer" ? "Transferred to you" : "Status changed";
 }

@@ -5,7 +5,8 @@ import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useStoreSelection } from "../../hooks/team-stores/useStoreSelection";
 import { useTeamStoreCounts } from "../../hooks/team-stores/useTeamStoreCounts";
-import { EMPTY_STORE_FILTER } from "../../lib/stores/filter";
+import { useTeamStores } from "../../hooks/team-stores/useTeamStores";
+import { EMPTY_STORE_FILTER, STAGE_GROUPS } from "../../lib/stores/filter";
 import { StatusFilterChips } from "../store-list/StatusFilterChips";
 import { StoreFilterButton } from "../store-list/StoreFilterButton";
 import { InlineNotice } from "../ui/InlineNotice";
@@ -31,15 +32,12 @@ export function TeamStores(): ReactElement {
   const [ownerId, setOwnerId] = useState("");
   const [searchText, setSearchText] = useState("");
   const [filter, setFilter] = useState(EMPTY_STORE_FILTER);
-  const criteria = {
-    ownerId,
-    q: useDebouncedValue(createSearchQuery(searchText), SEARCH_DEBOUNCE_MS),
-    status: filter.storeStatuses,
-    application: filter.applicationStatuses,
-  };
-  const { counts, resultCount } = useTeamStoreCounts(criteria);
-  const filterProps = { filter, counts, onChange: setFilter };
-  const { selection, resetSelection, endSelection, toggleStore, selectAllStores } =
+  const query = createSearchQuery(searchText);
+  const criteria = { ownerId, query: useDebouncedValue(query, SEARCH_DEBOUNCE_MS), filter };
+  const result = useTeamStores(criteria);
+  const counts = useTeamStoreCounts(criteria, result.lastChangeTimeMs);
+  const filterProps = { groups: STAGE_GROUPS, filter, counts, onChange: setFilter };
+  const { selection, resetSelection, endSelection, toggleStore, deselectStores, selectAllStores } =
     useStoreSelection();
 
   function clearFilters(): void {
@@ -54,17 +52,17 @@ export function TeamStores(): ReactElement {
           isInHeader
           label="Select all"
           isDisabled={!isOnline}
-          onPress={() => selectAllStores(criteria)}
+          onPress={() => selectAllStores({ ...criteria, query })}
         />
       ) : (
         <TextButton
           isInHeader
           label="Select"
-          isDisabled={resultCount === 0}
+          isDisabled={counts?.matchCount === 0}
           onPress={resetSelection}
         />
       )}
-      <StoreFilterButton {...filterProps} resultCount={resultCount} />
+      <StoreFilterButton {...filterProps} />
     </>
   );
   const header = selection ? (
@@ -80,7 +78,15 @@ export function TeamStores(): ReactElement {
   return (
     <Screen
       header={header}
-      footer={selection && <TransferBar stores={selection.stores} onEndSelection={endSelection} />}
+      footer={
+        selection && (
+          <TransferBar
+            stores={selection.stores}
+            onDeselect={deselectStores}
+            onEndSelection={endSelection}
+          />
+        )
+      }
     >
       <ScreenBlock>
         {/* With the keyboard open, a small phone would have no room left for results. */}
@@ -101,6 +107,7 @@ export function TeamStores(): ReactElement {
       </ScreenBlock>
       <TeamStoreList
         criteria={criteria}
+        result={result}
         selectedStores={selection?.stores}
         onToggle={toggleStore}
         emptyState={<TeamStoresEmptyState criteria={criteria} onClearFilters={clearFilters} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { TeamStoreCriteria } from "../../api/team";
+import { countActiveFilters } from "../../lib/stores/filter";
 import { EmptyState } from "../ui/EmptyState";
 
 interface TeamStoresEmptyStateProps {
@@ -9,10 +10,10 @@ interface TeamStoresEmptyStateProps {
 }
 
 export function TeamStoresEmptyState({
-  criteria: { ownerId, q, status, application },
+  criteria: { ownerId, query, filter },
   onClearFilters,
 }: TeamStoresEmptyStateProps): ReactElement {
-  if (q !== "" || status.length > 0 || application.length > 0) {
+  if (query !== "" || countActiveFilters(filter) > 0) {
     return (
       <EmptyState
         icon="search"

@@ -10,11 +10,16 @@ import { TransferSheet } from "./TransferSheet";
 
 interface TransferBarProps {
   stores: StoreSummary[];
+  onDeselect: (storeIds: string[]) => void;
   /** Called after a transfer, and for the system back action. */
   onEndSelection: () => void;
 }
 
-export function TransferBar({ stores, onEndSelection }: TransferBarProps): ReactElement {
+export function TransferBar({
+  stores,
+  onDeselect,
+  onEndSelection,
+}: TransferBarProps): ReactElement {
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useCloseRequest(useIsFocused() && !isSheetOpen, onEndSelection);
@@ -34,6 +39,7 @@ export function TransferBar({ stores, onEndSelection }: TransferBarProps): React
       <TransferSheet
         isOpen={isSheetOpen}
         stores={stores}
+        onDeselect={onDeselect}
         onClose={() => setIsSheetOpen(false)}
         onTransferred={onEndSelection}
       />

@@ -1,5 +1,6 @@
 import { canReceiveStores, type StoreSummary, type TransferRequest } from "@awning/contract";
 import type { ReactElement } from "react";
+import { useFallbackToast } from "../../hooks/ui/useFallbackToast";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useProfile } from "../../hooks/useProfile";
 import { useTeamMembers } from "../../hooks/team-stores/useTeamMembers";
@@ -15,9 +16,11 @@ import { FormSelectField } from "../ui/FormSelectField";
 import { InlineNotice } from "../ui/InlineNotice";
 import { ReasonField } from "../ui/ReasonField";
 import { createMemberOptions } from "./member-options";
+import { SelectedStores } from "./SelectedStores";
 import {
   describeSelection,
   describeSkippedStores,
+  getMissingStoreIds,
   getTransferErrorMessage,
   OFFLINE_TRANSFER_MESSAGE,
 } from "./transfer-text";
@@ -25,6 +28,7 @@ import {
 interface TransferSheetProps {
   isOpen: boolean;
   stores: StoreSummary[];
+  onDeselect: (storeIds: string[]) => void;
   onClose: () => void;
   onTransferred: () => void;
 }
@@ -32,12 +36,14 @@ interface TransferSheetProps {
 export function TransferSheet({
   isOpen,
   stores,
+  onDeselect,
   onClose,
   onTransferred,
 }: TransferSheetProps): ReactElement {
   const isOnline = useIsOnline();
   const userId = useProfile().id;
   const members = useTeamMembers().data ?? [];
+  const showFallbackToast = useFallbackToast(isOpen);
 
   function getMemberName(memberId: string): string {
     return members.find(({ id }) => id === memberId)?.name ?? "the new owner";
@@ -49,9 +55,14 @@ export function TransferSheet({
     onTransferred();
   }
 
+  function reportFailure(cause: unknown): void {
+    onDeselect(getMissingStoreIds(cause));
+    showFallbackToast(getTransferErrorMessage(cause));
+  }
+
   const { control, targetId, transferCount, error, isPending, submitForm } = useTransferForm(
     stores,
-    reportTransfer,
+    { onTransferred: reportTransfer, onFailed: reportFailure },
   );
   const skippedCount = stores.length - transferCount;
 
@@ -75,7 +86,6 @@ export function TransferSheet({
           message={getTransferErrorMessage(error)}
         />
       )}
-      <AppText color="secondary">{describeSelection(stores)}</AppText>
       <FormSelectField
         control={control}
         name="toUserId"
@@ -91,6 +101,10 @@ export function TransferSheet({
         />
       )}
       <ReasonField control={control} name="reason" label="Reason (optional)" />
+      <AppText color="secondary">{describeSelection(stores)}</AppText>
+      {stores.length > 0 && (
+        <SelectedStores stores={stores} isDisabled={isPending} onDeselect={onDeselect} />
+      )}
     </BottomSheet>
   );
 }

@@ -23,7 +23,6 @@ export interface ButtonProps {
   onPress: () => unknown;
   variant?: ButtonVariant;
   icon?: IconName;
-  isLarge?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -34,7 +33,6 @@ export function Button({
   onPress,
   variant = "primary",
   icon,
-  isLarge = false,
   isLoading = false,
   isDisabled = false,
   style,
@@ -49,16 +47,11 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={runAction}
-      style={[
-        styles.button,
-        isLarge && styles.large,
-        styles[isDisabled ? "disabled" : variant],
-        style,
-      ]}
+      style={[styles.button, styles[isDisabled ? "disabled" : variant], style]}
     >
       <View collapsable={false} style={[styles.content, isBusy && styles.transparent]}>
-        {icon && <Icon name={icon} size={isLarge ? 22 : 18} color={color} />}
-        <AppText variant={isLarge ? "heading" : "rowTitle"} color={color} style={styles.label}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <AppText variant="rowTitle" color={color} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -80,7 +73,6 @@ const useStyles = createThemedStyles(({ colors, tints, elevations, radii, sizes,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
-  large: { minHeight: 58, borderRadius: radii.panel },
   primary: { backgroundColor: colors.actionFill },
   tonal: { backgroundColor: tints.brand },
   neutral: { backgroundColor: colors.surfaceHigh, ...elevations.control },

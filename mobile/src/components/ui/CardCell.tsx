@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { createThemedStyles } from "../../theme/theme";
 import { Separator } from "./Separator";
 
@@ -9,14 +10,28 @@ const SHADOW_EXTENT = 32;
 interface CardCellProps {
   isFirst: boolean;
   isLast: boolean;
-  children: ReactNode;
+  children: ReactElement;
+}
+
+/** A list creates new row elements in every render, so they are compared by their props. */
+function areCellPropsEqual(left: CardCellProps, right: CardCellProps): boolean {
+  return (
+    left.isFirst === right.isFirst &&
+    left.isLast === right.isLast &&
+    left.children.type === right.children.type &&
+    shallow(left.children.props, right.children.props)
+  );
 }
 
 /**
  * One row's part of a card that spans several cells of a virtualised list. Each cell clips its own
  * slice of the card's shadow, which would otherwise fall on the adjacent rows.
  */
-export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactElement {
+export const CardCell = memo(function CardCell({
+  isFirst,
+  isLast,
+  children,
+}: CardCellProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.clip, isLast && styles.lastClip]}>
@@ -27,7 +42,7 @@ export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactEle
       </View>
     </View>
   );
-}
+}, areCellPropsEqual);
 
 const useStyles = createThemedStyles(({ colors, elevations, radii, sizes, spacing }) => ({
   clip: { overflow: "hidden", marginHorizontal: -sizes.gutter, paddingHorizontal: sizes.gutter },

@@ -10,12 +10,15 @@ import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 
 /** Below this scaled width, `chips` leave the title too little room. */
 const MIN_WIDTH_FOR_SIDE_CHIPS = 350;
+const MAX_NOTE_LINE_COUNT = 3;
 
 interface ListRowProps {
-  title: string;
+  title: ReactNode;
   titleColor?: ForegroundColor;
   titleVariant?: TextVariant;
-  subtitle?: string | null;
+  subtitle?: ReactNode;
+  /** If false, the row grows to show its whole title and subtitle. */
+  isTruncated?: boolean;
   /** The third line. */
   note?: string | null;
   noteColor?: ForegroundColor;
@@ -32,6 +35,7 @@ interface ListRowProps {
   /** If defined, the row has the role of a check box. */
   isChecked?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
 }
 
@@ -40,6 +44,7 @@ export function ListRow({
   titleColor,
   titleVariant = "rowTitle",
   subtitle,
+  isTruncated = true,
   note,
   noteColor = "secondary",
   leading,
@@ -49,33 +54,51 @@ export function ListRow({
   highlight,
   isChecked,
   onPress,
+  onPressIn,
   onLongPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_SIDE_CHIPS;
-  const maxLineCount = isNarrow ? 3 : 2;
+  const truncatedLineCount = isNarrow ? 3 : 2;
+  const maxLineCount = isTruncated ? truncatedLineCount : undefined;
   const hasChevron = onPress && !chips && trailing === undefined;
   return (
     <RowContainer
       role={isChecked === undefined ? undefined : "checkbox"}
       aria-checked={isChecked}
       onPress={onPress}
+      onPressIn={onPressIn}
       onLongPress={onLongPress}
       style={[styles.row, highlight && styles[highlight]]}
     >
       {dotLabel ? <View accessible role="img" aria-label={dotLabel} style={styles.dot} /> : null}
       {leading}
       <View style={styles.lines}>
-        <AppText variant={titleVariant} color={titleColor} numberOfLines={maxLineCount}>
+        <AppText
+          variant={titleVariant}
+          color={titleColor}
+          numberOfLines={maxLineCount}
+          style={styles.line}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="subtitle" color="secondary" numberOfLines={maxLineCount}>
+          <AppText
+            variant="subtitle"
+            color="secondary"
+            numberOfLines={maxLineCount}
+            style={styles.line}
+          >
             {subtitle}
           </AppText>
         ) : null}
         {note ? (
-          <AppText variant="label" color={noteColor} numberOfLines={maxLineCount - 1}>
+          <AppText
+            variant="label"
+            color={noteColor}
+            numberOfLines={MAX_NOTE_LINE_COUNT}
+            style={styles.line}
+          >
             {note}
           </AppText>
         ) : null}
@@ -92,6 +115,8 @@ const useStyles = createThemedStyles(({ colors, tints, radii, sizes, spacing }) 
   own: { backgroundColor: tints.brand },
   changed: { backgroundColor: colors.changedRow },
   lines: { flex: 1, gap: 1 },
+  // An Arabic or Hebrew line would otherwise be aligned right, away from the avatar.
+  line: { textAlign: "left" },
   dot: {
     position: "absolute",
     left: spacing.xs,

@@ -4,12 +4,14 @@ import { createThemedStyles } from "../../theme/theme";
 
 interface RowContainerProps extends ViewProps {
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
 }
 
 /** A row of a card. With `onPress` it is a button that is tinted while pressed. */
 export function RowContainer({
   onPress,
+  onPressIn,
   onLongPress,
   role,
   style,
@@ -21,6 +23,7 @@ export function RowContainer({
     <Pressable
       role={role ?? "button"}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       onLongPress={onLongPress}
       style={({ pressed }) => [styles.row, style, pressed && styles.pressed]}
       {...viewProps}

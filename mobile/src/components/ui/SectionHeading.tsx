@@ -2,16 +2,19 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/dimensions";
 import { AppText } from "./AppText";
+import { TextButton } from "./TextButton";
 
 export interface SectionHeadingProps {
   title: string;
   /** A count or a short note beside the title. */
   detail?: string | number;
+  /** A text button at the right. */
+  action?: { label: string; onPress: () => unknown };
 }
 
-export function SectionHeading({ title, detail }: SectionHeadingProps): ReactElement {
+export function SectionHeading({ title, detail, action }: SectionHeadingProps): ReactElement {
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, action && styles.actionHeading]}>
       <AppText role="heading" aria-level={2} variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -20,6 +23,7 @@ export function SectionHeading({ title, detail }: SectionHeadingProps): ReactEle
           {detail}
         </AppText>
       )}
+      {action && <TextButton {...action} style={styles.action} />}
     </View>
   );
 }
@@ -33,5 +37,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
+  // The button's touch target provides the spacing.
+  actionHeading: { paddingBottom: 0 },
   text: { flexShrink: 1 },
+  action: { marginLeft: "auto" },
 });

@@ -1,6 +1,6 @@
-import type { LatestApplicationStatus, StoreStatus } from "@awning/contract";
+import type { DisplayStatus, StoreStatus } from "@awning/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import {
   APPLICATION_STATUS_LABELS,
   APPLICATION_STATUS_VARIANTS,
@@ -9,7 +9,7 @@ import {
 } from "../../lib/stores/status-labels";
 import { useTintStyles } from "../../theme/color-styles";
 import type { ColorVariant } from "../../theme/colors";
-import { RADII } from "../../theme/dimensions";
+import { RADII, SPACING } from "../../theme/dimensions";
 import { AppText } from "./AppText";
 
 interface StatusChipProps {
@@ -20,19 +20,18 @@ interface StatusChipProps {
 export function StatusChip({ label, variant = "neutral" }: StatusChipProps): ReactElement {
   const tintStyles = useTintStyles();
   return (
-    <View style={[styles.chip, tintStyles[variant]]}>
-      <AppText variant="chip" color={variant} numberOfLines={1}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      variant="chip"
+      color={variant}
+      numberOfLines={1}
+      style={[styles.chip, tintStyles[variant]]}
+    >
+      {label}
+    </AppText>
   );
 }
 
-export function ApplicationStatusChip({
-  status,
-}: {
-  status: LatestApplicationStatus;
-}): ReactElement {
+export function ApplicationStatusChip({ status }: { status: DisplayStatus }): ReactElement {
   return (
     <StatusChip
       label={APPLICATION_STATUS_LABELS[status]}
@@ -46,5 +45,10 @@ export function StoreStatusChip({ status }: { status: StoreStatus }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  chip: { minHeight: 24, justifyContent: "center", paddingHorizontal: 9, borderRadius: RADII.full },
+  chip: {
+    overflow: "hidden",
+    paddingHorizontal: 9,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+  },
 });

@@ -12,6 +12,8 @@ export interface StoreCriteria {
   query: string;
   filter: StoreFilter;
   sortOrder: StoreSortOrder;
+  /** The number of links followed. A link to the current filter also starts at the top. */
+  linkCount: number;
 }
 
 type RouteParams = { filter?: string };
@@ -20,6 +22,7 @@ const INITIAL_CRITERIA: StoreCriteria = {
   query: "",
   filter: EMPTY_STORE_FILTER,
   sortOrder: "lastChange",
+  linkCount: 0,
 };
 
 /** Holds the criteria of My Stores. A link's `filter` parameter replaces the query and the filter. */
@@ -31,7 +34,12 @@ export function useStoreCriteria(): [StoreCriteria, (changes: Partial<StoreCrite
 
   if (isStoreFilterPreset(preset) && preset !== appliedPreset) {
     setAppliedPreset(preset);
-    setCriteria({ ...criteria, query: "", filter: STORE_FILTER_PRESETS[preset] });
+    setCriteria({
+      ...criteria,
+      query: "",
+      filter: STORE_FILTER_PRESETS[preset],
+      linkCount: criteria.linkCount + 1,
+    });
   } else if (preset === undefined && appliedPreset !== undefined) {
     setAppliedPreset(undefined);
   }

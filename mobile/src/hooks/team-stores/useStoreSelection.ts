@@ -19,6 +19,7 @@ interface StoreSelection {
   resetSelection: () => void;
   endSelection: () => void;
   toggleStore: (store: StoreSummary) => void;
+  deselectStores: (storeIds: string[]) => void;
   /** Replaces the selection with the stores that match `criteria`, loaded or not. */
   selectAllStores: (criteria: TeamStoreCriteria) => Promise<void>;
 }
@@ -28,11 +29,17 @@ export function useStoreSelection(): StoreSelection {
   const apiClient = useApiClient();
   const [selection, setSelection] = useState<Selection | null>(null);
 
+  function deselectStores(storeIds: string[]): void {
+    setSelection(
+      (current) => current && { stores: current.stores.filter(({ id }) => !storeIds.includes(id)) },
+    );
+  }
+
   function toggleStore(store: StoreSummary): void {
     const stores = selection?.stores ?? [];
     playHaptic("selection");
     if (stores.some(({ id }) => id === store.id)) {
-      setSelection({ stores: stores.filter(({ id }) => id !== store.id) });
+      deselectStores([store.id]);
     } else if (stores.length < MAX_TRANSFER_STORE_COUNT) {
       setSelection({ stores: [...stores, store] });
     } else {
@@ -51,6 +58,7 @@ export function useStoreSelection(): StoreSelection {
     resetSelection: () => setSelection({ stores: [] }),
     endSelection: () => setSelection(null),
     toggleStore,
+    deselectStores,
     selectAllStores,
   };
 }

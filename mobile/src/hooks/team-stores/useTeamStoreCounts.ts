@@ -1,31 +1,44 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { StoreCounts } from "@awning/contract";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { getTeamStoreCountsQueryOptions, type TeamStoreCriteria } from "../../api/team";
+import { convertToServerTime } from "../../lib/server-clock";
+import type { StoreFilterCounts } from "../../lib/stores/filter";
 import { useApiClient } from "../useApiClient";
+import { useIsOnline } from "../useIsOnline";
 
-interface TeamStoreCounts {
-  /** Each status group is counted without its own selection. */
-  counts: StoreCounts | undefined;
-  /** The number of stores that match all of the criteria. */
-  resultCount: number | undefined;
-}
-
-function useCounts(criteria: TeamStoreCriteria): StoreCounts | undefined {
+function useCounts(criteria: TeamStoreCriteria, lastChangeTimeMs: number): StoreCounts | undefined {
   const options = getTeamStoreCountsQueryOptions(useApiClient(), criteria);
-  return useQuery({ ...options, placeholderData: keepPreviousData }).data;
+  const { data, dataUpdatedAt, isError } = useQuery({
+    ...options,
+    placeholderData: keepPreviousData,
+  });
+  const canRefetch = useIsOnline() && !isError;
+  return canRefetch || convertToServerTime(dataUpdatedAt) >= lastChangeTimeMs ? data : undefined;
 }
 
-export function useTeamStoreCounts(criteria: TeamStoreCriteria): TeamStoreCounts {
-  const applicationCounts = useCounts({ ...criteria, application: [] });
-  const storeCounts = useCounts({ ...criteria, status: [] });
-  if (!applicationCounts || !storeCounts) return { counts: undefined, resultCount: undefined };
+/** Returns undefined for counts that are older than `lastChangeTimeMs` and cannot be refetched. */
+export function useTeamStoreCounts(
+  criteria: TeamStoreCriteria,
+  lastChangeTimeMs: number,
+): StoreFilterCounts | undefined {
+  const { filter } = criteria;
+  const groupCounts = useCounts(
+    { ...criteria, filter: { ...filter, groups: [] } },
+    lastChangeTimeMs,
+  );
+  const statusCounts = useCounts(
+    { ...criteria, filter: { ...filter, storeStatuses: [] } },
+    lastChangeTimeMs,
+  );
+  if (!groupCounts || !statusCounts) return undefined;
 
-  const { totalCount, countByApplicationStatus } = applicationCounts;
+  const { totalCount } = groupCounts;
+  const countByGroup: StoreFilterCounts["countByGroup"] = groupCounts.countByStage;
+  const selectedCount = filter.groups.reduce((sum, group) => sum + (countByGroup[group] ?? 0), 0);
   return {
-    counts: { ...applicationCounts, countByStoreStatus: storeCounts.countByStoreStatus },
-    resultCount:
-      criteria.application.length === 0
-        ? totalCount
-        : criteria.application.reduce((sum, status) => sum + countByApplicationStatus[status], 0),
+    matchCount: filter.groups.length === 0 ? totalCount : selectedCount,
+    totalCount,
+    countByGroup,
+    countByStoreStatus: statusCounts.countByStoreStatus,
   };
 }

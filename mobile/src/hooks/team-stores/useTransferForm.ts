@@ -21,11 +21,16 @@ interface TransferForm {
   submitForm: () => Promise<void>;
 }
 
+interface TransferListeners {
+  onTransferred: (request: TransferRequest) => void;
+  onFailed: (error: unknown) => void;
+}
+
 export function useTransferForm(
   stores: StoreSummary[],
-  onTransferred: (request: TransferRequest) => void,
+  { onTransferred, onFailed }: TransferListeners,
 ): TransferForm {
-  const { mutateAsync, error, isPending } = useTransferStores(onTransferred);
+  const { mutateAsync, error, isPending } = useTransferStores(stores, onTransferred);
   const { control, handleSubmit, resetField } = useForm({
     resolver: zodResolver(transferFormSchema),
     defaultValues: { toUserId: "", reason: "" },
@@ -37,8 +42,9 @@ export function useTransferForm(
     .filter(({ id, ownerId }) => (ownerIdByStoreId[id] ?? ownerId) !== targetId)
     .map(({ id }) => id);
 
-  function sendTransfer(values: TransferFormValues): Promise<void> {
-    return mutateAsync({ ...values, storeIds }).catch((cause: unknown) => {
+  async function sendTransfer(values: TransferFormValues): Promise<void> {
+    await mutateAsync({ ...values, storeIds }).catch((cause: unknown) => {
+      onFailed(cause);
       if (hasErrorCode(cause, "INVALID_TRANSFER_TARGET")) resetField("toUserId");
       if (hasErrorCode(cause, "ALREADY_OWNER")) {
         const entries = (cause.details.storeIds ?? []).map((id) => [id, values.toUserId] as const);

@@ -1,4 +1,4 @@
-import type { StoreSummary, TransferRequest, User } from "@awning/contract";
+import type { StoreSummary, Transfer, TransferRequest, User } from "@awning/contract";
 import {
   hashKey,
   skipToken,
@@ -12,7 +12,12 @@ import { NetworkError } from "../../api/api-error";
 import { queryKeys } from "../../api/query-keys";
 import type { PagedData } from "../../api/query-options";
 import { fetchStore } from "../../api/stores";
-import { TEAM_STORE_LISTS_KEY, transferStores } from "../../api/team";
+import {
+  EMPTY_TEAM_CRITERIA,
+  getTeamStoreListKey,
+  TEAM_STORE_LISTS_KEY,
+  transferStores,
+} from "../../api/team";
 import { createId } from "../../lib/create-id";
 import { useUserRuntime } from "../../sync/sync-context";
 
@@ -24,23 +29,51 @@ const AFFECTED_QUERY_KEYS = [
   queryKeys.profile,
 ];
 
-/** Writes the new owner to the cached team lists, so that they are correct before their refetch. */
+function mapPages(
+  data: PagedData<StoreSummary> | undefined,
+  mapItems: (items: StoreSummary[], pageIndex: number) => StoreSummary[],
+): PagedData<StoreSummary> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page, index) => ({ ...page, items: mapItems(page.items, index) })),
+    }
+  );
+}
+
+/** Writes `transfers` to the cached team lists, so that they are correct without a refetch. */
 function updateCachedOwners(
   queryClient: QueryClient,
-  { storeIds, toUserId }: TransferRequest,
+  stores: StoreSummary[],
+  transfers: Transfer[],
 ): void {
-  const members = queryClient.getQueryData<{ items: User[] }>(queryKeys.teamMembers);
-  const owner = members?.items.find(({ id }) => id === toUserId);
-  if (!owner) return;
-  const updateStore = (store: StoreSummary): StoreSummary =>
-    storeIds.includes(store.id) ? { ...store, ownerId: owner.id, ownerName: owner.name } : store;
+  const members = queryClient.getQueryData<{ items: User[] }>(queryKeys.teamMembers)?.items ?? [];
+  const storeById = new Map(stores.map((store) => [store.id, store]));
+  const movedStoreById = new Map<string, StoreSummary>();
+  for (const { storeId, toUserId, at } of transfers) {
+    const store = storeById.get(storeId);
+    const owner = members.find(({ id }) => id === toUserId);
+    if (!store || !owner) continue;
+    movedStoreById.set(storeId, {
+      ...store,
+      ownerId: owner.id,
+      ownerName: owner.name,
+      updatedAt: at,
+    });
+  }
   queryClient.setQueriesData<PagedData<StoreSummary>>(
     { queryKey: TEAM_STORE_LISTS_KEY, type: "active" },
     (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateStore) })),
-      },
+      mapPages(data, (items) => items.map((store) => movedStoreById.get(store.id) ?? store)),
+  );
+  // `applyTeamChanges` requires the latest changes at the start of the unfiltered list.
+  queryClient.setQueryData<PagedData<StoreSummary>>(
+    getTeamStoreListKey(EMPTY_TEAM_CRITERIA),
+    (data) =>
+      mapPages(data, (items, pageIndex) => [
+        ...(pageIndex === 0 ? movedStoreById.values() : []),
+        ...items.filter(({ id }) => !movedStoreById.has(id)),
+      ]),
   );
 }
 
@@ -49,8 +82,9 @@ function updateCachedOwners(
  * batchId. `onTransferred` is also called when a request without a response proves to have committed.
  */
 export function useTransferStores(
+  stores: StoreSummary[],
   onTransferred: (request: TransferRequest) => void,
-): UseMutationResult<void, Error, TransferRequest> {
+): UseMutationResult<Transfer[], Error, TransferRequest> {
   const { apiClient, queryClient, replica } = useUserRuntime();
   const [batchIdByRequestKey] = useState(() => new Map<string, string>());
 
@@ -61,8 +95,8 @@ export function useTransferStores(
       batchIdByRequestKey.set(requestKey, batchId);
       return transferStores(apiClient, { ...request, batchId });
     },
-    onSuccess: (_, request) => {
-      updateCachedOwners(queryClient, request);
+    onSuccess: (transfers, request) => {
+      updateCachedOwners(queryClient, stores, transfers);
       onTransferred(request);
     },
     onSettled: () => {

@@ -4,41 +4,58 @@ interface Identified {
   id: string;
 }
 
-/** Returns `knownItems` itself if `items` has no new id. A new item takes its index in `items`. */
-function insertNewItems<Item extends Identified>(knownItems: Item[], items: Item[]): Item[] {
-  if (knownItems === items) return knownItems;
+const NO_ITEMS: never[] = [];
+
+/** Known items keep their order. A new item follows as many of them as precede it in `items`. */
+function mergeOrder<Item extends Identified>(
+  knownItems: Item[],
+  items: Item[],
+  retainableItems: Item[],
+): Item[] {
+  if (knownItems === items) return items;
   const knownIds = new Set(knownItems.map(({ id }) => id));
-  const nextItems = [...knownItems];
-  items.forEach((item, index) => {
-    if (!knownIds.has(item.id)) nextItems.splice(index, 0, item);
-  });
-  return nextItems.length === knownItems.length ? knownItems : nextItems;
+  const itemById = new Map(items.map((item) => [item.id, item]));
+  const retainableItemById = new Map(retainableItems.map((item) => [item.id, item]));
+  const mergedItems: Item[] = [];
+  let index = 0;
+
+  function appendNewItems(): void {
+    for (let item = items[index]; item && !knownIds.has(item.id); item = items[++index]) {
+      mergedItems.push(item);
+    }
+  }
+
+  appendNewItems();
+  for (const { id } of knownItems) {
+    const item = itemById.get(id) ?? retainableItemById.get(id);
+    if (item) mergedItems.push(item);
+    if (itemById.has(id)) index += 1;
+    appendNewItems();
+  }
+  return mergedItems;
 }
 
-function getCurrentVersions<Item extends Identified>(items: Item[], allItems: Item[]): Item[] {
-  const itemById = new Map(allItems.map((item) => [item.id, item]));
-  return items.map(({ id }) => itemById.get(id)).filter((item) => item !== undefined);
+function haveSameIds(left: Identified[], right: Identified[]): boolean {
+  if (left === right) return true;
+  return left.length === right.length && left.every(({ id }, index) => id === right[index]?.id);
 }
 
 /**
  * Returns `items` in the order that they had when `resetKey` last changed, so that no row moves
- * during a tap. An item that leaves `items` stays for as long as it is in `allItems`.
+ * during a tap. An item that leaves `items` stays for as long as it is in `retainableItems`.
  */
 export function useStableOrder<Item extends Identified>(
   items: Item[],
   resetKey: string,
-  allItems = items,
+  retainableItems: Item[] = NO_ITEMS,
 ): Item[] {
   const [order, setOrder] = useState({ resetKey, items });
   const orderedItems = useMemo(
-    () => (order.resetKey === resetKey ? insertNewItems(order.items, items) : items),
-    [order, resetKey, items],
+    () => (order.resetKey === resetKey ? mergeOrder(order.items, items, retainableItems) : items),
+    [order, resetKey, items, retainableItems],
   );
-  if (order.resetKey !== resetKey || order.items !== orderedItems) {
+  if (order.resetKey !== resetKey || !haveSameIds(order.items, orderedItems)) {
     setOrder({ resetKey, items: orderedItems });
   }
-  return useMemo(
-    () => (orderedItems === items ? items : getCurrentVersions(orderedItems, allItems)),
-    [orderedItems, items, allItems],
-  );
+  return orderedItems;
 }

@@ -1,65 +1,113 @@
 import {
   buildStoreSearchText,
-  getLatestApplicationStatus,
-  createEmptyStoreCounts,
   matchesSearchQuery,
+  normalizeSearchText,
   parseSearchQuery,
-  requiresResubmission,
+  removePunctuation,
+  SEARCHED_FIELD_NAMES,
   type StoreFields,
-  type StoreSummary,
 } from "@awning/contract";
-import { countApplicationFilters, type StoreFilter, type StoreFilterCounts } from "./filter";
 
-const searchTextByFields = new WeakMap<StoreFields, string>();
+/** A number, a Chinese character and a symbol are each a word. An apostrophe does not end one. */
+const WORD_BREAK_PATTERN = /\d+|[\u3400-\u9fff]|[^\p{L}\p{M}'’]/gu;
+const FIELD_SEPARATOR = "\0";
 
-function getSearchText(fields: StoreFields): string {
-  let searchText = searchTextByFields.get(fields);
-  if (searchText === undefined) {
-    searchText = buildStoreSearchText(fields);
-    searchTextByFields.set(fields, searchText);
-  }
-  return searchText;
+/** From the best match to the worst. */
+const RANKS = {
+  wholeName: 0,
+  wordsInName: 1,
+  wholeField: 2,
+  wordsInField: 3,
+  wordStartInName: 4,
+  wordStartInField: 5,
+  phraseInName: 6,
+  phraseInField: 7,
+  separateWordsInName: 8,
+  separateWords: 9,
+};
+
+/** The name is the first field of both texts. */
+interface SearchEntry {
+  searchText: string;
+  nameSearchText: string;
+  wordText: string;
+  nameWordTextLength: number;
 }
 
-/** Caches the search text of at most `maxCount` further stores, and returns their number. */
-export function cacheSearchTexts(stores: readonly StoreFields[], maxCount: number): number {
-  const batch = stores.filter((store) => !searchTextByFields.has(store)).slice(0, maxCount);
-  batch.forEach(getSearchText);
+const entryByFields = new WeakMap<StoreFields, SearchEntry>();
+
+/** Returns the normalised words of `text`, with one space before and after each. */
+function buildWordText(text: string): string {
+  const spacedText = normalizeSearchText(text).replace(WORD_BREAK_PATTERN, " $& ");
+  return ` ${removePunctuation(spacedText)} `.replace(/\s+/g, " ");
+}
+
+function getSearchEntry(fields: StoreFields): SearchEntry {
+  const cachedEntry = entryByFields.get(fields);
+  if (cachedEntry) return cachedEntry;
+  const searchText = buildStoreSearchText(fields);
+  const values = SEARCHED_FIELD_NAMES.map((fieldName) => fields[fieldName]);
+  const wordText = buildWordText(["", ...values, ""].join(FIELD_SEPARATOR)).trim();
+  const entry = {
+    searchText,
+    nameSearchText: searchText.slice(0, searchText.indexOf(" ")),
+    wordText,
+    nameWordTextLength: wordText.indexOf(FIELD_SEPARATOR, 1),
+  };
+  entryByFields.set(fields, entry);
+  return entry;
+}
+
+/** Caches the normalised text of at most `maxCount` further stores, and returns their number. */
+export function cacheSearchEntries(stores: readonly StoreFields[], maxCount: number): number {
+  const batch = stores.filter((store) => !entryByFields.has(store)).slice(0, maxCount);
+  batch.forEach(getSearchEntry);
   return batch.length;
 }
 
-export function createSearchPredicate(query: string): (fields: StoreFields) => boolean {
+/** Returns a function that gives a store's value of `RANKS`, or null if it does not match `query`. */
+function createRanker(query: string): (entry: SearchEntry) => number | null {
   const searchQuery = parseSearchQuery(query);
-  if (searchQuery.words.length === 0) return () => true;
-  return (fields) => matchesSearchQuery(getSearchText(fields), searchQuery);
+  const phrase = searchQuery.words.join("");
+  const wholeWords = buildWordText(query);
+  const wordStart = wholeWords.trimEnd();
+  const wholeField = FIELD_SEPARATOR + wholeWords + FIELD_SEPARATOR;
+
+  return ({ searchText, nameSearchText, wordText, nameWordTextLength }) => {
+    const phraseIndex = searchText.indexOf(phrase);
+    if (phraseIndex < 0) {
+      if (searchQuery.words.length === 1 || !matchesSearchQuery(searchText, searchQuery))
+        return null;
+      const isInName = matchesSearchQuery(nameSearchText, searchQuery);
+      return isInName ? RANKS.separateWordsInName : RANKS.separateWords;
+    }
+    // `wordStart` is empty if the query has only punctuation.
+    const wordStartIndex = wordStart ? wordText.indexOf(wordStart) : -1;
+    if (wordStartIndex < 0) {
+      return phraseIndex < nameSearchText.length ? RANKS.phraseInName : RANKS.phraseInField;
+    }
+    const wholeWordsIndex = wordText.indexOf(wholeWords, wordStartIndex);
+    if (wholeWordsIndex < 0) {
+      return wordStartIndex < nameWordTextLength ? RANKS.wordStartInName : RANKS.wordStartInField;
+    }
+    if (wholeWordsIndex < nameWordTextLength) {
+      return wordText.startsWith(wholeField) ? RANKS.wholeName : RANKS.wordsInName;
+    }
+    return wordText.includes(wholeField) ? RANKS.wholeField : RANKS.wordsInField;
+  };
 }
 
-interface FilterResult<Store> {
-  matches: Store[];
-  counts: Required<StoreFilterCounts>;
-}
-
-export function filterStores<Store extends StoreSummary>(
-  stores: readonly Store[],
-  filter: StoreFilter,
-  nowMs: number,
-): FilterResult<Store> {
-  const hasApplicationFilter = countApplicationFilters(filter) > 0;
-  const matches: Store[] = [];
-  const counts = { ...createEmptyStoreCounts(), resubmissionCount: 0 };
+/**
+ * Returns the stores that match `query`, best first. Stores of equal rank keep their order, so the
+ * time is linear in `stores.length`. Returns `stores` itself if `query` is blank.
+ */
+export function searchStores<Store extends StoreFields>(stores: Store[], query: string): Store[] {
+  if (parseSearchQuery(query).words.length === 0) return stores;
+  const getRank = createRanker(query);
+  const storesByRank = Object.values(RANKS).map((): Store[] => []);
   for (const store of stores) {
-    const applicationStatus = getLatestApplicationStatus(store);
-    const isResubmissionRequired = requiresResubmission(store, nowMs);
-    const passesApplicationGroup =
-      !hasApplicationFilter ||
-      filter.applicationStatuses.includes(applicationStatus) ||
-      (filter.requiresResubmission && isResubmissionRequired);
-    if (passesApplicationGroup) counts.countByStoreStatus[store.status] += 1;
-    if (filter.storeStatuses.length > 0 && !filter.storeStatuses.includes(store.status)) continue;
-    counts.totalCount += 1;
-    counts.countByApplicationStatus[applicationStatus] += 1;
-    if (isResubmissionRequired) counts.resubmissionCount += 1;
-    if (passesApplicationGroup) matches.push(store);
+    const rank = getRank(getSearchEntry(store));
+    if (rank !== null) storesByRank[rank]?.push(store);
   }
-  return { matches, counts };
+  return storesByRank.flat();
 }

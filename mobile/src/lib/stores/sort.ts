@@ -1,12 +1,15 @@
 import type { StoreSummary } from "@awning/contract";
 import { createNameRanker } from "../name-order";
+import { buildAddressSortKey } from "./address-order";
 
-export const STORE_SORT_ORDERS = ["lastChange", "name", "longestWait"] as const;
+export const STORE_SORT_ORDERS = ["lastChange", "name", "address", "longestWait"] as const;
 export type StoreSortOrder = (typeof STORE_SORT_ORDERS)[number];
 
 type StoreComparator = (left: StoreSummary, right: StoreSummary) => number;
 
 const rankStoreNames = createNameRanker();
+const rankAddressKeys = createNameRanker();
+const addressKeyByStore = new WeakMap<StoreSummary, string>();
 
 /** ISO 8601 times in UTC sort as text. */
 function compareText(left: string, right: string): number {
@@ -29,12 +32,25 @@ function comparePendingSince(left: StoreSummary, right: StoreSummary): number {
   return Number(leftTime === null) - Number(rightTime === null);
 }
 
+function getAddressKey(store: StoreSummary): string {
+  const key = addressKeyByStore.get(store) ?? buildAddressSortKey(store.address);
+  addressKeyByStore.set(store, key);
+  return key;
+}
+
 function createComparator(
   stores: readonly StoreSummary[],
   sortOrder: StoreSortOrder,
 ): StoreComparator {
   if (sortOrder === "lastChange") return compareLastChange;
   if (sortOrder === "longestWait") return comparePendingSince;
+  if (sortOrder === "address") {
+    const rankByKey = rankAddressKeys(stores.map(getAddressKey));
+    const rankByStore = new Map(
+      stores.map((store) => [store, rankByKey.get(getAddressKey(store))]),
+    );
+    return (left, right) => (rankByStore.get(left) ?? 0) - (rankByStore.get(right) ?? 0);
+  }
   const rankByName = rankStoreNames(stores.map(({ name }) => name));
   return (left, right) => (rankByName.get(left.name) ?? 0) - (rankByName.get(right.name) ?? 0);
 }

@@ -1,29 +1,35 @@
-import {
-  getWaitingHours,
-  isOverdue,
-  type LatestApplicationStatus,
-  type StoreStatus,
-} from "@awning/contract";
+import { type DisplayStatus, getWaitingHours, isOverdue, type StoreStatus } from "@awning/contract";
 import type { ColorVariant } from "../../theme/colors";
 import { formatHours } from "../format-date";
 import { joinDetails } from "../format-text";
+import type { SelectableGroup } from "./filter";
 
-export const APPLICATION_STATUS_LABELS: Record<LatestApplicationStatus, string> = {
+export const APPLICATION_STATUS_LABELS: Record<DisplayStatus, string> = {
   none: "Not submitted",
   pending: "Pending",
   approved: "Approved",
   returned: "Returned",
   rejected: "Rejected",
   withdrawn: "Withdrawn",
+  edited: "Edited",
+  imported: "Imported",
 };
 
-export const APPLICATION_STATUS_VARIANTS: Record<LatestApplicationStatus, ColorVariant> = {
+export const STORE_GROUP_LABELS: Record<SelectableGroup, string> = {
+  ...APPLICATION_STATUS_LABELS,
+  updates: "Updates",
+  needsFixing: "Needs fixing",
+};
+
+export const APPLICATION_STATUS_VARIANTS: Record<DisplayStatus, ColorVariant> = {
   none: "neutral",
   pending: "warning",
   approved: "success",
   returned: "info",
   rejected: "error",
   withdrawn: "neutral",
+  edited: "warning",
+  imported: "neutral",
 };
 
 export const STORE_STATUS_LABELS: Record<StoreStatus, string> = {

@@ -92,7 +92,8 @@ export function addTransferRoutes(server) {
   server.addRoute("POST /transfers", ({ user, body }) => {
     const { storeIds, toUserId, reason, batchId } = transferRequestSchema.parse(body);
     if (transfersByBatchId.has(batchId)) return { items: transfersByBatchId.get(batchId) };
-    if (!storeIds.every((storeId) => server.stores.has(storeId))) throw new HttpError("NOT_FOUND");
+    const missingIds = storeIds.filter((storeId) => !server.stores.has(storeId));
+    if (missingIds.length > 0) throw new HttpError("NOT_FOUND", { storeIds: missingIds });
     const ownedIds = storeIds.filter((storeId) => server.stores.get(storeId).ownerId === toUserId);
     if (ownedIds.length > 0) throw new HttpError("ALREADY_OWNER", { storeIds: ownedIds });
 

@@ -1,0 +1,23 @@
+import { getDisplayStatus } from "@awning/contract";
+import { memo, type ReactElement } from "react";
+import type { StoreListItem } from "../../sync/drafts/store-view";
+import { getSyncNote } from "../drafts/sync-labels";
+import { getReasonNote } from "../store-list/store-note";
+import { ApplicationStatusChip } from "../ui/StatusChip";
+import { HomeStoreRow } from "./HomeStoreRow";
+
+/** A returned or rejected store, with the approver's reason. */
+export const ResubmissionRow = memo(function ResubmissionRow({
+  store,
+}: {
+  store: StoreListItem;
+}): ReactElement {
+  return (
+    <HomeStoreRow
+      store={store}
+      subtitle={store.syncState && getSyncNote(store.syncState).text}
+      note={getReasonNote(store)}
+      chip={<ApplicationStatusChip status={getDisplayStatus(store)} />}
+    />
+  );
+});
