@@ -1,6 +1,7 @@
 import { STORE_FIELD_NAMES, type ApplicationFlags } from "@awning/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { SHORT_FIELD_LABELS } from "../../lib/stores/field-labels";
 import { createThemedStyles } from "../../theme/theme";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { AppText } from "../ui/AppText";
@@ -8,7 +9,6 @@ import { FilterChip } from "../ui/FilterChip";
 import { FilterChipGroup } from "../ui/FilterChipGroup";
 import { Icon } from "../ui/Icon";
 import { ScalePressable } from "../ui/ScalePressable";
-import { FLAG_LABELS } from "./review-text";
 
 interface FlagFieldsProps {
   photoPaths: readonly string[];
@@ -64,7 +64,7 @@ export function FlagFields({ photoPaths, flags, onChange }: FlagFieldsProps): Re
           <FilterChip
             key={fieldName}
             role="checkbox"
-            label={FLAG_LABELS[fieldName]}
+            label={SHORT_FIELD_LABELS[fieldName]}
             isSelected={flaggedFields.includes(fieldName)}
             onPress={() =>
               onChange({

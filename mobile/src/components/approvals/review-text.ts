@@ -3,18 +3,8 @@ import {
   MAX_DUPLICATE_COUNT,
   type ApplicationFlags,
   type Duplicate,
-  type StoreFieldName,
 } from "@awning/contract";
-
-export const FLAG_LABELS: Record<StoreFieldName, string> = {
-  name: "Name",
-  category: "Category",
-  contactName: "Contact",
-  contactPhone: "Phone",
-  address: "Address",
-  district: "District",
-  licenceNo: "Licence",
-};
+import { SHORT_FIELD_LABELS } from "../../lib/stores/field-labels";
 
 /** Returns "Address, Photo 3", or "" without flags. Photos are numbered as in `photoPaths`. */
 export function formatFlags(
@@ -22,7 +12,7 @@ export function formatFlags(
   photoPaths: readonly string[],
 ): string {
   return [
-    ...flaggedFields.map((fieldName) => FLAG_LABELS[fieldName]),
+    ...flaggedFields.map((fieldName) => SHORT_FIELD_LABELS[fieldName]),
     ...photoPaths.flatMap((path, index) =>
       flaggedPhotoPaths.includes(path) ? `Photo ${index + 1}` : [],
     ),

@@ -3,14 +3,14 @@ import {
   matchesSearchQuery,
   normalizeSearchText,
   parseSearchQuery,
-  removePunctuation,
   SEARCHED_FIELD_NAMES,
   type StoreFields,
 } from "@awning/contract";
 
-/** A number, a Chinese character and a symbol are each a word. An apostrophe does not end one. */
-const WORD_BREAK_PATTERN = /\d+|[\u3400-\u9fff]|[^\p{L}\p{M}'’]/gu;
 const FIELD_SEPARATOR = "\0";
+/** A number, a Chinese character and `FIELD_SEPARATOR` are each a word. */
+const WORD_PATTERN = /\d+|[\0\u3400-\u9fff]|(?:(?![\u3400-\u9fff])[\p{L}\p{M}])+/gu;
+const APOSTROPHE_PATTERN = /['’ʹʻʼ]/g;
 
 /** From the best match to the worst. */
 const RANKS = {
@@ -38,8 +38,8 @@ const entryByFields = new WeakMap<StoreFields, SearchEntry>();
 
 /** Returns the normalised words of `text`, with one space before and after each. */
 function buildWordText(text: string): string {
-  const spacedText = normalizeSearchText(text).replace(WORD_BREAK_PATTERN, " $& ");
-  return ` ${removePunctuation(spacedText)} `.replace(/\s+/g, " ");
+  const words = normalizeSearchText(text).replace(APOSTROPHE_PATTERN, "").match(WORD_PATTERN) ?? [];
+  return ` ${words.join(" ")} `;
 }
 
 function getSearchEntry(fields: StoreFields): SearchEntry {
@@ -109,5 +109,6 @@ export function searchStores<Store extends StoreFields>(stores: Store[], query: 
     const rank = getRank(getSearchEntry(store));
     if (rank !== null) storesByRank[rank]?.push(store);
   }
-  return storesByRank.flat();
+  // `flat` is several times slower without a JIT compiler.
+  return ([] as Store[]).concat(...storesByRank);
 }
