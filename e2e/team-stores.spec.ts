@@ -31,7 +31,7 @@ test("acceptance check 6: a leader transfers two stores, and both members are no
 
   await expect(page.getByText("2 stores transferred to Ana Costa")).toBeVisible();
   await expect(page.getByRole("button", { name: /Sunrise Tea/ })).toContainText(
-    /Ana Costa.*Pending/,
+    /Ana Costa.*Pending/s,
   );
   await expect(page.getByRole("button", { name: /Fresh Mart/ })).toContainText("Ana Costa");
   await expect(page.getByRole("button", { name: /Park Kiosk/ })).toContainText("Lin Wei");

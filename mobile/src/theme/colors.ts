@@ -54,7 +54,6 @@ const LIGHT_FOREGROUNDS = {
   error: "#b3252a",
   neutral: "#495866",
   rose: "#94465f",
-  orange: "#9c4712",
   onBrand: WHITE,
   onAction: "#121e29",
   onSummary: WHITE,
@@ -70,7 +69,6 @@ const LIGHT_TINTS = {
   error: addAlpha("#e5484d", 0.11),
   neutral: LIGHT_COLORS.separator,
   rose: addAlpha("#b0506f", 0.14),
-  orange: addAlpha("#d9732b", 0.14),
 };
 
 export const LIGHT_PALETTE: Palette = {
@@ -109,7 +107,6 @@ export const DARK_PALETTE: Palette = {
     error: "#ff8f8f",
     neutral: "#a39d92",
     rose: "#eda3bb",
-    orange: "#f0a06a",
     onBrand: "#1c1a17",
     onAction: "#1c1a17",
     onSummary: "#ede9e3",
@@ -124,7 +121,6 @@ export const DARK_PALETTE: Palette = {
     error: addAlpha("#ff7a7a", 0.14),
     neutral: "#2a2622",
     rose: addAlpha("#e592ad", 0.14),
-    orange: addAlpha("#f0a06a", 0.14),
   },
 };
 

@@ -10,7 +10,6 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { formatShortDateTime } from "../../lib/format-date";
 import { convertToServerTime } from "../../lib/server-clock";
-import { openStore } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { SIZES } from "../../theme/dimensions";
 import { DraftEntryRow } from "../drafts/DraftEntryRow";
@@ -76,7 +75,6 @@ export function OwnStoreList({ list, query, header, footer }: OwnStoreListProps)
         searchQuery={searchQuery}
         nowMs={nowMs}
         liveChange={liveChangeByStoreId.get(entry.id)}
-        onPress={openStore}
       />
     );
   }

@@ -2,6 +2,7 @@ import type { SearchQuery } from "@awning/contract";
 import { memo, type ReactElement } from "react";
 import { usePreloadStore } from "../../hooks/store-detail/usePreloadStore";
 import type { LiveChange } from "../../hooks/store-list/useStoreList";
+import { openStore } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
@@ -21,8 +22,8 @@ interface StoreRowProps {
   liveChange?: LiveChange;
   /** If defined, the row is a check box. */
   isChecked?: boolean;
-  onPress: (storeId: string) => void;
-  onLongPress?: (storeId: string) => void;
+  /** Called for a long press, and for a press on a check box. Any other press opens the store. */
+  onToggle?: (store: StoreListItem) => void;
 }
 
 export const StoreRow = memo(function StoreRow({
@@ -32,8 +33,7 @@ export const StoreRow = memo(function StoreRow({
   isOwnerShown = false,
   liveChange,
   isChecked,
-  onPress,
-  onLongPress,
+  onToggle,
 }: StoreRowProps): ReactElement {
   const { id, name } = store;
   const preloadStore = usePreloadStore();
@@ -53,9 +53,9 @@ export const StoreRow = memo(function StoreRow({
       dotLabel={isOwnerShown ? undefined : getUpdateDotLabel(store)}
       highlight={liveChange && "changed"}
       isChecked={isChecked}
-      onPress={() => onPress(id)}
+      onPress={() => (isChecked === undefined ? openStore(id) : onToggle?.(store))}
       onPressIn={() => preloadStore(id)}
-      onLongPress={onLongPress && (() => onLongPress(id))}
+      onLongPress={onToggle && (() => onToggle(store))}
     />
   );
 });

@@ -9,7 +9,6 @@ import { useScrollReset } from "../../hooks/ui/useScrollReset";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { loadNextPage } from "../../lib/pagination";
-import { openStore } from "../../lib/stores/navigation";
 import { SPACING } from "../../theme/dimensions";
 import { StoreRow } from "../store-list/StoreRow";
 import { CardList } from "../ui/CardList";
@@ -45,7 +44,6 @@ export function TeamStoreList({
   const shownStores = useDeferredPrepend(stores ?? [], isScrolled);
 
   function renderRow(store: StoreSummary): ReactElement {
-    const toggleStore = (): void => onToggle(store);
     return (
       <StoreRow
         store={store}
@@ -53,8 +51,7 @@ export function TeamStoreList({
         nowMs={nowMs}
         isOwnerShown
         isChecked={selectedStores?.some(({ id }) => id === store.id)}
-        onPress={selectedStores ? toggleStore : openStore}
-        onLongPress={toggleStore}
+        onToggle={onToggle}
       />
     );
   }
