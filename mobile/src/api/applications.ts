@@ -5,6 +5,7 @@ import {
   type Application,
   type ApplicationDetail,
   type QueuePosition,
+  type SubmitApplicationRequest,
 } from "@awning/contract";
 import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "./client";
@@ -37,13 +38,12 @@ export function getQueuePositionQueryOptions(
 export function submitApplication(
   apiClient: ApiClient,
   storeId: string,
-  applicationId: string,
-  note?: string | null,
+  body: SubmitApplicationRequest,
 ): Promise<Application> {
   return apiClient.sendRequest({
     method: "POST",
     path: `/stores/${storeId}/applications`,
-    body: { id: applicationId, note },
+    body,
     schema: applicationSchema,
   });
 }

@@ -1,11 +1,17 @@
 import { buildPhotoPath, photoSchema } from "@awning/contract";
 import { noContentSchema, type ApiClient } from "./client";
 
+interface PhotoUpload {
+  photoId: string;
+  file: Blob;
+  /** The photo whose position the new one takes. */
+  replacedPhotoId: string | null;
+}
+
 export async function uploadPhoto(
   apiClient: ApiClient,
   storeId: string,
-  photoId: string,
-  file: Blob,
+  { photoId, file, replacedPhotoId }: PhotoUpload,
 ): Promise<void> {
   const body = new FormData();
   body.append("id", photoId);
@@ -14,6 +20,7 @@ export async function uploadPhoto(
   await apiClient.sendRequest({
     method: "POST",
     path,
+    params: { replaces: replacedPhotoId },
     body,
     schema: photoSchema,
     isLargeTransfer: true,

@@ -1,7 +1,10 @@
 import {
   storeDetailSchema,
+  storeNoteSchema,
+  type CreateNoteRequest,
   type CreateStoreRequest,
   type StoreDetail,
+  type StoreNote,
   type UpdateStoreRequest,
 } from "@awning/contract";
 import { hasErrorCode } from "./api-error";
@@ -35,10 +38,24 @@ export function updateStore(apiClient: ApiClient, body: UpdateStoreRequest): Pro
   return apiClient.sendRequest({ method: "PUT", path: "/stores", body, schema: storeDetailSchema });
 }
 
-export function deleteStore(apiClient: ApiClient, storeId: string): Promise<void> {
+export function deleteStore(
+  apiClient: ApiClient,
+  storeId: string,
+  syncVersion: number,
+): Promise<void> {
   return apiClient.sendRequest({
     method: "DELETE",
     path: `/stores/${storeId}`,
+    params: { syncVersion },
     schema: noContentSchema,
   });
+}
+
+export function createNote(
+  apiClient: ApiClient,
+  storeId: string,
+  body: CreateNoteRequest,
+): Promise<StoreNote> {
+  const path = `/stores/${storeId}/notes`;
+  return apiClient.sendRequest({ method: "POST", path, body, schema: storeNoteSchema });
 }

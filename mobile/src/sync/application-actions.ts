@@ -1,5 +1,10 @@
-import type { Application } from "@awning/contract";
-import { TimeoutError } from "../api/api-error";
+import {
+  diffSnapshots,
+  type Application,
+  type SnapshotDiff,
+  type StoreSnapshot,
+} from "@awning/contract";
+import { ApiError, hasErrorCode, TimeoutError } from "../api/api-error";
 import { submitApplication, withdrawApplication } from "../api/applications";
 import type { ApiClient } from "../api/client";
 import { createId } from "../lib/create-id";
@@ -7,16 +12,35 @@ import { createErrorReporter } from "../lib/error-reporting";
 import type { DraftStorage } from "./drafts/draft-storage";
 import type { StoreReplica } from "./replica/store-replica";
 
+export interface SubmitOptions {
+  note?: string | null;
+  /** What the screen showed. The default is the replica's copy. */
+  shownStore?: StoreSnapshot & { unloadedPhotoCount?: number };
+}
+
+/** The server's `store` differs by `diff` from the one that the user saw. */
+export class StoreChangedError extends ApiError {
+  readonly store: StoreSnapshot;
+  readonly diff: SnapshotDiff;
+
+  constructor(store: StoreSnapshot, diff: SnapshotDiff) {
+    super({ code: "REVISION_CONFLICT", message: "The store differs from shownStore" });
+    this.store = store;
+    this.diff = diff;
+  }
+}
+
 /** The owner's online-only actions. Each one refetches the store, whatever its outcome. */
 export interface ApplicationActions {
-  submitApplication(storeId: string): Promise<Application>;
+  /** Rejects with StoreChangedError instead of submitting what the user has not seen. */
+  submitApplication(storeId: string, options?: SubmitOptions): Promise<Application>;
   withdrawApplication(storeId: string, applicationId: string): Promise<Application>;
 }
 
 export function createApplicationActions(
   apiClient: ApiClient,
   replica: StoreReplica,
-  { queuedDrafts }: DraftStorage,
+  { queuedDrafts, submissionDrafts }: DraftStorage,
 ): ApplicationActions {
   /** Every attempt to submit the same version of a store sends the same id. */
   const applicationIdByVersionKey = new Map<string, string>();
@@ -43,20 +67,42 @@ export function createApplicationActions(
     }
   }
 
-  return {
-    async submitApplication(storeId) {
-      if (queuedDrafts.state.getState().has(storeId)) {
-        throw new Error(`storeId ${storeId} has a queued draft, which the snapshot would omit`);
-      }
-      const versionKey = `${storeId}/${replica.getSummary(storeId)?.latestApplication?.version ?? 0}`;
-      const applicationId = applicationIdByVersionKey.get(versionKey) ?? createId();
-      applicationIdByVersionKey.set(versionKey, applicationId);
-      return reconcileRequest(
+  async function submitStore(
+    storeId: string,
+    { note, shownStore }: SubmitOptions = {},
+  ): Promise<Application> {
+    if (queuedDrafts.state.getState().has(storeId)) {
+      throw new Error(`storeId ${storeId} has a queued draft, which the snapshot would omit`);
+    }
+    const summary = replica.getSummary(storeId);
+    const store = (await replica.loadDetail(storeId)) ?? (await replica.refreshStore(storeId));
+    if (!store) throw new ApiError({ code: "NOT_FOUND", message: `storeId ${storeId} is absent` });
+    const { photoPaths } = shownStore && !shownStore.unloadedPhotoCount ? shownStore : store;
+    const diff = diffSnapshots({ ...(shownStore ?? summary ?? store), photoPaths }, store);
+    if (diff) throw new StoreChangedError(store, diff);
+
+    const { syncVersion, latestApplication } = store;
+    const versionKey = `${storeId}/${latestApplication?.version ?? 0}`;
+    const id = applicationIdByVersionKey.get(versionKey) ?? createId();
+    applicationIdByVersionKey.set(versionKey, id);
+    try {
+      const application = await reconcileRequest(
         storeId,
-        submitApplication(apiClient, storeId, applicationId),
-        ({ id }) => id === applicationId,
+        submitApplication(apiClient, storeId, { id, note, syncVersion }),
+        (candidate) => candidate.id === id,
       );
-    },
+      submissionDrafts.deleteDraft(storeId).catch(createErrorReporter("submission-note"));
+      return application;
+    } catch (error) {
+      const hasVersionChanged = replica.getSummary(storeId)?.syncVersion !== syncVersion;
+      if (!hasErrorCode(error, "REVISION_CONFLICT") || !hasVersionChanged) throw error;
+      // The version also changes for a note or a seen mark, so the content is compared again.
+      return submitStore(storeId, { note, shownStore: store });
+    }
+  }
+
+  return {
+    submitApplication: submitStore,
     withdrawApplication: (storeId, applicationId) =>
       reconcileRequest(
         storeId,

@@ -66,15 +66,7 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
   }
   const [[cacheStorage, replica], draftStorage, markQueue] = await Promise.all([
     cachesPromise,
-    cachesPromise.then(([queryCache]) =>
-      loadDraftStorage({
-        userId,
-        keyValueStorage,
-        photoStorage,
-        cacheStorage: { ...queryCache, evictTier: evictCache },
-        signal,
-      }),
-    ),
+    loadDraftStorage({ userId, keyValueStorage, photoStorage, evictCache, signal }),
     loadMarkQueue(keyValueStorage, userId),
   ]);
 
@@ -89,6 +81,7 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
   await persistence.flushWrites();
   if (signal.aborted) throw new AbortError(`Session of userId ${userId} ended during start-up`);
 
+  const otherStoreCache = createOtherStoreCache({ replica, queryClient, persistence, signal });
   const runtime = {
     ...draftStorage,
     token,
@@ -96,9 +89,16 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
     apiClient,
     queryClient,
     replica,
-    otherStoreCache: createOtherStoreCache({ replica, queryClient, persistence, signal }),
+    otherStoreCache,
     markQueue,
-    draftQueue: startDraftQueue({ ...draftStorage, apiClient, queryClient, replica, signal }),
+    draftQueue: startDraftQueue({
+      ...draftStorage,
+      apiClient,
+      queryClient,
+      replica,
+      otherStoreCache,
+      signal,
+    }),
     applicationActions: createApplicationActions(apiClient, replica, draftStorage),
     interruptedFormState: createStore<InterruptedForm | null>(() => null),
   };

@@ -94,7 +94,7 @@ describe("new store", () => {
     expect(screen.queryByText("There are no districts yet")).toBeNull();
   });
 
-  it("is closed to an approver", async () => {
+  it("denies access to an approver", async () => {
     user.roles = ["approver"];
     expect((await renderNewForm()).getPathname()).toBe("/");
   });
@@ -172,7 +172,7 @@ describe("unsaved input", () => {
 });
 
 describe("photos", () => {
-  it("holds the limit when the picker ignores it, and replaces a photo at the limit", async () => {
+  it("enforces MAX_PHOTO_COUNT when the picker ignores it, and replaces a photo at the limit", async () => {
     await renderNewForm();
 
     await addPhotos(11);
@@ -201,7 +201,7 @@ describe("existing store", () => {
     expect(screen.getByText("No stores yet")).toBeOnTheScreen();
   });
 
-  it("is closed while an application is pending", async () => {
+  it("denies access while an application is pending", async () => {
     const { id } = server.addStore(user);
     server.submitApplication(id);
     await renderEditForm(id);
@@ -210,7 +210,7 @@ describe("existing store", () => {
     expect(screen.queryByLabelText("Store name")).toBeNull();
   });
 
-  it("is closed to the owner's leader", async () => {
+  it("denies access to the owner's leader", async () => {
     await renderEditForm(server.addStore(user).id, server.addUser({ roles: ["leader"] }));
 
     expect(screen.getByText("Only Lin Wei can edit this store.")).toBeOnTheScreen();
@@ -219,7 +219,7 @@ describe("existing store", () => {
 
   it.each([
     [/waiting for approval/, (id) => server.submitApplication(id)],
-    [/transferred or deleted/, (id) => server.transferStore(id, server.addUser())],
+    [/transferred to someone else/, (id) => server.transferStore(id, server.addUser())],
   ])("keeps the input and disables Save when the store becomes %s", async (reason, changeStore) => {
     const { id } = server.addStore(user);
     await renderEditForm(id);

@@ -1,4 +1,5 @@
 import { getErrorMessage } from "../../src/api/error-messages";
+import { StoreChangedError } from "../../src/sync/application-actions";
 import { setNetworkConnected } from "../support/fake-device";
 import { advanceTime, seedOneStore, startApp } from "./start-app";
 
@@ -61,4 +62,22 @@ it("refuses to submit a store that has a queued draft", async () => {
   await app.saveStore({ storeId, photoCount: 1 });
 
   await expect(actions.submitApplication(storeId)).rejects.toThrow("has a queued draft");
+});
+
+it("submits without a question if only the store's version changed", async () => {
+  const { actions, server, user, storeId } = await startWithoutEvents();
+  server.addNote(storeId, user, "Call first.");
+
+  expect(await actions.submitApplication(storeId)).toMatchObject({ status: "pending" });
+});
+
+it.each([
+  ["field", (server, storeId) => server.editFields(storeId, { name: "Theirs" })],
+  ["photo", (server, storeId) => server.addPhoto(storeId)],
+])("submits a %s from another device only on the second attempt", async (_, changeStore) => {
+  const { actions, server, storeId } = await startWithoutEvents();
+  changeStore(server, storeId);
+
+  await expect(actions.submitApplication(storeId)).rejects.toBeInstanceOf(StoreChangedError);
+  expect(await actions.submitApplication(storeId)).toMatchObject({ version: 1 });
 });

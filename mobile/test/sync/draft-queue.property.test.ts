@@ -14,6 +14,7 @@ const ROUTES = [
   "PUT /stores",
   "GET /stores/:id",
   "DELETE /stores/:id",
+  "POST /stores/:id/notes",
   "POST /stores/:id/photos",
   "DELETE /stores/:id/photos/:photoId",
 ];
@@ -29,7 +30,9 @@ const commandArbitrary = fc.oneof(
     ...formParameters,
     storeIndex: fc.nat(3),
     removedIndexes: fc.array(fc.nat(8), { maxLength: 4 }),
+    replacedIndexes: fc.array(fc.nat(2), { maxLength: 2 }),
   }),
+  createCommand("addNote", 4, { storeIndex: fc.nat(3) }),
   createCommand("delete", 1, { storeIndex: fc.nat(3) }),
   createCommand("fail", 4, {
     route: fc.constantFrom(...ROUTES),
@@ -42,7 +45,11 @@ const commandArbitrary = fc.oneof(
 );
 
 /** Saves a form as the user would, and returns the store that the server must end up with. */
-async function saveForm(app, store, { name, photoCount, removedIndexes = [] }) {
+async function saveForm(
+  app,
+  store,
+  { name, photoCount, removedIndexes = [], replacedIndexes = [] },
+) {
   const form = app.openForm(store.id);
   const keptPhotoIds = store.photoIds.filter((_, index) => !removedIndexes.includes(index));
   for (const photoId of store.photoIds) {
@@ -50,9 +57,19 @@ async function saveForm(app, store, { name, photoCount, removedIndexes = [] }) {
   }
   setPickedPhotos(Array.from({ length: photoCount }, () => createPickedPhoto()));
   await form.addPhotos("library", MAX_PHOTO_COUNT - keptPhotoIds.length);
-  const addedPhotoIds = app.runtime.localDrafts.state.getState().get(store.id)?.addedPhotoIds ?? [];
+  const listAddedIds = () =>
+    (app.runtime.localDrafts.state.getState().get(store.id)?.photoChanges ?? [])
+      .filter(({ kind }) => kind === "addPhoto")
+      .map(({ photoId }) => photoId);
+  const photoIds = [...keptPhotoIds, ...listAddedIds()];
+  for (const index of replacedIndexes.filter((candidate) => candidate < photoIds.length)) {
+    setPickedPhotos([createPickedPhoto()]);
+    await form.replacePhoto("camera", photoIds[index]);
+    photoIds[index] = listAddedIds().find((photoId) => !photoIds.includes(photoId));
+  }
+  form.autosaveValues(createStoreFields({ name, licenceNo: "" }));
   await form.saveStore(createStoreFields({ name }));
-  return { ...store, name, photoIds: [...keptPhotoIds, ...addedPhotoIds] };
+  return { ...store, name, photoIds };
 }
 
 function sortById(stores) {
@@ -74,12 +91,18 @@ async function runCommands(commands) {
 
   const handlers = {
     async create(command) {
-      const store = { id: randomUUID(), ownerId: users[0].id, photoIds: [] };
+      const store = { id: randomUUID(), ownerId: users[0].id, photoIds: [], noteTexts: [] };
       expectedStores.set(store.id, await saveForm(app, store, command));
     },
     async edit(command) {
       const store = selectListedStore(command.storeIndex);
       if (store) expectedStores.set(store.id, await saveForm(app, store, command));
+    },
+    async addNote({ storeIndex }) {
+      const store = selectListedStore(storeIndex);
+      if (!store) return;
+      store.noteTexts.unshift(`Note ${store.noteTexts.length}`);
+      await app.runtime.draftQueue.addNote(app.findStore(store.id), store.noteTexts[0]);
     },
     async delete({ storeIndex }) {
       const store = selectListedStore(storeIndex);
@@ -116,12 +139,15 @@ async function runCommands(commands) {
     await handlers.switchUser();
   }
 
-  const serverStores = [...server.stores.values()].map(({ id, ownerId, name, photoPaths }) => ({
-    id,
-    ownerId,
-    name,
-    photoIds: photoPaths.map(getPhotoId),
-  }));
+  const serverStores = [...server.stores.values()].map(
+    ({ id, ownerId, name, photoPaths, notes }) => ({
+      id,
+      ownerId,
+      name,
+      photoIds: photoPaths.map(getPhotoId),
+      noteTexts: notes.map(({ text }) => text),
+    }),
+  );
   expect(sortById(serverStores)).toEqual(sortById(expectedStores.values()));
   expect(fakeAsyncStorage.findKeys("Drafts/")).toEqual([]);
   expect(await app.adapters.photoStorage.listFileNames()).toEqual([]);

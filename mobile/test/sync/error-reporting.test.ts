@@ -7,6 +7,7 @@ import {
 import * as z from "zod";
 import { APP_VERSION } from "../../src/lib/app-version";
 import { describeError } from "../../src/lib/error-description";
+import { getFailureMessage } from "../../src/components/drafts/failure-messages";
 import { MAX_REPORTS_PER_HOUR, reportError } from "../../src/lib/error-reporting";
 import { REPORT_RETRY_DELAY_MS } from "../../src/sync/error-upload";
 import { fakeAsyncStorage } from "../support/fake-async-storage";
@@ -146,7 +147,7 @@ it("asks for an update when a draft's response is unreadable, and names the fiel
   const storeId = await app.saveStore();
   await advanceTime();
 
-  expect(app.findStore(storeId).syncState.message).toMatch(/^Update Awning/);
+  expect(getFailureMessage(app.findStore(storeId).syncState.code)).toMatch(/^Update Awning/);
   expect(server.errorReports).toMatchObject([
     { message: "body.status of /stores is outside the contract" },
   ]);

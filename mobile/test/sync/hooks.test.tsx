@@ -10,7 +10,10 @@ import { useProfile } from "../../src/hooks/useProfile";
 import { useSignOut } from "../../src/hooks/account/useSignOut";
 import { useStoreDetail } from "../../src/hooks/store-detail/useStoreDetail";
 import { useStoreEditor } from "../../src/hooks/store-form/useStoreEditor";
-import { useUnsentDraftCount } from "../../src/hooks/drafts/useUnsentDraftCount";
+import { useDraftCount } from "../../src/hooks/drafts/useDraftCount";
+import { useQueuedNotes } from "../../src/hooks/drafts/useQueuedNotes";
+import { useSubmissionNote } from "../../src/hooks/drafts/useSubmissionNote";
+import { useUserRuntime } from "../../src/sync/sync-context";
 import { useSession } from "../../src/state/session";
 import { SyncProvider } from "../../src/sync/SyncProvider";
 import { setNetworkConnected } from "../support/fake-device";
@@ -39,8 +42,11 @@ function useStoreHooks(storeId) {
     progress: useReplicaProgress(),
     editor: useStoreEditor(storeId, detail.store),
     coverSource: useImageSource(detail.store?.coverPhotoPath ?? null, "thumbnail"),
-    localDrafts: useLocalDrafts().localDrafts,
-    unsentDraftCount: useUnsentDraftCount(),
+    localDrafts: useLocalDrafts(),
+    draftCount: useDraftCount(),
+    queuedNotes: useQueuedNotes(storeId, detail.store?.notes),
+    submissionNote: useSubmissionNote(detail.store ?? { id: storeId }),
+    runtime: useUserRuntime(),
     profile: useProfile(),
     isOnline: useIsOnline(),
     signOut: useSignOut(),
@@ -74,29 +80,62 @@ it("shows a store from its form, through the queue, to the server", async () => 
   expect(result.current).toMatchObject({
     isOnline: false,
     editor: { remainingPhotoCount: 7 },
-    localDrafts: [{ storeId, base: null }],
-    unsentDraftCount: 1,
+    localDrafts: [{ storeId, isNewStore: true }],
+    draftCount: 1,
   });
 
   await act(() => result.current.editor.saveStore(createStoreFields()));
   expect(result.current).toMatchObject({
-    list: { stores: [{ id: storeId, photoCount: 2, syncState: { label: "Waiting to upload" } }] },
+    list: { stores: [{ id: storeId, photoCount: 2, syncState: { kind: "waiting" } }] },
     detail: { isUnavailable: false, store: { hasQueuedDraft: true, photoCount: 2 } },
     coverSource: { uri: expect.stringMatching(/^file:/) },
     localDrafts: [],
-    unsentDraftCount: 1,
+    draftCount: 1,
   });
 
   await applyChange(() => setNetworkConnected(true));
   const { photoPaths } = server.stores.get(storeId);
   expect(result.current).toMatchObject({
-    detail: { store: { photoPaths, syncState: { label: "Ready to submit" } } },
+    detail: { store: { photoPaths, syncState: { kind: "readyToSubmit" } } },
     coverSource: {
       uri: `https://api.awning.test${photoPaths[0]}?size=thumbnail`,
       headers: { Authorization: expect.stringMatching(/^Bearer /) },
     },
-    unsentDraftCount: 0,
+    draftCount: 0,
   });
+});
+
+it("lists a note as queued only until the store includes it", async () => {
+  const store = server.addStore(user);
+  const { result } = await renderStoreHooks(store.id);
+  await applyChange(() => setNetworkConnected(false));
+  await applyChange(() => result.current.runtime.draftQueue.addNote(store, "Call first."));
+  expect(result.current).toMatchObject({ queuedNotes: [{ text: "Call first." }], draftCount: 1 });
+
+  server.failRequests("POST /stores/:id/notes", "lateResponse");
+  await applyChange(() => setNetworkConnected(true));
+  await advanceTime(5_000);
+
+  expect(result.current).toMatchObject({ queuedNotes: [], draftCount: 1 });
+  expect(result.current.detail.store.notes).toHaveLength(1);
+});
+
+it("keeps a submission note through Save, but not through Discard or Submit", async () => {
+  const { id } = server.addStore(user);
+  const { result } = await renderStoreHooks(id);
+  const { editor, runtime } = result.current;
+  const steps = [
+    [() => editor.discardChanges(), ""],
+    [() => editor.saveStore(createStoreFields()), "New photo."],
+    [() => runtime.applicationActions.submitApplication(id, { note: "New photo." }), ""],
+  ];
+  for (const [finishForm, expectedNote] of steps) {
+    await applyChange(() => result.current.submissionNote.autosaveNote("New photo."));
+    await applyChange(finishForm);
+    expect(result.current.submissionNote.savedNote).toBe(expectedNote);
+  }
+  expect(server.stores.get(id).applications).toMatchObject([{ submissionNote: "New photo." }]);
+  expect(runtime.submissionDrafts.state.getState().size).toBe(0);
 });
 
 it("opens a store offline in full, although it was never opened online", async () => {

@@ -38,8 +38,9 @@ async function saveWithInterruption(isInterrupted, interruptWrite) {
   const writeCount = restoreWrites();
   await app.restartApp();
   await advanceTime();
-  const localDraft = app.runtime.localDrafts.state.getState().get(storeId);
-  if (localDraft) await app.openForm(storeId).saveStore(localDraft.values);
+  const resumedForm = app.openForm(storeId);
+  if (app.runtime.localDrafts.state.getState().has(storeId))
+    await resumedForm.saveStore(resumedForm.initialValues);
   await advanceTime();
 
   expect([...server.stores.values()]).toMatchObject([{ ...FIELDS, photoCount: 2, revision: 1 }]);

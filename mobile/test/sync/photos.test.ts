@@ -53,19 +53,21 @@ describe("picking", () => {
       createPickedPhoto(),
       createPickedPhoto(),
     ]);
-    const { errorMessage } = await form.addPhotos("library", 2);
+    const { errors } = await form.addPhotos("library", 2);
 
-    expect(errorMessage).toBe(
-      "A photo can be at most 10 MB. This file can't be read as a photo. You can add up to 9 photos.",
-    );
-    expect(getLocalDraft().addedPhotoIds).toHaveLength(2);
+    expect(errors.map(({ code }) => code)).toEqual([
+      "PAYLOAD_TOO_LARGE",
+      "UNSUPPORTED_MEDIA_TYPE",
+      "PHOTO_LIMIT_EXCEEDED",
+    ]);
+    expect(getLocalDraft().photoChanges).toHaveLength(2);
   });
 
   it("compresses a camera shot that exceeds MAX_PHOTO_BYTES", async () => {
     const { form, getFileUris } = await openNewForm();
     setPickedPhotos([createPickedPhoto({ width: 6000, height: 4000, fileSize: 12_700_000 })]);
 
-    expect((await form.addPhotos("camera", 9)).errorMessage).toBeNull();
+    expect((await form.addPhotos("camera", 9)).errors).toEqual([]);
     expect(getFileUris()).toEqual([expect.stringContaining("1600x1067.jpeg")]);
   });
 
@@ -94,7 +96,7 @@ describe("picking", () => {
     setPhotoPermission(false);
     expect(await form.addPhotos("camera", 9)).toEqual({
       isPermissionDenied: true,
-      errorMessage: null,
+      errors: [],
     });
     await form.saveStore(createStoreFields());
     await advanceTime();
@@ -129,9 +131,9 @@ describe("picking", () => {
     await app.restartApp();
 
     expect(getLocalDraft()).toMatchObject({
-      values: { name: "Basement Mart" },
-      addedPhotoIds: [expect.any(String)],
-      isPickerOpen: false,
+      fieldChanges: { name: { value: "Basement Mart" } },
+      photoChanges: [{ kind: "addPhoto" }],
+      pickerRequest: null,
     });
   });
 
@@ -140,8 +142,8 @@ describe("picking", () => {
     jest.spyOn(app.adapters.photoStorage, "saveFile").mockRejectedValueOnce(new Error("ENOSPC"));
     setPickedPhotos([createPickedPhoto(), createPickedPhoto()]);
 
-    expect((await form.addPhotos("library", 9)).errorMessage).toMatch(/Free up some space/);
-    expect(getLocalDraft().addedPhotoIds).toHaveLength(1);
+    expect((await form.addPhotos("library", 9)).errors).toMatchObject([{ name: "StorageError" }]);
+    expect(getLocalDraft().photoChanges).toHaveLength(1);
   });
 
   it("deletes the files of removed photos, discarded forms and interrupted imports", async () => {
@@ -149,7 +151,7 @@ describe("picking", () => {
     const { listFileNames } = app.adapters.photoStorage;
     setPickedPhotos([createPickedPhoto(), createPickedPhoto()]);
     await form.addPhotos("library", 9);
-    await form.removePhoto(getLocalDraft().addedPhotoIds[0]);
+    await form.removePhoto(getLocalDraft().photoChanges[0].photoId);
     expect(await listFileNames()).toHaveLength(1);
     await form.discardChanges();
     expect(await listFileNames()).toEqual([]);
@@ -168,7 +170,8 @@ describe("uploading", () => {
     await advanceTime();
     expect(app.findStore(storeId).syncState).toMatchObject({
       kind: "uploading",
-      label: "4 of 9 photos uploaded",
+      uploadedPhotoCount: 4,
+      totalPhotoCount: 9,
     });
 
     await app.restartApp();
@@ -181,14 +184,14 @@ describe("uploading", () => {
     ["retryPhoto", 9, 10],
     ["removePhoto", 8, 9],
   ])(
-    "continues past a refused photo, which %s then resolves",
+    "continues past a rejected photo, which %s then resolves",
     async (operationName, expectedPhotoCount, expectedRequestCount) => {
       const { app, server } = await startApp();
       server.failRequests(UPLOAD_ROUTE, "UNSUPPORTED_MEDIA_TYPE", { skipCount: 3 });
       const storeId = await app.saveStore({ photoCount: 9 });
       await advanceTime();
       const { syncState } = app.findStore(storeId);
-      expect(syncState).toMatchObject({ label: "Couldn't upload 1 photo", uploadedPhotoCount: 8 });
+      expect(syncState).toMatchObject({ subject: "photos", uploadedPhotoCount: 8 });
 
       await app.runtime.draftQueue[operationName](storeId, syncState.failedPhotos[0].path);
       await advanceTime();

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { pickStoreFields, profileSchema } from "@awning/contract";
-import { EMPTY_STORE_MARKS, storeMarksQueryOptions } from "../../src/sync/cache/store-marks";
+import { EMPTY_STORE_MARKS, storeMarksQueryOptions } from "../../src/sync/drafts/store-marks";
 import { openFormSession } from "../../src/sync/drafts/form-session";
 import { createListItems } from "../../src/sync/drafts/store-view";
 import { startErrorUpload } from "../../src/sync/error-upload";
@@ -56,6 +56,7 @@ export async function startApp(seedServer = undefined) {
         owner: initialProfile,
         draftByStoreId: queuedDrafts.state.getState(),
         uploadingStoreId: draftQueue.uploadingStoreIdState.getState(),
+        isListLoaded: syncedAt !== null,
         marks:
           queryClient.getQueryCache().build(queryClient, storeMarksQueryOptions).state.data ??
           EMPTY_STORE_MARKS,

@@ -1,12 +1,59 @@
-import { getModificationError } from "@awning/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { DraftEntry } from "../../hooks/drafts/useDraftEntries";
-import { useOwnStores } from "../../hooks/store-list/useOwnStores";
-import { LocalDraftRow } from "../store-list/LocalDraftRow";
+import { useFormLockCode } from "../../hooks/drafts/useFailureCode";
+import { formatCount } from "../../lib/format-text";
+import { openStore, openStoreForm } from "../../lib/stores/navigation";
+import { applyPhotoChanges } from "../../sync/drafts/photo-changes";
+import { Avatar } from "../ui/Avatar";
+import { ListRow } from "../ui/ListRow";
+import { StatusChip } from "../ui/StatusChip";
 
-export function DraftEntryRow({ entry: { draft } }: { entry: DraftEntry }): ReactElement {
-  const { stores, isLoaded } = useOwnStores();
-  const store = stores.find(({ id }) => id === draft.storeId);
-  const isResumable = !draft.base || !isLoaded || (!!store && !getModificationError(store));
-  return <LocalDraftRow draft={draft} isResumable={isResumable} />;
+type FormEntry = Extract<DraftEntry, { kind: "form" }>;
+
+function UnfinishedFormRow({
+  entry: { storeId, fields, draft },
+}: {
+  entry: FormEntry;
+}): ReactElement {
+  const { isNewStore, baseFields } = draft;
+  const isLocked = useFormLockCode(storeId, isNewStore) !== null;
+  const name = [fields.name.trim(), baseFields.name].find(Boolean) ?? "Unnamed store";
+  const resumeNote = isNewStore ? "Tap to continue" : "Tap to continue editing";
+  return (
+    <ListRow
+      title={name}
+      subtitle={fields.district || "No district yet"}
+      note={isLocked ? "Can't be saved now" : resumeNote}
+      noteColor={isLocked ? "error" : "secondary"}
+      leading={<Avatar id={storeId} name={name} imagePath={applyPhotoChanges([], draft)[0]} />}
+      chips={<StatusChip label="Unfinished" />}
+      onPress={() => openStoreForm(storeId, isNewStore)}
+    />
+  );
 }
+
+function getQueueNote(entry: Exclude<DraftEntry, FormEntry>): string {
+  if (entry.kind === "deletion") return "Waiting to be deleted";
+  return entry.failedNoteCount > 0
+    ? `Couldn't upload ${formatCount(entry.failedNoteCount, "note")}`
+    : `${formatCount(entry.draft.notes.length, "note")} waiting to upload`;
+}
+
+export const DraftEntryRow = memo(function DraftEntryRow({
+  entry,
+}: {
+  entry: DraftEntry;
+}): ReactElement {
+  if (entry.kind === "form") return <UnfinishedFormRow entry={entry} />;
+  const { storeId, fields } = entry;
+  return (
+    <ListRow
+      title={fields.name}
+      subtitle={fields.district}
+      note={getQueueNote(entry)}
+      noteColor={entry.kind === "notes" && entry.failedNoteCount > 0 ? "error" : "warning"}
+      leading={<Avatar id={storeId} name={fields.name} />}
+      onPress={() => openStore(storeId)}
+    />
+  );
+});

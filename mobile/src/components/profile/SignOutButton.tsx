@@ -1,21 +1,21 @@
 import { type ReactElement, useState } from "react";
 import { useSignOut } from "../../hooks/account/useSignOut";
-import { useUnsentDraftCount } from "../../hooks/drafts/useUnsentDraftCount";
+import { useDraftCount } from "../../hooks/drafts/useDraftCount";
 import { formatCount } from "../../lib/format-text";
 import { Button } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 
 const CONNECTION_NOTE = "You'll need a connection to sign in again.";
 
-function getConfirmationMessage(unsentDraftCount: number): string {
-  if (unsentDraftCount === 0) return CONNECTION_NOTE;
-  const subject = formatCount(unsentDraftCount, "draft is", "drafts are");
+function getConfirmationMessage(draftCount: number): string {
+  if (draftCount === 0) return CONNECTION_NOTE;
+  const subject = formatCount(draftCount, "draft is", "drafts are");
   return `${subject} not uploaded yet. Drafts stay on this phone, but you can't open them while signed out. ${CONNECTION_NOTE}`;
 }
 
 export function SignOutButton(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentDraftCount = useUnsentDraftCount();
+  const draftCount = useDraftCount();
   const signOut = useSignOut();
   return (
     <>
@@ -28,7 +28,7 @@ export function SignOutButton(): ReactElement {
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Sign out?"
-        message={getConfirmationMessage(unsentDraftCount)}
+        message={getConfirmationMessage(draftCount)}
         confirmLabel="Sign out"
         isDestructive
         onConfirm={signOut}

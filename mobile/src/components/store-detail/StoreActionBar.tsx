@@ -7,12 +7,14 @@ import { ActionBar } from "../ui/ActionBar";
 import { Button, type ButtonProps } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+import { StoreChangedSheet } from "./StoreChangedSheet";
 import { getSubmitConfirmation } from "./submit-confirmation";
 
 function getDisabledReason(store: StoreView, isOnline: boolean): string | null {
   const isPending = getLatestApplicationStatus(store) === "pending";
   if (!isOnline) return `You need a connection to ${isPending ? "withdraw" : "submit"}.`;
   if (isPending || !store.hasQueuedDraft) return null;
+  if (store.syncState?.kind === "conflict") return "Choose what to keep before you submit.";
   return store.syncState?.kind === "failed"
     ? "Fix the upload problem before you submit."
     : "You can submit when the upload has finished.";
@@ -31,7 +33,7 @@ export function StoreActionBar({
   onEdit,
 }: StoreActionBarProps): ReactElement | null {
   const isOnline = useIsOnline();
-  const { submitStore, withdrawStore } = useStoreActions(store.id);
+  const storeActions = useStoreActions(store.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const actions = getAllowedActions(store);
   if (actions.length === 0) return null;
@@ -40,6 +42,9 @@ export function StoreActionBar({
   const disabledReason = getDisabledReason(store, isOnline);
   const isDisabled = disabledReason !== null;
   const submitConfirmation = getSubmitConfirmation(store, hasUnfinishedEdit);
+  const submitStore = (): Promise<unknown> => storeActions.submitStore({ shownStore: store });
+  // During a conflict, the screen's main action is the choice.
+  const hasPrimaryAction = store.syncState?.kind !== "conflict";
   const openSheet = (): void => setIsConfirming(true);
   const sheetProps = { isOpen: isConfirming, onClose: () => setIsConfirming(false) };
   const buttons: Record<StoreAction, ButtonProps> = {
@@ -60,7 +65,7 @@ export function StoreActionBar({
           .map((action, index) => (
             <Button
               key={action}
-              variant={index === 0 ? "primary" : "neutral"}
+              variant={index === 0 && hasPrimaryAction ? "primary" : "neutral"}
               {...buttons[action]}
             />
           ))
@@ -73,13 +78,14 @@ export function StoreActionBar({
           message="It leaves the approvers' queue. You can then edit the store and submit it again."
           confirmLabel="Withdraw application"
           isDestructive
-          onConfirm={() => withdrawStore(application.id)}
+          onConfirm={() => storeActions.withdrawStore(application.id)}
         />
       ) : (
         submitConfirmation && (
           <ConfirmationSheet {...sheetProps} {...submitConfirmation} onConfirm={submitStore} />
         )
       )}
+      <StoreChangedSheet {...storeActions} />
     </DoubleTapGuard>
   );
 }

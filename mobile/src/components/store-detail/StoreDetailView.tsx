@@ -82,9 +82,7 @@ export function StoreDetailView({
           onRetry={hasRefreshFailed ? refetch : undefined}
         />
       )}
-      {store.syncState?.kind === "failed" && (
-        <UploadFailureNotices store={store} syncState={store.syncState} />
-      )}
+      <UploadFailureNotices store={store} />
       {!store.isStatusUnknown && <StatusSummary store={store} />}
       {hasUnfinishedEdit && (
         <InlineNotice icon="edit-2" message="You have an unfinished edit on this phone.">

@@ -19,8 +19,8 @@ export function StorePhotos({
   const { photoPaths, unloadedPhotoCount, syncState } = store;
 
   function renderUploadChip(path: string): ReactElement | null {
-    if (!syncState || !("unsentPhotoPaths" in syncState)) return null;
-    if (!syncState.unsentPhotoPaths.includes(path)) return null;
+    if (!syncState || !("queuedPhotoPaths" in syncState)) return null;
+    if (!syncState.queuedPhotoPaths.includes(path)) return null;
     const hasFailed = syncState.failedPhotos.some((photo) => photo.path === path);
     return (
       <View style={styles.chip}>

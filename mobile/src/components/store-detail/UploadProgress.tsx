@@ -3,15 +3,17 @@ import { View } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { StoreSyncState } from "../../sync/drafts/sync-state";
 import { createThemedStyles } from "../../theme/theme";
+import { getSyncLabel } from "../drafts/sync-labels";
 import { SummaryNote } from "./SummaryParts";
 
 export function UploadProgress({ syncState }: { syncState: StoreSyncState }): ReactElement | null {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  if (syncState.kind === "failed") return null;
-  if (!("totalPhotoCount" in syncState)) return <SummaryNote text={syncState.label} />;
+  if (syncState.kind === "failed" || syncState.kind === "conflict") return null;
+  const label = getSyncLabel(syncState);
+  if (!("totalPhotoCount" in syncState)) return <SummaryNote text={label} />;
 
-  const { label, uploadedPhotoCount, totalPhotoCount } = syncState;
+  const { uploadedPhotoCount, totalPhotoCount } = syncState;
   const caption = isOnline
     ? "Saved on this phone. It uploads while Awning is open."
     : "Saved on this phone. It uploads when you're back online.";
@@ -31,7 +33,7 @@ export function UploadProgress({ syncState }: { syncState: StoreSyncState }): Re
             <View
               key={index}
               collapsable={false}
-              style={[styles.segment, index >= uploadedPhotoCount && styles.unsent]}
+              style={[styles.segment, index >= uploadedPhotoCount && styles.queued]}
             />
           ))}
         </View>
@@ -43,5 +45,5 @@ export function UploadProgress({ syncState }: { syncState: StoreSyncState }): Re
 const useStyles = createThemedStyles(({ colors, foregrounds, radii, spacing }) => ({
   bar: { flexDirection: "row", gap: spacing.xs, marginVertical: 6 },
   segment: { flex: 1, height: 4, borderRadius: radii.full, backgroundColor: colors.actionFill },
-  unsent: { opacity: 0.3, backgroundColor: foregrounds.onSummary },
+  queued: { opacity: 0.3, backgroundColor: foregrounds.onSummary },
 }));

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
+import { DeleteStoreSheet } from "../drafts/DeleteStoreSheet";
 import { Button } from "../ui/Button";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 
 interface DeleteStoreButtonProps {
   storeName: string;
@@ -17,12 +17,9 @@ export function DeleteStoreButton({ storeName, onDelete }: DeleteStoreButtonProp
         label="Delete store"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
+      <DeleteStoreSheet
         isOpen={isConfirming}
-        title="Delete this store?"
-        message={`${storeName} and its photos will be deleted. This can't be undone.`}
-        confirmLabel="Delete"
-        isDestructive
+        storeName={storeName}
         onConfirm={onDelete}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,6 +1,5 @@
 import { MAX_PHOTO_COUNT } from "@awning/contract";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { getErrorMessage } from "../../api/error-messages";
 import { openAppSettings } from "../../hooks/external-links";
 import { useLostPhoto } from "../../hooks/store-form/useInterruptedForm";
@@ -10,20 +9,16 @@ import { formatCount } from "../../lib/format-text";
 import { showToast } from "../../state/toast";
 import type { AddPhotosResult } from "../../sync/photos/form-photos";
 import type { PhotoSource } from "../../sync/photos/photo-picker";
-import { VIEWER_COLORS } from "../../theme/colors";
-import { createThemedStyles } from "../../theme/theme";
 import { PhotoGrid } from "../photos/PhotoGrid";
 import { BottomSheet } from "../ui/BottomSheet";
-import { DoubleTapGuard } from "../ui/DoubleTapGuard";
-import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { InlineNotice } from "../ui/InlineNotice";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
-import { ScalePressable } from "../ui/ScalePressable";
 import { Section } from "../ui/Section";
 import { TextButton } from "../ui/TextButton";
 import { AddPhotoTile } from "./AddPhotoTile";
+import { PhotoActions } from "./PhotoActions";
 
 const DENIED_ACCESS_TEXTS: Record<PhotoSource, { title: string; message: string }> = {
   camera: {
@@ -38,23 +33,22 @@ const DENIED_ACCESS_TEXTS: Record<PhotoSource, { title: string; message: string 
   },
 };
 
-interface FormPhotosProps {
-  editor: StoreEditor;
-  unloadedPhotoCount: number;
-}
-
-export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): ReactElement {
-  const styles = useStyles();
+export function FormPhotos({ editor }: { editor: StoreEditor }): ReactElement {
   const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [replacedPath, setReplacedPath] = useState<string | null>(null);
   const [lastResult, setLastResult] = useState<AddPhotosResult & { source: PhotoSource }>();
-  const { photoPaths, remainingPhotoCount, isAddingPhotos } = editor;
+  const { photoPaths, unloadedPhotoCount, remainingPhotoCount, isAddingPhotos } = editor;
   const { isPhotoLost, dismissLostPhoto } = useLostPhoto();
+  const errorMessage = [...new Set(lastResult?.errors.map(getErrorMessage))].join(" ");
 
   function addPhotos(source: PhotoSource): void {
     setIsChoosingSource(false);
     dismissLostPhoto();
     setLastResult(undefined);
-    void editor.addPhotos(source).then((result) => setLastResult({ ...result, source }));
+    const task = replacedPath
+      ? editor.replacePhoto(source, replacedPath)
+      : editor.addPhotos(source);
+    void task.then((result) => setLastResult({ ...result, source }));
   }
 
   function removePhoto(path: string): void {
@@ -65,27 +59,25 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
     });
   }
 
-  function renderRemoveButton(path: string, index: number): ReactElement {
+  function chooseSource(path: string | null): void {
+    setReplacedPath(path);
+    setIsChoosingSource(true);
+  }
+
+  function renderActions(path: string, index: number): ReactElement {
     return (
-      <View style={styles.removeButton}>
-        {/* After a removal the next photo's button moves under the finger. */}
-        <DoubleTapGuard key={index}>
-          <ScalePressable
-            aria-label={`Remove photo ${index + 1}`}
-            onPress={() => removePhoto(path)}
-            style={styles.removeTarget}
-          >
-            <View style={styles.removeCircle}>
-              <Icon name="x" size={16} color="white" />
-            </View>
-          </ScalePressable>
-        </DoubleTapGuard>
-      </View>
+      <PhotoActions
+        index={index}
+        isReplacing={isAddingPhotos && path === replacedPath}
+        isPickerBusy={isAddingPhotos}
+        onReplace={() => chooseSource(path)}
+        onRemove={() => removePhoto(path)}
+      />
     );
   }
 
   const addTile = remainingPhotoCount > 0 && (
-    <AddPhotoTile isBusy={isAddingPhotos} onPress={() => setIsChoosingSource(true)} />
+    <AddPhotoTile isBusy={isAddingPhotos} onPress={() => chooseSource(null)} />
   );
 
   return (
@@ -97,7 +89,7 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
         <PhotoGrid
           photoPaths={photoPaths}
           placeholderCount={unloadedPhotoCount}
-          renderOverlay={renderRemoveButton}
+          renderOverlay={renderActions}
           lastTile={addTile}
         />
       </Section>
@@ -114,12 +106,12 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
           <TextButton label="Open Settings" onPress={openAppSettings} />
         </InlineNotice>
       )}
-      {lastResult?.errorMessage ? (
-        <InlineNotice variant="error" icon="alert-circle" message={lastResult.errorMessage} />
+      {errorMessage ? (
+        <InlineNotice variant="error" icon="alert-circle" message={errorMessage} />
       ) : null}
       <BottomSheet
         isOpen={isChoosingSource}
-        title="Add photo"
+        title={replacedPath ? "Replace photo" : "Add photo"}
         onClose={() => setIsChoosingSource(false)}
       >
         <RowGroup>
@@ -130,7 +122,7 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
           />
           <ListRow
             title="Choose from library"
-            subtitle={`Up to ${formatCount(remainingPhotoCount, "photo")}`}
+            subtitle={replacedPath ? null : `Up to ${formatCount(remainingPhotoCount, "photo")}`}
             leading={<IconTile icon="image" />}
             onPress={() => addPhotos("library")}
           />
@@ -139,15 +131,3 @@ export function FormPhotos({ editor, unloadedPhotoCount }: FormPhotosProps): Rea
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ radii, sizes }) => ({
-  removeButton: { position: "absolute", top: 0, right: 0 },
-  removeTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 9 },
-  removeCircle: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.full,
-    backgroundColor: VIEWER_COLORS.control,
-  },
-}));

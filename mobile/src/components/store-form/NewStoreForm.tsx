@@ -3,7 +3,8 @@ import { type ReactElement, useState } from "react";
 import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
 import { createId } from "../../lib/create-id";
 import { showToast } from "../../state/toast";
-import type { LocalDraft, StoreFormValues } from "../../sync/drafts/draft-schemas";
+import type { LocalDraft } from "../../sync/drafts/draft-schemas";
+import { getFormValues, type StoreFormValues } from "../../sync/drafts/local-drafts";
 import { InlineNotice } from "../ui/InlineNotice";
 import { TextButton } from "../ui/TextButton";
 import { StoreFormView } from "./StoreFormView";
@@ -17,9 +18,9 @@ interface FormTarget {
 
 /** Resumes the unfinished form `draftId`, or starts an empty one if there is no such form. */
 export function NewStoreForm({ draftId }: { draftId?: string }): ReactElement {
-  const { localDrafts } = useLocalDrafts();
+  const localDrafts = useLocalDrafts();
   const [{ storeId, presetValues, suggestedDraft }, setTarget] = useState<FormTarget>(() => {
-    const newStoreDrafts = localDrafts.filter(({ base }) => base === null);
+    const newStoreDrafts = localDrafts.filter((draft) => draft.isNewStore);
     const resumedDraft = newStoreDrafts.find((draft) => draft.storeId === draftId);
     return resumedDraft
       ? { storeId: resumedDraft.storeId }
@@ -42,7 +43,7 @@ export function NewStoreForm({ draftId }: { draftId?: string }): ReactElement {
       {suggestedDraft && (
         <InlineNotice
           icon="edit-2"
-          message={`You didn't finish ${suggestedDraft.values.name.trim() || "your last store"}.`}
+          message={`You didn't finish ${getFormValues({}, suggestedDraft.fieldChanges).name.trim() || "your last store"}.`}
         >
           <TextButton
             label="Continue that store"

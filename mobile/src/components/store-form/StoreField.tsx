@@ -11,6 +11,7 @@ import { useWatch } from "react-hook-form";
 import { useConfig } from "../../hooks/useConfig";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
 import { formatFieldValue } from "../../lib/stores/field-labels";
+import type { FieldConflict } from "../../sync/drafts/field-changes";
 import { FormSelectField } from "../ui/FormSelectField";
 import { FormTextField } from "../ui/FormTextField";
 
@@ -43,14 +44,23 @@ interface StoreFieldProps {
   name: StoreFieldName;
   /** The values to compare the input with. */
   previousFields: StoreFields | null;
+  conflict: FieldConflict | undefined;
   onNext?: () => void;
 }
 
-export function StoreField({ form, name, previousFields, onNext }: StoreFieldProps): ReactElement {
+export function StoreField({
+  form,
+  name,
+  previousFields,
+  conflict,
+  onNext,
+}: StoreFieldProps): ReactElement {
   const { control } = form;
   const { data: config } = useConfig();
   const text = useWatch({ control, name });
-  const hint = previousFields && getChangeHint(name, text, previousFields[name]);
+  const hint = conflict
+    ? `On another device: ${formatFieldValue(name, conflict.serverValue)}`
+    : previousFields && getChangeHint(name, text, previousFields[name]);
   const fieldProps = { control, name, hint, label: STORE_FIELD_LABELS[name] };
 
   if (name === "category" || name === "district") {

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import type { FieldScroll } from "../../hooks/ui/useFieldScroll";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
+import { findConflict, type StoreSyncState } from "../../sync/drafts/sync-state";
 import { SPACING } from "../../theme/dimensions";
 import { DuplicateWarning } from "./DuplicateWarning";
 import { StoreField } from "./StoreField";
@@ -24,6 +25,7 @@ interface StoreFormFieldsProps {
   storeId: string;
   form: StoreForm;
   previousFields: StoreFields | null;
+  syncState: StoreSyncState | undefined;
   setFieldView: FieldScroll<StoreFieldName>["setFieldView"];
 }
 
@@ -31,6 +33,7 @@ export function StoreFormFields({
   storeId,
   form,
   previousFields,
+  syncState,
   setFieldView,
 }: StoreFormFieldsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -48,7 +51,10 @@ export function StoreFormFields({
   ): ReactElement {
     return (
       <View ref={(view) => setFieldView(name, view)} collapsable={false} style={style}>
-        <StoreField form={form} name={name} previousFields={previousFields} onNext={onNext} />
+        <StoreField
+          {...{ form, name, previousFields, onNext }}
+          conflict={findConflict(syncState, name)}
+        />
       </View>
     );
   }

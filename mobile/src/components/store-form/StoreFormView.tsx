@@ -13,7 +13,7 @@ import { useStoreForm } from "../../hooks/store-form/useStoreForm";
 import { useStoreFormActions } from "../../hooks/store-form/useStoreFormActions";
 import { playHaptic } from "../../lib/haptics";
 import { findLatestApplication } from "../../lib/stores/history";
-import type { StoreFormValues } from "../../sync/drafts/draft-schemas";
+import type { StoreFormValues } from "../../sync/drafts/local-drafts";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { SPACING } from "../../theme/dimensions";
 import { InertView } from "../ui/InertView";
@@ -33,8 +33,8 @@ interface StoreFormViewProps {
   /** Null for a new store. */
   store: StoreView | null;
   presetValues?: Partial<StoreFormValues>;
-  /** Why the store can no longer be saved, if that changed while the form was open. */
-  lockReason?: string | null;
+  /** Why the store cannot be saved now. */
+  lockCode?: string | null;
   /** Enables "Save and add another". */
   onAddAnother?: (savedFields: StoreFields) => void;
   /** Shown above the form. */
@@ -45,12 +45,12 @@ export function StoreFormView({
   storeId,
   store,
   presetValues,
-  lockReason = null,
+  lockCode = null,
   onAddAnother,
   children,
 }: StoreFormViewProps): ReactElement {
   const editor = useStoreEditor(storeId, store, presetValues);
-  const form = useStoreForm(editor);
+  const form = useStoreForm(editor, store);
   const actions = useStoreFormActions(storeId, editor);
   const { setScrollView, setContentView, setFieldView, scrollToField } =
     useFieldScroll<StoreFieldName>();
@@ -75,9 +75,8 @@ export function StoreFormView({
   );
   const footer = (
     <StoreFormActionBar
-      {...{ store, form, actions, isResubmitting, onAddAnother }}
-      photoPaths={editor.photoPaths}
-      lockReason={actions.isBusy ? null : lockReason}
+      {...{ store, form, editor, actions, isResubmitting, onAddAnother }}
+      lockCode={actions.isBusy ? null : lockCode}
       onInvalid={showFirstError}
     />
   );
@@ -88,9 +87,12 @@ export function StoreFormView({
         <InertView isInert={actions.isBusy} style={[styles.content, actions.isBusy && styles.busy]}>
           {children}
           <ConfigNotice />
-          <FormPhotos editor={editor} unloadedPhotoCount={store?.unloadedPhotoCount ?? 0} />
-          <StoreFormFields {...{ storeId, form, previousFields, setFieldView }} />
-          {store && !lockReason && !getDeletionError(store) && (
+          <FormPhotos editor={editor} />
+          <StoreFormFields
+            {...{ storeId, form, previousFields, setFieldView }}
+            syncState={store?.syncState}
+          />
+          {store && !lockCode && !getDeletionError(store) && (
             <DeleteStoreButton storeName={store.name} onDelete={actions.deleteStore} />
           )}
         </InertView>

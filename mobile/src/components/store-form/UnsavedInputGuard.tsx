@@ -6,6 +6,7 @@ import { useWatch } from "react-hook-form";
 import { useLocalDraft } from "../../hooks/drafts/useLocalDrafts";
 import type { StoreEditor } from "../../hooks/store-form/useStoreEditor";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
+import { getFormValues } from "../../sync/drafts/local-drafts";
 import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
@@ -28,7 +29,10 @@ export function UnsavedInputGuard({
   const navigation = useNavigation();
   const localDraft = useLocalDraft(storeId);
   const values = { ...baselineValues, ...useWatch({ control: form.control }) };
-  const isAutosaved = areStoreFieldsEqual(values, localDraft?.values ?? baselineValues);
+  const isAutosaved = areStoreFieldsEqual(
+    values,
+    getFormValues(baselineValues, localDraft?.fieldChanges),
+  );
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const closeSheet = (): void => setBlockedAction(null);
 

@@ -1,14 +1,7 @@
 import { NavigationContext } from "expo-router/react-navigation";
 import { use, useCallback, useMemo, useSyncExternalStore } from "react";
 import type { LocalDraft } from "../../sync/drafts/draft-schemas";
-import { discardLocalDraft } from "../../sync/drafts/local-drafts";
 import { useUserRuntime } from "../../sync/sync-context";
-
-interface LocalDraftsResult {
-  /** The unfinished forms, newest first. `base` is null for a new store. */
-  localDrafts: LocalDraft[];
-  discardLocalDraft: (storeId: string) => Promise<void>;
-}
 
 /** A form autosaves on each keystroke, so a covered screen updates only when it regains focus. */
 function useLocalDraftMap(): ReadonlyMap<string, LocalDraft> {
@@ -35,15 +28,14 @@ export function useLocalDraft(storeId: string): LocalDraft | undefined {
   return useLocalDraftMap().get(storeId);
 }
 
-export function useLocalDrafts(): LocalDraftsResult {
-  const collection = useUserRuntime().localDrafts;
+/** Returns the unfinished forms, newest first. */
+export function useLocalDrafts(): LocalDraft[] {
   const draftByStoreId = useLocalDraftMap();
-  const localDrafts = useMemo(
+  return useMemo(
     () =>
       [...draftByStoreId.values()].sort(
         (left, right) => Date.parse(right.savedAt) - Date.parse(left.savedAt),
       ),
     [draftByStoreId],
   );
-  return { localDrafts, discardLocalDraft: (storeId) => discardLocalDraft(collection, storeId) };
 }

@@ -1,9 +1,22 @@
+import type { SnapshotDiff } from "@awning/contract";
+import { useState } from "react";
 import { playHaptic } from "../../lib/haptics";
 import { showToast } from "../../state/toast";
+import { StoreChangedError, type SubmitOptions } from "../../sync/application-actions";
 import { useUserRuntime } from "../../sync/sync-context";
 
-interface StoreActions {
-  submitStore: () => Promise<void>;
+/** A submission that was not sent, because the store differs from what the user saw. */
+export interface BlockedSubmission {
+  diff: SnapshotDiff;
+  /** Submits the store with `diff` included. */
+  options: SubmitOptions;
+}
+
+export interface StoreActions {
+  blockedSubmission: BlockedSubmission | null;
+  cancelSubmission: () => void;
+  /** Resolves to false if it set `blockedSubmission` instead. */
+  submitStore: (options: SubmitOptions) => Promise<boolean>;
   withdrawStore: (applicationId: string) => Promise<void>;
 }
 
@@ -15,10 +28,24 @@ function announceSuccess(message: string): void {
 /** Submits and withdraws, with feedback on success. A failure rejects. */
 export function useStoreActions(storeId: string): StoreActions {
   const { applicationActions } = useUserRuntime();
+  const [blockedSubmission, setBlockedSubmission] = useState<BlockedSubmission | null>(null);
   return {
-    async submitStore() {
-      await applicationActions.submitApplication(storeId);
+    blockedSubmission,
+    cancelSubmission: () => setBlockedSubmission(null),
+    async submitStore(options) {
+      try {
+        await applicationActions.submitApplication(storeId, options);
+      } catch (error) {
+        if (!(error instanceof StoreChangedError)) throw error;
+        setBlockedSubmission({
+          diff: error.diff,
+          options: { ...options, shownStore: error.store },
+        });
+        return false;
+      }
+      setBlockedSubmission(null);
       announceSuccess("Application submitted");
+      return true;
     },
     async withdrawStore(applicationId) {
       await applicationActions.withdrawApplication(storeId, applicationId);

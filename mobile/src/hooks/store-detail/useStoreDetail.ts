@@ -1,5 +1,6 @@
 import { useMemo } from "react";
-import { createStoreView, isAwaitingDeletion, type StoreView } from "../../sync/drafts/store-view";
+import { isAwaitingDeletion } from "../../sync/drafts/draft-deletion";
+import { createStoreView, type StoreView } from "../../sync/drafts/store-view";
 import { useLocalState } from "../drafts/useLocalState";
 import { useServerStore } from "./useServerStore";
 

@@ -6,24 +6,35 @@ import { getErrorMessage } from "../../api/error-messages";
 import { reportError } from "../../lib/error-reporting";
 import { playHaptic } from "../../lib/haptics";
 import { showToast } from "../../state/toast";
+import type { SubmitOptions } from "../../sync/application-actions";
+import { announceDeletion, openNewStore } from "../drafts/draft-feedback";
 import { useDraftQueue } from "../drafts/useDraftQueue";
-import { useStoreActions } from "../store-detail/useStoreActions";
+import { useStoreActions, type StoreActions } from "../store-detail/useStoreActions";
 import type { StoreEditor } from "./useStoreEditor";
 
-export interface StoreFormActions {
+export interface StoreFormActions extends Pick<
+  StoreActions,
+  "blockedSubmission" | "cancelSubmission"
+> {
   /** True while an action runs, and after it has succeeded. The form must then take no input. */
   isBusy: boolean;
   saveStore: (fields: StoreFields) => Promise<void>;
   saveAndContinue: (fields: StoreFields, onSaved: () => void) => Promise<void>;
-  saveAndResubmit: (fields: StoreFields) => Promise<void>;
+  saveAndResubmit: (fields: StoreFields, note?: string | null) => Promise<void>;
+  /** Submits a store that is already saved. */
+  submitStore: (options: SubmitOptions) => Promise<void>;
+  saveAsNewStore: (fields: StoreFields) => Promise<void>;
   deleteStore: () => Promise<void>;
 }
+
+/** Navigates away from the form. Null keeps the form open. */
+type FormExit = (() => void) | null;
 
 /** The ways to finish a store form. Each rejects, and leaves the form open, if storage fails. */
 export function useStoreFormActions(storeId: string, editor: StoreEditor): StoreFormActions {
   const navigation = useNavigation();
   const draftQueue = useDraftQueue();
-  const { submitStore } = useStoreActions(storeId);
+  const { submitStore, blockedSubmission, cancelSubmission } = useStoreActions(storeId);
   const [isBusy, setIsBusy] = useState(false);
   const [exit, setExit] = useState<{ leaveForm: () => void }>();
   const openDetail = (): void => router.dismissTo(`/stores/${storeId}`);
@@ -31,43 +42,62 @@ export function useStoreFormActions(storeId: string, editor: StoreEditor): Store
   // An effect navigates only with focus, and only after the unsaved-input guard has been disabled.
   useFocusEffect(useCallback(() => exit?.leaveForm(), [exit]));
 
-  async function finishForm(task: () => Promise<void>, leaveForm: () => void): Promise<void> {
+  async function finishForm(task: () => Promise<FormExit>): Promise<void> {
     Keyboard.dismiss();
     setIsBusy(true);
-    await task().catch((error: unknown) => {
+    const leaveForm = await task().catch((error: unknown) => {
       setIsBusy(false);
       throw error;
     });
-    setExit({ leaveForm });
+    if (leaveForm) setExit({ leaveForm });
+    else setIsBusy(false);
   }
 
-  async function saveFields(fields: StoreFields): Promise<void> {
+  async function saveFields(fields: StoreFields, leaveForm: FormExit): Promise<FormExit> {
     await editor.saveStore(fields);
     playHaptic("success");
+    return leaveForm;
   }
 
-  async function resubmitStore(fields: StoreFields): Promise<void> {
-    await editor.saveStore(fields);
-    const outcome = await draftQueue.waitForUpload(storeId);
-    if (outcome === "uploaded" && navigation.isFocused()) {
-      await submitStore().catch((error: unknown) => {
+  function submitSavedStore(options: SubmitOptions): Promise<FormExit> {
+    return submitStore(options).then(
+      (isSubmitted) => (isSubmitted ? openDetail : null),
+      (error: unknown) => {
         reportError(error, "resubmission");
         showToast(`Saved. ${getErrorMessage(error)}`, "error");
-      });
-    } else {
-      showToast(`${fields.name} is saved, but not submitted yet.`, "warning");
-    }
+        return openDetail;
+      },
+    );
+  }
+
+  async function resubmitStore(fields: StoreFields, note?: string | null): Promise<FormExit> {
+    const { photoPaths, unloadedPhotoCount } = editor;
+    await editor.saveStore(fields);
+    const outcome = await draftQueue.waitForUpload(storeId);
+    if (outcome === "uploaded" && navigation.isFocused())
+      return submitSavedStore({ note, shownStore: { ...fields, photoPaths, unloadedPhotoCount } });
+    showToast(`${fields.name} is saved, but not submitted yet.`, "warning");
+    return openDetail;
   }
 
   return {
     isBusy,
-    saveStore: (fields) => finishForm(() => saveFields(fields), openDetail),
-    saveAndContinue: (fields, onSaved) => finishForm(() => saveFields(fields), onSaved),
-    saveAndResubmit: (fields) => finishForm(() => resubmitStore(fields), openDetail),
+    blockedSubmission,
+    cancelSubmission,
+    saveStore: (fields) => finishForm(() => saveFields(fields, openDetail)),
+    saveAndContinue: (fields, onSaved) => finishForm(() => saveFields(fields, onSaved)),
+    saveAndResubmit: (fields, note) => finishForm(() => resubmitStore(fields, note)),
+    submitStore: (options) => finishForm(() => submitSavedStore(options)),
+    saveAsNewStore: (fields) =>
+      finishForm(async () => {
+        const newStoreId = await editor.saveAsNewStore(fields);
+        return () => openNewStore(newStoreId);
+      }),
     deleteStore: () =>
-      finishForm(editor.deleteStore, () => {
-        showToast("Store deleted");
-        router.dismissAll();
+      finishForm(async () => {
+        await editor.deleteStore();
+        void draftQueue.waitForUpload(storeId).then(announceDeletion);
+        return () => router.dismissAll();
       }),
   };
 }

@@ -4,7 +4,6 @@ import type { KeyValueStorage } from "../../adapters/key-value-storage";
 import { parseJson } from "../../lib/parse-json";
 import { StorageError } from "../../lib/storage-error";
 import { createMutex } from "../../lib/tasks";
-import type { CacheStorage } from "../cache/cache-storage";
 
 /** Drafts by store id, with one storage key each. */
 export interface DraftCollection<Draft> {
@@ -17,11 +16,13 @@ export interface DraftCollection<Draft> {
     storeId: string,
     getNextDraft: (draft: Draft | undefined) => Draft | undefined | Promise<Draft | undefined>,
   ): Promise<Draft | undefined>;
+  deleteDraft(storeId: string): Promise<void>;
 }
 
 export interface DraftCollectionOptions {
   keyValueStorage: KeyValueStorage;
-  cacheStorage: CacheStorage;
+  /** Deletes the least important cached data. Resolves to false if there is none. */
+  evictCache: () => Promise<boolean>;
 }
 
 /** Evicts cached data, which can be downloaded again, until the write succeeds. */
@@ -30,13 +31,13 @@ async function writeDraft(
   draft: unknown,
   options: DraftCollectionOptions,
 ): Promise<void> {
-  const { keyValueStorage, cacheStorage } = options;
+  const { keyValueStorage, evictCache } = options;
   try {
     await (draft
       ? keyValueStorage.writeEntries([[key, JSON.stringify(draft)]])
       : keyValueStorage.deleteKeys([key]));
   } catch (error) {
-    if (!(await cacheStorage.evictTier().catch(() => false))) throw new StorageError(key, error);
+    if (!(await evictCache().catch(() => false))) throw new StorageError(key, error);
     await writeDraft(key, draft, options);
   }
 }
@@ -54,7 +55,7 @@ export async function loadDraftCollection<Draft extends { storeId: string }>(
   );
   const runExclusive = createMutex();
 
-  return {
+  const collection: DraftCollection<Draft> = {
     state,
     hasUnreadableEntries: drafts.length < keys.length,
     updateDraft: (storeId, getNextDraft) =>
@@ -68,5 +69,9 @@ export async function loadDraftCollection<Draft extends { storeId: string }>(
         state.setState(draftByStoreId, true);
         return draft;
       }),
+    async deleteDraft(storeId) {
+      await collection.updateDraft(storeId, () => undefined);
+    },
   };
+  return collection;
 }

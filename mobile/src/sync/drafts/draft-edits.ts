@@ -1,78 +1,56 @@
-// The user's transitions of a queued draft. All are pure.
-import { areStoreFieldsEqual, type StoreFields } from "@awning/contract";
+// The user's edits of a queued draft.
+import { pickStoreFields, type StoreSummary } from "@awning/contract";
+import { cancelDeletion } from "./draft-deletion";
 import {
-  DRAFT_FORMAT_VERSION,
+  createDraftHeader,
+  UNKNOWN_VERSION,
+  type LocalDraft,
   type PhotoChange,
   type QueuedDraft,
-  type StoreVersion,
 } from "./draft-schemas";
+import { filterChanges, invertChanges, rebaseChanges } from "./field-changes";
+import { appendPhotoChange } from "./photo-changes";
 
 /** One press of Save. */
-export interface StoreEdit {
-  storeId: string;
-  /** The values that the form started from; null for a new store. */
-  base: StoreVersion | null;
-  fields: StoreFields;
-  addedPhotoIds?: string[];
-  removedPhotoIds?: string[];
+export type DraftEdit = Pick<
+  LocalDraft,
+  "storeId" | "isNewStore" | "baseFields" | "fieldChanges" | "photoChanges"
+>;
+
+export function hasQueuedFields(draft: QueuedDraft): boolean {
+  return Object.keys(draft.fieldChanges).length > 0;
 }
 
-export function hasUnsentFields({ base, fields, sentRequest }: QueuedDraft): boolean {
-  return !base || !areStoreFieldsEqual(base.fields, fields) || sentRequest?.kind === "updateStore";
+/** True while it is unknown whether the server holds the base values or the sent ones. */
+export function isSendingFields({ sentRequest }: QueuedDraft): boolean {
+  return sentRequest !== null && "fields" in sentRequest;
 }
 
-function createPhotoChange(kind: PhotoChange["kind"], photoId: string): PhotoChange {
-  return { kind, photoId, isAcknowledged: false, failureCode: null };
+export function getStoreVersion(store: StoreSummary): NonNullable<QueuedDraft["base"]> {
+  return { revision: store.revision, fields: pickStoreFields(store) };
 }
 
-function addPhoto(draft: QueuedDraft, photoId: string): QueuedDraft {
-  if (draft.photoChanges.some((change) => change.photoId === photoId)) return draft;
+export function createEmptyDraft(storeId: string, base: QueuedDraft["base"]): QueuedDraft {
   return {
-    ...draft,
-    photoChanges: [...draft.photoChanges, createPhotoChange("addPhoto", photoId)],
-  };
-}
-
-export function removePhoto(draft: QueuedDraft, photoId: string): QueuedDraft {
-  const change = draft.photoChanges.find((candidate) => candidate.photoId === photoId);
-  if (change?.kind === "removePhoto") return draft;
-  const isSent = draft.sentRequest?.kind === "addPhoto" && draft.sentRequest.photoId === photoId;
-  const photoChanges = draft.photoChanges.filter((other) => other !== change);
-  if (!change || change.isAcknowledged || isSent)
-    photoChanges.push(createPhotoChange("removePhoto", photoId));
-  // The removal is correct whether or not the upload arrived, so the upload is not replayed.
-  return { ...draft, photoChanges, sentRequest: isSent ? null : draft.sentRequest };
-}
-
-function mergeFields(
-  draft: QueuedDraft | undefined,
-  edit: StoreEdit,
-): Pick<QueuedDraft, "base" | "fields"> {
-  if (!draft) return edit;
-  if (edit.base && areStoreFieldsEqual(edit.base.fields, edit.fields)) return draft;
-  const base = hasUnsentFields(draft) ? draft.base : (edit.base ?? draft.base);
-  return { base, fields: edit.fields };
-}
-
-export function applyEdit(
-  draft: QueuedDraft | undefined,
-  edit: StoreEdit,
-  savedAt: string,
-): QueuedDraft {
-  const { storeId, addedPhotoIds = [], removedPhotoIds = [] } = edit;
-  const { base, fields } = mergeFields(draft, edit);
-  const editedDraft: QueuedDraft = {
-    formatVersion: DRAFT_FORMAT_VERSION,
-    storeId,
-    savedAt,
+    ...createDraftHeader(storeId),
     base,
-    fields,
-    photoChanges: draft ? clearFailures(draft).photoChanges : [],
-    isDeleted: false,
-    sentRequest: draft?.sentRequest ?? null,
+    fieldChanges: {},
+    photoChanges: [],
+    deletion: null,
+    sentRequest: null,
     failure: null,
   };
-  return addedPhotoIds.reduce(addPhoto, removedPhotoIds.reduce(removePhoto, editedDraft));
+}
+
+export function applyPhotoEdit(draft: QueuedDraft, change: PhotoChange): QueuedDraft {
+  const sentPhotoId =
+    draft.sentRequest?.kind === "addPhoto" ? draft.sentRequest.photoId : undefined;
+  const photoChanges = appendPhotoChange(draft.photoChanges, change, sentPhotoId);
+  // A removal is correct whether or not the upload arrived, so the upload is not replayed.
+  const isSentPhotoRemoved = photoChanges.some(
+    ({ kind, photoId }) => kind === "removePhoto" && photoId === sentPhotoId,
+  );
+  return { ...draft, photoChanges, sentRequest: isSentPhotoRemoved ? null : draft.sentRequest };
 }
 
 /** Clears the failure of the draft, and of `photoId` or else of every photo. */
@@ -83,7 +61,35 @@ export function clearFailures(draft: QueuedDraft, photoId?: string): QueuedDraft
   return { ...draft, photoChanges, failure: null };
 }
 
-/** Resolves a revision conflict in favour of the draft's fields. */
-export function overwriteServerFields(draft: QueuedDraft): QueuedDraft {
-  return { ...draft, base: draft.failure?.serverVersion ?? draft.base, failure: null };
+function applyFieldEdit(draft: QueuedDraft, edit: DraftEdit, store?: StoreSummary): QueuedDraft {
+  // An edit of a queued value inherits that value's base.
+  const editChanges = rebaseChanges(edit.fieldChanges, invertChanges(draft.fieldChanges));
+  const fieldChanges = { ...draft.fieldChanges, ...editChanges };
+  if (isSendingFields(draft)) return { ...draft, fieldChanges };
+  const base = store ? getStoreVersion(store) : draft.base;
+  return {
+    ...draft,
+    base,
+    // A return to the base value is still a change if the server has another value by now.
+    fieldChanges: filterChanges(
+      fieldChanges,
+      ({ baseValue, value }, name) => value !== baseValue || value !== base?.fields[name],
+    ),
+  };
+}
+
+/** `store` is the replica's copy, without queued changes. */
+export function applyEdit(
+  previousDraft: QueuedDraft | undefined,
+  edit: DraftEdit,
+  store: StoreSummary | undefined,
+): QueuedDraft {
+  const { storeId, isNewStore, baseFields } = edit;
+  const draft = previousDraft
+    ? { ...clearFailures(cancelDeletion(previousDraft)), ...createDraftHeader(storeId) }
+    : createEmptyDraft(
+        storeId,
+        isNewStore ? null : { revision: UNKNOWN_VERSION, fields: baseFields },
+      );
+  return edit.photoChanges.reduce(applyPhotoEdit, applyFieldEdit(draft, edit, store));
 }

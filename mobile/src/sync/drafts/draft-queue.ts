@@ -1,56 +1,31 @@
-import { getPhotoId, type StoreSummary } from "@awning/contract";
 import { onlineManager } from "@tanstack/react-query";
 import type { StoreApi } from "zustand";
-import { getServerTimeMs } from "../../lib/server-clock";
-import {
-  applyEdit,
-  clearFailures,
-  overwriteServerFields,
-  removePhoto,
-  type StoreEdit,
-} from "./draft-edits";
-import { getNextRequest, getStoreVersion } from "./draft-protocol";
-import type { QueuedDraft } from "./draft-schemas";
-import { dropIfComplete, startDraftUploader, type DraftUploaderOptions } from "./draft-uploader";
+import { addCleanup } from "../../lib/tasks";
+import { createDraftActions, type DraftActions } from "./draft-actions";
+import { getNextRequest } from "./draft-protocol";
+import { listDraftTasks, type DraftQueueOptions } from "./draft-upload";
+import { createNoteQueue, listNoteTasks, type NoteQueue } from "./note-queue";
+import { createUploadLoop } from "./upload-loop";
 
 /** "deferred": the upload continues later, because the server is unreachable or failing. */
 export type UploadOutcome = "uploaded" | "failed" | "deferred";
 
 /** Each change resolves once it is persisted, and rejects with StorageError otherwise. */
-export interface DraftQueue {
+export interface DraftQueue extends DraftActions, NoteQueue {
   uploadingStoreIdState: StoreApi<string | null>;
-  saveStore: (edit: StoreEdit) => Promise<void>;
-  deleteStore: (store: StoreSummary) => Promise<void>;
-  retryDraft: (storeId: string) => Promise<void>;
-  discardDraft: (storeId: string) => Promise<void>;
-  overwriteServerFields: (storeId: string) => Promise<void>;
-  retryPhoto: (storeId: string, photoPath: string) => Promise<void>;
-  removePhoto: (storeId: string, photoPath: string) => Promise<void>;
+  /** Waits for the store's fields and photos, not for its notes. */
   waitForUpload: (storeId: string) => Promise<UploadOutcome>;
 }
 
-export function startDraftQueue(options: DraftUploaderOptions): DraftQueue {
-  const { queuedDrafts } = options;
-  const { uploadingStoreIdState, priorityStoreIds } = startDraftUploader(options);
-
-  async function enqueueEdit(edit: StoreEdit, isDeleted: boolean): Promise<void> {
-    await queuedDrafts.updateDraft(edit.storeId, (draft) =>
-      dropIfComplete({
-        ...applyEdit(draft, edit, new Date(getServerTimeMs()).toISOString()),
-        isDeleted,
-      }),
-    );
-  }
-
-  async function changeDraft(
-    storeId: string,
-    getNextDraft: (draft: QueuedDraft) => QueuedDraft,
-  ): Promise<void> {
-    await queuedDrafts.updateDraft(
-      storeId,
-      (draft) => draft && dropIfComplete(getNextDraft(draft)),
-    );
-  }
+export function startDraftQueue(options: DraftQueueOptions): DraftQueue {
+  const { queuedDrafts, noteDrafts, replica, signal } = options;
+  const { uploadingStoreIdState, priorityStoreIds, flushDraftQueue } = createUploadLoop(
+    () => [...listDraftTasks(options), ...listNoteTasks(options)],
+    signal,
+  );
+  for (const { state } of [queuedDrafts, noteDrafts, replica])
+    addCleanup(signal, state.subscribe(flushDraftQueue));
+  flushDraftQueue();
 
   function getUploadOutcome(storeId: string): UploadOutcome | null {
     const draft = queuedDrafts.state.getState().get(storeId);
@@ -79,21 +54,9 @@ export function startDraftQueue(options: DraftUploaderOptions): DraftQueue {
   }
 
   return {
+    ...createDraftActions(options),
+    ...createNoteQueue(options),
     uploadingStoreIdState,
     waitForUpload,
-    saveStore: (edit) => enqueueEdit(edit, false),
-    deleteStore(store) {
-      const base = getStoreVersion(store);
-      return enqueueEdit({ storeId: store.id, base, fields: base.fields }, true);
-    },
-    async discardDraft(storeId) {
-      await queuedDrafts.updateDraft(storeId, () => undefined);
-    },
-    retryDraft: (storeId) => changeDraft(storeId, clearFailures),
-    overwriteServerFields: (storeId) => changeDraft(storeId, overwriteServerFields),
-    retryPhoto: (storeId, photoPath) =>
-      changeDraft(storeId, (draft) => clearFailures(draft, getPhotoId(photoPath))),
-    removePhoto: (storeId, photoPath) =>
-      changeDraft(storeId, (draft) => removePhoto(draft, getPhotoId(photoPath))),
   };
 }

@@ -1,69 +1,43 @@
-import { errorResponseSchema, storeFieldsSchema } from "@awning/contract";
+// Drafts never expire, so each schema here reads every format and outputs the current one.
 import * as z from "zod";
+import { getServerTimeMs } from "../../lib/server-clock";
+import { upgradeLocalDraft, upgradeQueuedDraft } from "./formats/upgrade-to-version-2";
+import { localDraftSchemaV1, queuedDraftSchemaV1 } from "./formats/version-1";
+import {
+  localDraftSchemaV2,
+  noteDraftSchemaV2,
+  queuedDraftSchemaV2,
+  submissionDraftSchemaV2,
+} from "./formats/version-2";
 
-/** Drafts never expire, so a new version must keep reading every earlier one. */
-export const DRAFT_FORMAT_VERSION = 1;
+export { UNKNOWN_VERSION } from "./formats/version-2";
 
-const storeVersionSchema = z.object({ revision: z.int(), fields: storeFieldsSchema });
-export type StoreVersion = z.infer<typeof storeVersionSchema>;
-
-const failureCodeSchema = z.enum([
-  ...errorResponseSchema.shape.code.options,
-  "UNKNOWN_CODE",
-  "PHOTO_FILE_MISSING",
-  "UNREADABLE_RESPONSE",
-  "UNEXPECTED_ERROR",
+export const queuedDraftSchema = z.union([
+  queuedDraftSchemaV2,
+  queuedDraftSchemaV1.transform(upgradeQueuedDraft),
 ]);
-export type FailureCode = z.infer<typeof failureCodeSchema>;
-
-const draftRequestSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("createStore"), fields: storeFieldsSchema }),
-  z.object({ kind: z.literal("updateStore"), fields: storeFieldsSchema, revision: z.int() }),
-  z.object({ kind: z.literal("deleteStore") }),
-  z.object({ kind: z.literal("addPhoto"), photoId: z.string() }),
-  z.object({ kind: z.literal("removePhoto"), photoId: z.string() }),
-  // Photo responses do not include the store, so it is fetched before the draft is dropped.
-  z.object({ kind: z.literal("fetchStore") }),
+export const localDraftSchema = z.union([
+  localDraftSchemaV2,
+  localDraftSchemaV1.transform(upgradeLocalDraft),
 ]);
-export type DraftRequest = z.infer<typeof draftRequestSchema>;
+export const noteDraftSchema = noteDraftSchemaV2;
+export const submissionDraftSchema = submissionDraftSchemaV2;
 
-const photoChangeSchema = z.object({
-  kind: z.enum(["addPhoto", "removePhoto"]),
-  photoId: z.string(),
-  isAcknowledged: z.boolean(),
-  failureCode: failureCodeSchema.nullable(),
-});
-export type PhotoChange = z.infer<typeof photoChangeSchema>;
-
-const draftBaseSchema = z.object({
-  formatVersion: z.literal(DRAFT_FORMAT_VERSION),
-  storeId: z.string(),
-  savedAt: z.string(),
-  /** The version that the edit started from. Null for a store that is not on the server yet. */
-  base: storeVersionSchema.nullable(),
-});
-
-/** Everything that the user saved for one store and that is not on the server yet. */
-export const queuedDraftSchema = draftBaseSchema.extend({
-  fields: storeFieldsSchema,
-  photoChanges: z.array(photoChangeSchema),
-  isDeleted: z.boolean(),
-  /** Persisted before it is sent, and replayed unchanged until the server responds. */
-  sentRequest: draftRequestSchema.nullable(),
-  /** A refusal. It stops this draft until the user acts. */
-  failure: z
-    .object({ code: failureCodeSchema, serverVersion: storeVersionSchema.nullable() })
-    .nullable(),
-});
 export type QueuedDraft = z.infer<typeof queuedDraftSchema>;
-
-/** The autosaved content of a form on which the user has not pressed Save. */
-export const localDraftSchema = draftBaseSchema.extend({
-  values: storeFieldsSchema.extend({ licenceNo: z.string() }),
-  addedPhotoIds: z.array(z.string()),
-  removedPhotoIds: z.array(z.string()),
-  /** True while the camera or the library is open for this form. */
-  isPickerOpen: z.boolean(),
-});
 export type LocalDraft = z.infer<typeof localDraftSchema>;
-export type StoreFormValues = LocalDraft["values"];
+export type NoteDraft = z.infer<typeof noteDraftSchema>;
+export type SubmissionDraft = z.infer<typeof submissionDraftSchema>;
+
+export type FieldValues = LocalDraft["baseFields"];
+export type FieldChanges = QueuedDraft["fieldChanges"];
+export type PhotoChange = QueuedDraft["photoChanges"][number];
+export type DraftRequest = NonNullable<QueuedDraft["sentRequest"]>;
+export type DraftFailure = NonNullable<QueuedDraft["failure"]>;
+export type PickerRequest = NonNullable<LocalDraft["pickerRequest"]>;
+export type QueuedNote = NoteDraft["notes"][number];
+
+export function createDraftHeader(
+  storeId: string,
+): Pick<QueuedDraft, "formatVersion" | "storeId" | "savedAt"> {
+  return { formatVersion: 2, storeId, savedAt: new Date(getServerTimeMs()).toISOString() };
+}

@@ -9,15 +9,21 @@ import {
 } from "./draft-collection";
 import {
   localDraftSchema,
+  noteDraftSchema,
   queuedDraftSchema,
+  submissionDraftSchema,
   type LocalDraft,
+  type NoteDraft,
   type QueuedDraft,
+  type SubmissionDraft,
 } from "./draft-schemas";
 
 /** One user's work that exists only on this phone. It survives sign-out. */
 export interface DraftStorage {
   queuedDrafts: DraftCollection<QueuedDraft>;
   localDrafts: DraftCollection<LocalDraft>;
+  noteDrafts: DraftCollection<NoteDraft>;
+  submissionDrafts: DraftCollection<SubmissionDraft>;
   photoFiles: PhotoFiles;
 }
 
@@ -28,12 +34,11 @@ interface DraftStorageOptions extends DraftCollectionOptions {
 }
 
 function getReferencedPhotoIds({ queuedDrafts, localDrafts }: DraftStorage): Set<string> {
-  return new Set([
-    ...[...localDrafts.state.getState().values()].flatMap((draft) => draft.addedPhotoIds),
-    ...[...queuedDrafts.state.getState().values()].flatMap((draft) =>
-      draft.photoChanges.map((change) => change.photoId),
-    ),
-  ]);
+  const drafts = [
+    ...localDrafts.state.getState().values(),
+    ...queuedDrafts.state.getState().values(),
+  ];
+  return new Set(drafts.flatMap((draft) => draft.photoChanges.map((change) => change.photoId)));
 }
 
 /** Deletes orphan files now, and from then on each file that loses its last reference. */
@@ -64,12 +69,14 @@ export async function loadDraftStorage({
   signal,
   ...options
 }: DraftStorageOptions): Promise<DraftStorage> {
-  const [queuedDrafts, localDrafts, photoFiles] = await Promise.all([
+  const [queuedDrafts, localDrafts, noteDrafts, submissionDrafts, photoFiles] = await Promise.all([
     loadDraftCollection(`awning/queuedDrafts/${userId}/`, queuedDraftSchema, options),
     loadDraftCollection(`awning/localDrafts/${userId}/`, localDraftSchema, options),
+    loadDraftCollection(`awning/noteDrafts/${userId}/`, noteDraftSchema, options),
+    loadDraftCollection(`awning/submissionDrafts/${userId}/`, submissionDraftSchema, options),
     loadPhotoFiles(userId, photoStorage),
   ]);
-  const draftStorage = { queuedDrafts, localDrafts, photoFiles };
+  const draftStorage = { queuedDrafts, localDrafts, noteDrafts, submissionDrafts, photoFiles };
   deleteUnreferencedFiles(draftStorage, signal);
   return draftStorage;
 }

@@ -1,37 +1,48 @@
-import type { QueryClient } from "@tanstack/react-query";
+import type { StoreDetail } from "@awning/contract";
 import { ApiError, isTransientApiError } from "../../api/api-error";
 import type { ApiClient } from "../../api/client";
 import { deletePhoto, uploadPhoto } from "../../api/photos";
-import { createStore, deleteStore, fetchStore, updateStore } from "../../api/stores";
+import { fetchOwnership } from "../../api/store-ownership";
+import { createNote, createStore, deleteStore, updateStore } from "../../api/stores";
+import type { OtherStoreCache } from "../cache/other-store-cache";
 import type { PhotoFiles } from "../photos/photo-files";
 import type { StoreReplica } from "../replica/store-replica";
 import type { RequestResult } from "./draft-protocol";
-import type { DraftRequest } from "./draft-schemas";
-import { markStoreSaved } from "../cache/store-marks";
+import type { DraftRequest, QueuedNote } from "./draft-schemas";
+import { applyFieldChanges } from "./field-changes";
 
 export interface DraftTransportOptions {
   apiClient: ApiClient;
-  queryClient: QueryClient;
   replica: StoreReplica;
+  otherStoreCache: Pick<OtherStoreCache, "updateStore">;
   photoFiles: PhotoFiles;
 }
 
-async function callApi(
+async function refreshStore(
+  { replica, otherStoreCache }: DraftTransportOptions,
+  storeId: string,
+): Promise<StoreDetail | null> {
+  const store = await replica.refreshStore(storeId);
+  otherStoreCache.updateStore(storeId, store);
+  return store;
+}
+
+async function sendWrite(
   { apiClient, photoFiles }: DraftTransportOptions,
   id: string,
-  request: DraftRequest,
+  request: Exclude<DraftRequest, { kind: "fetchStore" }>,
 ): Promise<RequestResult> {
   switch (request.kind) {
     case "createStore":
-      return { store: await createStore(apiClient, { id, ...request.fields }) };
-    case "updateStore":
+      return { store: await createStore(apiClient, { id, ...applyFieldChanges(request.fields) }) };
+    case "updateStore": {
+      const { revision, fields } = request;
       return {
-        store: await updateStore(apiClient, { id, revision: request.revision, ...request.fields }),
+        store: await updateStore(apiClient, { id, revision, ...applyFieldChanges(fields) }),
       };
-    case "fetchStore":
-      return { store: await fetchStore(apiClient, id) };
+    }
     case "deleteStore":
-      await deleteStore(apiClient, id);
+      await deleteStore(apiClient, id, request.syncVersion);
       return { store: null };
     case "removePhoto":
       await deletePhoto(apiClient, id, request.photoId);
@@ -39,31 +50,55 @@ async function callApi(
     case "addPhoto": {
       const file = await photoFiles.getUploadPart(request.photoId);
       if (!file) return { failureCode: "PHOTO_FILE_MISSING" };
-      await uploadPhoto(apiClient, id, request.photoId, file);
+      await uploadPhoto(apiClient, id, { ...request, file });
       return {};
     }
   }
 }
 
-function convertRefusal(error: unknown): RequestResult {
+function convertPermanentError(error: unknown): RequestResult {
   if (error instanceof ApiError && !isTransientApiError(error)) return { failureCode: error.code };
   throw error;
 }
 
 /**
- * Sends `request` and updates the cache. Rejects if the request must be replayed, which includes
- * an ended session: its client refuses the read that follows a refusal.
+ * Sends `request` and updates the replica. Rejects if the request must be replayed, which includes
+ * an ended session: its client rejects the read that follows a permanent error.
  */
 export async function sendDraftRequest(
   options: DraftTransportOptions,
   storeId: string,
   request: DraftRequest,
 ): Promise<RequestResult> {
-  const { replica } = options;
+  const { apiClient, replica } = options;
+  if (request.kind === "fetchStore") {
+    const store = await refreshStore(options, storeId);
+    return store ? { store } : { store, failureCode: "NOT_FOUND" };
+  }
   const applyResponse = replica.beginWrite(storeId);
-  const { failureCode, store } = await callApi(options, storeId, request).catch(convertRefusal);
-  if (failureCode) return { failureCode, store: await replica.refreshStore(storeId) };
-  if (store !== undefined) await applyResponse(store);
-  if (store) markStoreSaved(options.queryClient, replica, store);
-  return { store };
+  const result = await sendWrite(options, storeId, request).catch(convertPermanentError);
+  if (!result.failureCode) {
+    if (result.store !== undefined) await applyResponse(result.store);
+    return result;
+  }
+  const store = await refreshStore(options, storeId);
+  // A transferred store is as invisible as a deleted one, but still exists.
+  const isDeleted =
+    request.kind === "deleteStore" &&
+    !store &&
+    !(await fetchOwnership(apiClient, storeId)).isTransferred;
+  return isDeleted ? { store } : { ...result, store };
+}
+
+/** Like `sendDraftRequest`, for a note. */
+export async function sendNote(
+  options: DraftTransportOptions,
+  storeId: string,
+  { id, text }: QueuedNote,
+): Promise<RequestResult> {
+  const result = await createNote(options.apiClient, storeId, { id, text }).then(
+    () => ({}),
+    convertPermanentError,
+  );
+  return { ...result, store: await refreshStore(options, storeId) };
 }

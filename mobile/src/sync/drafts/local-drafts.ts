@@ -1,76 +1,53 @@
-import { areStoreFieldsEqual, pickStoreFields, type StoreSummary } from "@awning/contract";
-import { getServerTimeMs } from "../../lib/server-clock";
+import type { StoreFieldName } from "@awning/contract";
 import type { DraftCollection } from "./draft-collection";
-import { getStoreVersion } from "./draft-protocol";
-import { DRAFT_FORMAT_VERSION, type LocalDraft, type StoreFormValues } from "./draft-schemas";
+import {
+  createDraftHeader,
+  type FieldChanges,
+  type FieldValues,
+  type LocalDraft,
+  type PhotoChange,
+} from "./draft-schemas";
+import { applyFieldChanges } from "./field-changes";
+import { appendPhotoChange } from "./photo-changes";
 
-const EMPTY_FORM_VALUES: StoreFormValues = {
-  name: "",
-  category: "",
-  contactName: "",
-  contactPhone: "",
-  address: "",
-  district: "",
-  licenceNo: "",
-};
+export type StoreFormValues = Record<StoreFieldName, string>;
 
-/** Identifies a form and its values before any input. */
-export type FormBaseline = Pick<LocalDraft, "storeId" | "base" | "values">;
+/** Identifies a form, and its values without any input. */
+export type FormBaseline = Pick<LocalDraft, "storeId" | "isNewStore" | "baseFields">;
 
-/** A resumed form keeps its draft's base, so that an edit made elsewhere since then is a conflict. */
-export function createFormBaseline(
-  storeId: string,
-  store: StoreSummary | null,
-  draft: LocalDraft | undefined,
-  presetValues?: Partial<StoreFormValues>,
-): FormBaseline {
-  const base = draft?.base ?? (store && getStoreVersion(store));
-  const values = base
-    ? { ...pickStoreFields(base.fields), licenceNo: base.fields.licenceNo ?? "" }
-    : { ...EMPTY_FORM_VALUES, ...presetValues };
-  return { storeId, base, values };
+export function getFormValues(baseFields: FieldValues, changes?: FieldChanges): StoreFormValues {
+  const fields = applyFieldChanges(baseFields, changes);
+  return { ...fields, licenceNo: fields.licenceNo ?? "" };
 }
 
-/** Persists a change to a form. A form that equals its baseline again has no draft. */
+/** Persists a change to a form. A form without input has no draft. */
 export async function updateLocalDraft(
   localDrafts: DraftCollection<LocalDraft>,
-  baseline: FormBaseline,
+  { storeId, isNewStore, baseFields }: FormBaseline,
   getChanges: (draft: LocalDraft) => Partial<LocalDraft>,
 ): Promise<void> {
-  const savedAt = new Date(getServerTimeMs()).toISOString();
-  const emptyDraft: LocalDraft = {
-    ...baseline,
-    formatVersion: DRAFT_FORMAT_VERSION,
-    savedAt,
-    addedPhotoIds: [],
-    removedPhotoIds: [],
-    isPickerOpen: false,
-  };
-  await localDrafts.updateDraft(baseline.storeId, (previousDraft = emptyDraft) => {
-    const draft = { ...previousDraft, ...getChanges(previousDraft), savedAt };
-    const hasInput =
-      draft.isPickerOpen ||
-      draft.addedPhotoIds.length + draft.removedPhotoIds.length > 0 ||
-      !areStoreFieldsEqual(draft.values, baseline.values);
-    return hasInput ? draft : undefined;
+  await localDrafts.updateDraft(storeId, (storedDraft) => {
+    const previousDraft: LocalDraft = {
+      fieldChanges: {},
+      photoChanges: [],
+      pickerRequest: null,
+      ...storedDraft,
+      ...createDraftHeader(storeId),
+      isNewStore,
+      baseFields,
+    };
+    const draft = { ...previousDraft, ...getChanges(previousDraft) };
+    const changeCount = Object.keys(draft.fieldChanges).length + draft.photoChanges.length;
+    return changeCount > 0 || draft.pickerRequest ? draft : undefined;
   });
 }
 
-export function removeFormPhoto(
+export function changeFormPhoto(
   localDrafts: DraftCollection<LocalDraft>,
   baseline: FormBaseline,
-  photoId: string,
+  change: PhotoChange,
 ): Promise<void> {
-  return updateLocalDraft(localDrafts, baseline, ({ addedPhotoIds, removedPhotoIds }) =>
-    addedPhotoIds.includes(photoId)
-      ? { addedPhotoIds: addedPhotoIds.filter((id) => id !== photoId) }
-      : { removedPhotoIds: [...removedPhotoIds, photoId] },
-  );
-}
-
-export async function discardLocalDraft(
-  localDrafts: DraftCollection<LocalDraft>,
-  storeId: string,
-): Promise<void> {
-  await localDrafts.updateDraft(storeId, () => undefined);
+  return updateLocalDraft(localDrafts, baseline, ({ photoChanges }) => ({
+    photoChanges: appendPhotoChange(photoChanges, change),
+  }));
 }

@@ -1,16 +1,18 @@
 // Combines the server's stores with this phone's state.
 import {
-  buildPhotoPath,
-  getPhotoId,
+  areStoreFieldsEqual,
+  getChangesSinceApproval,
+  pickStoreFields,
   type StoreDetail,
   type StoreSummary,
   type User,
 } from "@awning/contract";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import type { StoreMarks } from "../cache/store-marks";
-import { hasUnsentFields } from "./draft-edits";
-import { FIRST_REVISION } from "./draft-protocol";
-import type { LocalDraft, PhotoChange, QueuedDraft } from "./draft-schemas";
+import { isAwaitingDeletion } from "./draft-deletion";
+import { UNKNOWN_VERSION, type FieldValues, type QueuedDraft } from "./draft-schemas";
+import { applyFieldChanges } from "./field-changes";
+import { applyPhotoChanges } from "./photo-changes";
+import type { StoreMarks } from "./store-marks";
 import { getDraftSyncState, getUploadedSyncState, type StoreSyncState } from "./sync-state";
 
 /** A store with its queued values applied. */
@@ -18,8 +20,6 @@ export interface StoreListItem extends StoreSummary {
   syncState?: StoreSyncState;
   /** True while saved fields or photos are not on the server. */
   hasQueuedDraft?: boolean;
-  /** True if the status changed since the user last opened the store. */
-  hasUnseenChange?: boolean;
   /** True for a queued edit of a store that is not loaded or no longer visible. */
   isStatusUnknown?: boolean;
 }
@@ -36,6 +36,8 @@ export interface LocalState {
   draftByStoreId: ReadonlyMap<string, QueuedDraft>;
   uploadingStoreId: string | null;
   marks: StoreMarks;
+  /** If false, a store without a summary may still be the user's. */
+  isListLoaded: boolean;
 }
 
 const EMPTY_HISTORY = {
@@ -46,86 +48,80 @@ const EMPTY_HISTORY = {
   notes: [],
 };
 
-export function isAwaitingDeletion(draft: QueuedDraft | undefined): boolean {
-  return draft !== undefined && draft.isDeleted && !draft.failure;
-}
-
-export function applyPhotoEdits(
-  photoPaths: string[],
-  {
-    storeId,
-    addedPhotoIds,
-    removedPhotoIds,
-  }: Pick<LocalDraft, "storeId" | "addedPhotoIds" | "removedPhotoIds">,
-): string[] {
-  const addedPaths = addedPhotoIds.map((photoId) => buildPhotoPath(storeId, photoId));
-  return [...new Set([...photoPaths, ...addedPaths])].filter(
-    (path) => !removedPhotoIds.includes(getPhotoId(path)),
-  );
-}
-
-function applyQueuedPhotos(photoPaths: string[], { storeId, photoChanges }: QueuedDraft): string[] {
-  const getPhotoIds = (kind: PhotoChange["kind"]): string[] =>
-    photoChanges.filter((change) => change.kind === kind).map((change) => change.photoId);
-  return applyPhotoEdits(photoPaths, {
-    storeId,
-    addedPhotoIds: getPhotoIds("addPhoto"),
-    removedPhotoIds: getPhotoIds("removePhoto"),
-  });
-}
-
 function getCoverPaths(store: StoreSummary): string[] {
   return store.coverPhotoPath ? [store.coverPhotoPath] : [];
 }
 
-/** Represents a draft whose store is not on the server yet, or is no longer visible there. */
-function createLocalStore(draft: QueuedDraft, { owner }: LocalState): StoreDetail & StoreListItem {
+/** Represents a store that is not on the server yet or, with `fields`, is not visible there. */
+export function createLocalStore(
+  { storeId, savedAt }: Pick<QueuedDraft, "storeId" | "savedAt">,
+  fields: FieldValues | undefined,
+  owner: LocalState["owner"],
+): StoreView {
   return {
-    ...draft.fields,
-    id: draft.storeId,
+    ...applyFieldChanges(fields),
+    id: storeId,
     ownerId: owner.id,
     ownerName: owner.name,
     teamId: owner.teamId,
-    isStatusUnknown: draft.base !== null,
+    isStatusUnknown: fields !== undefined,
     status: "draft",
     statusReason: null,
-    revision: draft.base?.revision ?? FIRST_REVISION,
+    revision: UNKNOWN_VERSION,
+    syncVersion: UNKNOWN_VERSION,
     photoCount: 0,
     coverPhotoPath: null,
-    createdAt: draft.savedAt,
-    updatedAt: draft.savedAt,
+    createdAt: savedAt,
+    updatedAt: savedAt,
     latestApplication: null,
-    syncVersion: 0,
     hasApprovedSnapshot: false,
     hasUnapprovedChanges: false,
     isArchived: false,
     unseenUpdate: null,
     photoPaths: [],
+    isDetailLoaded: true,
+    unloadedPhotoCount: 0,
     ...EMPTY_HISTORY,
   };
 }
 
-function applyDraft(store: StoreSummary, draft: QueuedDraft, isUploading: boolean): StoreListItem {
-  const photoCountChange = draft.photoChanges
-    .filter((change) => !change.isAcknowledged)
+function getOwnStore(
+  store: StoreListItem,
+  localState: LocalState,
+): StoreSummary | null | undefined {
+  if (store.isStatusUnknown) return localState.isListLoaded ? null : undefined;
+  return store.ownerId === localState.owner.id ? store : null;
+}
+
+function applyDraft(
+  store: StoreListItem,
+  draft: QueuedDraft,
+  localState: LocalState,
+): StoreListItem {
+  const { photoChanges, savedAt } = draft;
+  const fields = applyFieldChanges(pickStoreFields(store), draft.fieldChanges);
+  const hasChanges = photoChanges.length > 0 || !areStoreFieldsEqual(fields, store);
+  const photoCountChange = photoChanges
+    .filter((change) => !change.isAcknowledged && !change.replacedPhotoId)
     .reduce((sum, change) => sum + (change.kind === "addPhoto" ? 1 : -1), 0);
+  const isUploading = localState.uploadingStoreId === store.id;
   return {
     ...store,
-    ...(hasUnsentFields(draft) && draft.fields),
+    ...fields,
     photoCount: Math.max(0, store.photoCount + photoCountChange),
-    coverPhotoPath: applyQueuedPhotos(getCoverPaths(store), draft)[0] ?? null,
-    updatedAt: draft.savedAt > store.updatedAt ? draft.savedAt : store.updatedAt,
-    syncState: getDraftSyncState(draft, isUploading),
+    coverPhotoPath: applyPhotoChanges(getCoverPaths(store), draft)[0] ?? null,
+    updatedAt: savedAt > store.updatedAt ? savedAt : store.updatedAt,
+    hasUnapprovedChanges: store.hasUnapprovedChanges || (store.hasApprovedSnapshot && hasChanges),
+    syncState: getDraftSyncState(draft, getOwnStore(store, localState), isUploading),
     hasQueuedDraft: true,
   };
 }
 
-function createListItem(store: StoreSummary, localState: LocalState): StoreListItem {
-  const item = store.unseenUpdate ? { ...store, hasUnseenChange: true } : store;
+function createListItem(store: StoreListItem, localState: LocalState): StoreListItem {
   const draft = localState.draftByStoreId.get(store.id);
-  if (draft) return applyDraft(item, draft, localState.uploadingStoreId === store.id);
+  if (draft) return applyDraft(store, draft, localState);
   const syncState = getUploadedSyncState(store, localState.marks);
-  return syncState ? { ...item, syncState } : item;
+  return syncState ? { ...store, syncState } : store;
 }
 
 const previousItemByStore = new WeakMap<StoreSummary, StoreListItem>();
@@ -142,23 +138,15 @@ export function createListItems(
   stores: readonly StoreSummary[],
   localState: LocalState,
 ): StoreListItem[] {
-  const { draftByStoreId } = localState;
+  const { draftByStoreId, owner } = localState;
   const unlistedDrafts = new Map(draftByStoreId);
   for (const store of stores) unlistedDrafts.delete(store.id);
   const localStores = [...unlistedDrafts.values()].map((draft) =>
-    createLocalStore(draft, localState),
+    createLocalStore(draft, draft.base?.fields, owner),
   );
   return [...localStores, ...stores]
     .filter((store) => !isAwaitingDeletion(draftByStoreId.get(store.id)))
     .map((store) => reuseEqualItem(store, createListItem(store, localState)));
-}
-
-function combineServerData(
-  summary: StoreSummary | undefined,
-  detail: StoreDetail | null | undefined,
-): StoreDetail | undefined {
-  if (detail) return detail;
-  return summary && { ...summary, photoPaths: getCoverPaths(summary), ...EMPTY_HISTORY };
 }
 
 export function createStoreView(
@@ -170,12 +158,14 @@ export function createStoreView(
   localState: LocalState,
 ): StoreView | null {
   const draft = localState.draftByStoreId.get(storeId);
-  const store =
-    combineServerData(summary, detail) ?? (draft && createLocalStore(draft, localState));
+  const store: StoreDetail | undefined =
+    detail ??
+    (summary && { ...summary, photoPaths: getCoverPaths(summary), ...EMPTY_HISTORY }) ??
+    (draft && createLocalStore(draft, draft.base?.fields, localState.owner));
   if (!store || isAwaitingDeletion(draft)) return null;
-  const photoPaths = draft ? applyQueuedPhotos(store.photoPaths, draft) : store.photoPaths;
+  const photoPaths = draft ? applyPhotoChanges(store.photoPaths, draft) : store.photoPaths;
   const unloadedPhotoCount = Math.max(0, store.photoCount - store.photoPaths.length);
-  return {
+  const view = {
     ...store,
     ...createListItem(store, localState),
     photoPaths,
@@ -184,4 +174,8 @@ export function createStoreView(
     unloadedPhotoCount,
     isDetailLoaded: Boolean(detail) || !summary,
   };
+  // Unlike a summary, a detail also shows when queued changes restore the approved snapshot.
+  return draft && view.approvedSnapshot
+    ? { ...view, hasUnapprovedChanges: getChangesSinceApproval(view) !== null }
+    : view;
 }

@@ -1,107 +1,105 @@
+// What the user is told about a store's saved changes. Causes are derived from the store's current
+// state, because the error that stopped an upload may no longer apply.
 import {
   buildPhotoPath,
-  getLatestApplicationStatus,
+  getDeletionError,
+  getDisplayStatus,
   getModificationError,
-  type StoreFields,
+  matchesApprovedSnapshot,
+  type StoreFieldName,
   type StoreSummary,
 } from "@awning/contract";
-import { getErrorCodeMessage } from "../../api/error-messages";
-import { formatCount } from "../../lib/format-text";
-import { isSavedSinceSubmission, type StoreMarks } from "../cache/store-marks";
-import { getNextRequest } from "./draft-protocol";
-import type { FailureCode, QueuedDraft } from "./draft-schemas";
+import { isSendingFields } from "./draft-edits";
+import { getNextRequest, isFailureOutdated } from "./draft-protocol";
+import type { QueuedDraft } from "./draft-schemas";
+import { applyFieldChanges, mergeFields, type FieldConflict } from "./field-changes";
+import { isSavedSinceSubmission, type StoreMarks } from "./store-marks";
 
-interface FailedPhoto {
-  path: string;
-  message: string;
-}
-
-interface QueuedState {
+interface PhotoProgress {
   uploadedPhotoCount: number;
   totalPhotoCount: number;
   /** Added photos that are not on the server, including the failed ones. */
-  unsentPhotoPaths: string[];
-  failedPhotos: FailedPhoto[];
+  queuedPhotoPaths: string[];
+  failedPhotos: { path: string; code: string }[];
 }
 
-interface FailedState extends QueuedState {
+export interface FailedState extends PhotoProgress {
   kind: "failed";
-  code: FailureCode;
-  /** The cause, in the user's words. */
-  message: string;
-  /** The other device's values after a revision conflict, which "Keep mine" overwrites. */
-  serverFields: StoreFields | null;
+  /** "photos": everything except `failedPhotos` was uploaded. */
+  subject: "edit" | "deletion" | "photos";
+  code: string;
 }
 
-/** The progress of a store's saved changes. `label` is one short line for the user. */
-export type StoreSyncState = { label: string } & (
-  | ({ kind: "waiting" | "uploading" } & QueuedState)
+export type StoreSyncState =
+  | ({ kind: "waiting" | "uploading" } & PhotoProgress)
+  | ({ kind: "conflict"; conflicts: FieldConflict[] } & PhotoProgress)
   | FailedState
-  | { kind: "readyToSubmit" | "savedNotSubmitted" }
-);
+  | { kind: "readyToSubmit" | "savedNotSubmitted" };
 
-function getFailureMessage(code: FailureCode): string {
-  switch (code) {
-    case "PHOTO_FILE_MISSING":
-      return "This photo is no longer on this phone.";
-    case "UNREADABLE_RESPONSE":
-      return "Update Awning, then retry. Your changes are still on this phone.";
-    case "UNEXPECTED_ERROR":
-      return "Something went wrong in Awning. Your changes are still on this phone.";
-    case "NOT_FOUND":
-      return "This store was transferred or deleted.";
-    case "FORBIDDEN":
-    case "ID_CONFLICT":
-      return "This store is no longer yours to change.";
-    case "APPLICATION_PENDING":
-      return "This store was submitted in the meantime. Withdraw the application, then retry.";
-    default:
-      return getErrorCodeMessage(code);
-  }
+/** Null if the user does not own the store, and undefined if that is not known. */
+type OwnStore = StoreSummary | null | undefined;
+
+/** Returns the code of the one reason why `store` accepts no change, or null. */
+export function getLockCode(store: OwnStore, getErrorCode = getModificationError): string | null {
+  if (!store) return store === null ? "NOT_FOUND" : null;
+  const code = getErrorCode(store);
+  if (code !== "STORE_READ_ONLY") return code;
+  return store.status === "closed" ? "STORE_CLOSED" : "STORE_SUSPENDED";
 }
 
-function getQueuedState({ storeId, photoChanges }: QueuedDraft): QueuedState {
+export function findConflict(
+  state: StoreSyncState | undefined,
+  name: StoreFieldName,
+): FieldConflict | undefined {
+  if (state?.kind !== "conflict") return undefined;
+  return state.conflicts.find(({ fieldName }) => fieldName === name);
+}
+
+function getPhotoProgress({ storeId, photoChanges }: QueuedDraft): PhotoProgress {
   const additions = photoChanges.filter((change) => change.kind === "addPhoto");
-  const unsentAdditions = additions.filter((change) => !change.isAcknowledged);
+  const queuedAdditions = additions.filter((change) => !change.isAcknowledged);
   return {
-    uploadedPhotoCount: additions.length - unsentAdditions.length,
+    uploadedPhotoCount: additions.length - queuedAdditions.length,
     totalPhotoCount: additions.length,
-    unsentPhotoPaths: unsentAdditions.map(({ photoId }) => buildPhotoPath(storeId, photoId)),
+    queuedPhotoPaths: queuedAdditions.map(({ photoId }) => buildPhotoPath(storeId, photoId)),
     failedPhotos: additions.flatMap(({ photoId, failureCode }) =>
-      failureCode
-        ? { path: buildPhotoPath(storeId, photoId), message: getFailureMessage(failureCode) }
-        : [],
+      failureCode ? { path: buildPhotoPath(storeId, photoId), code: failureCode } : [],
     ),
   };
 }
 
-function getFailureLabel(draft: QueuedDraft, failedPhotoCount: number): string {
-  if (draft.failure) return draft.isDeleted ? "Couldn't delete" : "Couldn't upload";
-  return `Couldn't upload ${formatCount(failedPhotoCount, "photo")}`;
+function getFailureCode(draft: QueuedDraft, store: OwnStore): string | null {
+  const { failure, base, deletion } = draft;
+  if (!failure || !base) return failure?.code ?? null;
+  if (deletion) {
+    const hasStoreChanged = store && store.syncVersion !== failure.syncVersion;
+    return (
+      getLockCode(store, getDeletionError) ?? (hasStoreChanged ? "REVISION_CONFLICT" : failure.code)
+    );
+  }
+  return getLockCode(store) ?? (isFailureOutdated(draft, store ?? undefined) ? null : failure.code);
 }
 
-export function getDraftSyncState(draft: QueuedDraft, isUploading: boolean): StoreSyncState {
-  const state = getQueuedState(draft);
-  const code =
-    draft.failure?.code ?? draft.photoChanges.find((change) => change.failureCode)?.failureCode;
-  if (code && !getNextRequest(draft)) {
-    return {
-      ...state,
-      kind: "failed",
-      label: getFailureLabel(draft, state.failedPhotos.length),
-      code,
-      message: getFailureMessage(code),
-      serverFields:
-        code === "REVISION_CONFLICT" ? (draft.failure?.serverVersion?.fields ?? null) : null,
-    };
-  }
-  const kind = isUploading ? "uploading" : "waiting";
-  const { uploadedPhotoCount, totalPhotoCount } = state;
-  if ((isUploading ? totalPhotoCount : uploadedPhotoCount) === 0) {
-    return { ...state, kind, label: isUploading ? "Uploading…" : "Waiting to upload" };
-  }
-  const label = `${uploadedPhotoCount} of ${formatCount(totalPhotoCount, "photo")} uploaded`;
-  return { ...state, kind, label };
+function listConflicts(draft: QueuedDraft, store: OwnStore): FieldConflict[] {
+  if (!draft.base || draft.deletion || isSendingFields(draft)) return [];
+  return mergeFields(draft.fieldChanges, store ?? applyFieldChanges(draft.base.fields)).conflicts;
+}
+
+export function getDraftSyncState(
+  draft: QueuedDraft,
+  store: OwnStore,
+  isUploading: boolean,
+): StoreSyncState {
+  const progress = getPhotoProgress(draft);
+  const code = getFailureCode(draft, store);
+  const conflicts = !code || code === "REVISION_CONFLICT" ? listConflicts(draft, store) : [];
+  if (conflicts.length > 0) return { ...progress, kind: "conflict", conflicts };
+  if (code)
+    return { ...progress, kind: "failed", subject: draft.deletion ? "deletion" : "edit", code };
+  const [failedPhoto] = progress.failedPhotos;
+  if (failedPhoto && !getNextRequest({ ...draft, failure: null }))
+    return { ...progress, kind: "failed", subject: "photos", code: failedPhoto.code };
+  return { ...progress, kind: isUploading ? "uploading" : "waiting" };
 }
 
 /** Returns the state of a store that has no queued draft. */
@@ -110,9 +108,8 @@ export function getUploadedSyncState(
   marks: StoreMarks,
 ): StoreSyncState | null {
   if (!isSavedSinceSubmission(marks, store) || getModificationError(store)) return null;
-  const status = getLatestApplicationStatus(store);
-  if (status === "approved") return null;
-  return status === "none"
-    ? { kind: "readyToSubmit", label: "Ready to submit" }
-    : { kind: "savedNotSubmitted", label: "Saved, not submitted yet" };
+  if (store.isArchived || matchesApprovedSnapshot(store)) return null;
+  const status = getDisplayStatus(store);
+  if (status === "edited") return null;
+  return { kind: status === "none" ? "readyToSubmit" : "savedNotSubmitted" };
 }

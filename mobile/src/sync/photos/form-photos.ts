@@ -1,10 +1,11 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_COUNT } from "@awning/contract";
+import { MAX_PHOTO_BYTES } from "@awning/contract";
 import { ApiError } from "../../api/api-error";
-import { getErrorCodeMessage, getErrorMessage } from "../../api/error-messages";
 import { createId } from "../../lib/create-id";
 import { createErrorReporter, reportError } from "../../lib/error-reporting";
+import type { PickerRequest } from "../drafts/draft-schemas";
 import type { DraftStorage } from "../drafts/draft-storage";
-import { createFormBaseline, updateLocalDraft, type FormBaseline } from "../drafts/local-drafts";
+import { changeFormPhoto, updateLocalDraft, type FormBaseline } from "../drafts/local-drafts";
+import { createPhotoChange } from "../drafts/photo-changes";
 import { compressPhoto } from "./compress-photo";
 import {
   getPendingPhotos,
@@ -17,8 +18,8 @@ import {
 
 export interface AddPhotosResult {
   isPermissionDenied: boolean;
-  /** Why some or all of the photos were not added, in the user's words. */
-  errorMessage: string | null;
+  /** Why some or all of the photos were not added. */
+  errors: unknown[];
 }
 
 /** A form whose picker was open when the app was terminated. */
@@ -28,10 +29,15 @@ export interface InterruptedForm {
   isPhotoLost: boolean;
 }
 
+function createLimitError(): ApiError {
+  return new ApiError({ code: "PHOTO_LIMIT_EXCEEDED", message: "The selection exceeds maxCount" });
+}
+
 async function importPhoto(
   { localDrafts, photoFiles }: DraftStorage,
   baseline: FormBaseline,
   photo: PickedPhoto,
+  replacedPhotoId: string | null,
 ): Promise<void> {
   // The user cannot change the size of a camera shot, and compression brings it below the limit.
   if (photo.source === "library" && (photo.fileSize ?? 0) > MAX_PHOTO_BYTES)
@@ -42,9 +48,11 @@ async function importPhoto(
   });
   const photoId = createId();
   await photoFiles.savePhoto(photoId, compressedUri);
-  await updateLocalDraft(localDrafts, baseline, (draft) => ({
-    addedPhotoIds: [...draft.addedPhotoIds, photoId],
-  }));
+  await changeFormPhoto(
+    localDrafts,
+    baseline,
+    createPhotoChange("addPhoto", photoId, replacedPhotoId),
+  );
 }
 
 /** Adds up to `maxCount` usable photos, and returns the reasons for skipping the others. */
@@ -52,10 +60,10 @@ async function importPhotos(
   draftStorage: DraftStorage,
   baseline: FormBaseline,
   getPhotos: () => Promise<PickedPhoto[]>,
-  maxCount: number,
-): Promise<{ addedCount: number; errorMessage: string | null }> {
+  { maxCount, replacedPhotoId }: PickerRequest,
+): Promise<{ addedCount: number; errors: unknown[] }> {
   const { localDrafts, photoFiles } = draftStorage;
-  const messages = new Set<string>();
+  const errors: unknown[] = [];
   let addedCount = 0;
   let photos: PickedPhoto[] = [];
   try {
@@ -63,24 +71,24 @@ async function importPhotos(
     // One at a time: several decoded photos at once exhaust a 2 GB phone.
     for (const photo of photos) {
       if (addedCount >= maxCount) {
-        messages.add(getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED"));
+        errors.push(createLimitError());
         break;
       }
       try {
-        await importPhoto(draftStorage, baseline, photo);
+        await importPhoto(draftStorage, baseline, photo, replacedPhotoId);
         addedCount += 1;
       } catch (error) {
         reportError(error, "photo-import");
-        messages.add(getErrorMessage(error));
+        errors.push(error);
       }
     }
   } finally {
     // The copies are full-size, keep their GPS position and would outlast the session.
     for (const { uri } of photos)
       photoFiles.deleteTemporaryFile(uri).catch(createErrorReporter("photo-deletion"));
-    await updateLocalDraft(localDrafts, baseline, () => ({ isPickerOpen: false }));
+    await updateLocalDraft(localDrafts, baseline, () => ({ pickerRequest: null }));
   }
-  return { addedCount, errorMessage: messages.size > 0 ? [...messages].join(" ") : null };
+  return { addedCount, errors };
 }
 
 /** Lets the user pick photos and adds them to the form's local draft. Never rejects. */
@@ -88,26 +96,24 @@ export async function addFormPhotos(
   draftStorage: DraftStorage,
   baseline: FormBaseline,
   source: PhotoSource,
-  maxCount: number,
+  request: PickerRequest,
 ): Promise<AddPhotosResult> {
-  if (maxCount <= 0)
-    return { isPermissionDenied: false, errorMessage: getErrorCodeMessage("PHOTO_LIMIT_EXCEEDED") };
+  if (request.maxCount <= 0) return { isPermissionDenied: false, errors: [createLimitError()] };
   try {
-    if (!(await requestPhotoPermission(source)))
-      return { isPermissionDenied: true, errorMessage: null };
+    if (!(await requestPhotoPermission(source))) return { isPermissionDenied: true, errors: [] };
     // This also waits for earlier autosaves: Android may terminate the app behind the camera.
-    await updateLocalDraft(draftStorage.localDrafts, baseline, () => ({ isPickerOpen: true }));
-    const { errorMessage } = await importPhotos(
+    await updateLocalDraft(draftStorage.localDrafts, baseline, () => ({ pickerRequest: request }));
+    const { errors } = await importPhotos(
       draftStorage,
       baseline,
-      () => pickPhotos(source, maxCount),
-      maxCount,
+      () => pickPhotos(source, request.maxCount),
+      request,
     );
-    return { isPermissionDenied: false, errorMessage };
+    return { isPermissionDenied: false, errors };
   } catch (error) {
     const isPermissionDenied = isPermissionError(error);
     if (!isPermissionDenied) reportError(error, "photo-picker");
-    return { isPermissionDenied, errorMessage: isPermissionDenied ? null : getErrorMessage(error) };
+    return { isPermissionDenied, errors: isPermissionDenied ? [] : [error] };
   }
 }
 
@@ -117,11 +123,10 @@ export async function recoverPickedPhotos(
 ): Promise<InterruptedForm | null> {
   let form: InterruptedForm | null = null;
   for (const [storeId, draft] of draftStorage.localDrafts.state.getState()) {
-    if (!draft.isPickerOpen) continue;
-    const baseline = createFormBaseline(storeId, null, draft);
-    const maxCount = MAX_PHOTO_COUNT - draft.addedPhotoIds.length;
-    const { addedCount } = await importPhotos(draftStorage, baseline, getPendingPhotos, maxCount);
-    form = { storeId, isNewStore: draft.base === null, isPhotoLost: addedCount === 0 };
+    const { pickerRequest, isNewStore } = draft;
+    if (!pickerRequest) continue;
+    const { addedCount } = await importPhotos(draftStorage, draft, getPendingPhotos, pickerRequest);
+    form = { storeId, isNewStore, isPhotoLost: addedCount === 0 };
   }
   return form;
 }

@@ -149,6 +149,11 @@ export function createRecords(emitChange) {
     });
   }
 
+  /** An edit by another device of the owner. */
+  function editFields(storeId: string, fields: Partial<StoreFields>) {
+    return updateStore(storeId, { ...fields, revision: stores.get(storeId).revision + 1 });
+  }
+
   function deleteStore(storeId: string) {
     updateStore(storeId, {});
     stores.delete(storeId);
@@ -255,6 +260,7 @@ export function createRecords(emitChange) {
     createSession,
     addStore,
     updateStore,
+    editFields,
     deleteStore,
     transferStore,
     addPhoto,

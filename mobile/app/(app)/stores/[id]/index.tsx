@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { MissingStoreDrafts } from "../../../../src/components/drafts/MissingStoreDrafts";
 import { MissingStoreState } from "../../../../src/components/store-detail/MissingStoreState";
 import { StoreDetailView } from "../../../../src/components/store-detail/StoreDetailView";
 import { ScreenHeader } from "../../../../src/components/ui/ScreenHeader";
@@ -14,7 +15,9 @@ export default function StoreDetailScreen(): ReactElement {
   if (store) return <StoreDetailView key={id} store={store} {...query} />;
   return (
     <ScrollScreen header={<ScreenHeader title="Store" />}>
-      <MissingStoreState {...query} />
+      <MissingStoreDrafts storeId={id}>
+        <MissingStoreState {...query} />
+      </MissingStoreDrafts>
     </ScrollScreen>
   );
 }

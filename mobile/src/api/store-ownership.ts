@@ -1,0 +1,24 @@
+import { storeOwnershipSchema, type StoreOwnership } from "@awning/contract";
+import { queryOptions } from "@tanstack/react-query";
+import type { ApiClient } from "./client";
+import type { ApiQueryOptions } from "./query-options";
+
+export function fetchOwnership(
+  apiClient: ApiClient,
+  storeId: string,
+  signal?: AbortSignal,
+): Promise<StoreOwnership> {
+  const path = `/stores/${encodeURIComponent(storeId)}/ownership`;
+  return apiClient.sendRequest({ path, schema: storeOwnershipSchema, signal });
+}
+
+export function getOwnershipQueryOptions(
+  apiClient: ApiClient,
+  storeId: string,
+): ApiQueryOptions<StoreOwnership> {
+  return queryOptions<StoreOwnership>({
+    queryKey: ["storeOwnership", storeId],
+    queryFn: ({ signal }) => fetchOwnership(apiClient, storeId, signal),
+    meta: { persistedSchema: storeOwnershipSchema },
+  });
+}
