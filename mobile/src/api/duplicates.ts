@@ -4,8 +4,15 @@ import {
   MAX_DUPLICATE_CHECK_STORE_COUNT,
   type DuplicateCheckRequest,
   type MatchedField,
+  type StoreSnapshot,
 } from "@awning/contract";
+import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "./client";
+import type { ApiQueryOptions } from "./query-options";
+
+const QUERY_KEY = ["duplicateChecks"];
+/** The checks are advisory and rate-limited, so a failed one is not repeated. */
+const CHECK_QUERY_OPTIONS = { retry: false, refetchInterval: false, gcTime: 0 } as const;
 
 /** Returns the values of `body` that a colleague's store also has. They may be incomplete. */
 export async function checkDuplicates(
@@ -41,4 +48,28 @@ export async function checkOwnStores(
     for (const item of items) matchedFieldsByStoreId.set(item.storeId, item.matchedFields);
   }
   return matchedFieldsByStoreId;
+}
+
+/** Checks the fields of `store`, and those of its photos that are uploaded. */
+export function getDuplicateCheckQueryOptions(
+  apiClient: ApiClient,
+  { id, name, address, contactPhone, licenceNo, photoPaths }: StoreSnapshot & { id: string },
+): ApiQueryOptions<MatchedField[]> {
+  const body = { storeId: id, name, address, contactPhone, licenceNo };
+  return queryOptions<MatchedField[]>({
+    ...CHECK_QUERY_OPTIONS,
+    queryKey: [...QUERY_KEY, body, photoPaths],
+    queryFn: ({ signal }) => checkDuplicates(apiClient, body, signal),
+  });
+}
+
+export function getOwnStoreCheckQueryOptions(
+  apiClient: ApiClient,
+  storeIds: readonly string[],
+): ApiQueryOptions<Map<string, MatchedField[]>> {
+  return queryOptions<Map<string, MatchedField[]>>({
+    ...CHECK_QUERY_OPTIONS,
+    queryKey: [...QUERY_KEY, storeIds],
+    queryFn: ({ signal }) => checkOwnStores(apiClient, storeIds, signal),
+  });
 }

@@ -1,0 +1,1 @@
+export const OFFLINE_SUBMISSION_MESSAGE = "You need a connection to submit.";

@@ -1,0 +1,60 @@
+import {
+  getUnchangedFlags,
+  type Application,
+  type StoreFieldName,
+  type StoreSnapshot,
+} from "@awning/contract";
+import { SHORT_FIELD_LABELS } from "./field-labels";
+
+export type FlagTarget = StoreFieldName | "photoPaths";
+
+/** A field or photo that the approver marked for fixing. */
+export interface FlagItem {
+  /** The field's name or the photo's path. */
+  key: string;
+  target: FlagTarget;
+  label: string;
+  isChanged: boolean;
+}
+
+/** Numbers a photo as the screen shows it. A replacement has the index of the photo it replaced. */
+function getPhotoLabel(path: string, submittedPaths: string[], currentPaths: string[]): string {
+  if (currentPaths.includes(path)) return `Photo ${currentPaths.indexOf(path) + 1}`;
+  const submittedIndex = submittedPaths.indexOf(path);
+  const isReplaced = !submittedPaths.includes(currentPaths[submittedIndex] ?? path);
+  return isReplaced ? `Photo ${submittedIndex + 1}` : "Removed photo";
+}
+
+/** Returns the flagged fields, then the flagged photos, each compared with `current`. */
+export function listFlagItems(
+  application: Application,
+  current: StoreSnapshot = application.snapshot,
+): FlagItem[] {
+  const { snapshot, flaggedFields, flaggedPhotoPaths } = application;
+  const unchangedFlags = getUnchangedFlags(application, current);
+  const fieldItems = flaggedFields.map<FlagItem>((fieldName) => ({
+    key: fieldName,
+    target: fieldName,
+    label: SHORT_FIELD_LABELS[fieldName],
+    isChanged: !unchangedFlags.flaggedFields.includes(fieldName),
+  }));
+  const photoItems = snapshot.photoPaths
+    .filter((path) => flaggedPhotoPaths.includes(path))
+    .map<FlagItem>((path) => ({
+      key: path,
+      target: "photoPaths",
+      label: getPhotoLabel(path, snapshot.photoPaths, current.photoPaths),
+      isChanged: !unchangedFlags.flaggedPhotoPaths.includes(path),
+    }));
+  return [...fieldItems, ...photoItems];
+}
+
+/** `key` is a field's name or a photo's path. */
+export function hasUnchangedFlag(items: readonly FlagItem[], key: string): boolean {
+  return items.some((item) => item.key === key && !item.isChanged);
+}
+
+/** Returns "Address, Photo 3", or "" if every item has changed. */
+export function formatUnchangedFlags(items: readonly FlagItem[]): string {
+  return items.flatMap((item) => (item.isChanged ? [] : item.label)).join(", ");
+}
