@@ -1,12 +1,14 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { WEB_BUILD_API_URL } from "../dev/server/web-build";
 import { createImage } from "../server/test/support/images";
-import { expect, test, waitForStoredText } from "./support/fixtures";
+import { expect, signIn, test, waitForStoredText } from "./support/fixtures";
 import {
   addPhotos,
   fillStoreForm,
   getButton,
+  getStatusChips,
   getStoreRow,
+  getTimelineEntries,
   openMyStores,
   openStore,
 } from "./support/store-pages";
@@ -29,6 +31,10 @@ async function restartWithoutApi(page: Page) {
     await page.context().setOffline(true);
     await page.context().setOffline(false);
   };
+}
+
+async function expectLoadedImage(image: Locator) {
+  await expect.poll(() => image.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
 }
 
 async function expectCachedStoreWithoutSubmit(page: Page) {
@@ -55,6 +61,76 @@ test("acceptance check 10: offline shows the cached list and disables Submit, al
 
   await restoreApi();
   await expect(getButton(page, "Submit application")).toBeEnabled();
+});
+
+test("opens a store offline with its timeline, snapshot and photos, although it was never opened", async ({
+  staff,
+  openApp,
+}) => {
+  const { api } = staff.salesperson;
+  const { id } = await api.createStore();
+  await api.addPhoto(id);
+  const lastPhoto = await api.addPhoto(id);
+  await staff.approver.api.decideApplication(await api.submitStore(id), "approved");
+  const page = await openApp();
+  const prefetch = page.waitForEvent("requestfinished", (request) =>
+    request.url().includes(lastPhoto.id),
+  );
+  await signIn(page, staff.salesperson);
+  await prefetch;
+
+  await page.context().setOffline(true);
+  await openStore(page, "Sunrise Tea");
+  await expect(getTimelineEntries(page)).toHaveCount(2);
+  await expectLoadedImage(getButton(page, "View photo 2").locator("img"));
+  await getButton(page, "View photo 2").click();
+  await expectLoadedImage(page.getByLabel("Photo viewer").locator("img").first());
+  await expect(page.getByText(/showing a preview/)).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expectLoadedImage(page.getByRole("img", { name: "Store photo" }));
+  await expect(page.getByText(/showing a preview/)).toBeHidden();
+
+  await restartWithoutApi(page);
+  await openStore(page, "Sunrise Tea");
+  await getTimelineEntries(page).getByRole("button").click();
+  await expect(page.getByRole("heading", { name: "What was submitted" })).toBeVisible();
+  await expect(page.getByText("18 Canal Street").last()).toBeVisible();
+});
+
+test("says why a photo is missing offline, and loads it after the reconnect", async ({ staff, openApp }) => {
+  const { id } = await staff.salesperson.api.createStore();
+  await staff.salesperson.api.addPhoto(id);
+  const page = await openApp();
+  await page.route("**/photos/**", (route) => route.abort());
+  await signIn(page, staff.salesperson);
+  await waitForStoredText(page, "Sunrise Tea");
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+  await openStore(page, "Sunrise Tea");
+  await expect(getButton(page, "View photo 1")).toContainText("Loads when you're online");
+
+  await page.context().setOffline(false);
+  await expectLoadedImage(getButton(page, "View photo 1").locator("img"));
+});
+
+test("shows a decision while WebSockets are blocked", async ({ staff, openApp }) => {
+  const application = await staff.salesperson.api.createPendingApplication();
+  const page = await openApp();
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.reload();
+  let roundCount = 0;
+  page.on("requestfinished", (request) => request.url().endsWith("/stores/sync") && roundCount++);
+  await signIn(page, staff.salesperson);
+  await openStore(page, "Sunrise Tea");
+  await expect(getStatusChips(page)).toContainText("Pending");
+  // A first sign-in has two rounds. Any later one is a poll.
+  await expect.poll(() => roundCount).toBeGreaterThanOrEqual(2);
+
+  await staff.approver.api.decideApplication(application, "approved");
+
+  await expect(getStatusChips(page)).toContainText("Approved", { timeout: 45_000 });
+  await expect(page.getByText(OFFLINE_BANNER_TEXT)).toBeHidden();
 });
 
 test("uploads exactly 8 stores and 72 photos that were saved offline before a restart", async ({

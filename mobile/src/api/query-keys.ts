@@ -3,7 +3,6 @@ export const queryKeys = {
   authMethods: ["authMethods"],
   profile: ["profile"],
   config: ["config"],
-  ownStores: ["ownStores"],
   storeMarks: ["storeMarks"],
   storeDetails: ["storeDetails"],
   applications: ["applications"],

@@ -24,12 +24,12 @@ const MAX_HANDSHAKE_WAIT_MS = 3_000;
 export const POLL_INTERVAL_MS = 15_000;
 
 const EVENT_NAMES_BY_QUERY_KEY: [QueryKey, SocketEventName[]][] = [
-  [queryKeys.profile, ["application:updated", "notification:created"]],
+  [queryKeys.profile, ["application:updated", "notification:created", "notification:read"]],
   [queryKeys.applications, ["application:updated"]],
   [queryKeys.approvals, ["application:updated"]],
   [queryKeys.teamStores, ["store:updated", "application:updated"]],
   [queryKeys.metrics, ["store:updated", "application:updated"]],
-  [queryKeys.notifications, ["notification:created"]],
+  [queryKeys.notifications, ["notification:created", "notification:read"]],
 ];
 const POLLED_QUERY_KEYS = [queryKeys.storeDetails, ...EVENT_NAMES_BY_QUERY_KEY.map(([key]) => key)];
 

@@ -89,6 +89,24 @@ describe("list", () => {
     expect(countUnreadRows()).toBe(0);
     expect(user.unreadNotificationCount).toBe(0);
   });
+
+  it("marks only the loaded rows read offline, and follows a read on another device", async () => {
+    notifyUser(user);
+    await openNotifications();
+    await applyChange(() => setNetworkConnected(false));
+    const laterNotification = notifyUser(user);
+    await pressButton("Mark all read");
+    expect(countUnreadRows()).toBe(0);
+    await applyChange(() => setNetworkConnected(true));
+    await advanceTime(10_000);
+    expect([countUnreadRows(), user.unreadNotificationCount]).toEqual([1, 1]);
+
+    laterNotification.read = true;
+    user.unreadNotificationCount = 0;
+    await applyChange(() => server.emitEvent("notification:read"));
+    expect(countUnreadRows()).toBe(0);
+    expect(screen.queryByText("Mark all read")).toBeNull();
+  });
 });
 
 describe("pressing a row", () => {
@@ -148,11 +166,11 @@ describe("pressing a row", () => {
     expect(notification.read).toBe(true);
   });
 
-  it("opens the cached store offline and sends the read mark on reconnect", async () => {
+  it("opens the cached store offline, and sends the read mark after a restart and a reconnect", async () => {
     const notification = notifyUser(user, { storeId });
     const app = await openNotifications();
     await applyChange(() => setNetworkConnected(false));
-    await app.restartApp("/notifications");
+    const offlineApp = await app.restartApp("/notifications");
 
     await pressButton(TITLE_PATTERN);
     expect(screen.getByText("12 Canal Street")).toBeOnTheScreen();
@@ -162,7 +180,11 @@ describe("pressing a row", () => {
     expect(screen.queryByLabelText(/unread/)).toBeNull();
     expect(notification.read).toBe(false);
 
+    await offlineApp.restartApp("/notifications");
+    server.failRequests(READ_ROUTE, "INTERNAL_ERROR", { count: 3 });
     await applyChange(() => setNetworkConnected(true));
+    expect(countUnreadRows()).toBe(0);
+    await advanceTime(MAX_RETRY_DELAY_MS);
     expect(notification.read).toBe(true);
   });
 });
