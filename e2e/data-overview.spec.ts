@@ -38,10 +38,12 @@ test("acceptance check 8: 3 approvals and 1 rejection show 75% and a ranking by 
     ).toBeVisible();
     await expect(rateFigure).toHaveText(`Approval rate${expectedRate}`);
     await expect(page.getByRole("img", { name: "trend" }).locator("svg")).toHaveCount(5);
-    await expect(rankingRows).toHaveText([/^1Lin Wei.*2$/, /^2Ana Costa.*1$/, /^3Sam Okafor.*0$/]);
+    await expect(rankingRows).toHaveText([/^1Lin Wei.*2$/, /^2Ana Costa.*1$/, /^—Sam Okafor.*0$/]);
     await expect(rankingRows.filter({ hasText: "You" })).toContainText(user.name);
 
     await getButton(page, "Previous day").click();
     await expect(rateFigure).toHaveText("Approval rate—");
+    await getButton(page, "Today").click();
+    await expect(rateFigure).toHaveText(`Approval rate${expectedRate}`);
   }
 });

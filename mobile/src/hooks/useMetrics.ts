@@ -24,6 +24,7 @@ export interface MetricSelection {
   selectPeriod: (period: MetricPeriod) => void;
   selectScope: (scope: MetricScope) => void;
   stepPeriod: (offset: -1 | 1) => void;
+  selectCurrentPeriod: () => void;
 }
 
 /** Dates come from the server's responses: the phone's clock and time zone are never read. */
@@ -70,6 +71,7 @@ export function useMetrics(): { query: UseQueryResult<Metrics>; selection: Metri
         setSelectedDate(
           getPastStartDate(startDate && getPeriodStartDate(period, startDate, offset)),
         ),
+      selectCurrentPeriod: () => setSelectedDate(undefined),
     },
   };
 }

@@ -2,8 +2,8 @@ import { getPeriodEndDate, type MetricPeriod } from "@awning/contract";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
-/** Stands for a quotient whose divisor is 0. */
-const NO_VALUE = "—";
+/** Stands for a quotient whose divisor is 0, or the rank of a member without approvals. */
+export const NO_VALUE = "—";
 
 /** `parseISO` reads a date as local midnight, so that no time zone moves it to another day. */
 function formatIsoDate(isoDate: string, pattern: string): string {

@@ -10,6 +10,7 @@ import { getProfileQueryOptions } from "../api/profile";
 import { markUpdatesSeen } from "../api/store-sync";
 import { addCleanup } from "../lib/tasks";
 import type { CacheStorage } from "./cache/cache-storage";
+import { observeCountedLists } from "./cache/counted-lists";
 import { refetchNotifications } from "./cache/notification-cache";
 import type { OtherStoreCache } from "./cache/other-store-cache";
 import type { QueryPersistence } from "./cache/query-persistence";
@@ -78,6 +79,7 @@ function uploadMarks(options: BackgroundWorkOptions): void {
 export function startBackgroundWork(options: BackgroundWorkOptions): void {
   const { token, persistence, replica, signal, onSessionEnd } = options;
   observeOfflineData(options);
+  observeCountedLists(options);
   uploadMarks(options);
   applyLiveUpdates({ ...options, socket: connectSocket(token, onSessionEnd, signal) });
   startThumbnailPrefetch(options);

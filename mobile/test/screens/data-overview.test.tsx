@@ -89,7 +89,8 @@ it("shows five figures with described trends, and marks the own row of the ranki
   }
   const [firstRow, secondRow] = screen.getAllByRole("listitem");
   expect(firstRow).toHaveTextContent("1Ana Costa2.5 h on average3");
-  expect(secondRow).toHaveTextContent("2Lin WeiNo approvalsYou0");
+  expect(secondRow).toHaveTextContent("—Lin WeiNo approvalsYou0");
+  expect(secondRow).toHaveAccessibleName("Lin Wei · You · 0 approvals");
   expect(screen.queryAllByRole("radio")).toEqual([]);
 });
 
@@ -99,7 +100,8 @@ it("steps from the server's date, shows a dash for a zero divisor and stops at t
 
   await pressButton("Previous day");
   expectPeriod("Tue 7 Jan 2020", 0);
-  expect(screen.getAllByText("—")).toHaveLength(2);
+  // The two quotients, and the rank of the member without approvals.
+  expect(screen.getAllByText("—")).toHaveLength(3);
 
   await pressButton("Next day");
   expectPeriod("Wed 8 Jan 2020", 3);
@@ -119,6 +121,20 @@ it("keeps the date when the period changes, across a year boundary", async () =>
   expectPeriod("December 2019", 0);
   await pressButton("Next month");
   expectPeriod("January 2020", 3);
+});
+
+it("returns to today in one press, for every period length", async () => {
+  await openDataOverview();
+  await selectOption("tab", "Month");
+  await pressButton("Previous month");
+  await pressButton("Previous month");
+
+  await pressButton("Today");
+
+  expectPeriod("January 2020", 3);
+  expect(screen.queryByRole("button", { name: "Today" })).toBeNull();
+  await selectOption("tab", "Day");
+  expectPeriod("Wed 8 Jan 2020", 3);
 });
 
 it("shows no figures of the previous period while the next one loads", async () => {

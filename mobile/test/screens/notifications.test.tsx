@@ -43,6 +43,17 @@ describe("list", () => {
     expect(countUnreadRows()).toBe(1);
   });
 
+  it("truncates neither the title nor the body", async () => {
+    const title = "2 stores were transferred to Ana Costa";
+    const body = `Sam Okafor: ${"The route changes. ".repeat(10)}\nKiosk and North Tea House`;
+    notifyUser(user, { type: "transferred", title, body });
+    await openNotifications();
+
+    for (const text of [title, body]) {
+      expect(screen.getByText(text).props.numberOfLines).toBeUndefined();
+    }
+  });
+
   it("shows a failed load as an error, not as an empty list", async () => {
     server.failRequests("GET /notifications", "INTERNAL_ERROR", { count: Infinity });
     await openNotifications();
@@ -187,6 +198,30 @@ describe("pressing a row", () => {
     await advanceTime(MAX_RETRY_DELAY_MS);
     expect(notification.read).toBe(true);
   });
+});
+
+it("opens the lists that the badges count offline, although neither was opened before", async () => {
+  user.roles = ["sales", "approver"];
+  const app = await renderApp({ server, user });
+  expect(server.getRequests("GET /notifications")).toEqual([]);
+  expect(server.getRequests("GET /approvals")).toEqual([]);
+  for (const name of ["Kiosk", "Corner Bakery"]) {
+    await applyChange(() => {
+      user.pendingApprovalCount += 1;
+      server.submitApplication(server.addStore(server.addUser(), { name }).id);
+      notifyUser(user);
+    });
+    await advanceTime();
+  }
+  await applyChange(() => setNetworkConnected(false));
+  await app.restartApp("/notifications");
+
+  expect(countUnreadRows()).toBe(2);
+
+  await applyChange(() => router.navigate("/approvals"));
+  await pressButton(/Corner Bakery/);
+  expect(screen.getByText("12 Canal Street")).toBeOnTheScreen();
+  expect(getButton("Approve")).toBeDisabled();
 });
 
 describe("push", () => {

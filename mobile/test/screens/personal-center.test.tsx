@@ -170,13 +170,14 @@ describe("Directory", () => {
     server.addUser({
       name: "Tomás Varga",
       teamName: "Risk",
+      roles: ["approver"],
       phone: "13800000142",
       email: "tomas@awning.test",
     });
     server.addUser({ name: "欧阳明", teamName: "West", phone: "", email: "" });
   });
 
-  it("groups people by team and searches by name, team, phone and e-mail", async () => {
+  it("groups people by team and searches by name, team, role, phone and e-mail", async () => {
     await renderDirectory();
 
     for (const [queryText, expectedHeadings] of [
@@ -184,6 +185,10 @@ describe("Directory", () => {
       [" varga TOMAS", ["Risk"]],
       ["阳", ["West"]],
       ["east", ["East"]],
+      ["Approver", ["Risk"]],
+      ["team lead", ["East"]],
+      ["west sales", ["West"]],
+      ["son", ["No matches"]],
       ["138-0000 0142", ["Risk"]],
       ["Tomas@awning.test ", ["Risk"]],
       ["awning", ["No matches"]],

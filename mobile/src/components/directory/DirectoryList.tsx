@@ -20,6 +20,11 @@ function getSearchValues({ name, employeeNo, phone, email, teamName }: User): st
   return [name, employeeNo, phone, removeEmailDomain(email), teamName];
 }
 
+/** Not a search value, because a name such as "Son" or "Per" would match every salesperson. */
+function getRoleText({ roles }: User): string {
+  return formatRoles(roles);
+}
+
 function createTeamSections(users: User[]): CardListSection<User>[] {
   return groupItems(users, (user) => user.teamName).map((group) => ({
     ...group,
@@ -36,14 +41,15 @@ export function DirectoryList(): ReactElement {
       <SearchableList
         query={query}
         searchLabel="Search people"
-        searchPlaceholder="Name, team, phone or e-mail"
+        searchPlaceholder="Name, team, role or phone"
         getSearchValues={getSearchValues}
+        getKeywordText={getRoleText}
         normalizeQuery={removeEmailDomain}
         createSections={createTeamSections}
         renderRow={(user) => (
           <ListRow
             title={user.name}
-            subtitle={formatRoles(user.roles)}
+            subtitle={getRoleText(user)}
             leading={<UserAvatar user={user} />}
             onPress={() => setSelectedUserId(user.id)}
           />

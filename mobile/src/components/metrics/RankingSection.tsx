@@ -2,7 +2,7 @@ import type { RankingEntry } from "@awning/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useProfile } from "../../hooks/useProfile";
-import { formatAverageHours } from "../../lib/format-metrics";
+import { formatAverageHours, NO_VALUE } from "../../lib/format-metrics";
 import { formatCount, joinDetails } from "../../lib/format-text";
 import { AppText } from "../ui/AppText";
 import { ListRow } from "../ui/ListRow";
@@ -14,8 +14,9 @@ function RankingRow({ entry, isOwn }: { entry: RankingEntry; isOwn: boolean }): 
   const { rank, name, approvals, averageApprovalHours } = entry;
   const averageText =
     averageApprovalHours === null ? null : `${formatAverageHours(averageApprovalHours)} on average`;
+  const isRanked = approvals > 0;
   const label = joinDetails(
-    `Rank ${rank}`,
+    isRanked && `Rank ${rank}`,
     name,
     isOwn && "You",
     formatCount(approvals, "approval"),
@@ -29,7 +30,7 @@ function RankingRow({ entry, isOwn }: { entry: RankingEntry; isOwn: boolean }): 
         highlight={isOwn ? "own" : undefined}
         leading={
           <AppText variant="rowTitle" color={isOwn ? "brand" : "secondary"} style={styles.rank}>
-            {rank}
+            {isRanked ? rank : NO_VALUE}
           </AppText>
         }
         chips={isOwn && <StatusChip label="You" variant="brand" />}

@@ -36,7 +36,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       titleColor={read ? "secondary" : "primary"}
       dotLabel={read ? undefined : "Unread"}
       subtitle={body}
-      // The title names the event last, so a long store name can truncate it.
+      // A previous owner can read the reason and the stores of a transfer nowhere else.
+      isTruncated={false}
       note={joinDetails(label, formatTime(createdAt))}
       noteColor={read ? "tertiary" : variant}
       leading={<IconTile icon={icon} variant={variant} />}

@@ -14,6 +14,8 @@ interface SearchableListProps<Item> {
   searchPlaceholder: string;
   /** Define it outside the component, so that it keeps its identity. */
   getSearchValues: (item: Item) => string[];
+  /** Further words, each of which matches only from its start. It must keep its identity too. */
+  getKeywordText?: (item: Item) => string;
   normalizeQuery?: (queryText: string) => string;
   createSections: (items: Item[], isSearching: boolean) => CardListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
@@ -28,6 +30,7 @@ export function SearchableList<Item extends { id: string }>({
   searchLabel,
   searchPlaceholder,
   getSearchValues,
+  getKeywordText,
   normalizeQuery,
   createSections,
   renderRow,
@@ -40,6 +43,7 @@ export function SearchableList<Item extends { id: string }>({
     query.data?.items ?? [],
     getSearchValues,
     normalizeQuery?.(queryText) ?? queryText,
+    getKeywordText,
   );
   const isSearching = queryText.trim() !== "";
 
