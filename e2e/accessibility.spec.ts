@@ -3,7 +3,7 @@ import { createArticle } from "../server/src/articles/operations";
 import { createDecidedApplication, setApplicationAge } from "../server/test/support/records";
 import { findViolations } from "./support/accessibility";
 import { expect, signIn, submitCredentials, test } from "./support/fixtures";
-import { createColoredPdf } from "./support/pdf-files";
+import { createColoredPdf } from "../server/test/support/pdf-files";
 import { fillStoreForm, getButton, getStoreRow, openMyStores } from "./support/store-pages";
 
 const FAILING_IMPACTS = ["serious", "critical"];

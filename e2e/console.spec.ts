@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 import { WEB_BUILD_API_URL } from "../dev/server/web-build";
 import { createApiClient } from "../server/test/support/api-client";
 import { createImage } from "../server/test/support/images";
+import { createColoredPdf } from "../server/test/support/pdf-files";
 import { createDecidedApplication } from "../server/test/support/records";
 import { signInToConsole } from "./support/console";
 import { expect, test } from "./support/fixtures";
@@ -120,7 +121,7 @@ test("an oversized PDF is refused before upload, and a repeated submit is ignore
   await fileInput.setInputFiles({
     name: "prices.pdf",
     mimeType: "application/pdf",
-    buffer: Buffer.from("%PDF-1.7"),
+    buffer: Buffer.from(await createColoredPdf([[255, 255, 255]])),
   });
   const isRepeatAccepted = await fileInput.evaluate(({ form }) => {
     form.requestSubmit();

@@ -2,13 +2,16 @@ import { PDF_VIEWER_PATH } from "@awning/contract";
 import type { FrameLocator, Page } from "@playwright/test";
 import sharp from "sharp";
 import { WEB_BUILD_API_URL } from "../dev/server/web-build";
-import { createArticle } from "../server/src/articles/operations";
+import { createArticle, updateArticle } from "../server/src/articles/operations";
+import { runAuditedTransaction } from "../server/src/audit/transaction";
 import { expect, signIn, test } from "./support/fixtures";
 import {
   createChinesePdf,
   createColoredPdf,
+  createMismatchedProfilePdf,
+  createMixedSizePdf,
   createPasswordProtectedPdf,
-} from "./support/pdf-files";
+} from "../server/test/support/pdf-files";
 import { getButton } from "./support/store-pages";
 
 const NEW_PASSWORD = "harbour-walk-42";
@@ -160,6 +163,38 @@ test("decodes Chinese text in a font that the PDF does not embed", async ({
   expect((await characterMapRequest).url()).toContain(WEB_BUILD_API_URL);
 });
 
+test("fits pages of every size, and reloads a replaced PDF whose colour profile is wrong", async ({
+  server,
+  staff,
+  openApp,
+}) => {
+  const articleId = await publishPdf(server, "Handbook", await createMixedSizePdf());
+  const page = await openApp(staff.salesperson);
+  await openFromMe(page, "Knowledge Base");
+  await getButton(page, /^Handbook/).click();
+  const viewer = page.getByTitle("Handbook").contentFrame();
+  const getRelativePageWidths = () =>
+    viewer
+      .locator(".page")
+      .evaluateAll((pages) =>
+        pages.map(({ offsetWidth }) => (offsetWidth / innerWidth).toFixed(1)),
+      );
+
+  await expect.poll(getRelativePageWidths).toEqual(Array(4).fill("1.0"));
+  await getButton(page, "Next page").click();
+  await expect(viewer.getByText("Right edge 2")).toBeInViewport({ ratio: 1 });
+  await getButton(page, "Zoom in").click();
+  await expect.poll(getRelativePageWidths).toEqual(Array(4).fill("1.5"));
+  await expect(page.getByText("2 of 4")).toBeVisible();
+
+  const file = await createMismatchedProfilePdf();
+  await runAuditedTransaction(server.services, await server.createAdministrator(), (context) =>
+    updateArticle(context, articleId, { category: CATEGORY, title: "Scan", kind: "pdf", file }),
+  );
+  await expect(page.getByText("1 of 1")).toBeVisible();
+  await expect.poll(() => readViewportCenterColor(page)).toEqual([0, 0, 0]);
+});
+
 test("tells an unreadable PDF from a password-protected one", async ({
   server,
   staff,
@@ -178,7 +213,7 @@ test("tells an unreadable PDF from a password-protected one", async ({
   await expect(page.getByText("This PDF is password-protected")).toBeVisible();
 });
 
-test("shows raw HTML in an article as text, and opens a link outside the article", async ({
+test("shows raw HTML in an article as text, opens a web link outside it and scrolls to a heading", async ({
   server,
   staff,
   openApp,
@@ -186,7 +221,9 @@ test("shows raw HTML in an article as text, and opens a link outside the article
   const title = "</title><i>Fees</i> &amp; rates";
   const rawHtml = "<script>document.body.remove()</script><img src=x>";
   const linkUrl = `${WEB_BUILD_API_URL}/health`;
-  const markdown = `${rawHtml}\n\n**Check** the [server status](${linkUrl}).`;
+  const markdown = `${rawHtml}\n\n**Check** the [server status](${linkUrl}) and [Fees](#الرسوم).
+${"Line\n".repeat(80)}
+## الرسوم`;
   await createArticle(server.services, { category: CATEGORY, title, kind: "richtext", markdown });
   const page = await openApp(staff.salesperson);
   await openFromMe(page, "Knowledge Base");
@@ -194,11 +231,17 @@ test("shows raw HTML in an article as text, and opens a link outside the article
   await page.getByText(title).click();
 
   const article = page.getByTitle(title).contentFrame();
-  await expect(article.getByRole("heading")).toHaveText(title);
+  await expect(article.getByRole("heading", { level: 1 })).toHaveText(title);
   await expect(article.locator("strong")).toHaveText("Check");
   await expect(article.locator("script, img, i")).toHaveCount(0);
   const popup = page.waitForEvent("popup");
   await article.getByRole("link", { name: "server status" }).click();
   await expect(await popup).toHaveURL(linkUrl);
   await expect(article.getByText(rawHtml)).toBeVisible();
+
+  const heading = article.getByRole("heading", { level: 2 });
+  await expect(heading).not.toBeInViewport();
+  await article.getByRole("link", { name: "Fees" }).click();
+  await expect(heading).toBeInViewport();
+  await expect(heading).toHaveCSS("direction", "rtl");
 });

@@ -11,6 +11,11 @@ export const articleSchema = z
     kind: z.enum(["richtext", "pdf"]),
     body: z.string().nullable().meta({ description: "HTML. Null in lists and for a PDF." }),
     fileUrl: z.string().nullable(),
+    fileVersion: z
+      .string()
+      .nullable()
+      .default(null)
+      .meta({ description: "Changes when the PDF is replaced." }),
     publishedAt: timestampSchema,
   })
   .meta({ id: "Article" });

@@ -3,6 +3,10 @@ import { type ReactElement, useEffect, useImperativeHandle, useRef } from "react
 
 const FRAME_STYLE = { flex: 1, width: "100%", minHeight: 0, border: 0 };
 
+function scrollToElement(frameDocument: Document, elementId: string): void {
+  frameDocument.defaultView?.scrollTo(0, frameDocument.getElementById(elementId)?.offsetTop ?? 0);
+}
+
 /** A browser does not report a frame's load errors, so `onError` is never called. */
 export function BrowserDocumentView({
   title,
@@ -32,7 +36,10 @@ export function BrowserDocumentView({
       const link = (event.target as Element).closest("a");
       if (!link) return;
       event.preventDefault();
-      onLinkPress(link.getAttribute("href") ?? "");
+      const href = link.getAttribute("href") ?? "";
+      // A `srcdoc` frame would resolve a fragment against the parent's address.
+      if (href.startsWith("#")) scrollToElement(link.ownerDocument, href.slice(1));
+      else onLinkPress(href);
     });
   }
 

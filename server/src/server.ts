@@ -3,6 +3,8 @@ import { createServer as createHttpServer, type Server as HttpServer } from "nod
 import { getRequestListener } from "@hono/node-server";
 import type { Logger } from "pino";
 import { createApp } from "./app";
+import { migrateArticleHtml } from "./articles/migrate-html";
+import { runWithConnection } from "./database/connect";
 import { migrateDatabase } from "./database/migrate";
 import { createDatabase } from "./database/pool";
 import { openFileStorage } from "./file-storage/open-file-storage";
@@ -60,6 +62,7 @@ export async function createServer(
   { pushSender, allowedOrigins = [], logger = createLogger(settings.logLevel) }: ServerOptions = {},
 ): Promise<AwningServer> {
   await migrateDatabase(settings.databaseUrl, logger);
+  await runWithConnection(settings.databaseUrl, migrateArticleHtml);
   const systemDatabase = createDatabase("system", settings, logger);
   const fileStorage = await openFileStorage(settings, systemDatabase, logger).catch(
     async (error: unknown) => {

@@ -71,6 +71,12 @@ it("serves a PDF at the article's fileUrl", async () => {
   expect(body).toEqual(PDF_CONTENT);
 });
 
+it("stores one spelling of a new category that concurrent articles have", async () => {
+  await Promise.all(["Risk", "risk", "RISK"].map((category) => publishArticle({ category })));
+  const articles = await listItems(salesperson, "/articles?category=Risk");
+  expect(articles).toMatchObject(Array(3).fill({ category: articles[0].category }));
+});
+
 it("makes connected apps refetch after each change", async () => {
   const connection = await connectSocket(server.url, salesperson.token);
   const id = await publishArticle();

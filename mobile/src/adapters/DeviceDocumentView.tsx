@@ -5,6 +5,8 @@ import type { DocumentViewProps } from "./document-view";
 
 /** Unset, iOS stops a fling almost at once. Android accepts only a number, not "normal". */
 const NORMAL_DECELERATION_RATE = 0.998;
+/** The address of `source.html`, with any fragment. iOS reports its "#" percent-encoded. */
+const HTML_URL_PATTERN = /^about:blank($|#|%23)/;
 
 export function DeviceDocumentView({
   title,
@@ -21,7 +23,8 @@ export function DeviceDocumentView({
 
   // iOS also asks before the first load, with the normalised address of `source`.
   function shouldStartLoad({ url }: WebViewNavigation): boolean {
-    if (url === ("uri" in source ? new URL(source.uri).href : "about:blank")) return true;
+    if ("uri" in source ? url === new URL(source.uri).href : HTML_URL_PATTERN.test(url))
+      return true;
     onLinkPress(url);
     return false;
   }

@@ -10,7 +10,7 @@ export interface DocumentViewProps {
   title: string;
   /** Scripts run in a page that is loaded from `uri`, and never in `html`. */
   source: { html: string } | { uri: string };
-  /** The view never navigates away from `source`: it reports the link's address instead. */
+  /** The view never navigates away from `source`: it reports any link but a `#fragment`. */
   onLinkPress: (url: string) => void;
   onMessage?: (message: string) => void;
   /** The page could not be loaded, or the system ended its process. Remount the view to retry. */

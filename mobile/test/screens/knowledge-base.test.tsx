@@ -28,6 +28,7 @@ function createArticle(category, title, kind = "richtext") {
     kind,
     body: kind === "pdf" ? null : "<p>Photograph the licence.</p>",
     fileUrl: kind === "pdf" ? `/articles/${id}/file` : null,
+    fileVersion: kind === "pdf" ? randomUUID() : null,
     publishedAt: "2026-03-05T12:00:00.000Z",
   });
 }
@@ -128,6 +129,13 @@ describe("rich text", () => {
     expect(openUrl.mock.calls).toEqual([["mailto:risk@awning.test"], ["tel:13800000142"]]);
   });
 
+  it.each(["about:blank#heading-1", "about:blank%23heading-1"])(
+    "lets the WebView scroll to %s",
+    (url) => {
+      expect(getWebView().props.onShouldStartLoadWithRequest({ url })).toBe(true);
+    },
+  );
+
   it("replaces an open article when it is removed", async () => {
     articles.shift();
 
@@ -181,6 +189,21 @@ describe("PDF", () => {
     expect(screen.getByText("2 of 2")).toBeOnTheScreen();
     expect(getButton("Next page")).toBeDisabled();
     expect(getButton("Zoom out")).toBeEnabled();
+  });
+
+  it("keeps its page when the article is renamed, and reloads when the file is replaced", async () => {
+    const firstWebView = getWebView();
+    await emitPageEvent(2);
+
+    articles[1].title = "Rates";
+    await applyChange(() => server.emitEvent("sync:required", {}));
+    expect(screen.getByRole("heading", { name: "Rates" })).toBeOnTheScreen();
+    expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+
+    articles[1].fileVersion = randomUUID();
+    await applyChange(() => server.emitEvent("sync:required", {}));
+    expect(screen.getByText("Opening the PDF")).toBeOnTheScreen();
+    expect(getWebView() === firstWebView).toBe(false);
   });
 
   it("times out only without progress, and retries in a new WebView", async () => {

@@ -1,6 +1,5 @@
 import { buildSearchText, normalizeText } from "@awning/contract";
 import type { Insertable } from "kysely";
-import MarkdownIt from "markdown-it";
 import { recordAuditEntry, type AuditValues } from "../audit/entries";
 import {
   runAuditedTransaction,
@@ -11,30 +10,29 @@ import type { Database, Tables } from "../database/tables";
 import type { TransactionContext } from "../database/transaction";
 import { createNotFoundError, createValidationError } from "../api-error";
 import type { Services } from "../services";
-import { writePdfFile } from "./pdf-files";
+import { lockCategories, resolveCategory } from "./categories";
+import { HTML_VERSION, renderMarkdown } from "./markdown/render-markdown";
 
 export type ArticleInput = { category: string; title: string } & (
   | { kind: "richtext"; markdown: string }
-  /** In an update, a null `file` keeps the current PDF. */
+  /** An uploaded `file` must have passed `validatePdf`. In an update, null keeps the current PDF. */
   | { kind: "pdf"; file: Uint8Array | null }
 );
 
 type ArticleColumns = Insertable<Tables["articles"]>;
-
-// With `html: false`, raw HTML is escaped. The renderer also refuses `javascript:` links.
-const markdownRenderer = new MarkdownIt({ html: false, linkify: true });
 
 /** Writes the input's PDF, if it has one. */
 async function prepareColumns(services: Services, input: ArticleInput): Promise<ArticleColumns> {
   const { category, title, kind } = input;
   const columns = { category, title, kind, search_text: buildSearchText([title]) };
   if (input.kind === "pdf") {
-    const fileId = input.file && (await writePdfFile(services.fileStorage, input.file));
+    const fileId = input.file && (await services.fileStorage.writeFile(input.file));
     return { ...columns, markdown: null, html: null, file_id: fileId };
   }
   // Text copied from a web page has no-break spaces, which Markdown's syntax does not accept.
   const markdown = normalizeText(input.markdown, true).replaceAll("\u00a0", " ");
-  return { ...columns, markdown, html: markdownRenderer.render(markdown), file_id: null };
+  const html = renderMarkdown(markdown);
+  return { ...columns, markdown, html, html_version: HTML_VERSION, file_id: null };
 }
 
 function resolveFileId(columns: ArticleColumns, currentFileId: string | null): string | null {
@@ -60,7 +58,11 @@ function buildAuditValues(article: ArticleColumns): AuditValues {
   };
 }
 
-export function lockArticle(transaction: Database, articleId: string): Promise<ArticleColumns> {
+export async function lockArticle(
+  transaction: Database,
+  articleId: string,
+): Promise<ArticleColumns> {
+  await lockCategories(transaction);
   return transaction
     .selectFrom("articles")
     .select(["title", "category", "kind", "search_text", "markdown", "file_id"])
@@ -77,6 +79,8 @@ export async function createArticle(
 ): Promise<string> {
   const columns = await prepareColumns(services, input);
   return runAuditedTransaction(services, auditActor, async (context) => {
+    await lockCategories(context.transaction);
+    columns.category = await resolveCategory(context.transaction, input.category);
     const subject = await context.transaction
       .insertInto("articles")
       .values({ ...columns, file_id: resolveFileId(columns, null) })
@@ -98,6 +102,7 @@ export async function updateArticle(
   const previousFileId = article.file_id ?? null;
   const columns = await prepareColumns(context.services, input);
   columns.file_id = resolveFileId(columns, previousFileId);
+  columns.category = await resolveCategory(context.transaction, input.category, article.category);
   await context.transaction
     .updateTable("articles")
     .set(columns)

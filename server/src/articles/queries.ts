@@ -2,6 +2,7 @@ import type { Article, ArticleListQuery } from "@awning/contract";
 import { sql } from "kysely";
 import { buildSearchCondition, formatTimestamp, queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
+import { buildCategoryCondition } from "./categories";
 
 export const ARTICLE_QUERY = queryBuilder
   .selectFrom("articles")
@@ -11,6 +12,7 @@ export const ARTICLE_QUERY = queryBuilder
     "title",
     "kind",
     sql<string | null>`case when kind = 'pdf' then '/articles/' || id || '/file' end`.as("fileUrl"),
+    "file_id as fileVersion",
     formatTimestamp("published_at").as("publishedAt"),
   ])
   .orderBy("published_at", "desc")
@@ -21,7 +23,7 @@ export function listArticles(
   { category, q }: ArticleListQuery,
 ): Promise<Article[]> {
   let query = ARTICLE_QUERY.select(sql<null>`null`.as("body"));
-  if (category) query = query.where("category", "=", category);
+  if (category) query = query.where(buildCategoryCondition(category));
   if (q) query = query.where(buildSearchCondition(q));
   return session.readRows(query);
 }

@@ -19,7 +19,7 @@ export default function ArticleScreen(): ReactElement {
   const isNotFound = hasErrorCode(query.error, "NOT_FOUND", "VALIDATION_FAILED");
 
   if (article?.fileUrl && !isNotFound) {
-    return <PdfScreen key={id} title={article.title} filePath={article.fileUrl} />;
+    return <PdfScreen key={article.fileVersion} title={article.title} filePath={article.fileUrl} />;
   }
 
   function renderContent(): ReactElement {

@@ -7,9 +7,9 @@ import { MAX_FONT_SCALE } from "../../theme/typography";
 const BASE_FONT_SIZE = 16;
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src https: data:; base-uri 'none'; form-action 'none'";
-const ALLOWED_LINK_SELECTOR = ALLOWED_LINK_PREFIXES.map(
-  (prefix) => `a[href^="${prefix}" i]`,
-).join();
+const ALLOWED_LINK_SELECTOR = ["#", ...ALLOWED_LINK_PREFIXES]
+  .map((prefix) => `a[href^="${prefix}" i]`)
+  .join();
 
 interface ArticleAppearance {
   theme: Theme;
@@ -39,6 +39,7 @@ function createStyleSheet({ theme, fontScale, bottomInset }: ArticleAppearance):
     p, ul, ol, pre, blockquote, table { margin: 0 0 1rem; }
     ul, ol { padding-inline-start: 1.5em; }
     li { margin: 0.35em 0; }
+    li[dir] { margin-inline-start: 1.5em; }
     a { color: inherit; text-decoration: none; pointer-events: none; }
     ${ALLOWED_LINK_SELECTOR} { color: ${foregrounds.brand}; text-decoration: underline; pointer-events: auto; }
     img { max-width: 100%; border-radius: ${radii.control}px; }
@@ -47,7 +48,7 @@ function createStyleSheet({ theme, fontScale, bottomInset }: ArticleAppearance):
     blockquote { background: ${tints.brand}; }
     blockquote > :last-child { margin-bottom: 0; }
     pre, code { background: ${tints.neutral}; font-family: ui-monospace, monospace; }
-    pre { white-space: pre-wrap; }
+    pre { white-space: pre-wrap; unicode-bidi: plaintext; }
     code { font-size: 0.9em; }
     table { display: block; overflow-x: auto; border-collapse: collapse; font-size: 0.9rem; }
     th, td {
@@ -61,7 +62,7 @@ function createStyleSheet({ theme, fontScale, bottomInset }: ArticleAppearance):
 export function createArticleHtml(article: Article, appearance: ArticleAppearance): string {
   const title = escapeHtml(article.title);
   // A wide table scrolls sideways, which a keyboard can do only if the table takes focus.
-  const body = (article.body ?? "").replaceAll("<table>", '<table tabindex="0">');
+  const body = (article.body ?? "").replaceAll("<table", '<table tabindex="0"');
   return `<!doctype html>
     <html lang="en">
       <head>
@@ -73,7 +74,7 @@ export function createArticleHtml(article: Article, appearance: ArticleAppearanc
       </head>
       <body>
         <main>
-          <header>
+          <header dir="auto">
             <h1>${title}</h1>
             <p>Published ${format(article.publishedAt, "d MMMM yyyy")}</p>
           </header>

@@ -6,8 +6,10 @@ import {
   deleteArticle,
   lockArticle,
   updateArticle,
+  type ArticleInput,
 } from "../../articles/operations";
 import { createPdfResponse } from "../../articles/pdf-files";
+import { validatePdf } from "../../articles/pdf-validation/validate-pdf";
 import { createNotFoundError } from "../../api-error";
 import type { Database } from "../../database/tables";
 import { runChange } from "../changes";
@@ -39,6 +41,11 @@ function getRequestedArticle(context: AdminContext): Promise<EditableArticle> {
 async function lockArticleRecord(transaction: Database, articleId: string): Promise<FormRecord> {
   await lockArticle(transaction, articleId);
   return buildArticleRecord(await getEditableArticle(transaction, articleId));
+}
+
+/** It can take seconds, so it precedes the transaction. */
+async function validateUpload(input: ArticleInput): Promise<void> {
+  if (input.kind === "pdf" && input.file) await validatePdf(input.file);
 }
 
 async function renderNewArticlePage(context: AdminContext): Promise<Response> {
@@ -90,6 +97,7 @@ articleRoutes.post("/new", (context) =>
     errorsByCode: PDF_ERRORS_BY_CODE,
     renderForm: renderNewArticlePage,
     submitInput: async (input) => {
+      await validateUpload(input);
       const id = await createArticle(context.get("services"), input, context.get("administrator"));
       return redirectWithNotice(
         context,
@@ -111,6 +119,7 @@ articleRoutes.post("/:id", (context) =>
         ? renderNewArticlePage(context)
         : renderArticlePage(context),
     submitInput: async (input, assertCurrent) => {
+      await validateUpload(input);
       const articleId = getIdParameter(context);
       await runChange(context, async (change) => {
         assertCurrent(await lockArticleRecord(change.transaction, articleId));

@@ -174,6 +174,10 @@ dt {
   background: var(--separator);
 }
 
+.prose :is(th, td) {
+  text-align: start;
+}
+
 .prose th {
   white-space: normal;
 }

@@ -12,6 +12,7 @@ export interface ArticleTables {
     kind: Article["kind"];
     markdown: string | null;
     html: string | null;
+    html_version: Generated<number>;
     file_id: string | null;
   };
 }

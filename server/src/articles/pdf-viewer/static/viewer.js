@@ -31,7 +31,7 @@ const viewer = new PDFViewer({
   imageResourcesPath: `${LIBRARY_URL}legacy/web/images/`,
 });
 linkService.setViewer(viewer);
-let pageWidthScale = 1;
+let zoomFactor = 1;
 
 function sendPagePosition() {
   sendEvent({ type: "page", pageNumber: viewer.currentPageNumber, pageCount: viewer.pagesCount });
@@ -51,8 +51,9 @@ async function openDocument(url, headers) {
       data: result.data,
       worker,
       isEvalSupported: false,
+      // Also disables ICC profiles: pdf.js draws nothing for an image whose profile does not fit it.
+      useWorkerFetch: false,
       cMapUrl: `${LIBRARY_URL}cmaps/`,
-      iccUrl: `${LIBRARY_URL}iccs/`,
       standardFontDataUrl: `${LIBRARY_URL}standard_fonts/`,
       wasmUrl: `${LIBRARY_URL}wasm/`,
     }).promise;
@@ -69,21 +70,33 @@ async function openDocument(url, headers) {
 }
 
 /**
- * Keeps the horizontal centre in view. pdf.js would keep the left edge, which is usually a margin.
- *
- * @param {number} zoomFactor
+ * Makes each page `zoomFactor` times as wide as the view. The viewer's own scale applies to all
+ * pages alike, so a landscape page after a portrait one would overflow.
  */
-function setZoom(zoomFactor) {
+function scalePages() {
   const halfWidth = container.clientWidth / 2;
   const centerFraction = (container.scrollLeft + halfWidth) / container.scrollWidth;
-  viewer.currentScale = pageWidthScale * zoomFactor;
-  container.scrollLeft = centerFraction * container.scrollWidth - halfWidth;
+  const currentPage = viewer.getPageView(viewer.currentPageNumber - 1).div;
+  const topFraction = (container.scrollTop - currentPage.offsetTop) / currentPage.offsetHeight;
+  const pageWidth = container.clientWidth * zoomFactor;
+  for (let pageIndex = 0; pageIndex < viewer.pagesCount; pageIndex++) {
+    const pageView = viewer.getPageView(pageIndex);
+    if (Math.abs(pageView.width - pageWidth) < 1) continue;
+    pageView.update({ scale: (pageView.scale * pageWidth) / pageView.width });
+    pageView.div.style.setProperty("--scale-factor", pageView.viewport.scale);
+  }
+  container.scrollTo(
+    centerFraction * container.scrollWidth - halfWidth,
+    currentPage.offsetTop + topFraction * currentPage.offsetHeight,
+  );
+  viewer.update();
 }
 
 eventBus.on("pagesinit", () => {
   viewer.currentScaleValue = "page-width";
-  pageWidthScale = viewer.currentScale;
 });
+// Until this event, every page has the size of the first.
+eventBus.on("pagesloaded", scalePages);
 
 // pdf.js handles a link within the document first, and prevents its default action.
 container.addEventListener("click", (event) => {
@@ -102,6 +115,7 @@ listenForCommands((command) => {
       viewer.currentPageNumber = command.pageNumber;
       break;
     case "setZoom":
-      setZoom(command.zoomFactor);
+      zoomFactor = command.zoomFactor;
+      scalePages();
   }
 });

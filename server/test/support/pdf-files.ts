@@ -1,5 +1,8 @@
 import {
   beginText,
+  concatTransformationMatrix,
+  degrees,
+  drawObject,
   endText,
   moveText,
   PageSizes,
@@ -10,6 +13,7 @@ import {
   setFontAndSize,
   showText,
 } from "pdf-lib";
+import sharp from "sharp";
 
 /** Returns a PDF with one numbered page per colour. A colour is `[red, green, blue]`, 0 to 255. */
 export async function createColoredPdf(colors: number[][]) {
@@ -65,6 +69,40 @@ export async function createChinesePdf(text: string) {
     moveText(60, 740),
     showText(PDFHexString.of(Buffer.from(text, "utf16le").swap16().toString("hex"))),
     endText(),
+  );
+  return pdf.save();
+}
+
+/** Returns a portrait page, a landscape page, a rotated portrait page and a poster. */
+export async function createMixedSizePdf() {
+  const pdf = await PDFDocument.create();
+  for (const size of [PageSizes.A4, PageSizes.A4.toReversed(), PageSizes.A4, PageSizes.A1]) {
+    pdf.addPage(size).drawText(`Right edge ${pdf.getPageCount()}`, { x: size[0] - 150, y: 300 });
+  }
+  pdf.getPage(2).setRotation(degrees(90));
+  return pdf.save();
+}
+
+/** A black greyscale image with an RGB colour profile, as ImageMagick can write, fills the page. */
+export async function createMismatchedProfilePdf() {
+  const jpeg = await sharp({ create: { width: 1, height: 1, channels: 3, background: "black" } })
+    .withIccProfile("srgb")
+    .jpeg()
+    .toBuffer();
+  const { icc } = await sharp(jpeg).metadata();
+  const pdf = await PDFDocument.create();
+  const page = pdf.addPage();
+  const { context } = pdf;
+  const image = context.flateStream(new Uint8Array(16 * 16), {
+    Subtype: "Image",
+    Width: 16,
+    Height: 16,
+    BitsPerComponent: 8,
+    ColorSpace: ["ICCBased", context.register(context.stream(icc, { N: 1 }))],
+  });
+  page.pushOperators(
+    concatTransformationMatrix(page.getWidth(), 0, 0, page.getHeight(), 0, 0),
+    drawObject(page.node.newXObject("Image", context.register(image))),
   );
   return pdf.save();
 }
