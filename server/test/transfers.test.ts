@@ -67,7 +67,7 @@ it("names each recipient's stores in the notification, with the whole reason", a
   ];
   await postTransfer(storeIds, { reason });
   expect(await listItems(salesperson, "/notifications")).toMatchObject([
-    { body: `Sam Okafor: ${reason}\nKiosk 1 and Kiosk 2` },
+    { body: `Sam Okafor: ${reason}\nStores: Kiosk 1 and Kiosk 2` },
   ]);
   expect((await listItems(leader, "/notifications"))[0].body).toMatch(
     /Kiosk 9, Kiosk 10 and 2 more$/,

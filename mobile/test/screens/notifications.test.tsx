@@ -45,7 +45,7 @@ describe("list", () => {
 
   it("truncates neither the title nor the body", async () => {
     const title = "2 stores were transferred to Ana Costa";
-    const body = `Sam Okafor: ${"The route changes. ".repeat(10)}\nKiosk and North Tea House`;
+    const body = `Sam Okafor: ${"The route changes. ".repeat(10)}\nStores: Kiosk and North Tea House`;
     notifyUser(user, { type: "transferred", title, body });
     await openNotifications();
 

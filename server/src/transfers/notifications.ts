@@ -38,7 +38,9 @@ export async function notifyTransfer(
     await createNotifications(context, [id], {
       type: "transferred",
       title: `${subject} transferred to ${isTarget ? "you" : target.name}`,
-      body: singleStore ? explanation : `${explanation}\n${formatStoreNames(affectedStores)}`,
+      body: singleStore
+        ? explanation
+        : `${explanation}\nStores: ${formatStoreNames(affectedStores)}`,
       storeId: singleStore?.id ?? null,
       applicationId: null,
     });
