@@ -1,7 +1,7 @@
 import { getDeletionError, STORE_FIELD_LABELS } from "@awning/contract";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { announceDeletion } from "../../hooks/drafts/draft-feedback";
+import { useDeleteStore } from "../../hooks/drafts/useDeleteStore";
 import { useDraftQueue } from "../../hooks/drafts/useDraftQueue";
 import { isStoreAbsent, useFailureCode } from "../../hooks/drafts/useFailureCode";
 import { useLocalState } from "../../hooks/drafts/useLocalState";
@@ -27,6 +27,7 @@ function getConflictMessage(content: UnseenContent | null | undefined): string {
 
 export function DeletionFailureNotice({ store, syncState }: FailureNoticeProps): ReactElement {
   const draftQueue = useDraftQueue();
+  const deleteStore = useDeleteStore();
   const draft = useLocalState().draftByStoreId.get(store.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const code = useFailureCode(store.id, syncState.code);
@@ -35,12 +36,6 @@ export function DeletionFailureNotice({ store, syncState }: FailureNoticeProps):
     code === "REVISION_CONFLICT"
       ? getConflictMessage(draft && findUnseenContent(draft, store))
       : getFailureMessage(code);
-
-  async function deleteStore(): Promise<void> {
-    await draftQueue.deleteStore(store);
-    void draftQueue.waitForUpload(store.id).then(announceDeletion);
-    router.dismissAll();
-  }
 
   return (
     <InlineNotice
@@ -63,7 +58,7 @@ export function DeletionFailureNotice({ store, syncState }: FailureNoticeProps):
       <DeleteStoreSheet
         isOpen={isConfirming}
         storeName={store.name}
-        onConfirm={deleteStore}
+        onConfirm={() => deleteStore(store).then(() => router.dismissAll())}
         onClose={() => setIsConfirming(false)}
       />
     </InlineNotice>

@@ -1,6 +1,6 @@
 import { pickStoreFields } from "@awning/contract";
 import { type ReactElement, useState } from "react";
-import { openNewStore } from "../../hooks/drafts/draft-feedback";
+import { openNewStore } from "../../hooks/drafts/open-new-store";
 import { useDraftQueue } from "../../hooks/drafts/useDraftQueue";
 import { isStoreAbsent, useFailureCode } from "../../hooks/drafts/useFailureCode";
 import type { StoreView } from "../../sync/drafts/store-view";

@@ -9,6 +9,7 @@ import type { StoreView } from "../../sync/drafts/store-view";
 import type { AddPhotosResult } from "../../sync/photos/form-photos";
 import type { PhotoSource } from "../../sync/photos/photo-picker";
 import { useUserRuntime } from "../../sync/sync-context";
+import { useDeleteStore } from "../drafts/useDeleteStore";
 
 export interface StoreEditor extends Omit<
   FormSession,
@@ -37,6 +38,7 @@ export function useStoreEditor(
   presetValues?: Partial<StoreFormValues>,
 ): StoreEditor {
   const runtime = useUserRuntime();
+  const deleteStore = useDeleteStore();
   const { state } = runtime.localDrafts;
   const [session] = useState(() => openFormSession(runtime, storeId, store, presetValues));
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
@@ -68,7 +70,7 @@ export function useStoreEditor(
       trackPhotoTask(session.replacePhoto(source, getPhotoId(photoPath))),
     removePhoto: (photoPath) => session.removePhoto(getPhotoId(photoPath)),
     async deleteStore() {
-      if (store) await runtime.draftQueue.deleteStore(store);
+      if (store) await deleteStore(store);
       await session.discardChanges();
     },
   };

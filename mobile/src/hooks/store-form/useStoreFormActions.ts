@@ -7,7 +7,7 @@ import { reportError } from "../../lib/error-reporting";
 import { playHaptic } from "../../lib/haptics";
 import { showToast } from "../../state/toast";
 import type { SubmitOptions } from "../../sync/application-actions";
-import { announceDeletion, openNewStore } from "../drafts/draft-feedback";
+import { openNewStore } from "../drafts/open-new-store";
 import { useDraftQueue } from "../drafts/useDraftQueue";
 import { useStoreActions, type StoreActions } from "../store-detail/useStoreActions";
 import type { StoreEditor } from "./useStoreEditor";
@@ -96,7 +96,6 @@ export function useStoreFormActions(storeId: string, editor: StoreEditor): Store
     deleteStore: () =>
       finishForm(async () => {
         await editor.deleteStore();
-        void draftQueue.waitForUpload(storeId).then(announceDeletion);
         return () => router.dismissAll();
       }),
   };

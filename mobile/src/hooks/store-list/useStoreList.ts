@@ -18,10 +18,6 @@ import { useTabEntryCount } from "./useTabEntryCount";
 /** How a store changed while the screen had focus. An `unmatched` one no longer meets the criteria. */
 export type LiveChange = "changed" | "unmatched";
 
-export interface UnfinishedForm extends Pick<DraftEntry, "draft"> {
-  isResumable: boolean;
-}
-
 export interface StoreListState {
   ownStores: ReturnType<typeof useOwnStores>;
   /** The stores that match the query, whatever the filter. */
