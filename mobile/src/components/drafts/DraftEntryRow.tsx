@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import type { DraftEntry } from "../../hooks/drafts/useDraftEntries";
 import { useFormLockCode } from "../../hooks/drafts/useFailureCode";
-import { formatCount } from "../../lib/format-text";
+import { formatCount, joinDetails } from "../../lib/format-text";
 import { openStore, openStoreForm } from "../../lib/stores/navigation";
 import { applyPhotoChanges } from "../../sync/drafts/photo-changes";
 import { Avatar } from "../ui/Avatar";
@@ -22,7 +22,7 @@ function UnfinishedFormRow({
   return (
     <ListRow
       title={name}
-      subtitle={fields.district || "No district yet"}
+      subtitle={joinDetails(fields.address.trim(), fields.district) || "No address yet"}
       note={isLocked ? "Can't be saved now" : resumeNote}
       noteColor={isLocked ? "error" : "secondary"}
       leading={<Avatar id={storeId} name={name} imagePath={applyPhotoChanges([], draft)[0]} />}
@@ -49,7 +49,8 @@ export const DraftEntryRow = memo(function DraftEntryRow({
   return (
     <ListRow
       title={fields.name}
-      subtitle={fields.district}
+      subtitle={joinDetails(fields.address, fields.district)}
+      isTruncated={false}
       note={getQueueNote(entry)}
       noteColor={entry.kind === "notes" && entry.failedNoteCount > 0 ? "error" : "warning"}
       leading={<Avatar id={storeId} name={fields.name} />}
