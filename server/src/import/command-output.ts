@@ -12,7 +12,7 @@ function removeControlCharacters(text: string): string {
 export function formatLayoutError(layout: SheetLayout): string {
   const { sheetName, ambiguousSheetNames, headingRowIndex, headings, columnErrors } = layout;
   const location = `Row ${headingRowIndex + 1}${sheetName === null ? "" : ` of sheet “${sheetName}”`}`;
-  const lines =
+  const sentences =
     ambiguousSheetNames.length > 0
       ? [
           `Several sheets have these columns: ${ambiguousSheetNames.join(", ")}. Choose one with --sheet NAME.`,
@@ -22,7 +22,7 @@ export function formatLayoutError(layout: SheetLayout): string {
           `${location} has these headings: ${headings.filter(Boolean).join(", ")}.`,
           "Correct the headings, or choose the columns in the console, under Import.",
         ];
-  return lines.map(removeControlCharacters).join("\n");
+  return removeControlCharacters(sentences.join(" "));
 }
 
 export function formatRowErrors({ kind, rowResults }: ImportResult): string[] {

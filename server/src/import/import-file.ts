@@ -53,7 +53,7 @@ export async function importFile(
   auditActor: AuditActor,
   request: ImportRequest,
 ): Promise<ImportResult> {
-  const { importId, kind, isDryRun, reportProgress = () => undefined } = request;
+  const { importId, kind, reportProgress = () => undefined } = request;
   const columns = COLUMNS_BY_KIND[kind];
   const { sheet, layout } = findLayout(
     await readSheets(request.content),
@@ -65,19 +65,21 @@ export async function importFile(
     return { kind, sheet, report, rowResults: [], isCommitted: false };
   }
   const rows = extractRows(sheet, layout);
+  const canCommit = (results: RowResult[]): boolean =>
+    !request.isDryRun && (request.skipsInvalidRows || results.every(({ errors }) => !errors));
   try {
     // Its lock serialises imports, and keeps each owner able to own stores until the commit.
     return await runOrganizationTransaction(services, auditActor, async (context) => {
       const tableImport = await IMPORTER_BY_KIND[kind](
-        { ...context, importId, isDryRun, reportProgress },
+        { ...context, importId, canCommit, reportProgress },
         rows,
       );
       const report = buildReport(layout, columns, tableImport);
       const { created, updated, unchanged, invalid } = report.counts;
-      const isCommitted = !isDryRun && (invalid === 0 || request.skipsInvalidRows);
+      const isCommitted = canCommit(tableImport.results);
       const result = { kind, sheet, report, rowResults: tableImport.results, isCommitted };
       if (!isCommitted) throw new RollbackSignal(result);
-      await tableImport.saveRows();
+      await tableImport.completeWrites();
       await recordAuditEntry(context, {
         action: "file.imported",
         subject: { name: `${kind} from ${request.fileName}` },

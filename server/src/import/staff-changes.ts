@@ -73,13 +73,12 @@ export async function applyStaffChanges(
     return result;
   }
 
-  const stage = context.isDryRun ? "checking" : "saving";
   const resultByChange = new Map<StaffChange, RowResult<StaffColumnKey>>();
   let pendingChanges = changes;
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     for (const [index, change] of pendingChanges.entries()) {
       if (passIndex === 0 && index % PROGRESS_ROW_COUNT === 0) {
-        context.reportProgress({ stage, completedRowCount: index, rowCount: changes.length });
+        context.reportProgress({ completedRowCount: index, rowCount: changes.length });
       }
       resultByChange.set(change, await applyChange(change));
     }

@@ -69,7 +69,7 @@ export async function importStaff(
       (left, right) => left.rowNumber - right.rowNumber,
     ),
     newNames: { team: appliedChanges.newTeamNames },
-    saveRows: async () => {
+    completeWrites: async () => {
       await linkImportedUsers(transaction, importId, appliedChanges.createdUserIds, false);
       await relinkPendingUsers(transaction, importId, existingUserIds);
     },

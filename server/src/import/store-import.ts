@@ -17,7 +17,7 @@ import {
 import { buildIdentityKey, readIdentityKeys } from "./store-identities";
 import type { ImportContext, TableImport } from "./table-import";
 
-const PROGRESS_ROW_COUNT = 2_000;
+const BATCH_SIZE = 500;
 const STATUS_LABELS = { active: "Active", draft: "Draft" };
 
 const statusSchema = z
@@ -71,16 +71,10 @@ export async function importStores(
     rows.map(({ values }) => values),
   );
   const createdResultByKey = new Map<string, RowResult<StoreColumnKey>>();
+  const results: RowResult<StoreColumnKey>[] = [];
   const newStores: NewStore[] = [];
 
-  const results = rows.map((row, index): RowResult<StoreColumnKey> => {
-    if (index % PROGRESS_ROW_COUNT === 0) {
-      context.reportProgress({
-        stage: "checking",
-        completedRowCount: index,
-        rowCount: rows.length,
-      });
-    }
+  function checkRow(row: SourceRow<StoreColumnKey>): RowResult<StoreColumnKey> {
     const { rowNumber } = row;
     const key = buildIdentityKey(row.values);
     // This precedes validation: an existing store may be closed, or have a deactivated owner.
@@ -96,16 +90,30 @@ export async function importStores(
     createdResultByKey.set(key, result);
     newStores.push(store);
     return result;
-  });
+  }
 
+  /** Checks every row, and yields the new stores for as long as the import can commit. */
+  function* generateBatches(): Generator<NewStore[]> {
+    let isSaving = true;
+    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+      context.reportProgress({ completedRowCount: offset, rowCount: rows.length });
+      const batchResults = rows.slice(offset, offset + BATCH_SIZE).map(checkRow);
+      results.push(...batchResults);
+      isSaving &&= context.canCommit(batchResults);
+      const stores = newStores.splice(0);
+      if (isSaving && stores.length > 0) yield stores;
+    }
+  }
+
+  await insertStores(transaction, generateBatches(), rows.length);
   return {
     results,
     newNames: { category: categories.newNames, district: districts.newNames },
-    saveRows: async () => {
+    completeWrites: async () => {
       for (const { kind, newNames } of [categories, districts]) {
         for (const name of newNames) await addLookupValue(context, kind, name);
       }
-      await insertStores(context, newStores);
+      if (createdResultByKey.size > 0) context.publishMessage({ kind: "syncRequired" });
     },
   };
 }

@@ -2,7 +2,6 @@ import type { AuditedContext } from "../audit/transaction";
 import type { RowResult, SourceRow } from "./rows";
 
 export interface ImportProgress {
-  stage: "checking" | "saving";
   completedRowCount: number;
   rowCount: number;
 }
@@ -11,7 +10,8 @@ export type ProgressListener = (progress: ImportProgress) => void;
 
 export interface ImportContext extends AuditedContext {
   importId: string;
-  isDryRun: boolean;
+  /** False in a dry run, or if `results` has an invalid row that may not be skipped. */
+  canCommit: (results: RowResult[]) => boolean;
   reportProgress: ProgressListener;
 }
 
@@ -27,8 +27,8 @@ export interface TableImport {
   /** In row order. */
   results: RowResult[];
   newNames: NewNames;
-  /** Makes the remaining writes. It is called only if the transaction is to commit. */
-  saveRows: () => Promise<void>;
+  /** Called only if the transaction is to commit. */
+  completeWrites: () => Promise<void>;
 }
 
 /** It may write: the transaction of a dry run is rolled back. */

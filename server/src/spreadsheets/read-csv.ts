@@ -8,8 +8,8 @@ const SAMPLE_LENGTH = 64 * 1024;
 const MAX_LINE_COUNT = 1_048_576;
 /** Excel reads this line as a setting and does not display it as a row. */
 const DELIMITER_LINE_PATTERN = /^sep=.\n/i;
-/** `="007"` and `'007` make a spreadsheet keep digits as text. */
-const QUOTED_VALUE_PATTERN = /^="(.*)"$|^'(\+?\d+)$/;
+/** Programs write `="007"` or `'007` to keep digits as text, and `1001.0` for a whole number. */
+const DECORATED_VALUE_PATTERN = /^="(.*)"$|^'(\+?\d+)$|^(\d{3,15})\.0$/;
 
 function decodeText(content: Uint8Array): string {
   try {
@@ -50,7 +50,7 @@ export function readCsv(content: Uint8Array): Sheet {
           `Row ${rows.length + 1} has a stray or unclosed quotation mark ("), so the rows after it can't be told apart. Correct it, or save the file as .xlsx.`,
         );
       }
-      const row = data.map((value) => convertText(value.replace(QUOTED_VALUE_PATTERN, "$1$2")));
+      const row = data.map((value) => convertText(value.replace(DECORATED_VALUE_PATTERN, "$1$2$3")));
       if (countValues(row) > 0) assertRowCount(++valueRowCount);
       if (rows.push(row) > MAX_LINE_COUNT) assertRowCount(rows.length);
     },

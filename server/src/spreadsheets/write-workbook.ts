@@ -1,4 +1,4 @@
-import { unzipSync, Zip, ZipDeflate } from "fflate";
+import { unzipSync, Zip } from "fflate";
 import writeXlsxFile from "write-excel-file/node";
 import {
   convertDateToSerialNumber,
@@ -8,6 +8,7 @@ import {
 import { formatColumnLetters } from "./cells";
 import { SpreadsheetError } from "./limits";
 import { listElements } from "./xml";
+import { ZlibZipEntry } from "./zlib-zip-entry";
 
 // write-excel-file holds about 7 KB per row in memory. So it writes only the headings and one row
 // of styles, and the data rows are streamed into that workbook.
@@ -25,6 +26,8 @@ const MAX_SHEET_ROW_COUNT = 1_048_576;
 const DEFAULT_COLUMN_WIDTH = 16;
 /** In characters. It leaves room for the filter button beside a heading. */
 const HEADING_PADDING = 5;
+/** Most text needs no escaping, which is slow. */
+const PLAIN_TEXT_PATTERN = /^[\p{L}\d ,.@-]*$/u;
 const XML_CHUNK_LENGTH = 256 * 1024;
 
 /** A string is always a text cell, never a formula. A date is displayed with its UTC fields. */
@@ -67,7 +70,7 @@ function writeEmptyWorkbook<Row>({ name, columns }: OutputSheet<Row>): Promise<B
 function buildCellXml(value: OutputValue, attributes: string): string {
   if (value === null || value === "") return "";
   if (typeof value === "string") {
-    const text = sanitizeTextContent(escapeXString(value));
+    const text = PLAIN_TEXT_PATTERN.test(value) ? value : sanitizeTextContent(escapeXString(value));
     return `<c ${attributes} t="inlineStr"><is><t>${text}</t></is></c>`;
   }
   const number = value instanceof Date ? convertDateToSerialNumber(value) : value;
@@ -115,7 +118,7 @@ export async function writeWorkbook<Row>(sheet: OutputSheet<Row>): Promise<Buffe
     chunks.push(chunk);
   });
   for (const [path, content] of Object.entries(unzipSync(await writeEmptyWorkbook(sheet)))) {
-    const entry = new ZipDeflate(path, { level: 3 });
+    const entry = new ZlibZipEntry(path);
     archive.add(entry);
     if (path === SHEET_PATH) {
       const emptySheetXml = Buffer.from(content).toString();

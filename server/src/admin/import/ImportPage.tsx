@@ -19,8 +19,6 @@ interface ImportPageProps {
   passwordCounts: PasswordCounts;
 }
 
-const STAGE_LABELS = { checking: "Checked", saving: "Saved" };
-
 function ProgressSection({ record }: { record: ImportRecord }): JSX.Element {
   const { status, progress } = record;
   return (
@@ -28,7 +26,7 @@ function ProgressSection({ record }: { record: ImportRecord }): JSX.Element {
       <progress id="progress" value={progress?.completedRowCount} max={progress?.rowCount} />
       <label for="progress">
         {progress
-          ? `${STAGE_LABELS[progress.stage]} ${progress.completedRowCount.toLocaleString("en")} of ${formatRowCount(progress.rowCount)}`
+          ? `${progress.completedRowCount.toLocaleString("en")} of ${formatRowCount(progress.rowCount)}`
           : "Reading the file"}
       </label>
       <p class="secondary">
