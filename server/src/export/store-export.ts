@@ -64,6 +64,5 @@ export const exportStores = createTableExporter<StoreRow>(
       format: "date",
     },
     { heading: "Import date", getValue: (store) => store.importDate, format: "date" },
-    { heading: "Store ID", getValue: (store) => store.id, width: 38 },
   ],
 );

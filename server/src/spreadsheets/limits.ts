@@ -7,7 +7,7 @@ export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
 /** Non-empty rows of one sheet, besides its heading row. */
 export const MAX_ROW_COUNT = 200_000;
-/** An exported sheet of `MAX_ROW_COUNT` stores has about 210 MB of XML. */
+/** An exported sheet of `MAX_ROW_COUNT` stores has about 180 MB of XML. */
 export const MAX_UNPACKED_BYTES = 300 * MEGABYTE;
 /** Cells from A1 to the last row and column with a value, all of which the reader allocates. */
 export const MAX_CELL_COUNT = 30_000_000;

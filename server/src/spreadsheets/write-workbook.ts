@@ -1,5 +1,5 @@
 import { unzipSync, Zip } from "fflate";
-import writeXlsxFile from "write-excel-file/node";
+import writeXlsxFile from "write-excel-file/universal";
 import {
   convertDateToSerialNumber,
   escapeXString,
@@ -48,7 +48,7 @@ export interface OutputSheet<Row> {
   rows: Iterable<Row> | AsyncIterable<Row>;
 }
 
-function writeEmptyWorkbook<Row>({ name, columns }: OutputSheet<Row>): Promise<Buffer> {
+async function writeEmptyWorkbook<Row>({ name, columns }: OutputSheet<Row>): Promise<Buffer> {
   const headingRow = columns.map(({ heading }) => ({
     value: heading,
     fontWeight: "bold" as const,
@@ -57,14 +57,15 @@ function writeEmptyWorkbook<Row>({ name, columns }: OutputSheet<Row>): Promise<B
     type: Number,
     format: NUMBER_FORMATS[format],
   }));
-  return writeXlsxFile([headingRow, styleRow], {
+  const workbook = await writeXlsxFile([headingRow, styleRow], {
     sheet: name,
     stickyRowsCount: 1,
     autoFilter: { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } },
     columns: columns.map(({ heading, width = DEFAULT_COLUMN_WIDTH }) => ({
       width: Math.max(width, heading.length + HEADING_PADDING),
     })),
-  }).toBuffer();
+  }).toBlob();
+  return Buffer.from(await workbook.arrayBuffer());
 }
 
 function buildCellXml(value: OutputValue, attributes: string): string {

@@ -10,6 +10,6 @@ export class ZlibZipEntry extends ZipPassThrough {
   protected override process(chunk: Uint8Array, isFinal: boolean): void {
     // Flushed blocks end on a byte boundary, so they concatenate to one deflate stream.
     const finishFlush = isFinal ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
-    this.ondata(null, deflateRawSync(chunk, { finishFlush, level: 4 }), isFinal);
+    this.ondata(null, deflateRawSync(chunk, { finishFlush }), isFinal);
   }
 }

@@ -13,9 +13,11 @@ for (const input of document.querySelectorAll("input[data-max-bytes]")) {
 
 // A double click would repeat the action and discard the first response.
 for (const form of document.querySelectorAll("form[method=post]")) {
-  let submitTimeMs = -Infinity;
+  const submitTimeByAction = new Map();
   form.addEventListener("submit", (event) => {
+    const action = event.submitter?.value ?? "";
+    const submitTimeMs = submitTimeByAction.get(action) ?? -Infinity;
     if (event.timeStamp - submitTimeMs < REPEAT_SUBMIT_DELAY_MS) event.preventDefault();
-    else submitTimeMs = event.timeStamp;
+    else submitTimeByAction.set(action, event.timeStamp);
   });
 }
