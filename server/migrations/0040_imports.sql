@@ -14,12 +14,16 @@ CREATE TABLE imports (
   progress json,
   report json,
   error_message text,
-  content bytea CHECK ((content IS NULL) = (status = 'imported')),
   invalid_rows_workbook bytea
 );
--- Workbooks are already compressed.
-ALTER TABLE imports ALTER content SET STORAGE EXTERNAL,
-  ALTER invalid_rows_workbook SET STORAGE EXTERNAL;
+
+-- The uploaded file, until it is imported. In chunks, so that a server process never holds all of it.
+CREATE TABLE import_chunks (
+  import_id uuid REFERENCES imports ON DELETE CASCADE,
+  chunk_index integer,
+  content bytea NOT NULL,
+  PRIMARY KEY (import_id, chunk_index)
+);
 
 -- Imported users who have no password yet, or still have the one that was issued for the import.
 CREATE TABLE imported_users (
@@ -60,5 +64,6 @@ FOR EACH ROW WHEN (OLD.imported_at IS NOT NULL
 EXECUTE FUNCTION record_imported_identity();
 
 ALTER TABLE imports ENABLE ROW LEVEL SECURITY;
+ALTER TABLE import_chunks ENABLE ROW LEVEL SECURITY;
 ALTER TABLE imported_users ENABLE ROW LEVEL SECURITY;
 ALTER TABLE imported_store_identities ENABLE ROW LEVEL SECURITY;

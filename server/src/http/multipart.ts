@@ -21,6 +21,7 @@ export interface MultipartForm {
   fields: Map<string, string>;
   /** Absent if the form has no file part named `fileFieldName`. */
   filePath?: string;
+  fileName?: string;
 }
 
 export function isMultipartRequest(request: Request): boolean {
@@ -95,9 +96,10 @@ export function runWithMultipartForm<Result>(
       isPartAFile: (fieldName, partType, fileName) =>
         fieldName === fileFieldName && (fileName !== undefined || partType !== "text/plain"),
       handleField: (fieldName, value) => void form.fields.set(fieldName, value),
-      handleFile: (fieldName, content) => {
+      handleFile: (fieldName, content, fileName) => {
         if (form.filePath) throw createValidationError({ [fieldName]: "Expected one file part" });
         form.filePath = filePath;
+        form.fileName = fileName;
         return pipeline(content, createWriteStream(filePath));
       },
     });

@@ -87,18 +87,6 @@ export async function getInvalidRowsWorkbook(
   return record.workbook;
 }
 
-export function createImport(
-  database: Database,
-  kind: ImportKind,
-  { name, content }: { name: string; content: Buffer },
-): Promise<ImportRun> {
-  return database
-    .insertInto("imports")
-    .values({ kind, status: "checking", file_name: name, content })
-    .returning(["id", "run_id as runId"])
-    .executeTakeFirstOrThrow();
-}
-
 /** Returns false if the run was replaced or discarded, or its import has committed. */
 export async function updateRun(
   database: Database,

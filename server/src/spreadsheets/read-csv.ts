@@ -50,7 +50,9 @@ export function readCsv(content: Uint8Array): Sheet {
           `Row ${rows.length + 1} has a stray or unclosed quotation mark ("), so the rows after it can't be told apart. Correct it, or save the file as .xlsx.`,
         );
       }
-      const row = data.map((value) => convertText(value.replace(DECORATED_VALUE_PATTERN, "$1$2$3")));
+      const row = data.map((value) =>
+        convertText(value.replace(DECORATED_VALUE_PATTERN, "$1$2$3")),
+      );
       if (countValues(row) > 0) assertRowCount(++valueRowCount);
       if (rows.push(row) > MAX_LINE_COUNT) assertRowCount(rows.length);
     },

@@ -19,7 +19,7 @@ import { buildCsv, buildStoreRow, buildWorkbook, readRecords } from "./files";
 const { server, admin, salesperson } = setUpConsole();
 
 const uploadStores = (content: Buffer) =>
-  admin.submitForm("/admin/import/stores", { file: new File([content], "<b>.xlsx") });
+  admin.submitForm("/admin/import/stores", { file: new File([content], "<b>华东.xlsx") });
 
 /** Returns the import's page once its run has ended. */
 async function waitForRun(page) {
@@ -36,7 +36,8 @@ function submitAction({ path, runId }, action: string, fields = {}, client = adm
 }
 
 async function readCompanyData() {
-  const { imports, administrator_sessions, ...state } = await readServerState(server);
+  const { imports, import_chunks, administrator_sessions, ...state } =
+    await readServerState(server);
   return state;
 }
 
@@ -70,7 +71,7 @@ it("asks for the sheet and an unrecognised column, previews, imports once and re
   const preview = await waitForRun(await submitAction(columnPage, "columns", { name: "0" }));
   for (const text of [
     "&lt;i&gt;Tea",
-    "&lt;b&gt;.xlsx",
+    "&lt;b&gt;华东.xlsx",
     "New districts (1)",
     "has rounded",
     "Import 1 valid row",
@@ -84,6 +85,13 @@ it("asks for the sheet and an unrecognised column, previews, imports once and re
   expect(result.html).toContain("Import finished");
   expect((await submitAction(result, "start")).html).toContain("out of date");
   expect(await listItems(salesperson, "/stores")).toMatchObject([{ name: "<i>Tea</i>" }]);
+  expect(
+    await queryRows(
+      server.database,
+      "select from import_chunks where import_id = $1",
+      getRecordId(result),
+    ),
+  ).toEqual([]);
   const response = await admin.sendRequest(`${result.path}/invalid-rows`);
   expect(await readRecords(Buffer.from(await response.arrayBuffer()))).toMatchObject([
     {
@@ -97,11 +105,11 @@ it("asks for the sheet and an unrecognised column, previews, imports once and re
 
 it("names the cause of a refused file and changes no data", async () => {
   const initialData = await readCompanyData();
-  expectFieldErrors(await admin.submitForm("/admin/import/stores"), {
+  expectFieldErrors(await admin.submitForm("/admin/import/stores", { file: new File([], "") }), {
     file: "Choose an .xlsx or CSV file.",
   });
   const sizeErrors = { file: expect.stringContaining("larger than 20 MB") };
-  expectFieldErrors(await uploadStores(Buffer.alloc(MAX_FILE_BYTES + 1)), sizeErrors);
+  expectFieldErrors(await uploadStores(Buffer.alloc(MAX_FILE_BYTES + 1)), sizeErrors, 413);
   expect((await waitForRun(await uploadStores(generateZipBomb()))).html).toContain(
     "unpacks to more than 300 MB",
   );

@@ -32,7 +32,9 @@ describe("CSV", () => {
   );
 
   it("reads a delimiter line and text markers as a spreadsheet displays them", async () => {
-    expect(await readRows(`sep=;\n="007";'0123;'Tis Tea;1001.0;2.0`)).toEqual([["007", "0123", "'Tis Tea", "1001", "2.0"]]);
+    expect(await readRows(`sep=;\n="007";'0123;'Tis Tea;1001.0;2.0`)).toEqual([
+      ["007", "0123", "'Tis Tea", "1001", "2.0"],
+    ]);
   });
 
   it("marks rounded numbers and error values, and keeps similar text", async () => {

@@ -1,3 +1,5 @@
+import { open } from "node:fs/promises";
+import { ReadableStream } from "node:stream/web";
 import { getPeriodEndDate, getPeriodStartDate } from "@awning/contract";
 import { Hono } from "hono";
 import {
@@ -6,6 +8,7 @@ import {
   hasDateRange,
   type ExportRequest,
 } from "../../export/request";
+import { runWithTemporaryFile } from "../../file-storage/temporary-files";
 import type { AdminContext, AdminEnvironment } from "../environment";
 import { handleForm, limitFormSize } from "../requests";
 import { renderPage } from "../responses";
@@ -28,6 +31,14 @@ function buildFileName({ kind, from, to }: ExportRequest, currentDate: string): 
   return [EXPORT_LABELS[kind].toLowerCase(), ...dates].filter(Boolean).join("-");
 }
 
+/** The stream reads a file that is already deleted, and closes it at its end or when it is cancelled. */
+function streamExport(context: AdminContext, request: ExportRequest): Promise<ReadableStream> {
+  return runWithTemporaryFile(async (filePath) => {
+    await runRequestTask(context, "exportWorkbook", { ...request, filePath });
+    return ReadableStream.from((await open(filePath)).createReadStream());
+  });
+}
+
 export const exportRoutes = new Hono<AdminEnvironment>();
 
 exportRoutes.get("/", renderExportPage);
@@ -38,7 +49,7 @@ exportRoutes.post("/", limitFormSize(), (context) =>
     renderForm: renderExportPage,
     submitInput: async (request) =>
       createWorkbookResponse(
-        await runRequestTask(context, "exportWorkbook", request),
+        await streamExport(context, request),
         buildFileName(request, getCompanyDate(context)),
       ),
   }),

@@ -13,7 +13,7 @@ import { Page } from "../components/Page";
 import { Section } from "../components/Section";
 import { formatRowCount } from "./formatting";
 
-export const SPREADSHEET_RULE: FileRule = {
+const SPREADSHEET_RULE: FileRule = {
   accept: ".xlsx,.csv",
   maxBytes: MAX_FILE_BYTES,
   sizeError: FILE_SIZE_MESSAGE,

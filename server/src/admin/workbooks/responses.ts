@@ -19,7 +19,10 @@ export function runRequestTask<Name extends TaskName>(
 }
 
 /** `baseName` must consist of ASCII letters, digits and dashes. */
-export function createWorkbookResponse(workbook: Buffer, baseName: string): Response {
+export function createWorkbookResponse(
+  workbook: Buffer | ReadableStream,
+  baseName: string,
+): Response {
   return new Response(workbook, {
     headers: {
       "Content-Type": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",

@@ -36,7 +36,12 @@ async function runWorker(
   }: TaskOptions,
 ): Promise<unknown> {
   const worker = fork(WORKER_URL, {
-    execArgv: [`--max-old-space-size=${maxHeapMegabytes}`, "--max-semi-space-size=64", "--import", LOADER_URL.href],
+    execArgv: [
+      `--max-old-space-size=${maxHeapMegabytes}`,
+      "--max-semi-space-size=64",
+      "--import",
+      LOADER_URL.href,
+    ],
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
     signal,

@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import type { AuditActor } from "../../audit/transaction";
 import type { ImportKind } from "../../database/schema/imports";
 import type { ExportRequest } from "../../export/request";
@@ -31,10 +32,10 @@ export const WORKBOOK_TASKS = {
   },
   exportWorkbook: async (
     { services, auditActor }: TaskContext,
-    request: ExportRequest,
-  ): Promise<Buffer> => {
+    { filePath, ...request }: ExportRequest & { filePath: string },
+  ): Promise<void> => {
     const { exportWorkbook } = await import("../../export/export-workbook");
-    return (await exportWorkbook(services, auditActor, request)).workbook;
+    await writeFile(filePath, (await exportWorkbook(services, auditActor, request)).workbook);
   },
 };
 

@@ -20,9 +20,9 @@ export interface ImportTables {
     progress: OptionalJson;
     report: OptionalJson;
     error_message: string | null;
-    content: Buffer | null;
     invalid_rows_workbook: Buffer | null;
   };
+  import_chunks: { import_id: string; chunk_index: number; content: Buffer };
   imported_users: { user_id: string; import_id: string; is_password_issued: boolean };
   imported_store_identities: {
     store_id: string;
