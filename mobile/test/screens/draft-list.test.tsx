@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { fakeAsyncStorage } from "../support/fake-async-storage";
-import { setNetworkConnected } from "../support/fake-device";
+import { setAppState, setNetworkConnected } from "../support/fake-device";
 import { createFakeServer } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
 import { applyChange, renderApp } from "../support/render-app";
+import { fillStoreForm } from "../support/store-form";
 
 let server;
 let user;
@@ -54,6 +55,32 @@ describe("On this phone", () => {
 
     expect(getButton(/South Tea/)).toHaveTextContent(/Only on this phone/);
     expect(getButton(/South Tea/)).not.toHaveTextContent(/Not submitted|Draft/);
+  });
+
+  it("keeps drafts readable without the sales role, and uploads them when it returns", async () => {
+    const cause = /^Your role no longer lets you add or change stores/;
+    const app = await openUrl("/stores/new");
+    await applyChange(() => setNetworkConnected(false));
+    await fillStoreForm("Jade Flowers");
+    await pressButton("Save and add another");
+    await enterText("Store name", "River Cycles");
+    await app.restartApp();
+    user.roles = ["approver"];
+    await applyChange(() => setNetworkConnected(true));
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+
+    await pressButton(/River Cycles/);
+    expect(screen.getByLabelText("Store name")).toHaveDisplayValue("River Cycles");
+    expect(getButton("Save")).toBeDisabled();
+    await pressButton("Back");
+    await pressButton("Finish later");
+    await pressButton(/Jade Flowers/);
+    expect(screen.getByText("4 Mill Lane")).toBeOnTheScreen();
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+
+    user.roles = ["sales"];
+    await applyChange(() => setAppState("active"));
+    expect([...server.stores.values()]).toMatchObject([{ name: "Jade Flowers" }]);
   });
 
   it("lists a store that was saved offline until it has uploaded", async () => {

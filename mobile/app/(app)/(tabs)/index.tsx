@@ -2,6 +2,7 @@ import { canOwnStores } from "@awning/contract";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ApproverHome } from "../../../src/components/home/ApproverHome";
+import { BlockedDraftSection } from "../../../src/components/home/BlockedDraftSection";
 import { SalesHome } from "../../../src/components/home/SalesHome";
 import { IconButton } from "../../../src/components/ui/IconButton";
 import { ScreenHeader } from "../../../src/components/ui/ScreenHeader";
@@ -38,6 +39,7 @@ export default function HomeScreen(): ReactElement {
       onRefresh={refetchActiveQueries}
     >
       {canOwnStores(profile) ? <SalesHome /> : <ApproverHome />}
+      {!canOwnStores(profile) && <BlockedDraftSection />}
     </ScrollScreen>
   );
 }

@@ -1,14 +1,13 @@
-import { canOwnStores } from "@awning/contract";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { RoleGuard } from "../../../src/components/shell/RoleGuard";
+import { StoreFormGuard } from "../../../src/components/store-form/StoreFormGuard";
 import { NewStoreForm } from "../../../src/components/store-form/NewStoreForm";
 
 export default function NewStoreScreen(): ReactElement {
   const { draftId } = useLocalSearchParams<{ draftId?: string }>();
   return (
-    <RoleGuard isAllowed={canOwnStores}>
-      <NewStoreForm key={draftId} draftId={draftId} />
-    </RoleGuard>
+    <StoreFormGuard key={draftId} storeId={draftId}>
+      <NewStoreForm draftId={draftId} />
+    </StoreFormGuard>
   );
 }

@@ -52,7 +52,7 @@ export function DeletionFailureNotice({ store, syncState }: FailureNoticeProps):
       ) : (
         <TextButton label="Keep store" onPress={() => draftQueue.cancelDeletion(store.id)} />
       )}
-      {!isAbsent && !getDeletionError(store) && (
+      {!isAbsent && code !== "ROLE_MISSING" && !getDeletionError(store) && (
         <TextButton label="Delete anyway" onPress={() => setIsConfirming(true)} />
       )}
       <DeleteStoreSheet

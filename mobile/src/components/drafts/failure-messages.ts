@@ -5,6 +5,7 @@ const MESSAGE_BY_FAILURE_CODE: Partial<Record<string, string>> = {
   PHOTO_FILE_MISSING: "This photo is no longer on this phone.",
   UNREADABLE_RESPONSE: "Update Awning, then retry. Your changes are still on this phone.",
   UNEXPECTED_ERROR: "Something went wrong in Awning. Your changes are still on this phone.",
+  ROLE_MISSING: "Your role no longer lets you add or change stores. Ask your administrator.",
   NOT_FOUND: "This store is no longer available to you.",
   STORE_TRANSFERRED: "This store was transferred to someone else.",
   STORE_DELETED: "This store no longer exists.",

@@ -1,5 +1,6 @@
 import type { StoreFields } from "@awning/contract";
 import { type ReactElement, useState } from "react";
+import { useFormLockCode } from "../../hooks/drafts/useFailureCode";
 import { useLocalDrafts } from "../../hooks/drafts/useLocalDrafts";
 import { createId } from "../../lib/create-id";
 import { showToast } from "../../state/toast";
@@ -26,6 +27,7 @@ export function NewStoreForm({ draftId }: { draftId?: string }): ReactElement {
       ? { storeId: resumedDraft.storeId }
       : { storeId: createId(), suggestedDraft: newStoreDrafts[0] };
   });
+  const lockCode = useFormLockCode(storeId, true);
 
   function startNextStore({ name, district }: StoreFields): void {
     showToast(`Saved ${name}`);
@@ -37,6 +39,7 @@ export function NewStoreForm({ draftId }: { draftId?: string }): ReactElement {
       key={storeId}
       storeId={storeId}
       store={null}
+      lockCode={lockCode}
       presetValues={presetValues}
       onAddAnother={startNextStore}
     >

@@ -77,6 +77,7 @@ export function StoreFormActionBar({
             <Button
               variant="neutral"
               label="Save and add another"
+              isDisabled={isLocked}
               onPress={createHandler((fields) =>
                 actions.saveAndContinue(fields, () => onAddAnother(fields)),
               )}

@@ -5,6 +5,7 @@ import { createDraftActions, type DraftActions } from "./draft-actions";
 import { getNextRequest } from "./draft-protocol";
 import { listDraftTasks, type DraftQueueOptions } from "./draft-upload";
 import { createNoteQueue, listNoteTasks, type NoteQueue } from "./note-queue";
+import { retryOnRoleChange } from "./role-retry";
 import { createUploadLoop } from "./upload-loop";
 
 /** "deferred": the upload continues later, because the server is unreachable or failing. */
@@ -26,6 +27,8 @@ export function startDraftQueue(options: DraftQueueOptions): DraftQueue {
   for (const { state } of [queuedDrafts, noteDrafts, replica])
     addCleanup(signal, state.subscribe(flushDraftQueue));
   flushDraftQueue();
+  const draftActions = createDraftActions(options);
+  retryOnRoleChange(options, draftActions.retryDraft);
 
   function getUploadOutcome(storeId: string): UploadOutcome | null {
     const draft = queuedDrafts.state.getState().get(storeId);
@@ -54,7 +57,7 @@ export function startDraftQueue(options: DraftQueueOptions): DraftQueue {
   }
 
   return {
-    ...createDraftActions(options),
+    ...draftActions,
     ...createNoteQueue(options),
     uploadingStoreIdState,
     waitForUpload,

@@ -2,6 +2,7 @@ import {
   areStoreFieldsEqual,
   buildPhotoPath,
   canManageTeam,
+  canOwnStores,
   createNoteRequestSchema,
   createStoreRequestSchema,
   getArchiveError,
@@ -72,7 +73,8 @@ export function addStoreRoutes(server) {
 
   function getWritableStore(user, storeId, getErrorCode = getModificationError) {
     const store = getVisibleStore(user, storeId);
-    const errorCode = store.ownerId === user.id ? getErrorCode(store) : "FORBIDDEN";
+    const errorCode =
+      store.ownerId === user.id && canOwnStores(user) ? getErrorCode(store) : "FORBIDDEN";
     if (errorCode) throw new HttpError(errorCode);
     return store;
   }
@@ -106,6 +108,7 @@ export function addStoreRoutes(server) {
     };
   });
   server.addRoute("POST /stores", ({ user, body }) => {
+    if (!canOwnStores(user)) throw new HttpError("FORBIDDEN");
     const store =
       server.stores.get(body.id) ?? server.addStore(user, createStoreRequestSchema.parse(body));
     if (store.ownerId !== user.id) throw new HttpError("ID_CONFLICT");

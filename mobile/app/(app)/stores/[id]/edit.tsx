@@ -1,14 +1,13 @@
-import { canOwnStores } from "@awning/contract";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { RoleGuard } from "../../../../src/components/shell/RoleGuard";
+import { StoreFormGuard } from "../../../../src/components/store-form/StoreFormGuard";
 import { EditStoreForm } from "../../../../src/components/store-form/EditStoreForm";
 
 export default function EditStoreScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RoleGuard isAllowed={canOwnStores}>
-      <EditStoreForm key={id} storeId={id} />
-    </RoleGuard>
+    <StoreFormGuard key={id} storeId={id}>
+      <EditStoreForm storeId={id} />
+    </StoreFormGuard>
   );
 }
