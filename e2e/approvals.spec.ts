@@ -13,7 +13,8 @@ test("acceptance check 2: a submission shows as pending and reaches the approver
   staff: { salesperson, approver, secondApprover },
   openApp,
 }) => {
-  await salesperson.api.createStore({ name: "Sunrise Tea" });
+  const store = await salesperson.api.createStore({ name: "Sunrise Tea" });
+  await salesperson.api.addPhoto(store.id);
   const [salesPage, queuePage, homePage] = await Promise.all(
     [salesperson, approver, secondApprover].map((user) => openApp(user)),
   );

@@ -24,5 +24,6 @@ export * from "./store-rules";
 export * from "./store-sync";
 export * from "./stores";
 export * from "./text";
+export * from "./timeline";
 export * from "./transfers";
 export * from "./users";

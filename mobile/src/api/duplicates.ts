@@ -8,9 +8,9 @@ import {
 } from "@awning/contract";
 import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "./client";
+import { queryKeys } from "./query-keys";
 import type { ApiQueryOptions } from "./query-options";
 
-const QUERY_KEY = ["duplicateChecks"];
 /** The checks are advisory and rate-limited, so a failed one is not repeated. */
 const CHECK_QUERY_OPTIONS = { retry: false, refetchInterval: false, gcTime: 0 } as const;
 
@@ -58,7 +58,7 @@ export function getDuplicateCheckQueryOptions(
   const body = { storeId: id, name, address, contactPhone, licenceNo };
   return queryOptions<MatchedField[]>({
     ...CHECK_QUERY_OPTIONS,
-    queryKey: [...QUERY_KEY, body, photoPaths],
+    queryKey: [...queryKeys.duplicateChecks, body, photoPaths],
     queryFn: ({ signal }) => checkDuplicates(apiClient, body, signal),
   });
 }
@@ -69,7 +69,7 @@ export function getOwnStoreCheckQueryOptions(
 ): ApiQueryOptions<Map<string, MatchedField[]>> {
   return queryOptions<Map<string, MatchedField[]>>({
     ...CHECK_QUERY_OPTIONS,
-    queryKey: [...QUERY_KEY, storeIds],
+    queryKey: [...queryKeys.duplicateChecks, storeIds],
     queryFn: ({ signal }) => checkOwnStores(apiClient, storeIds, signal),
   });
 }

@@ -8,6 +8,7 @@ export const queryKeys = {
   applications: ["applications"],
   applicationOutcomes: ["applicationOutcomes"],
   applicationClaims: ["applicationClaims"],
+  duplicateChecks: ["duplicateChecks"],
   approvals: ["approvals"],
   recentReasons: ["recentReasons"],
   teamStores: ["teamStores"],

@@ -51,6 +51,31 @@ export function deleteStore(
   });
 }
 
+export function restoreStore(
+  apiClient: ApiClient,
+  storeId: string,
+  revision: number,
+): Promise<StoreDetail> {
+  return apiClient.sendRequest({
+    method: "POST",
+    path: `/stores/${storeId}/restore`,
+    body: { revision },
+    schema: storeDetailSchema,
+  });
+}
+
+export function setStoreArchived(
+  apiClient: ApiClient,
+  storeId: string,
+  isArchived: boolean,
+): Promise<StoreDetail> {
+  return apiClient.sendRequest({
+    method: isArchived ? "POST" : "DELETE",
+    path: `/stores/${storeId}/archive`,
+    schema: storeDetailSchema,
+  });
+}
+
 export function createNote(
   apiClient: ApiClient,
   storeId: string,

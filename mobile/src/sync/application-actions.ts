@@ -2,11 +2,13 @@ import {
   diffSnapshots,
   type Application,
   type SnapshotDiff,
+  type StoreDetail,
   type StoreSnapshot,
 } from "@awning/contract";
 import { ApiError, hasErrorCode, TimeoutError } from "../api/api-error";
 import { submitApplication, withdrawApplication } from "../api/applications";
 import type { ApiClient } from "../api/client";
+import { restoreStore, setStoreArchived } from "../api/stores";
 import { createId } from "../lib/create-id";
 import { createErrorReporter } from "../lib/error-reporting";
 import type { DraftStorage } from "./drafts/draft-storage";
@@ -35,6 +37,9 @@ export interface ApplicationActions {
   /** Rejects with StoreChangedError instead of submitting what the user has not seen. */
   submitApplication(storeId: string, options?: SubmitOptions): Promise<Application>;
   withdrawApplication(storeId: string, applicationId: string): Promise<Application>;
+  /** Returns the store to its approved snapshot, if it still has `revision`. */
+  restoreStore(storeId: string, revision: number): Promise<StoreDetail>;
+  setStoreArchived(storeId: string, isArchived: boolean): Promise<StoreDetail>;
 }
 
 export function createApplicationActions(
@@ -46,24 +51,25 @@ export function createApplicationActions(
   const applicationIdByVersionKey = new Map<string, string>();
 
   /** A request whose response was lost succeeds if the refetched store shows its effect. */
-  async function reconcileRequest(
+  async function reconcileRequest<Result>(
     storeId: string,
-    request: Promise<Application>,
-    isExpectedApplication: (application: Application) => boolean,
-  ): Promise<Application> {
+    request: Promise<Result>,
+    findResult: (store: StoreDetail) => Result | undefined,
+  ): Promise<Result> {
     try {
-      const application = await request;
+      const result = await request;
       await replica.refreshStore(storeId).catch(createErrorReporter("store-refresh"));
-      return application;
+      return result;
     } catch (error) {
       const storePromise = replica
         .refreshStore(storeId)
         .catch(createErrorReporter("store-refresh"));
       // Awaiting the refetch after a timeout could keep the user waiting for a second timeout.
       if (error instanceof TimeoutError) throw error;
-      const application = (await storePromise)?.applications.find(isExpectedApplication);
-      if (!application) throw error;
-      return application;
+      const store = await storePromise;
+      const result = store && findResult(store);
+      if (!result) throw error;
+      return result;
     }
   }
 
@@ -89,7 +95,7 @@ export function createApplicationActions(
       const application = await reconcileRequest(
         storeId,
         submitApplication(apiClient, storeId, { id, note, syncVersion }),
-        (candidate) => candidate.id === id,
+        ({ applications }) => applications.find((candidate) => candidate.id === id),
       );
       submissionDrafts.deleteDraft(storeId).catch(createErrorReporter("submission-note"));
       return application;
@@ -104,10 +110,16 @@ export function createApplicationActions(
   return {
     submitApplication: submitStore,
     withdrawApplication: (storeId, applicationId) =>
-      reconcileRequest(
-        storeId,
-        withdrawApplication(apiClient, applicationId),
-        ({ id, status }) => id === applicationId && status === "withdrawn",
+      reconcileRequest(storeId, withdrawApplication(apiClient, applicationId), ({ applications }) =>
+        applications.find(({ id, status }) => id === applicationId && status === "withdrawn"),
+      ),
+    restoreStore: (storeId, revision) =>
+      reconcileRequest(storeId, restoreStore(apiClient, storeId, revision), (store) =>
+        store.hasUnapprovedChanges ? undefined : store,
+      ),
+    setStoreArchived: (storeId, isArchived) =>
+      reconcileRequest(storeId, setStoreArchived(apiClient, storeId, isArchived), (store) =>
+        store.isArchived === isArchived ? store : undefined,
       ),
   };
 }

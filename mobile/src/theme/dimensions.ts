@@ -17,4 +17,5 @@ export const SIZES = {
   button: 52,
   field: 50,
   listRow: 62,
+  detailRow: 48,
 } as const;

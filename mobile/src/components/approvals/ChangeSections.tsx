@@ -1,39 +1,17 @@
 import {
   diffSnapshots,
-  getUnchangedFlags,
   type Application,
   type ApplicationReview,
   type StoreSnapshot,
 } from "@awning/contract";
-import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
 import { joinDetails } from "../../lib/format-text";
+import { formatUnchangedFlags, listFlagItems } from "../../lib/stores/flags";
 import { APPLICATION_STATUS_LABELS } from "../../lib/stores/status-labels";
-import { SPACING } from "../../theme/dimensions";
 import { SnapshotDiffView } from "../store-detail/SnapshotDiffView";
 import { AppText } from "../ui/AppText";
-import { Card } from "../ui/Card";
-import { Section } from "../ui/Section";
-import { formatFlags } from "./review-text";
-
-function CardSection({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
-  return (
-    <Section title={title}>
-      <Card style={styles.card}>{children}</Card>
-    </Section>
-  );
-}
-
-function CaptionedText({ text, caption }: { text: string | null; caption: string }): ReactElement {
-  return (
-    <View>
-      {text ? <AppText selectable>{text}</AppText> : null}
-      <AppText variant="label" color="secondary">
-        {caption}
-      </AppText>
-    </View>
-  );
-}
+import { CaptionedText } from "../ui/CaptionedText";
+import { CardSection } from "../ui/CardSection";
 
 function SnapshotChanges({
   previous,
@@ -45,8 +23,8 @@ function SnapshotChanges({
 }
 
 function describeDecision(application: Application): string {
-  const { status, approverName, snapshot } = application;
-  const flagText = formatFlags(application, snapshot.photoPaths);
+  const { status, approverName } = application;
+  const flagText = formatUnchangedFlags(listFlagItems(application));
   return joinDetails(
     APPLICATION_STATUS_LABELS[status] + (approverName ? ` by ${approverName}` : ""),
     flagText && `marked ${flagText}`,
@@ -59,8 +37,7 @@ export function ChangeSections({ review }: { review: ApplicationReview }): React
   const [previous] = priorApplications;
   const lastApproval = priorApplications.find(({ status }) => status === "approved");
   const approvedSnapshot = lastApproval?.snapshot ?? store?.approvedSnapshot;
-  const unchangedFlagText =
-    previous && formatFlags(getUnchangedFlags(previous, snapshot), snapshot.photoPaths);
+  const unchangedFlagText = previous && formatUnchangedFlags(listFlagItems(previous, snapshot));
   const note = submissionNote ? (
     <CaptionedText text={`“${submissionNote}”`} caption={submitterName} />
   ) : null;
@@ -88,5 +65,3 @@ export function ChangeSections({ review }: { review: ApplicationReview }): React
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -1,23 +1,4 @@
-import {
-  formatMatchedFields,
-  MAX_DUPLICATE_COUNT,
-  type ApplicationFlags,
-  type Duplicate,
-} from "@awning/contract";
-import { SHORT_FIELD_LABELS } from "../../lib/stores/field-labels";
-
-/** Returns "Address, Photo 3", or "" without flags. Photos are numbered as in `photoPaths`. */
-export function formatFlags(
-  { flaggedFields, flaggedPhotoPaths }: ApplicationFlags,
-  photoPaths: readonly string[],
-): string {
-  return [
-    ...flaggedFields.map((fieldName) => SHORT_FIELD_LABELS[fieldName]),
-    ...photoPaths.flatMap((path, index) =>
-      flaggedPhotoPaths.includes(path) ? `Photo ${index + 1}` : [],
-    ),
-  ].join(", ");
-}
+import { formatMatchedFields, MAX_DUPLICATE_COUNT, type Duplicate } from "@awning/contract";
 
 /** Describes one store, or `quantity` stores ("3", "At least 7") that match in the same way. */
 function describeDuplicate(

@@ -1,8 +1,13 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { openNewStoreForm } from "../../lib/stores/navigation";
+import { SPACING } from "../../theme/dimensions";
+import { OFFLINE_SUBMISSION_MESSAGE } from "../submission/submission-text";
+import { SubmitStoresAction } from "../submission/SubmitStoresAction";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
+import { DisabledReason } from "../ui/DisabledReason";
 import { DraftSummaryCard } from "./DraftSummaryCard";
 import { HomeTiles } from "./HomeTiles";
 import { SalesSummary } from "./SalesSummary";
@@ -14,12 +19,24 @@ export function SalesHome(): ReactElement {
   return (
     <>
       <SalesSummary ownStores={ownStores} />
-      <ButtonRow>
-        <Button icon="plus" label="New store" onPress={openNewStoreForm} />
-      </ButtonRow>
+      <SubmitStoresAction stores={ownStores.stores}>
+        {(submitAction) => (
+          <View style={styles.actions}>
+            {submitAction?.isDisabled && (
+              <DisabledReason>{OFFLINE_SUBMISSION_MESSAGE}</DisabledReason>
+            )}
+            <ButtonRow>
+              <Button icon="plus" label="New store" onPress={openNewStoreForm} />
+              {submitAction && <Button {...submitAction} variant="neutral" icon="send" />}
+            </ButtonRow>
+          </View>
+        )}
+      </SubmitStoresAction>
       <HomeTiles />
       <DraftSummaryCard stores={ownStores.stores} />
       {ownStores.isLoaded && <StoreSections stores={ownStores.stores} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });

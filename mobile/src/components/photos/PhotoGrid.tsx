@@ -1,8 +1,8 @@
 import type { StoreFields } from "@awning/contract";
 import { useIsFocused } from "expo-router";
-import { type ReactElement, type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { SPACING } from "../../theme/dimensions";
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { createThemedStyles } from "../../theme/theme";
 import { ScalePressable } from "../ui/ScalePressable";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { PhotoViewer } from "./PhotoViewer";
@@ -27,6 +27,9 @@ export function PhotoGrid({
   renderOverlay,
   lastTile,
 }: PhotoGridProps): ReactElement {
+  const styles = useStyles();
+  // The images arrive in a deferred render, so a screen's first frame needs only empty tiles.
+  const hasImages = useDeferredValue(true, false);
   const isFocused = useIsFocused();
   // The viewer keeps the paths that it opened with, so that a live update does not shift its pages.
   const [selection, setSelection] = useState<{
@@ -43,9 +46,16 @@ export function PhotoGrid({
     <View style={styles.grid}>
       {photoPaths.map((path, index) => (
         <View key={path} style={styles.cell}>
-          <ScalePressable aria-label={`View photo ${index + 1}`} onPress={() => openViewer(index)}>
-            <PhotoThumbnail path={path} />
-          </ScalePressable>
+          {hasImages ? (
+            <ScalePressable
+              aria-label={`View photo ${index + 1}`}
+              onPress={() => openViewer(index)}
+            >
+              <PhotoThumbnail path={path} />
+            </ScalePressable>
+          ) : (
+            <View style={styles.emptyTile} />
+          )}
           {renderOverlay?.(path, index)}
         </View>
       ))}
@@ -66,8 +76,9 @@ export function PhotoGrid({
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
-  cell: { width: "33.33%", padding: SPACING.xs },
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+  cell: { width: "33.33%", padding: spacing.xs },
   lastCell: { flexGrow: 1 },
-});
+  emptyTile: { aspectRatio: 1, borderRadius: radii.panel, backgroundColor: colors.outline },
+}));

@@ -1,10 +1,8 @@
-import type { Application, ApplicationStatus, ApplicationSummary } from "@awning/contract";
+import type { ApplicationStatus } from "@awning/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useNow } from "../../hooks/useNow";
-import { formatDateTime } from "../../lib/format-date";
-import { joinDetails } from "../../lib/format-text";
-import { formatWaitingTime } from "../../lib/stores/status-labels";
 import { SummaryCard } from "../ui/SummaryCard";
+import { type ApplicationFacts, getApplicationNote } from "./summary-text";
 import { SummaryHeadline, SummaryNote } from "./SummaryParts";
 
 const TITLES: Record<ApplicationStatus, string> = {
@@ -15,33 +13,24 @@ const TITLES: Record<ApplicationStatus, string> = {
   withdrawn: "Withdrawn",
 };
 
-interface ApplicationSummaryCardProps {
-  /** A store's list item has no names. */
-  application: ApplicationSummary & Partial<Pick<Application, "submitterName" | "approverName">>;
+interface ApplicationSummaryCardProps extends ApplicationFacts {
+  /** A `FlagChecklist`, shown below the reason. */
+  checklist?: ReactNode;
   /** Further `SummaryNote` elements. */
   children?: ReactNode;
 }
 
 export function ApplicationSummaryCard({
-  application,
+  checklist,
   children,
+  ...facts
 }: ApplicationSummaryCardProps): ReactElement {
   const nowMs = useNow();
-  const { status, version, reason, submittedAt, submitterName, decidedAt, approverName } =
-    application;
-  const caption = decidedAt
-    ? joinDetails(approverName ?? "Decided", formatDateTime(decidedAt, nowMs))
-    : joinDetails(
-        submitterName ? `Submitted by ${submitterName}` : "Submitted",
-        formatDateTime(submittedAt, nowMs),
-      );
+  const { status, version } = facts.application;
   return (
     <SummaryCard>
       <SummaryHeadline label={`Application · version ${version}`} title={TITLES[status]} />
-      <SummaryNote
-        text={status === "pending" ? formatWaitingTime(submittedAt, nowMs) : reason}
-        caption={caption}
-      />
+      <SummaryNote {...getApplicationNote(facts, nowMs)}>{checklist}</SummaryNote>
       {children}
     </SummaryCard>
   );

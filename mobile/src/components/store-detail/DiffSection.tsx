@@ -1,7 +1,6 @@
 import type { SnapshotDiff } from "@awning/contract";
 import type { ReactElement } from "react";
-import { Card } from "../ui/Card";
-import { Section } from "../ui/Section";
+import { CardSection } from "../ui/CardSection";
 import type { SectionHeadingProps } from "../ui/SectionHeading";
 import { SnapshotDiffView } from "./SnapshotDiffView";
 
@@ -10,10 +9,8 @@ export function DiffSection({
   ...headingProps
 }: SectionHeadingProps & { diff: SnapshotDiff }): ReactElement {
   return (
-    <Section {...headingProps}>
-      <Card>
-        <SnapshotDiffView diff={diff} />
-      </Card>
-    </Section>
+    <CardSection {...headingProps}>
+      <SnapshotDiffView diff={diff} />
+    </CardSection>
   );
 }

@@ -1,34 +1,50 @@
 import type { Application, ApplicationDetail } from "@awning/contract";
 import type { ReactElement } from "react";
+import type { FieldScroll } from "../../hooks/ui/useFieldScroll";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
+import { type FlagTarget, listFlagItems } from "../../lib/stores/flags";
 import { diffWithPreviousVersion } from "../../lib/stores/history";
+import { FlagChecklist } from "../submission/FlagChecklist";
+import { CaptionedText } from "../ui/CaptionedText";
+import { CardSection } from "../ui/CardSection";
 import { DetailRow } from "../ui/DetailRow";
 import { ApplicationStatusChip, StatusChip } from "../ui/StatusChip";
 import { ApplicationSummaryCard } from "./ApplicationSummaryCard";
 import { DiffSection } from "./DiffSection";
+import type { FlagProps } from "./flag-props";
 import { PhotoSection } from "./PhotoSection";
 import { StoreFieldRows } from "./StoreFieldRows";
 import { StoreIdentity } from "./StoreIdentity";
 
-export function SnapshotIdentity({ application }: { application: Application }): ReactElement {
+interface SnapshotProps extends Pick<FlagProps, "setFieldView"> {
+  application: Application;
+}
+
+export function SnapshotIdentity({ application, setFieldView }: SnapshotProps): ReactElement {
   const { storeId, snapshot, status, version } = application;
   return (
-    <StoreIdentity storeId={storeId} name={snapshot.name} coverPhotoPath={snapshot.photoPaths[0]}>
+    <StoreIdentity
+      ref={(view) => setFieldView?.("name", view)}
+      storeId={storeId}
+      name={snapshot.name}
+      coverPhotoPath={snapshot.photoPaths[0]}
+    >
       <ApplicationStatusChip status={status} />
       <StatusChip label={`Version ${version}`} />
     </StoreIdentity>
   );
 }
 
-export function SnapshotContent({ application }: { application: Application }): ReactElement {
+export function SnapshotContent({ application, setFieldView }: SnapshotProps): ReactElement {
   const nowMs = useNow();
   const { snapshot, submitterName, submittedAt } = application;
+  const flagProps = { flagItems: listFlagItems(application), setFieldView };
   return (
     <>
-      <PhotoSection photoPaths={snapshot.photoPaths} captionFields={snapshot} />
-      <StoreFieldRows fields={snapshot}>
+      <PhotoSection {...flagProps} photoPaths={snapshot.photoPaths} captionFields={snapshot} />
+      <StoreFieldRows {...flagProps} fields={snapshot}>
         <DetailRow
           icon="send"
           label="Submitted"
@@ -39,15 +55,34 @@ export function SnapshotContent({ application }: { application: Application }): 
   );
 }
 
+interface SnapshotViewProps extends Pick<
+  FieldScroll<FlagTarget>,
+  "setFieldView" | "scrollToField"
+> {
+  application: ApplicationDetail;
+}
+
 /** The store as it was when `application` was submitted. */
-export function SnapshotView({ application }: { application: ApplicationDetail }): ReactElement {
-  const { version, priorApplications } = application;
+export function SnapshotView({
+  application,
+  setFieldView,
+  scrollToField,
+}: SnapshotViewProps): ReactElement {
+  const { version, priorApplications, submissionNote, submitterName } = application;
   const diff = diffWithPreviousVersion(application, priorApplications);
   return (
     <>
-      <SnapshotIdentity application={application} />
-      <ApplicationSummaryCard application={application} />
-      <SnapshotContent application={application} />
+      <SnapshotIdentity application={application} setFieldView={setFieldView} />
+      <ApplicationSummaryCard
+        application={application}
+        checklist={<FlagChecklist items={listFlagItems(application)} onSelect={scrollToField} />}
+      />
+      {submissionNote ? (
+        <CardSection title="Note to the approver">
+          <CaptionedText text={submissionNote} caption={submitterName} />
+        </CardSection>
+      ) : null}
+      <SnapshotContent application={application} setFieldView={setFieldView} />
       {diff && <DiffSection title={`Changed since version ${version - 1}`} diff={diff} />}
     </>
   );

@@ -1,52 +1,50 @@
-import { isStoreReadOnly } from "@awning/contract";
-import type { ReactElement } from "react";
+import { matchesApprovedSnapshot } from "@awning/contract";
+import type { ReactElement, ReactNode } from "react";
+import { useQueuePosition } from "../../hooks/approvals/useQueuePosition";
 import { useNow } from "../../hooks/useNow";
-import { formatDateTime } from "../../lib/format-date";
-import { joinDetails } from "../../lib/format-text";
 import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { SummaryCard } from "../ui/SummaryCard";
 import { ApplicationSummaryCard } from "./ApplicationSummaryCard";
+import { getStoreStateText } from "./store-state-text";
+import type { ApplicationFacts } from "./summary-text";
 import { SummaryHeadline, SummaryNote } from "./SummaryParts";
 import { UploadProgress } from "./UploadProgress";
 
-function ReadOnlyStoreSummary({ store }: { store: StoreView }): ReactElement {
-  const nowMs = useNow();
-  const entry = store.timeline.find(
-    (candidate) => candidate.kind === "storeStatus" && candidate.toStatus === store.status,
-  );
-  return (
-    <SummaryCard>
-      <SummaryHeadline
-        label="Set by an administrator"
-        title={store.status === "closed" ? "Store closed" : "Store suspended"}
-      />
-      <SummaryNote
-        text={store.statusReason}
-        caption={entry && joinDetails(entry.actorName, formatDateTime(entry.at, nowMs))}
-      />
-    </SummaryCard>
-  );
+function PendingSummaryCard({ application }: Pick<ApplicationFacts, "application">): ReactElement {
+  const queuePosition = useQueuePosition(application.id);
+  return <ApplicationSummaryCard application={application} queuePosition={queuePosition} />;
 }
 
-export function StatusSummary({ store }: { store: StoreView }): ReactElement {
+interface StatusSummaryProps {
+  store: StoreView;
+  /** A `FlagChecklist`. */
+  checklist: ReactNode;
+}
+
+/** One card, or two for a suspended or closed store whose application is still pending. */
+export function StatusSummary({ store, checklist }: StatusSummaryProps): ReactElement {
+  const stateText = getStoreStateText(store, useNow());
   const application = findLatestApplication(store) ?? store.latestApplication;
   const uploadProgress = store.syncState && <UploadProgress syncState={store.syncState} />;
-
-  if (isStoreReadOnly(store)) {
-    return (
-      <>
-        <ReadOnlyStoreSummary store={store} />
-        {application?.status === "pending" && <ApplicationSummaryCard application={application} />}
-      </>
-    );
-  }
-  return application ? (
-    <ApplicationSummaryCard application={application}>{uploadProgress}</ApplicationSummaryCard>
-  ) : (
-    <SummaryCard>
-      <SummaryHeadline label="Application" title="Not submitted yet" />
-      {uploadProgress}
-    </SummaryCard>
+  return (
+    <>
+      {stateText && (
+        <SummaryCard>
+          <SummaryHeadline label={stateText.label} title={stateText.title} />
+          {stateText.note && <SummaryNote {...stateText.note} />}
+          {uploadProgress}
+        </SummaryCard>
+      )}
+      {application?.status === "pending" && <PendingSummaryCard application={application} />}
+      {application && application.status !== "pending" && !stateText && (
+        <ApplicationSummaryCard {...{ application, checklist }} timeline={store.timeline}>
+          {application.status !== "approved" && matchesApprovedSnapshot(store) && (
+            <SummaryNote text="The store has its approved details, so there is nothing to fix." />
+          )}
+          {uploadProgress}
+        </ApplicationSummaryCard>
+      )}
+    </>
   );
 }

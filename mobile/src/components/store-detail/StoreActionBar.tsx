@@ -1,61 +1,68 @@
-import { getAllowedActions, getLatestApplicationStatus, type StoreAction } from "@awning/contract";
+import { matchesApprovedSnapshot } from "@awning/contract";
 import { type ReactElement, useState } from "react";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useSubmissionNote } from "../../hooks/drafts/useSubmissionNote";
 import { useStoreActions } from "../../hooks/store-detail/useStoreActions";
+import { useSubmissionCheck } from "../../hooks/submission/useSubmissionCheck";
+import { useIsPastFirstFrame } from "../../hooks/ui/useIsPastFirstFrame";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import type { StoreView } from "../../sync/drafts/store-view";
+import { SubmitConfirmationSheet } from "../submission/SubmitConfirmationSheet";
 import { ActionBar } from "../ui/ActionBar";
 import { Button, type ButtonProps } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+import { type BarAction, getDisabledReason } from "./store-action-state";
 import { StoreChangedSheet } from "./StoreChangedSheet";
-import { getSubmitConfirmation } from "./submit-confirmation";
-
-function getDisabledReason(store: StoreView, isOnline: boolean): string | null {
-  const isPending = getLatestApplicationStatus(store) === "pending";
-  if (!isOnline) return `You need a connection to ${isPending ? "withdraw" : "submit"}.`;
-  if (isPending || !store.hasQueuedDraft) return null;
-  if (store.syncState?.kind === "conflict") return "Choose what to keep before you submit.";
-  return store.syncState?.kind === "failed"
-    ? "Fix the upload problem before you submit."
-    : "You can submit when the upload has finished.";
-}
 
 interface StoreActionBarProps {
   store: StoreView;
+  actions: BarAction[];
   hasUnfinishedEdit: boolean;
+  undoAction: ButtonProps;
   onEdit: () => void;
 }
 
 /** The owner's actions. Mount it again when the store's status changes, which closes its sheets. */
 export function StoreActionBar({
   store,
+  actions,
   hasUnfinishedEdit,
+  undoAction,
   onEdit,
-}: StoreActionBarProps): ReactElement | null {
-  const isOnline = useIsOnline();
+}: StoreActionBarProps): ReactElement {
   const storeActions = useStoreActions(store.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const actions = getAllowedActions(store);
-  if (actions.length === 0) return null;
+  const { savedNote, autosaveNote } = useSubmissionNote(store);
+  const [isConfirmingWithdrawal, setIsConfirmingWithdrawal] = useState(false);
+  const disabledReason = getDisabledReason(store, useIsOnline());
+  const isDisabled = disabledReason !== null;
+  const isSubmissionLikely =
+    actions.includes("submit") && !isDisabled && !matchesApprovedSnapshot(store);
+  const { confirmation, checkSubmission, closeConfirmation } = useSubmissionCheck(
+    store,
+    useIsPastFirstFrame() && isSubmissionLikely,
+  );
+
+  async function requestSubmission(): Promise<void> {
+    const hasHiddenNote = savedNote.trim() !== "";
+    if (await checkSubmission({ store, hasUnfinishedEdit, hasHiddenNote }))
+      await storeActions.submitStore({ shownStore: store });
+  }
 
   const application = store.latestApplication;
-  const disabledReason = getDisabledReason(store, isOnline);
-  const isDisabled = disabledReason !== null;
-  const submitConfirmation = getSubmitConfirmation(store, hasUnfinishedEdit);
-  const submitStore = (): Promise<unknown> => storeActions.submitStore({ shownStore: store });
   // During a conflict, the screen's main action is the choice.
   const hasPrimaryAction = store.syncState?.kind !== "conflict";
-  const openSheet = (): void => setIsConfirming(true);
-  const sheetProps = { isOpen: isConfirming, onClose: () => setIsConfirming(false) };
-  const buttons: Record<StoreAction, ButtonProps> = {
+  const buttons: Record<BarAction, ButtonProps> = {
     edit: { label: "Edit", onPress: onEdit },
     editAndResubmit: { label: "Edit and resubmit", onPress: onEdit },
-    submit: {
-      label: "Submit application",
+    submit: { label: "Submit application", isDisabled, onPress: requestSubmission },
+    undoChanges: undoAction,
+    resume: { label: "Resume", isDisabled, onPress: () => storeActions.setArchived(false) },
+    withdraw: {
+      label: "Withdraw",
+      variant: "neutral",
       isDisabled,
-      onPress: submitConfirmation ? openSheet : submitStore,
+      onPress: () => setIsConfirmingWithdrawal(true),
     },
-    withdraw: { label: "Withdraw", variant: "neutral", isDisabled, onPress: openSheet },
   };
 
   return (
@@ -71,19 +78,25 @@ export function StoreActionBar({
           ))
           .reverse()}
       </ActionBar>
-      {application?.status === "pending" ? (
+      {isConfirmingWithdrawal && application && (
         <ConfirmationSheet
-          {...sheetProps}
+          isOpen
           title="Withdraw this application?"
           message="It leaves the approvers' queue. You can then edit the store and submit it again."
           confirmLabel="Withdraw application"
           isDestructive
           onConfirm={() => storeActions.withdrawStore(application.id)}
+          onClose={() => setIsConfirmingWithdrawal(false)}
         />
-      ) : (
-        submitConfirmation && (
-          <ConfirmationSheet {...sheetProps} {...submitConfirmation} onConfirm={submitStore} />
-        )
+      )}
+      {confirmation && (
+        <SubmitConfirmationSheet
+          concerns={confirmation.concerns}
+          initialNote={savedNote}
+          onNoteChange={autosaveNote}
+          onConfirm={(note) => storeActions.submitStore({ note, shownStore: confirmation.store })}
+          onClose={closeConfirmation}
+        />
       )}
       <StoreChangedSheet {...storeActions} />
     </DoubleTapGuard>

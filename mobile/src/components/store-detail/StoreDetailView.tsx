@@ -1,17 +1,25 @@
 import {
+  canManageTeam,
+  canOwnStores,
+  getArchiveError,
   getChangesSinceApproval,
   getLatestApplicationStatus,
   getModificationError,
 } from "@awning/contract";
-import { router } from "expo-router";
-import { type ReactElement, useDeferredValue } from "react";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { type ReactElement, useState } from "react";
 import { useLocalDraft } from "../../hooks/drafts/useLocalDrafts";
-import { useProfile } from "../../hooks/useProfile";
+import { useNameVisibility } from "../../hooks/store-detail/useNameVisibility";
 import type { StoreDetailResult } from "../../hooks/store-detail/useStoreDetail";
-import { findLatestApplication } from "../../lib/stores/history";
+import { useVisibleRowCount } from "../../hooks/store-detail/useVisibleRowCount";
+import { useFieldScroll } from "../../hooks/ui/useFieldScroll";
+import { useIsPastFirstFrame } from "../../hooks/ui/useIsPastFirstFrame";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useProfile } from "../../hooks/useProfile";
+import { type FlagTarget, listStoreFlagItems } from "../../lib/stores/flags";
+import { openStoreForm } from "../../lib/stores/navigation";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { StoreChips } from "../store-list/StoreChips";
+import { FlagChecklist } from "../submission/FlagChecklist";
 import { DataAgeNote } from "../ui/DataAgeNote";
 import { DetailRow } from "../ui/DetailRow";
 import { IconButton } from "../ui/IconButton";
@@ -19,18 +27,22 @@ import { InlineNotice } from "../ui/InlineNotice";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScrollScreen } from "../ui/ScrollScreen";
 import { TextButton } from "../ui/TextButton";
+import { ArchivePrompt } from "./ArchivePrompt";
 import { DiffSection } from "./DiffSection";
+import { NoteSection } from "./NoteSection";
 import { StatusSummary } from "./StatusSummary";
+import { getDisabledReason, listBarActions } from "./store-action-state";
 import { StoreActionBar } from "./StoreActionBar";
 import { StoreFieldRows } from "./StoreFieldRows";
 import { StoreIdentity } from "./StoreIdentity";
 import { StorePhotos } from "./StorePhotos";
 import { TimelineSection } from "./TimelineSection";
+import { UndoChangesSheet } from "./UndoChangesSheet";
 import { UploadFailureNotices } from "./UploadFailureNotices";
-import { useNameVisibility } from "../../hooks/store-detail/useNameVisibility";
 
-type StoreDetailViewProps = StoreDetailResult & { store: StoreView };
+type StoreDetailViewProps = StoreDetailResult & { store: StoreView; onAddNote: () => void };
 
+/** The first frame has only what shows without scrolling. */
 export function StoreDetailView({
   store,
   isUnavailable,
@@ -38,17 +50,36 @@ export function StoreDetailView({
   isFetching,
   error,
   refetch,
+  onAddNote,
 }: StoreDetailViewProps): ReactElement {
   const isOnline = useIsOnline();
-  const isOwner = useProfile().id === store.ownerId && !isUnavailable;
+  const profile = useProfile();
+  const isOwner = profile.id === store.ownerId && canOwnStores(profile) && !isUnavailable;
+  const isLeader = canManageTeam(profile) && profile.teamId === store.teamId && !isUnavailable;
   const canEdit = isOwner && getModificationError(store) === null;
+  const canArchive =
+    canEdit && !store.isArchived && !store.hasQueuedDraft && getArchiveError(store) === null;
+  const actions = isOwner ? listBarActions(store) : [];
+  const needsFixing = actions.includes("editAndResubmit");
   const hasUnfinishedEdit = useLocalDraft(store.id) !== undefined && canEdit;
   const { isNameHidden, handleScroll } = useNameVisibility();
-  const changesSinceApproval = findLatestApplication(store) && getChangesSinceApproval(store);
+  const { setScrollView, setContentView, setFieldView, scrollToField } =
+    useFieldScroll<FlagTarget>();
+  const isPastFirstFrame = useIsPastFirstFrame();
+  const visibleRowCount = useVisibleRowCount(store, actions.length > 0);
+  // The question is about the store as it was when it was asked, so a later change closes it.
+  const [undoUpdatedAt, setUndoUpdatedAt] = useState<string | null>(null);
+
+  const flagProps = { flagItems: listStoreFlagItems(store), setFieldView };
+  const changesSinceApproval = store.hasUnapprovedChanges && getChangesSinceApproval(store);
   const hasRefreshFailed = error !== null && isOnline && !isFetching;
-  // The timeline is below the fold, so the first frame does not wait for it.
-  const isTimelineShown = useDeferredValue(!store.isStatusUnknown, false);
-  const openForm = (): void => router.navigate(`/stores/${store.id}/edit`);
+  const archivePrompt = canArchive && <ArchivePrompt storeId={store.id} />;
+  const openForm = (): void => openStoreForm(store.id, false);
+  const undoAction = {
+    label: "Undo changes",
+    isDisabled: getDisabledReason(store, isOnline) !== null,
+    onPress: () => setUndoUpdatedAt(store.updatedAt),
+  };
 
   const header = (
     <ScreenHeader
@@ -56,18 +87,24 @@ export function StoreDetailView({
       actions={canEdit && <IconButton icon="edit-2" label="Edit store" onPress={openForm} />}
     />
   );
-  const footer = isOwner && (
+  const footer = actions.length > 0 && (
     <StoreActionBar
       key={`${store.status}/${getLatestApplicationStatus(store)}`}
-      store={store}
-      hasUnfinishedEdit={hasUnfinishedEdit}
+      {...{ store, actions, hasUnfinishedEdit, undoAction }}
       onEdit={openForm}
     />
   );
 
   return (
-    <ScrollScreen header={header} footer={footer} onRefresh={refetch} onScroll={handleScroll}>
+    <ScrollScreen
+      {...{ header, footer }}
+      scrollRef={setScrollView}
+      contentRef={setContentView}
+      onRefresh={refetch}
+      onScroll={handleScroll}
+    >
       <StoreIdentity
+        ref={(view) => setFieldView("name", view)}
         storeId={store.id}
         name={store.name}
         coverPhotoPath={store.coverPhotoPath}
@@ -83,20 +120,43 @@ export function StoreDetailView({
         />
       )}
       <UploadFailureNotices store={store} />
-      {!store.isStatusUnknown && <StatusSummary store={store} />}
+      {!store.isStatusUnknown && (
+        <StatusSummary
+          store={store}
+          checklist={<FlagChecklist items={flagProps.flagItems} onSelect={scrollToField} />}
+        />
+      )}
+      {needsFixing && archivePrompt}
       {hasUnfinishedEdit && (
         <InlineNotice icon="edit-2" message="You have an unfinished edit on this phone.">
           <TextButton label="Continue editing" onPress={openForm} />
         </InlineNotice>
       )}
       {changesSinceApproval && (
-        <DiffSection title="Changed since approval" diff={changesSinceApproval} />
+        <DiffSection
+          title="Changed since approval"
+          diff={changesSinceApproval}
+          action={needsFixing ? undoAction : undefined}
+        />
       )}
-      <StorePhotos store={store} isFetching={isFetching} />
-      <StoreFieldRows fields={store}>
+      <StorePhotos {...flagProps} store={store} isFetching={isFetching} />
+      <StoreFieldRows
+        {...flagProps}
+        fields={store}
+        maxRowCount={isPastFirstFrame ? undefined : visibleRowCount}
+      >
         {!isUnavailable && <DetailRow icon="briefcase" label="Owner" value={store.ownerName} />}
       </StoreFieldRows>
-      {isTimelineShown && <TimelineSection store={store} isFetching={isFetching} />}
+      {isPastFirstFrame && (
+        <>
+          <NoteSection store={store} onAddNote={isOwner || isLeader ? onAddNote : undefined} />
+          {!store.isStatusUnknown && <TimelineSection store={store} isFetching={isFetching} />}
+          {!needsFixing && archivePrompt}
+        </>
+      )}
+      {undoUpdatedAt === store.updatedAt && (
+        <UndoChangesSheet store={store} onClose={() => setUndoUpdatedAt(null)} />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/dimensions";
 import { AppText } from "../ui/AppText";
@@ -8,6 +8,7 @@ import { Avatar } from "../ui/Avatar";
 const MAX_LARGE_NAME_LENGTH = 24;
 
 interface StoreIdentityProps {
+  ref?: Ref<View>;
   storeId: string;
   name: string;
   subtitle?: string;
@@ -17,6 +18,7 @@ interface StoreIdentityProps {
 }
 
 export function StoreIdentity({
+  ref,
   storeId,
   name,
   subtitle,
@@ -24,7 +26,7 @@ export function StoreIdentity({
   children,
 }: StoreIdentityProps): ReactElement {
   return (
-    <View style={styles.identity}>
+    <View ref={ref} style={styles.identity}>
       <Avatar id={storeId} name={name} imagePath={coverPhotoPath} size="large" />
       <View style={styles.lines}>
         <AppText

@@ -1,11 +1,9 @@
-import type { Application, StoreDetail } from "@awning/contract";
+import type { Application, TimelineItem } from "@awning/contract";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useNow } from "../../hooks/useNow";
-import { formatDateTime } from "../../lib/format-date";
-import { joinDetails } from "../../lib/format-text";
-import { diffWithPreviousVersion } from "../../lib/stores/history";
+import { convertEditToDiff, diffWithPreviousVersion } from "../../lib/stores/history";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -13,18 +11,22 @@ import { IconTile } from "../ui/IconTile";
 import { TextButton } from "../ui/TextButton";
 import { InsetPanel } from "./InsetPanel";
 import { SnapshotDiffView } from "./SnapshotDiffView";
+import { formatActorAndTime } from "./summary-text";
 import { getTimelineLabel } from "./timeline-labels";
 
-type StoreTimelineProps = Pick<StoreDetail, "timeline" | "applications">;
+interface StoreTimelineProps {
+  items: TimelineItem[];
+  applications: Application[];
+}
 
-export function StoreTimeline({ timeline, applications }: StoreTimelineProps): ReactElement {
+export function StoreTimeline({ items, applications }: StoreTimelineProps): ReactElement {
   const styles = useStyles();
   const nowMs = useNow();
   return (
     <Card role="list" aria-label="Timeline">
-      {timeline.map((entry, index) => {
+      {items.map((entry, index) => {
         const { title, icon, variant } = getTimelineLabel(entry);
-        const isLast = index === timeline.length - 1;
+        const isLast = index === items.length - 1;
         const isSubmission = entry.kind === "application" && entry.toStatus === "pending";
         return (
           <View key={entry.id} role="listitem" style={styles.entry}>
@@ -36,10 +38,15 @@ export function StoreTimeline({ timeline, applications }: StoreTimelineProps): R
               <View accessible>
                 <AppText variant="rowTitle">{title}</AppText>
                 <AppText variant="subtitle" color="secondary">
-                  {joinDetails(entry.actorName, formatDateTime(entry.at, nowMs))}
+                  {formatActorAndTime(entry, nowMs)}
                 </AppText>
               </View>
-              {entry.note ? (
+              {entry.kind === "edit" && (
+                <InsetPanel>
+                  <SnapshotDiffView diff={convertEditToDiff(entry)} />
+                </InsetPanel>
+              )}
+              {entry.kind !== "edit" && entry.note ? (
                 <InsetPanel>
                   <AppText selectable>{entry.note}</AppText>
                 </InsetPanel>

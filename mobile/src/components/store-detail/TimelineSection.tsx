@@ -1,3 +1,4 @@
+import { listTimelineItems } from "@awning/contract";
 import type { ReactElement } from "react";
 import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
@@ -7,36 +8,34 @@ import { Section } from "../ui/Section";
 import { SkeletonRows } from "../ui/SkeletonRows";
 import { StoreTimeline } from "./StoreTimeline";
 
-export function TimelineSection({
-  store,
-  isFetching,
-}: {
+interface TimelineSectionProps {
   store: StoreView;
   isFetching: boolean;
-}): ReactElement {
-  function renderContent(): ReactElement {
-    if (store.timeline.length > 0)
-      return <StoreTimeline timeline={store.timeline} applications={store.applications} />;
-    if (!store.isDetailLoaded && isFetching) return <SkeletonRows rowCount={2} />;
+}
+
+export function TimelineSection({ store, isFetching }: TimelineSectionProps): ReactElement | null {
+  if (!store.isDetailLoaded) {
     return (
-      <Card>
-        <AppText color="secondary">
-          {store.isDetailLoaded
-            ? "Submissions and decisions will appear here."
-            : "The timeline isn't saved on this phone yet."}
-        </AppText>
-      </Card>
+      <Section title="Timeline">
+        {isFetching ? (
+          <SkeletonRows rowCount={2} />
+        ) : (
+          <Card>
+            <AppText color="secondary">The timeline isn't saved on this phone yet.</AppText>
+          </Card>
+        )}
+      </Section>
     );
   }
-
-  const isOutdated =
-    store.isDetailLoaded && store.latestApplication !== null && !findLatestApplication(store);
+  const items = listTimelineItems(store);
+  if (items.length === 0) return null;
+  const isOutdated = store.latestApplication !== null && !findLatestApplication(store);
   return (
     <Section
       title="Timeline"
       detail={isOutdated && !isFetching ? "Latest entries not loaded" : undefined}
     >
-      {renderContent()}
+      <StoreTimeline items={items} applications={store.applications} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { ApplicationStatus, StoreStatus, TimelineEntry } from "@awning/contract";
+import type { ApplicationStatus, StoreStatus, TimelineItem } from "@awning/contract";
 import { joinDetails } from "../../lib/format-text";
 import { APPLICATION_STATUS_VARIANTS, STORE_STATUS_VARIANTS } from "../../lib/stores/status-labels";
 import type { ColorVariant } from "../../theme/colors";
@@ -27,7 +27,7 @@ function getStoreStatusLabel(fromStatus: StoreStatus, toStatus: StoreStatus): Ti
     : { title: "Suspension lifted", icon: "play", variant };
 }
 
-export function getTimelineLabel(entry: TimelineEntry): TimelineLabel {
+export function getTimelineLabel(entry: TimelineItem): TimelineLabel {
   switch (entry.kind) {
     case "application": {
       const { title, icon } = APPLICATION_EVENTS[entry.toStatus];
@@ -45,5 +45,7 @@ export function getTimelineLabel(entry: TimelineEntry): TimelineLabel {
       };
     case "storeStatus":
       return getStoreStatusLabel(entry.fromStatus, entry.toStatus);
+    case "edit":
+      return { title: "Details edited", icon: "edit-2", variant: "neutral" };
   }
 }

@@ -12,7 +12,14 @@ interface BottomSheetProps extends SheetContent {
  * keyboard. The content therefore has the root's React contexts, not its owner's. The sheet is
  * hidden while its screen does not have focus.
  */
-export function BottomSheet({ isOpen, title, onClose, footer, children }: BottomSheetProps): null {
+export function BottomSheet({
+  isOpen,
+  title,
+  onClose,
+  footer,
+  hasOwnScrollView,
+  children,
+}: BottomSheetProps): null {
   const id = useId();
   const dispatch = use(SheetDispatchContext);
   const isVisible = useIsFocused() && isOpen;
@@ -24,8 +31,9 @@ export function BottomSheet({ isOpen, title, onClose, footer, children }: Bottom
   }, [dispatch, id, isVisible]);
 
   useLayoutEffect(() => {
-    if (isVisible) dispatch({ type: "render", id, content: { title, onClose, footer, children } });
-  }, [dispatch, id, isVisible, title, onClose, footer, children]);
+    const content = { title, onClose, footer, hasOwnScrollView, children };
+    if (isVisible) dispatch({ type: "render", id, content });
+  }, [dispatch, id, isVisible, title, onClose, footer, hasOwnScrollView, children]);
 
   return null;
 }

@@ -4,16 +4,20 @@ import type { FieldValues } from "react-hook-form";
 import { FormTextField, type FormFieldProps } from "./FormTextField";
 import type { TextFieldProps } from "./TextField";
 
-type ReasonFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
-  Pick<TextFieldProps, "label" | "hint" | "autoFocus">;
-
-function formatReasonLength(reason: string): string {
-  return `${countCodePoints(normalizeText(reason, true))} of ${MAX_REASON_LENGTH}`;
+interface ReasonFieldProps<Values extends FieldValues, Output>
+  extends
+    FormFieldProps<Values, Output>,
+    Pick<TextFieldProps, "label" | "hint" | "placeholder" | "autoFocus"> {
+  /** For the counter. Longer text is not cut, so that the form can refuse it. */
+  lengthLimit?: number;
 }
 
 /** A multi-line form field whose counter measures the text as the contract's schema does. */
-export function ReasonField<Values extends FieldValues, Output>(
-  fieldProps: ReasonFieldProps<Values, Output>,
-): ReactElement {
-  return <FormTextField multiline formatCounter={formatReasonLength} {...fieldProps} />;
+export function ReasonField<Values extends FieldValues, Output>({
+  lengthLimit = MAX_REASON_LENGTH,
+  ...fieldProps
+}: ReasonFieldProps<Values, Output>): ReactElement {
+  const formatLength = (text: string): string =>
+    `${countCodePoints(normalizeText(text, true))} of ${lengthLimit}`;
+  return <FormTextField multiline formatCounter={formatLength} {...fieldProps} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from "react";
-import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { usePlatformUi } from "../../adapters/platform-ui";
 import { useInsetStyles } from "../../hooks/ui/useInsetStyles";
 import { useRefreshControl } from "../../hooks/ui/useRefreshControl";
@@ -11,6 +11,8 @@ interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, "onScroll
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
+  /** Receives an ancestor of `children` that starts where the scrolled content does. */
+  contentRef?: Ref<View>;
 }
 
 /** A screen whose children scroll, inside the gutter and with a gap between them. */
@@ -18,6 +20,7 @@ export function ScrollScreen({
   onRefresh,
   onScroll,
   scrollRef,
+  contentRef,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
@@ -34,13 +37,22 @@ export function ScrollScreen({
         scrollEventThrottle={50}
         contentContainerStyle={[styles.content, !screenProps.footer && insetStyles.bottom]}
       >
-        <IsFullBleedContext value={false}>{children}</IsFullBleedContext>
+        <IsFullBleedContext value={false}>
+          {contentRef ? (
+            <View ref={contentRef} collapsable={false} style={styles.blocks}>
+              {children}
+            </View>
+          ) : (
+            children
+          )}
+        </IsFullBleedContext>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  blocks: { flexGrow: 1, gap: SPACING.lg },
   content: {
     flexGrow: 1,
     gap: SPACING.lg,

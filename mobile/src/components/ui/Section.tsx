@@ -1,14 +1,15 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { PropsWithChildren, ReactElement, Ref } from "react";
 import { View } from "react-native";
 import { SectionHeading, type SectionHeadingProps } from "./SectionHeading";
 
 /** Keeps a heading and its content together as one block of a screen. */
 export function Section({
+  ref,
   children,
   ...headingProps
-}: PropsWithChildren<SectionHeadingProps>): ReactElement {
+}: PropsWithChildren<SectionHeadingProps & { ref?: Ref<View> }>): ReactElement {
   return (
-    <View>
+    <View ref={ref}>
       <SectionHeading {...headingProps} />
       {children}
     </View>

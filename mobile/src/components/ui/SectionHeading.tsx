@@ -4,12 +4,18 @@ import { SPACING } from "../../theme/dimensions";
 import { AppText } from "./AppText";
 import { TextButton } from "./TextButton";
 
+export interface SectionAction {
+  label: string;
+  isDisabled?: boolean;
+  onPress: () => unknown;
+}
+
 export interface SectionHeadingProps {
   title: string;
   /** A count or a short note beside the title. */
   detail?: string | number;
   /** A text button at the right. */
-  action?: { label: string; onPress: () => unknown };
+  action?: SectionAction;
 }
 
 export function SectionHeading({ title, detail, action }: SectionHeadingProps): ReactElement {

@@ -8,7 +8,13 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import type { SheetContent } from "./sheet-context";
 
-export function SheetPanel({ title, onClose, footer, children }: SheetContent): ReactElement {
+export function SheetPanel({
+  title,
+  onClose,
+  footer,
+  hasOwnScrollView,
+  children,
+}: SheetContent): ReactElement {
   const styles = useStyles();
   const { scrollViewProps } = usePlatformUi();
   const insetStyles = useInsetStyles();
@@ -34,13 +40,17 @@ export function SheetPanel({ title, onClose, footer, children }: SheetContent): 
         </AppText>
         <IconButton icon="x" label="Close" onPress={onClose} />
       </View>
-      <ScrollView
-        {...scrollViewProps}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      {hasOwnScrollView ? (
+        children
+      ) : (
+        <ScrollView
+          {...scrollViewProps}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );

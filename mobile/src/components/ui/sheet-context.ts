@@ -6,6 +6,8 @@ export interface SheetContent {
   onClose: () => void;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
+  /** True if `children` is a virtualised list, which a scroll view must not contain. */
+  hasOwnScrollView?: boolean;
   children?: ReactNode;
 }
 

@@ -1,7 +1,7 @@
 import type { StoreSummary } from "@awning/contract";
 import { useStore } from "zustand";
 import { createErrorReporter } from "../../lib/error-reporting";
-import { createDraftHeader } from "../../sync/drafts/draft-schemas";
+import { createDraftHeader, type SubmissionDraft } from "../../sync/drafts/draft-schemas";
 import { useUserRuntime } from "../../sync/sync-context";
 
 interface SubmissionNote {
@@ -10,13 +10,23 @@ interface SubmissionNote {
   autosaveNote: (note: string) => void;
 }
 
+/** Returns "" also if the store was submitted since the note was typed. */
+export function getSavedNote(
+  draftByStoreId: ReadonlyMap<string, SubmissionDraft>,
+  { id, latestApplication }: StoreSummary,
+): string {
+  const draft = draftByStoreId.get(id);
+  return draft?.applicationId === (latestApplication?.id ?? null) ? draft.note : "";
+}
+
 /** The note for the store's next submission. Submitting clears it, and a form's Discard resets it. */
-export function useSubmissionNote({ id, latestApplication }: StoreSummary): SubmissionNote {
+export function useSubmissionNote(store: StoreSummary): SubmissionNote {
+  const { id, latestApplication } = store;
   const { submissionDrafts } = useUserRuntime();
   const applicationId = latestApplication?.id ?? null;
-  const draft = useStore(submissionDrafts.state, (drafts) => drafts.get(id));
+  const savedNote = useStore(submissionDrafts.state, (drafts) => getSavedNote(drafts, store));
   return {
-    savedNote: draft?.applicationId === applicationId ? draft.note : "",
+    savedNote,
     autosaveNote(note) {
       submissionDrafts
         .updateDraft(id, () =>

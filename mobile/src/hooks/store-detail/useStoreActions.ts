@@ -18,6 +18,8 @@ export interface StoreActions {
   /** Resolves to false if it set `blockedSubmission` instead. */
   submitStore: (options: SubmitOptions) => Promise<boolean>;
   withdrawStore: (applicationId: string) => Promise<void>;
+  restoreStore: (revision: number) => Promise<void>;
+  setArchived: (isArchived: boolean) => Promise<void>;
 }
 
 function announceSuccess(message: string): void {
@@ -25,7 +27,7 @@ function announceSuccess(message: string): void {
   showToast(message);
 }
 
-/** Submits and withdraws, with feedback on success. A failure rejects. */
+/** The owner's online actions, with feedback on success. A failure rejects. */
 export function useStoreActions(storeId: string): StoreActions {
   const { applicationActions } = useUserRuntime();
   const [blockedSubmission, setBlockedSubmission] = useState<BlockedSubmission | null>(null);
@@ -50,6 +52,14 @@ export function useStoreActions(storeId: string): StoreActions {
     async withdrawStore(applicationId) {
       await applicationActions.withdrawApplication(storeId, applicationId);
       announceSuccess("Application withdrawn");
+    },
+    async restoreStore(revision) {
+      await applicationActions.restoreStore(storeId, revision);
+      announceSuccess("Approved details restored");
+    },
+    async setArchived(isArchived) {
+      await applicationActions.setStoreArchived(storeId, isArchived);
+      announceSuccess(isArchived ? "You stopped pursuing this store" : "Store resumed");
     },
   };
 }

@@ -1,10 +1,13 @@
 import {
   getUnchangedFlags,
+  matchesApprovedSnapshot,
   type Application,
+  type StoreDetail,
   type StoreFieldName,
   type StoreSnapshot,
 } from "@awning/contract";
 import { SHORT_FIELD_LABELS } from "./field-labels";
+import { findLatestApplication } from "./history";
 
 export type FlagTarget = StoreFieldName | "photoPaths";
 
@@ -47,6 +50,13 @@ export function listFlagItems(
       isChanged: !unchangedFlags.flaggedPhotoPaths.includes(path),
     }));
   return [...fieldItems, ...photoItems];
+}
+
+/** Returns the latest application's items, or none if the store needs no fixing. */
+export function listStoreFlagItems(store: StoreDetail): FlagItem[] {
+  const application = findLatestApplication(store);
+  if (!application || store.isArchived || matchesApprovedSnapshot(store)) return [];
+  return listFlagItems(application, store);
 }
 
 /** `key` is a field's name or a photo's path. */

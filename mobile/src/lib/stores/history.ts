@@ -3,6 +3,7 @@ import {
   diffSnapshots,
   type SnapshotDiff,
   type StoreDetail,
+  type StoreEdit,
 } from "@awning/contract";
 
 type StoreHistory = Pick<StoreDetail, "latestApplication" | "applications">;
@@ -26,4 +27,13 @@ export function diffWithPreviousVersion(
     ({ version }) => version === application.version - 1,
   );
   return previousApplication && diffSnapshots(previousApplication.snapshot, application.snapshot);
+}
+
+export function convertEditToDiff({ changes }: StoreEdit): SnapshotDiff {
+  const fieldChanges = changes.map(({ field, oldValue, newValue }) => ({
+    fieldName: field,
+    previousValue: oldValue,
+    currentValue: newValue,
+  }));
+  return { fieldChanges, addedPhotoPaths: [], removedPhotoPaths: [] };
 }

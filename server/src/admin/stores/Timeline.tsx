@@ -1,18 +1,16 @@
 import {
+  listTimelineItems,
   STORE_FIELD_LABELS,
   type StoreDetail,
-  type StoreEdit,
   type StoreNote,
-  type TimelineEntry,
+  type TimelineItem,
 } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { Section } from "../components/Section";
 import { Timestamp } from "../components/Timestamp";
 import { ValueChange } from "../components/ValueChange";
 
-type Entry = TimelineEntry | (StoreEdit & { kind: "edit" });
-
-function getEntryTitle(entry: Entry): string {
+function getEntryTitle(entry: TimelineItem): string {
   switch (entry.kind) {
     case "application":
       return `Version ${entry.version} ${entry.toStatus === "pending" ? "submitted" : entry.toStatus}`;
@@ -26,10 +24,7 @@ function getEntryTitle(entry: Entry): string {
 }
 
 export function TimelineSection({ store }: { store: StoreDetail }): JSX.Element | null {
-  const edits = store.edits.map((edit): Entry => ({ ...edit, kind: "edit" }));
-  const entries = [...store.timeline, ...edits].sort(
-    (left, right) => Date.parse(right.at) - Date.parse(left.at),
-  );
+  const entries = listTimelineItems(store);
   if (entries.length === 0) return null;
   return (
     <Section title="Timeline">
