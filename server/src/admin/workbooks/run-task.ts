@@ -52,7 +52,8 @@ async function runWorker(
     if (message.kind === "progress") onProgress?.(message.progress);
     else outcome = message;
   });
-  worker.send(request);
+  // Sending fails only if the worker has exited, which the close event reports.
+  worker.on("spawn", () => worker.send(request, () => undefined));
   // A worker must not delay the server's exit.
   worker.unref();
   worker.channel?.unref();
