@@ -63,7 +63,7 @@ export const exportApplications = createTableExporter<ApplicationRow>(buildQuery
   ...STORE_FIELD_NAMES.map((fieldName) => ({
     heading: STORE_FIELD_LABELS[fieldName],
     width: STORE_COLUMNS[fieldName].width,
-    getValue: (row: ApplicationRow) => row.snapshot[fieldName] ?? null,
+    getValue: (row: ApplicationRow) => row.snapshot[fieldName],
   })),
   { heading: "Version", getValue: (row) => row.version, format: "integer", width: 12 },
   { heading: "Submitter", getValue: (row) => row.submitterName, width: 24 },

@@ -46,8 +46,7 @@ function getImportableValue(store: StoreRow, key: StoreColumnKey): string | null
   if (key === "owner") return store.ownerUsername;
   if (key === "status") return formatStatus(store.status);
   const fields: StoreFields = store.approvedSnapshot ?? store;
-  // A snapshot lacks a field that was added after it was taken.
-  return fields[key] ?? null;
+  return fields[key];
 }
 
 export const exportStores = createTableExporter<StoreRow>(

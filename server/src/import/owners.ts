@@ -51,6 +51,6 @@ export async function createOwnerSchema(database: Database): Promise<z.ZodType<O
     const users = usersByIdentifier.get(foldText(identifier)) ?? [];
     const message = getOwnerError(identifier, users);
     if (message) context.addIssue({ code: "custom", message });
-    return users[0] ?? z.NEVER;
+    return users[0] as Owner;
   });
 }

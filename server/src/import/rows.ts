@@ -61,7 +61,7 @@ export function parseRow<Key extends string, Values>(
 ): { data: Values; errors?: undefined } | { data?: undefined; errors: RowErrors<Key> } {
   const { success, data, error } = schema.safeParse(values);
   if (success && !cellErrors) return { data };
-  return { errors: { ...(error && getFieldErrors(error)), ...cellErrors } as RowErrors<Key> };
+  return { errors: { ...(error && getFieldErrors(error)), ...cellErrors } };
 }
 
 export function createInvalidResult<Key extends string>(

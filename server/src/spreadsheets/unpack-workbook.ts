@@ -1,4 +1,5 @@
 import { posix } from "node:path";
+import { constants, inflateRawSync } from "node:zlib";
 import yauzl from "yauzl";
 import { MAX_UNPACKED_BYTES, SpreadsheetError, UNPACKED_SIZE_MESSAGE } from "./limits";
 import { listElements } from "./xml";
@@ -11,9 +12,21 @@ export interface SheetReference {
   isHidden: boolean;
 }
 
+const STORED_METHOD = 0;
 const XML_PATH_PATTERN = /\.(xml|rels)$/;
 
-/** Checks the declared sizes first. yauzl stops an entry that inflates past its declared size. */
+/** Throws as soon as the entry inflates past its declared size. */
+async function readEntry(archive: yauzl.ZipFile, entry: yauzl.Entry): Promise<Buffer> {
+  // One call into one buffer is several times faster than yauzl's stream of 16 KB chunks.
+  const stream = await archive.openReadStreamPromise(entry, { decodeFileData: false });
+  const content = Buffer.concat((await stream.toArray()) as Buffer[]);
+  const maxOutputLength = Math.max(entry.uncompressedSize + 1, constants.Z_MIN_CHUNK);
+  return entry.compressionMethod === STORED_METHOD
+    ? content
+    : inflateRawSync(content, { maxOutputLength, chunkSize: maxOutputLength });
+}
+
+/** Checks each part's declared size before it inflates the part. */
 export async function unpackWorkbook(content: Buffer): Promise<WorkbookParts> {
   const archive = await yauzl.fromBufferPromise(content);
   const parts: WorkbookParts = new Map();
@@ -22,8 +35,7 @@ export async function unpackWorkbook(content: Buffer): Promise<WorkbookParts> {
     if (!XML_PATH_PATTERN.test(entry.fileName)) continue;
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > MAX_UNPACKED_BYTES) throw new SpreadsheetError(UNPACKED_SIZE_MESSAGE);
-    const stream = await archive.openReadStreamPromise(entry);
-    parts.set(entry.fileName, Buffer.concat((await stream.toArray()) as Buffer[]));
+    parts.set(entry.fileName, await readEntry(archive, entry));
   }
   return parts;
 }

@@ -31,7 +31,7 @@ const PLAIN_TEXT_PATTERN = /^[\p{L}\d ,.@-]*$/u;
 const XML_CHUNK_LENGTH = 256 * 1024;
 
 /** A string is always a text cell, never a formula. A date is displayed with its UTC fields. */
-export type OutputValue = string | number | Date | null;
+type OutputValue = string | number | Date | null | undefined;
 
 export interface OutputColumn<Row> {
   heading: string;
@@ -69,7 +69,7 @@ async function writeEmptyWorkbook<Row>({ name, columns }: OutputSheet<Row>): Pro
 }
 
 function buildCellXml(value: OutputValue, attributes: string): string {
-  if (value === null || value === "") return "";
+  if (value === null || value === undefined || value === "") return "";
   if (typeof value === "string") {
     const text = PLAIN_TEXT_PATTERN.test(value) ? value : sanitizeTextContent(escapeXString(value));
     return `<c ${attributes} t="inlineStr"><is><t>${text}</t></is></c>`;
