@@ -98,7 +98,10 @@ test("opens a store offline with its timeline, snapshot and photos, although it 
   await expect(page.getByText("18 Canal Street").last()).toBeVisible();
 });
 
-test("says why a photo is missing offline, and loads it after the reconnect", async ({ staff, openApp }) => {
+test("says why a photo is missing offline, and loads it on reconnect or with Retry", async ({
+  staff,
+  openApp,
+}) => {
   const { id } = await staff.salesperson.api.createStore();
   await staff.salesperson.api.addPhoto(id);
   const page = await openApp();
@@ -112,6 +115,14 @@ test("says why a photo is missing offline, and loads it after the reconnect", as
 
   await page.context().setOffline(false);
   await expectLoadedImage(getButton(page, "View photo 1").locator("img"));
+
+  let attemptCount = 0;
+  await page.route(/photos\/[\w-]+$/, (route) => route.abort().then(() => attemptCount++));
+  await getButton(page, "View photo 1").click();
+  await expect.poll(() => attemptCount).toBeGreaterThanOrEqual(3);
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
+  await expectLoadedImage(page.getByRole("img", { name: "Store photo" }));
 });
 
 test("shows a decision while WebSockets are blocked", async ({ staff, openApp }) => {

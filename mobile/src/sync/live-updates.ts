@@ -3,13 +3,12 @@ import { onlineManager, type QueryClient, type QueryKey } from "@tanstack/react-
 import { AppState } from "react-native";
 import { queryKeys } from "../api/query-keys";
 import { reportError } from "../lib/error-reporting";
-import { addCleanup } from "../lib/tasks";
+import { addCleanup, createDelayedTrigger, createThrottledTask } from "../lib/tasks";
 import type { OtherStoreCache } from "./cache/other-store-cache";
 import { addResumeListener } from "./connectivity";
 import { restartQueries } from "./query-client";
 import type { StoreReplica } from "./replica/store-replica";
 import type { LiveSocket } from "./socket";
-import { createDelayedTrigger, createThrottledTask } from "./task-triggers";
 
 /** Events for more stores than this at once are a burst, such as a bulk transfer. */
 const MAX_EVENT_STORE_COUNT = 4;

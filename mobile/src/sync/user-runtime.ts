@@ -62,7 +62,7 @@ export async function startUserRuntime(options: UserRuntimeOptions): Promise<Use
   ]);
   async function evictCache(): Promise<boolean> {
     const [queryCache, storeReplica] = await cachesPromise;
-    return (await queryCache.evictTier()) || storeReplica.evictTier();
+    return (await queryCache.evictQueries()) || storeReplica.evictTier();
   }
   const [[cacheStorage, replica], draftStorage, markQueue] = await Promise.all([
     cachesPromise,

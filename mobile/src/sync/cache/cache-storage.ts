@@ -34,7 +34,7 @@ export interface CacheStorage {
   /** Null deletes an entry. An entry that does not fit is dropped. */
   writeEntries(changes: Map<EntryName, CacheEntry | null>): Promise<void>;
   /** Resolves to false if only pinned entries remain. */
-  evictTier(): Promise<boolean>;
+  evictQueries(): Promise<boolean>;
 }
 
 /** Returns an upper bound: a UTF-16 code unit takes at most 3 bytes in UTF-8. */
@@ -132,7 +132,7 @@ export async function loadCacheStorage(
     for (const [name, entry] of changedEntries) entries.set(name, entry);
   }
 
-  async function evictTier(): Promise<boolean> {
+  async function evictQueries(): Promise<boolean> {
     const names = listEvictableNames(entries);
     await removeEntries(names);
     return names.length > 0;
@@ -142,6 +142,6 @@ export async function loadCacheStorage(
     getEntry: (name) => entries.get(name),
     listNames: () => [...entries.keys()],
     writeEntries: (changes) => runExclusive(() => writeEntries(changes)),
-    evictTier: () => runExclusive(evictTier),
+    evictQueries: () => runExclusive(evictQueries),
   };
 }

@@ -3,8 +3,7 @@ import * as z from "zod";
 import { queryKeys } from "../../api/query-keys";
 import { createErrorReporter } from "../../lib/error-reporting";
 import { parseJson } from "../../lib/parse-json";
-import { addCleanup, createMutex } from "../../lib/tasks";
-import { createDelayedTrigger } from "../task-triggers";
+import { addCleanup, createDelayedTrigger, createMutex } from "../../lib/tasks";
 import {
   WRITE_DELAY_MS,
   type CacheEntry,

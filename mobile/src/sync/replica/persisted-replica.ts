@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from "zustand";
 import type { KeyValueStorage } from "../../adapters/key-value-storage";
 import { createErrorReporter } from "../../lib/error-reporting";
-import { createMutex } from "../../lib/tasks";
+import { createDelayedTrigger, createMutex } from "../../lib/tasks";
 import { REPLICA_KEY_PREFIX, WRITE_DELAY_MS } from "../cache/cache-storage";
-import { createDelayedTrigger } from "../task-triggers";
 import { getChunkIndex } from "./chunks";
 import { loadDetailStorage } from "./detail-storage";
 import { reduceReplica, type ReplicaAction } from "./replica-reducer";
