@@ -40,7 +40,7 @@ async function expectLoadedImage(image: Locator) {
 async function expectCachedStoreWithoutSubmit(page: Page) {
   await expect(page.getByText(OFFLINE_BANNER_TEXT)).toBeVisible();
   await openStore(page, "Sunrise Tea");
-  await expect(page.getByText("18 Canal Street")).toBeVisible();
+  await expect(page.getByText("18 Canal Street", { exact: true })).toBeVisible();
   await expect(getButton(page, "Submit application")).toBeDisabled();
   await expect(page.getByText("You need a connection to submit.")).toBeVisible();
 }

@@ -48,6 +48,12 @@ it("returns only the caller's own stores in a batch", async () => {
   ]);
 });
 
+it.each(["/stores/summaries", "/stores/details"])("compresses the response of %s", async (path) => {
+  const ids = await insertStores(server, salesperson, 5);
+  const { headers } = await salesperson.api.post(path, { ids });
+  expect(headers.get("content-encoding")).toBe("gzip");
+});
+
 it("changes syncVersion with each part of the detail", async () => {
   const { api } = salesperson;
   let store = await api.createStore();

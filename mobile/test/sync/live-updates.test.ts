@@ -1,7 +1,7 @@
 import { onlineManager, QueryObserver } from "@tanstack/react-query";
 import { queryKeys } from "../../src/api/query-keys";
 import { POLL_INTERVAL_MS } from "../../src/sync/live-updates";
-import { setAppState, setNetworkConnected } from "../support/fake-device";
+import { setAppState } from "../support/fake-device";
 import { advanceTime, seedOneStore, seedStores, startApp } from "./start-app";
 
 const SYNC_ROUTE = "POST /stores/sync";

@@ -12,6 +12,8 @@ import { listChangedBuckets, listOwnDetails, listOwnSummaries } from "./sync-que
 
 export const storeSyncRoutes = createRouter();
 
+storeSyncRoutes.on("POST", ["/stores/summaries", "/stores/details"], compress());
+
 storeSyncRoutes.openapi(
   defineRoute({
     method: "post",
@@ -34,7 +36,6 @@ storeSyncRoutes.openapi(
     method: "post",
     path: "/stores/summaries",
     summary: "Get the summaries of the user's stores by id",
-    middleware: [compress()],
     request: { body: describeJsonBody(storeSummaryBatchRequestSchema) },
     responses: { 200: describeJsonResponse(storeSummaryListSchema, "Those that the user owns") },
   }),
@@ -49,7 +50,6 @@ storeSyncRoutes.openapi(
     method: "post",
     path: "/stores/details",
     summary: "Get the details of the user's stores by id",
-    middleware: [compress()],
     request: { body: describeJsonBody(storeDetailBatchRequestSchema) },
     responses: { 200: describeJsonResponse(storeDetailListSchema, "Those that the user owns") },
   }),
