@@ -22,13 +22,13 @@ export function SalesHome(): ReactElement {
       <SubmitStoresAction stores={ownStores.stores}>
         {(submitAction) => (
           <View style={styles.actions}>
-            {submitAction?.isDisabled && (
-              <DisabledReason>{OFFLINE_SUBMISSION_MESSAGE}</DisabledReason>
-            )}
             <ButtonRow>
               <Button icon="plus" label="New store" onPress={openNewStoreForm} />
               {submitAction && <Button {...submitAction} variant="neutral" icon="send" />}
             </ButtonRow>
+            {submitAction?.isDisabled && (
+              <DisabledReason>{OFFLINE_SUBMISSION_MESSAGE}</DisabledReason>
+            )}
           </View>
         )}
       </SubmitStoresAction>

@@ -1,6 +1,7 @@
 import { matchesApprovedSnapshot } from "@awning/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useQueuePosition } from "../../hooks/approvals/useQueuePosition";
+import { useIsPastFirstFrame } from "../../hooks/ui/useIsPastFirstFrame";
 import { useNow } from "../../hooks/useNow";
 import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
@@ -12,7 +13,7 @@ import { SummaryHeadline, SummaryNote } from "./SummaryParts";
 import { UploadProgress } from "./UploadProgress";
 
 function PendingSummaryCard({ application }: Pick<ApplicationFacts, "application">): ReactElement {
-  const queuePosition = useQueuePosition(application.id);
+  const queuePosition = useQueuePosition(useIsPastFirstFrame() ? application.id : undefined);
   return <ApplicationSummaryCard application={application} queuePosition={queuePosition} />;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import type { ForegroundColor } from "../../theme/colors";
+import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { CheckMark } from "../ui/CheckMark";
 import { Icon } from "../ui/Icon";
@@ -36,13 +37,20 @@ interface BatchRowProps extends BatchItem {
 }
 
 export function BatchRow({ onCheck, ...item }: BatchRowProps): ReactElement {
-  const { store, state, ...textProps } = item;
+  const { store, state, subtitle, note, noteColor = "secondary" } = item;
   const isChecked = state === "checked";
   return (
     <ListRow
-      {...textProps}
       title={store.name}
       titleColor={state === "uploading" || state === "unavailable" ? "secondary" : "primary"}
+      // The row's own third line is truncated, which could hide a concern.
+      subtitle={
+        <>
+          {subtitle}
+          {note ? <AppText variant="label" color={noteColor}>{`\n${note}`}</AppText> : null}
+        </>
+      }
+      isTruncated={false}
       leading={
         <>
           <View style={styles.mark}>{STATE_MARKS[state]}</View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../theme/dimensions";
 
 /** Lower bounds. `fixedBlocks` are the header, the name, the status headline and two headings. */
-const MIN_HEIGHTS = { fixedBlocks: 310, statusNote: 50, changeSection: 110, actionBar: 76 };
+const MIN_HEIGHTS = { fixedBlocks: 312, statusNote: 52, changeSection: 110, actionBar: 76 };
 const PHOTO_COLUMN_COUNT = 3;
 
 /** Returns an upper bound for the rows of Store Detail's "Details" that show without scrolling. */
