@@ -4,6 +4,8 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTER_PATTERN = /(?![\n\t])\p{Cc}/u;
 const LONE_SURROGATE_PATTERN =
   /[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+/** Over the limit of Unicode's stream-safe format. Normalising a run takes quadratic time. */
+const LONG_MARK_RUN_PATTERN = /(?:\p{M}|[\uff9e\uff9f]){31}/u;
 /** Allows for decomposed letters, surrogate pairs and separators that normalisation removes. */
 const MAX_CODE_UNITS_PER_CHARACTER = 8;
 
@@ -29,7 +31,8 @@ export function countCodePoints(text: string): number {
 /** Trims and NFC-normalises `text`. In single-line text, a line break or tab becomes a space. */
 export function normalizeText(text: string, isMultiline = false): string {
   const unifiedText = text.replace(LINE_BREAK_PATTERN, "\n");
-  return (isMultiline ? unifiedText : unifiedText.replace(/[\n\t]/g, " ")).trim().normalize("NFC");
+  const trimmedText = (isMultiline ? unifiedText : unifiedText.replace(/[\n\t]/g, " ")).trim();
+  return LONG_MARK_RUN_PATTERN.test(trimmedText) ? trimmedText : trimmedText.normalize("NFC");
 }
 
 function isBlank(text: string): boolean {
@@ -46,7 +49,7 @@ function getTextError(text: string, rule: TextRule): string | null {
   if (length > rule.maxLength) {
     return `Use at most ${rule.maxLength} characters. This has ${length}.`;
   }
-  return null;
+  return LONG_MARK_RUN_PATTERN.test(text) ? "This has too many accents on one letter." : null;
 }
 
 /**

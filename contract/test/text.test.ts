@@ -104,3 +104,14 @@ it("refuses text far over the limit without normalising it", () => {
   });
   expect(normalize).not.toHaveBeenCalled();
 });
+
+it("refuses a long run of combining marks without normalising it, also within the limit", () => {
+  const schema = createTextSchema({ minLength: 1, maxLength: 100_000 });
+  expect(schema.safeParse(`a${"\u0301\u0316".repeat(5)}`).success).toBe(true);
+  const normalize = vi.spyOn(String.prototype, "normalize");
+  onTestFinished(() => normalize.mockRestore());
+  for (const marks of ["\u0301\u0316", "\u0301\uff9e"]) {
+    expect(getFirstMessage(schema, `a${marks.repeat(16)}`)).toMatch(/too many accents/);
+  }
+  expect(normalize).not.toHaveBeenCalled();
+});
