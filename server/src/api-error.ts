@@ -19,3 +19,8 @@ export function createValidationError(fields: Record<string, string>): ApiError 
 export function createNotFoundError(recordDescription: string): ApiError {
   return new ApiError("NOT_FOUND", `${recordDescription} was not found`);
 }
+
+/** DATABASE_UNAVAILABLE is the only code with status 503 that every released app knows. */
+export function createUnavailableError(message: string, cause: unknown): ApiError {
+  return Object.assign(new ApiError("DATABASE_UNAVAILABLE", message), { cause });
+}

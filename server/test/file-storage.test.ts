@@ -71,7 +71,7 @@ it("refuses to start without the database's files, except with development setti
 it("accepts no photo and fails /health when the volume is unmounted after start-up", async () => {
   const { storeId } = await createStoreWithPhoto();
   await unmountUploadDirectory();
-  expectError(await salesperson.api.uploadPhoto(storeId), "INTERNAL_ERROR");
+  expectError(await salesperson.api.uploadPhoto(storeId), "DATABASE_UNAVAILABLE");
   expect((await server.api.get("/health")).status).toBe(503);
   expect(await listUploadedFileNames(server)).toEqual([]);
 });
@@ -91,14 +91,15 @@ it("leaves no file and fails /health while the disk is full", async () => {
   const fileNames = await listUploadedFileNames(server);
   // First only one of the photo's two files fails, then both do.
   writeFile.mockImplementationOnce(writeToFullDisk);
-  expectError(await salesperson.api.uploadPhoto(storeId), "INTERNAL_ERROR");
+  expectError(await salesperson.api.uploadPhoto(storeId), "DATABASE_UNAVAILABLE");
   writeFile.mockImplementation(writeToFullDisk);
-  expectError(await salesperson.api.uploadPhoto(storeId), "INTERNAL_ERROR");
+  expectError(await salesperson.api.uploadPhoto(storeId), "DATABASE_UNAVAILABLE");
   expect(await listUploadedFileNames(server)).toEqual(fileNames);
   expect(await server.api.get("/health")).toMatchObject({
     status: 503,
     body: { message: "UPLOAD_DIRECTORY is not writable" },
   });
+  expect((await salesperson.api.post(`/stores/${storeId}/applications`)).status).toBe(201);
 
   writeFile.mockReset();
   expect((await server.api.get("/health")).status).toBe(200);

@@ -1,4 +1,5 @@
 import { notificationPageSchema } from "@awning/contract";
+import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "node:crypto";
 import axios from "axios";
 import { TimeoutError } from "../../src/api/api-error";
@@ -6,6 +7,7 @@ import { createApiClient } from "../../src/api/client";
 import { getErrorMessage } from "../../src/api/error-messages";
 import { uploadPhoto } from "../../src/api/photos";
 import { getServerTimeMs } from "../../src/lib/server-clock";
+import { probeServer } from "../../src/sync/connectivity";
 
 function sendUpload(adapter) {
   axios.defaults.adapter = adapter;
@@ -109,4 +111,14 @@ describe("server clock", () => {
     expect(await receiveResponse({ offsetMs: NaN })).toBe(90_000);
     expect(await receiveResponse({ offsetMs: -60_000 })).toBe(-59_000);
   });
+});
+
+it("is online when /health reports a full disk, because decisions still work", async () => {
+  const data = { code: "DATABASE_UNAVAILABLE", message: "UPLOAD_DIRECTORY is not writable" };
+  axios.defaults.adapter = async () => ({ status: 503, data });
+  onlineManager.setOnline(false);
+
+  await probeServer(new AbortController().signal);
+
+  expect(onlineManager.isOnline()).toBe(true);
 });

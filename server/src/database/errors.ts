@@ -1,5 +1,5 @@
 import pg from "pg";
-import { ApiError } from "../api-error";
+import { ApiError, createUnavailableError } from "../api-error";
 
 const DEADLOCK_SQLSTATE = "40P01";
 const LOCK_TIMEOUT_SQLSTATE = "55P03";
@@ -10,11 +10,11 @@ const PREPARED_STATEMENT_SQLSTATES = ["26000", "42P05"];
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const CONNECTION_FAILURE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
-export function createUnavailableError(cause: unknown): ApiError {
+export function createOutageError(cause: unknown): ApiError {
   const message = PREPARED_STATEMENT_SQLSTATES.includes(findDatabaseError(cause)?.code ?? "")
     ? "The database connection lost its state, as behind a pooler in transaction mode"
     : "The database is unavailable";
-  return Object.assign(new ApiError("DATABASE_UNAVAILABLE", message), { cause });
+  return createUnavailableError(message, cause);
 }
 
 /** Returns PostgreSQL's own error: `error` itself, or its cause. */

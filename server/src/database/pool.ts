@@ -3,7 +3,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 import type { ApiError } from "../api-error";
 import { DEFAULT_LOCK_TIMEOUT_MS, type Settings } from "../settings";
-import { createUnavailableError, isConnectionFailure, isServerTimeout } from "./errors";
+import { createOutageError, isConnectionFailure, isServerTimeout } from "./errors";
 import type { Database, Tables } from "./tables";
 import { hashToken } from "./tokens";
 
@@ -59,7 +59,7 @@ function getStatementName(text: string, parameterCount: number): string | undefi
 /** Returns a client that prepares its statements and reports timeouts and outages as 503. */
 async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch((error: unknown) => {
-    throw createUnavailableError(error);
+    throw createOutageError(error);
   });
   let connectionError: ApiError | undefined;
 
@@ -68,9 +68,9 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     try {
       return await client.query({ name: getStatementName(text, values.length), text, values });
     } catch (error) {
-      if (isServerTimeout(error)) throw createUnavailableError(error);
+      if (isServerTimeout(error)) throw createOutageError(error);
       if (!isConnectionFailure(error)) throw error;
-      connectionError = createUnavailableError(error);
+      connectionError = createOutageError(error);
       throw connectionError;
     }
   }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { access, mkdir, opendir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Logger } from "pino";
-import { createNotFoundError } from "../api-error";
+import { createNotFoundError, createUnavailableError } from "../api-error";
 import { flushDirectory, ignoreMissingFile } from "./file-system";
 
 /** The length of a UUID's last group of hexadecimal digits. */
@@ -35,7 +35,9 @@ export class FileStorage {
   async writeFile(content: Uint8Array): Promise<string> {
     const fileId = randomUUID().slice(0, -FINGERPRINT_LENGTH) + this.databaseFingerprint;
     const filePath = this.getFilePath(fileId);
-    await access(this.stateDirectory);
+    await access(this.stateDirectory).catch((cause: unknown) => {
+      throw createUnavailableError("UPLOAD_DIRECTORY is not mounted", cause);
+    });
     const createdDirectory = await mkdir(dirname(filePath), { recursive: true });
     if (createdDirectory) await flushDirectory(this.rootDirectory);
     try {

@@ -1,7 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from "@awning/contract";
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
-import { ApiError, createValidationError } from "../api-error";
+import { ApiError, createUnavailableError, createValidationError } from "../api-error";
 import type { HttpEnvironment } from "./environment";
 
 const ERROR_CODE_BY_HTTP_STATUS: Partial<Record<number, ErrorCode>> = {
@@ -9,8 +9,14 @@ const ERROR_CODE_BY_HTTP_STATUS: Partial<Record<number, ErrorCode>> = {
   415: "UNSUPPORTED_MEDIA_TYPE",
 };
 
+/** A full disk, an exceeded quota and a read-only file system. */
+const STORAGE_ERROR_CODES: unknown[] = ["ENOSPC", "EDQUOT", "EROFS"];
+
 export function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
+  if ("code" in error && STORAGE_ERROR_CODES.includes(error.code)) {
+    return createUnavailableError("UPLOAD_DIRECTORY or TMPDIR is not writable", error);
+  }
   if (error instanceof HTTPException && error.status === 400) {
     return createValidationError({ body: error.message });
   }

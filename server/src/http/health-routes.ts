@@ -1,7 +1,7 @@
 import { tmpdir } from "node:os";
 import { healthSchema } from "@awning/contract";
 import { sql } from "kysely";
-import { ApiError } from "../api-error";
+import { createUnavailableError } from "../api-error";
 import { buildConnectionAssertion } from "../database/pool";
 import { probeDirectory } from "../file-storage/file-system";
 import type { Services } from "../services";
@@ -15,9 +15,7 @@ async function checkDatabase({ requestDatabase, settings }: Services): Promise<v
 
 async function checkDirectory(settingName: string, directory: string): Promise<void> {
   await probeDirectory(directory).catch((cause: unknown) => {
-    // The only code with status 503 that every released app knows.
-    const error = new ApiError("DATABASE_UNAVAILABLE", `${settingName} is not writable`);
-    throw Object.assign(error, { cause });
+    throw createUnavailableError(`${settingName} is not writable`, cause);
   });
 }
 

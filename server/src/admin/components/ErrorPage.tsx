@@ -19,7 +19,10 @@ const TEXT_BY_CODE: Partial<Record<ErrorCode, ErrorText>> = {
   NOT_FOUND: ["Page not found", "It may have been removed, or the address may be mistyped."],
   PAYLOAD_TOO_LARGE: ["That's too large", "Go back and choose a smaller file or shorter text."],
   RATE_LIMITED: ["Too many attempts", "Wait a minute, then try again."],
-  DATABASE_UNAVAILABLE: ["The database isn't responding", "Wait a moment, then reload this page."],
+  DATABASE_UNAVAILABLE: [
+    "The server can't do this right now",
+    "Its database is busy or not responding, or its disk is full. Wait a moment, then reload this page.",
+  ],
 };
 
 export function ErrorPage({ error }: { error: ApiError }): JSX.Element {
