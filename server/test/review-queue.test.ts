@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { CLAIM_DURATION_MS } from "@awning/contract";
-import { beforeEach, describe, expect, it } from "vitest";
+import { CLAIM_DURATION_MS, HOUR_MS } from "@awning/contract";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 import { expectError, expectInvalidFields } from "./support/assertions";
 import { queryAsUser } from "./support/query-as-user";
 import {
@@ -29,6 +29,17 @@ async function insertApplications(owner, applicationCount) {
      from unnest($1::uuid[]) with ordinality ids (id, number) join stores using (id)
      order by number returning id, version, store_id as "storeId"`,
     await insertStores(server, owner, applicationCount),
+  );
+}
+
+/** Approves `applications` `age` ago, `duration` after their submission. */
+function backdateDecisions(applications, age: string, duration: string) {
+  return queryRows(
+    server.database,
+    `update applications set status = 'approved', approver_id = $2, approver_name = '',
+       decided_at = now() - $3::interval, submitted_at = now() - $3::interval - $4::interval
+     where id = any($1)`,
+    ...[applications.map(({ id }) => id), approver.id, age, duration],
   );
 }
 
@@ -212,20 +223,28 @@ describe("GET /applications/:id/queue-position", () => {
 
   it("has a median from 20 decisions in the last 14 days", async () => {
     const [application, ...others] = await insertApplications(salesperson, 22);
-    const backdateDecisions = (count, age, duration) =>
-      queryRows(
-        server.database,
-        `update applications set status = 'approved', approver_id = $2, approver_name = '',
-           decided_at = now() - $3::interval, submitted_at = now() - $3::interval - $4::interval
-         where id = any($1)`,
-        ...[others.splice(0, count).map(({ id }) => id), approver.id, age, duration],
-      );
-    await backdateDecisions(10, "13 days", "2 hours");
-    await backdateDecisions(9, "1 day", "5 hours");
-    await backdateDecisions(1, "15 days", "5 hours");
+    await backdateDecisions(others.splice(0, 10), "13 days", "2 hours");
+    await backdateDecisions(others.splice(0, 9), "1 day", "5 hours");
+    await backdateDecisions(others.splice(0, 1), "15 days", "5 hours");
     expect((await getPosition(application)).medianDecisionHours).toBeNull();
-    await backdateDecisions(1, "1 hour", "900 hours");
+    await backdateDecisions(others.splice(0, 1), "1 hour", "900 hours");
     expect((await getPosition(application)).medianDecisionHours).toBe(3.5);
+  });
+
+  it("caches the median of 500 decisions for 5 minutes", async () => {
+    const [application, ...others] = await insertApplications(salesperson, 501);
+    const startTimeMs = Date.now() - HOUR_MS;
+    const clock = vi.spyOn(Date, "now");
+    onTestFinished(() => clock.mockRestore());
+    for (const [elapsedMinutes, duration, expectedHours] of [
+      [0, "2 hours", 2],
+      [4, "5 hours", 2],
+      [5, "5 hours", 5],
+    ]) {
+      clock.mockReturnValue(startTimeMs + elapsedMinutes * 60_000);
+      await backdateDecisions(others, "1 day", duration);
+      expect((await getPosition(application)).medianDecisionHours).toBe(expectedHours);
+    }
   });
 });
 
