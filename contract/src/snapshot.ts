@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { STORE_FIELD_NAMES, type StoreFieldName, type StoreFields } from "./store-fields";
 
-/** Stored snapshots are never rewritten, so a field that is added here needs a `.default()`. */
+/** Stored snapshots never gain a key, so a field that is added here needs a `.default()`. */
 export const storeSnapshotSchema = z.object({
   name: z.string(),
   category: z.string(),

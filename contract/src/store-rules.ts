@@ -106,6 +106,13 @@ export function isOverdue(submittedAt: string, nowMs: number): boolean {
   return nowMs - Date.parse(submittedAt) > OVERDUE_HOURS * HOUR_MS;
 }
 
+/** Returns the company's record of the store or, if it was never approved, the working copy. */
+export function getApprovedValues(
+  store: StoreSnapshot & Pick<StoreDetail, "approvedSnapshot">,
+): StoreSnapshot {
+  return store.approvedSnapshot ?? store;
+}
+
 /** Returns null if the store equals its last approved snapshot or was never approved. */
 export function getChangesSinceApproval(
   store: StoreSnapshot & Pick<StoreDetail, "approvedSnapshot">,

@@ -15,7 +15,8 @@ GRANT SELECT ON store_edits TO awning_app;
 CREATE POLICY staff_select ON store_edits FOR SELECT
   USING ((SELECT true FROM stores WHERE stores.id = store_id));
 
--- The policy on stores lets only the owner change a field.
+-- The policy on stores lets only the owner change a field. The console, which has no user id, only
+-- respells a category or district, and that is not an edit.
 CREATE FUNCTION record_store_edit() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
@@ -29,7 +30,8 @@ BEGIN
 END $$;
 
 CREATE TRIGGER record_store_edit AFTER UPDATE ON stores FOR EACH ROW
-WHEN (OLD.approved_snapshot IS NOT NULL AND get_store_fields(OLD) <> get_store_fields(NEW))
+WHEN (OLD.approved_snapshot IS NOT NULL AND get_user_id() IS NOT NULL
+  AND get_store_fields(OLD) <> get_store_fields(NEW))
 EXECUTE FUNCTION record_store_edit();
 
 -- Notes: append-only

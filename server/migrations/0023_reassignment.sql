@@ -14,3 +14,18 @@ BEGIN
   WHERE id = NEW.store_id;
   RETURN NULL;
 END $$;
+
+-- Locks the caller, or a member of their team, who is about to get a store. A concurrent change of
+-- that user's roles or access is then either seen here or sees the store. SECURITY DEFINER, because
+-- a row lock needs the UPDATE privilege.
+CREATE FUNCTION lock_new_owner(owner_id uuid)
+RETURNS TABLE (id uuid, name text, team_id uuid, roles text[], active boolean)
+LANGUAGE plpgsql ROWS 1 SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN QUERY
+  SELECT users.id, users.name, users.team_id, users.roles, users.active FROM users
+  WHERE users.id = owner_id AND (users.id = get_user_id() OR users.team_id = get_team_id())
+  FOR SHARE;
+END $$;
+
+GRANT EXECUTE ON FUNCTION lock_new_owner TO awning_app;

@@ -1,9 +1,6 @@
 -- Orders names alike under every database locale: accents and case last, and numbers by value.
 CREATE COLLATION name_order (provider = icu, locale = 'und-u-kn-true');
 
--- Spellings that an administrator has corrected. Stores and queued drafts may still have them.
-ALTER TABLE lookup_values ADD former_names text[] NOT NULL DEFAULT '{}';
-
 -- The search text of the approved snapshot, while the working copy differs from it. For
 -- existing stores, the server computes it when it rebuilds the search text.
 ALTER TABLE stores ADD approved_search_text text;

@@ -117,10 +117,10 @@ describe("an e-mail address", () => {
   });
 
   it("of a deactivated user can be reused, which blocks their reactivation", async () => {
-    await admin.submitForm(`/admin/staff/${approver.id}/deactivate`);
+    await admin.editForm(`/admin/staff/${approver.id}/deactivate`);
     await editUser(salesperson, { email: approver.email });
     expect((await signIn(approver.email)).user.id).toBe(salesperson.id);
-    expect(await admin.submitForm(`/admin/staff/${approver.id}/reactivate`)).toMatchObject({
+    expect(await admin.editForm(`/admin/staff/${approver.id}/reactivate`)).toMatchObject({
       status: 400,
       html: expect.stringContaining(expectedErrors.email),
     });

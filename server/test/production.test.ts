@@ -66,7 +66,7 @@ it("runs a company from an empty database through the production entry", async (
   const { storeId } = await createDecidedApplication(owner, approver, "approved", storeFields);
   expect((await owner.api.getStore(storeId)).status).toBe("active");
   const reason = "The licence has expired.";
-  await admin.submitForm(`/admin/stores/${storeId}`, { action: "suspend", reason });
+  await admin.editForm(`/admin/stores/${storeId}`, { action: "suspend", reason });
 
   expect((await owner.api.getStore(storeId)).status).toBe("suspended");
   for (const user of [owner, leader]) {

@@ -50,11 +50,12 @@ export function computeRecordVersion(record: FormRecord): string {
   return digests.toString();
 }
 
+/** A field without a digest is stale: an earlier release may have served the form. */
 export function listStaleFields(values: FormValues, record: FormRecord): RecordField[] {
-  return [...parseDigests(values)].flatMap(([name, digest]) => {
-    const field = Object.hasOwn(record, name) && record[name];
-    return field && computeDigest(field.value) !== digest ? [field] : [];
-  });
+  const digests = parseDigests(values);
+  return Object.entries(record)
+    .filter(([name, { value }]) => digests.get(name) !== computeDigest(value))
+    .map(([, field]) => field);
 }
 
 export function isFieldEdited(values: FormValues, name: string): boolean {

@@ -1,17 +1,23 @@
 import type {
-  Duplicate,
   DuplicateCheck,
   DuplicateCheckRequest,
   MatchedField,
   StoreDuplicateCheck,
-  StoreSummary,
 } from "@awning/contract";
 import { sql } from "kysely";
 import { CURRENT_USER_ID, equalsAny, queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
+import type { LockedStore } from "../stores/locking";
+import { STORE_ROW_QUERY } from "../stores/selections";
 
-export type StoreDuplicate = Duplicate & Pick<StoreSummary, "id" | "name" | "ownerName">;
+export type StoreDuplicate = LockedStore & DuplicateCheck;
+
+interface DuplicateRow {
+  duplicate_id: string;
+  matched_fields: MatchedField[];
+  ordinality: string;
+}
 
 const OWN_STORE_CHECK_QUERY = queryBuilder
   .selectFrom("stores")
@@ -48,11 +54,11 @@ export async function listStoreDuplicates(
   systemDatabase: Database,
   storeId: string,
 ): Promise<StoreDuplicate[]> {
-  const { rows } = await sql<StoreDuplicate>`
-    select id, name, owner_name as "ownerName", matched_fields as "matchedFields",
-      store_status as "storeStatus", application_status as "applicationStatus",
-      is_same_owner as "isSameOwner"
-    from list_store_duplicates(${storeId}) with ordinality join stores on id = duplicate_id
-    order by ordinality`.execute(systemDatabase);
-  return rows;
+  const duplicates = sql<DuplicateRow>`(
+    select * from list_store_duplicates(${storeId}) with ordinality
+  )`;
+  const query = STORE_ROW_QUERY.innerJoin(duplicates.as("duplicates"), "duplicate_id", "id")
+    .select("matched_fields as matchedFields")
+    .orderBy("ordinality");
+  return (await systemDatabase.executeQuery(query)).rows;
 }

@@ -1,12 +1,14 @@
 import {
   canOwnStores,
+  canReceiveStores,
   getLatestApplicationStatus,
   type ErrorCode,
   type StoreDetail,
   type StoreState,
   type StoreSummary,
+  type User,
 } from "@awning/contract";
-import type { Updateable } from "kysely";
+import { sql, type Updateable } from "kysely";
 import { equalsAny } from "../database/expressions";
 import type { UserTransactionContext } from "../database/session";
 import type { Database, Tables } from "../database/tables";
@@ -15,6 +17,7 @@ import { publishStoreUpdate } from "./events";
 import { STORE_ROW_QUERY } from "./selections";
 
 export type LockedStore = StoreSummary & Pick<StoreDetail, "photoPaths" | "approvedSnapshot">;
+type NewOwner = Pick<User, "id" | "name" | "teamId" | "roles" | "active">;
 export type StoreColumns = Updateable<Tables["stores"]>;
 
 /**
@@ -62,6 +65,17 @@ export async function lockOwnStore(
     throw new ApiError("FORBIDDEN", `roles [${actor.roles.join(", ")}] cannot change a store`);
   }
   return store;
+}
+
+/** Locks the current user or a member of their team. Returns null if they cannot receive stores. */
+export async function lockNewOwner(
+  transaction: Database,
+  userId: string,
+): Promise<NewOwner | null> {
+  const { rows } = await sql<NewOwner>`
+    select id, name, team_id as "teamId", roles, active
+    from lock_new_owner(${userId})`.execute(transaction);
+  return rows.find(canReceiveStores) ?? null;
 }
 
 /** Throws the error code that `getError` returns for `store`, if any. */

@@ -1,16 +1,16 @@
-import { sql } from "kysely";
 import { createNotFoundError, createValidationError } from "../api-error";
 import { recordAuditEntry, type AuditValues } from "../audit/entries";
 import type { AuditedContext } from "../audit/transaction";
 import type { LookupKind } from "../database/schema/stores";
 import type { Database } from "../database/tables";
+import { renameValueInStores } from "./lookup-renaming";
+import { buildLookupCondition } from "./lookup-values";
 
 export interface LookupValue {
   name: string;
   isRetired: boolean;
 }
 
-/** Finds `name` in any letter case. */
 function lockLookupValue(
   transaction: Database,
   kind: LookupKind,
@@ -19,8 +19,7 @@ function lockLookupValue(
   return transaction
     .selectFrom("lookup_values")
     .select(["name", "is_retired as isRetired"])
-    .where("kind", "=", kind)
-    .where(sql<boolean>`lower(name) = lower(${name})`)
+    .where(buildLookupCondition(kind, name))
     .forUpdate()
     .executeTakeFirst();
 }
@@ -37,11 +36,7 @@ async function updateLookupValue(
 ): Promise<void> {
   await context.transaction
     .updateTable("lookup_values")
-    .set({
-      name: value.name,
-      is_retired: value.isRetired,
-      former_names: sql`array_remove(former_names || name, ${value.name})`,
-    })
+    .set({ name: value.name, is_retired: value.isRetired })
     .where((builder) => builder.and({ kind, name: previousValue.name }))
     .execute();
   context.publishMessage({ kind: "syncRequired" });
@@ -72,8 +67,8 @@ export async function addLookupValue(
 }
 
 /**
- * Adds `name`. If the list has it in another letter case, it renames and restores that value, and
- * returns its previous name. Stores keep their spelling, which is part of what was approved.
+ * Adds `name`. If the list has it in another letter case, it restores that value, renames it in
+ * the list and in every store, and returns its previous name.
  */
 export async function addOrRenameLookupValue(
   context: AuditedContext,
@@ -86,6 +81,7 @@ export async function addOrRenameLookupValue(
     return null;
   }
   await updateLookupValue(context, kind, value, { name, isRetired: false });
+  await renameValueInStores(context.transaction, kind, value.name, name);
   return value.name;
 }
 

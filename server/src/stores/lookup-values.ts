@@ -1,5 +1,5 @@
 import type { Config, StoreFields } from "@awning/contract";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import { collateName } from "../database/collation";
 import { queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
@@ -26,23 +26,32 @@ export async function getConfig(session: Session): Promise<Config> {
   };
 }
 
-/** Accepts retired values and former spellings, so that stores and queued drafts stay valid. */
-export async function validateLookupValues(database: Database, fields: StoreFields): Promise<void> {
+/**
+ * Returns `fields` with the category and district as the lists spell them. It accepts retired values
+ * and any letter case, so that stores and queued drafts stay valid after a change to a list.
+ */
+export async function resolveLookupValues(
+  database: Database,
+  fields: StoreFields,
+): Promise<StoreFields> {
   const values = await database
     .selectFrom("lookup_values")
-    .select("kind")
+    .select(["kind", "name"])
     .where((builder) =>
-      builder.or(
-        LOOKUP_KINDS.map(
-          (kind) => sql<boolean>`(kind = ${kind} and ${fields[kind]} = any(former_names || name))`,
-        ),
-      ),
+      builder.or(LOOKUP_KINDS.map((kind) => buildLookupCondition(kind, fields[kind]))),
     )
     .execute();
-  const unknownKinds = LOOKUP_KINDS.filter((kind) => !values.some((value) => value.kind === kind));
+  const nameByKind = Object.fromEntries(values.map(({ kind, name }) => [kind, name]));
+  const unknownKinds = LOOKUP_KINDS.filter((kind) => !(kind in nameByKind));
   if (unknownKinds.length > 0) {
     throw createValidationError(
       Object.fromEntries(unknownKinds.map((kind) => [kind, `Choose a ${kind} from the list.`])),
     );
   }
+  return { ...fields, ...nameByKind };
+}
+
+/** Matches `name` in any letter case, as the unique index of `lookup_values` does. */
+export function buildLookupCondition(kind: LookupKind, name: string): RawBuilder<boolean> {
+  return sql`(kind = ${kind} and lower(name) = lower(${name}))`;
 }

@@ -17,12 +17,13 @@ import { ApiError } from "../api-error";
 import { publishStoreUpdate } from "./events";
 import {
   assertStoreRule,
+  lockNewOwner,
   lockOwnStore,
   writeStoreColumns,
   type LockedStore,
   type StoreColumns,
 } from "./locking";
-import { validateLookupValues } from "./lookup-values";
+import { resolveLookupValues } from "./lookup-values";
 import { deleteUnreferencedPhotos } from "./photo-operations";
 import { STORE_DETAIL_QUERY } from "./selections";
 
@@ -59,16 +60,18 @@ export function createStore(
 ): Promise<IdempotentResult<StoreDetail>> {
   return session.runTransaction(async (context) => {
     const { transaction, actor } = context;
-    await validateLookupValues(transaction, request);
+    const fields = await resolveLookupValues(transaction, request);
+    const owner = await lockNewOwner(transaction, actor.id);
+    if (!owner) throw new ApiError("FORBIDDEN", `userId ${actor.id} can no longer own stores`);
     const { numInsertedOrUpdatedRows } = await transaction
       .insertInto("stores")
       .values({
         id: request.id,
-        owner_id: actor.id,
-        owner_name: actor.name,
-        team_id: actor.teamId,
-        creator_id: actor.id,
-        ...buildFieldColumns(request),
+        owner_id: owner.id,
+        owner_name: owner.name,
+        team_id: owner.teamId,
+        creator_id: owner.id,
+        ...buildFieldColumns(fields),
       })
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirst();
@@ -112,14 +115,14 @@ function buildRevisionColumns(store: LockedStore, fields: StoreFields): StoreCol
 
 export function updateStore(session: Session, request: UpdateStoreRequest): Promise<StoreDetail> {
   return modifyStore(session, request.id, async (context, store) => {
-    await validateLookupValues(context.transaction, request);
-    const hasChanges = !areStoreFieldsEqual(store, request);
+    const fields = await resolveLookupValues(context.transaction, request);
+    const hasChanges = !areStoreFieldsEqual(store, fields);
     // A stale request without changes is the replay of an update whose response was lost.
     if (hasChanges || request.revision === store.revision)
       assertStoreRule(store, getModificationError);
     if (!hasChanges) return;
     assertCurrentRevision(store, request.revision);
-    await writeStoreColumns(context, store, buildRevisionColumns(store, request));
+    await writeStoreColumns(context, store, buildRevisionColumns(store, fields));
   });
 }
 

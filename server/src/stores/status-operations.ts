@@ -1,4 +1,9 @@
-import { getLatestApplicationStatus, type StoreState, type StoreStatus } from "@awning/contract";
+import {
+  getApprovedValues,
+  getLatestApplicationStatus,
+  type StoreState,
+  type StoreStatus,
+} from "@awning/contract";
 import { recordAuditEntry } from "../audit/entries";
 import type { AdministratorContext } from "../audit/transaction";
 import type { Database } from "../database/tables";
@@ -101,7 +106,7 @@ export async function changeStoreStatus(
   }
   await recordAuditEntry(context, {
     action: "store.statusChanged",
-    subject: store,
+    subject: { id: storeId, name: getApprovedValues(store).name },
     oldValues: { Status: store.status },
     newValues: { Status: columns.status, Reason: reason },
   });

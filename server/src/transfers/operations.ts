@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { canReceiveStores, type Transfer, type TransferRequest } from "@awning/contract";
+import type { Transfer, TransferRequest } from "@awning/contract";
 import type { NotNull } from "kysely";
 import { formatTimestamp } from "../database/expressions";
 import type { Session } from "../database/session";
@@ -7,7 +7,7 @@ import type { Database } from "../database/tables";
 import type { IdempotentResult } from "../database/transaction";
 import { ApiError } from "../api-error";
 import { publishApplicationUpdate, publishStoreUpdate } from "../stores/events";
-import { lockStores } from "../stores/locking";
+import { lockNewOwner, lockStores } from "../stores/locking";
 import { insertTransfers } from "./batch";
 import { notifyTransfer } from "./notifications";
 
@@ -58,12 +58,8 @@ export function transferStores(
       return { value: existingTransfers, isCreated: false };
     }
 
-    const target = await transaction
-      .selectFrom("users")
-      .select(["id", "name", "roles", "active"])
-      .where((builder) => builder.and({ id: toUserId, team_id: actor.teamId }))
-      .executeTakeFirst();
-    if (!target || !canReceiveStores(target)) {
+    const target = await lockNewOwner(transaction, toUserId);
+    if (!target) {
       const message = `toUserId ${toUserId} is not an active salesperson or leader of teamId ${actor.teamId}`;
       throw new ApiError("INVALID_TRANSFER_TARGET", message);
     }

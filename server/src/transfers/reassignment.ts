@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { StoreStage } from "@awning/contract";
+import { sql } from "kysely";
 import { createValidationError } from "../api-error";
 import { recordAuditEntry } from "../audit/entries";
 import type { AdministratorContext } from "../audit/transaction";
@@ -10,7 +11,12 @@ import { formatCandidate, type OwnerCandidate } from "../users/owner-candidates"
 import { insertTransfers, type TransferredStore } from "./batch";
 import { notifyTransfer } from "./notifications";
 
-type ReassignedStore = TransferredStore & { ownerName: string; teamId: string; stage: StoreStage };
+type ReassignedStore = TransferredStore & {
+  approvedName: string;
+  ownerName: string;
+  teamId: string;
+  stage: StoreStage;
+};
 
 /** Locks one store, or every store of one owner. */
 export function lockStoresForReassignment(
@@ -23,6 +29,7 @@ export function lockStoresForReassignment(
     .select([
       "id",
       "name",
+      sql<string>`coalesce(approved_snapshot ->> 'name', name)`.as("approvedName"),
       "stage",
       "owner_id as ownerId",
       "owner_name as ownerName",
@@ -74,7 +81,9 @@ export async function reassignStores(
   const isSingleStore = stores.length === 1;
   await recordAuditEntry(context, {
     action: isSingleStore ? "store.reassigned" : "user.storesReassigned",
-    subject: isSingleStore ? store : { id: store.ownerId, name: store.ownerName },
+    subject: isSingleStore
+      ? { id: store.id, name: store.approvedName }
+      : { id: store.ownerId, name: store.ownerName },
     oldValues: { Owner: store.ownerName },
     newValues: {
       Owner: formatCandidate(newOwner),

@@ -8,8 +8,7 @@ import { getGeneratedPassword, setUpConsole } from "./console-client";
 
 const { server, admin, leader, salesperson } = setUpConsole();
 
-const submitAction = (action: string) =>
-  admin.submitForm(`/admin/staff/${salesperson.id}/${action}`);
+const submitAction = (action: string) => admin.editForm(`/admin/staff/${salesperson.id}/${action}`);
 const signInWith = (password: string) =>
   server.api.post("/auth/login", { ...salesperson, password });
 

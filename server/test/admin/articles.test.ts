@@ -11,7 +11,7 @@ const FIRST_PDF = Buffer.from(await createColoredPdf([[255, 0, 0]]));
 const SECOND_PDF = Buffer.from(await createColoredPdf([[0, 0, 255]]));
 
 function saveArticle(fields: object, path = "/admin/articles/new") {
-  return admin.submitForm(path, {
+  return admin.editForm(path, {
     kind: "richtext",
     title: "Visits",
     category: "Guides",
@@ -67,7 +67,7 @@ it("keeps, replaces and removes a PDF, and leaves no file behind", async () => {
   expect((await admin.openPage(`${page.path}/remove`)).html).toContain("Remove “Visits”?");
   expect((await admin.openPage(`${page.path}/file`)).html).toBe(String(SECOND_PDF));
 
-  await admin.submitForm(`${page.path}/remove`);
+  await admin.editForm(`${page.path}/remove`);
   expectError(await salesperson.api.get(`/articles/${getRecordId(page)}`), "NOT_FOUND");
   await waitForAssertion(async () =>
     expect(await listUploadedFileNames(server)).toEqual(fileNames),

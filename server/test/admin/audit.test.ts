@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from "vitest";
 import { upsertAdministrator } from "../../src/admin/administrators";
-import { insertStores, queryRows } from "../support/records";
+import { createDecidedApplication, insertStores, queryRows } from "../support/records";
 import { buildStaffForm, getGeneratedPassword, getPageText, setUpConsole } from "./console-client";
 
-const { server, admin, leader, salesperson, teammate } = setUpConsole();
+const { server, admin, leader, salesperson, teammate, approver } = setUpConsole();
 
 beforeEach(() => queryRows(server.database, "truncate audit_entries").then(() => undefined));
 
@@ -39,7 +39,8 @@ it("records each change once with its actor, and no password", async () => {
   ];
   const passwords = [];
   for (const [, path, fields] of changes) {
-    passwords.push(getGeneratedPassword(await admin.submitForm(`/admin/${path}`, fields)) ?? []);
+    const sendForm = /[\da-f-]{36}/.test(path) ? admin.editForm : admin.submitForm;
+    passwords.push(getGeneratedPassword(await sendForm(`/admin/${path}`, fields)) ?? []);
   }
   const command = "npm run admin:create";
   passwords.push((await upsertAdministrator(server.database, { command }, "alice")).password);
@@ -87,4 +88,12 @@ it("links from the excerpt of a long value to the whole value", async () => {
   expect(html).not.toContain(markdown);
   const [, path] = /href="([^"]+)">Show in full/.exec(html);
   expect((await admin.openPage(path)).html).toContain(markdown);
+});
+
+it("names an edited store by its approved name", async () => {
+  const { storeId, snapshot } = await createDecidedApplication(salesperson, approver, "approved");
+  await salesperson.api.updateStore(storeId, { name: "Lucky Arcade" });
+  await admin.editForm(`/admin/stores/${storeId}`, { action: "suspend", reason: "Licence check" });
+  await admin.editForm(`/admin/stores/${storeId}/reassign`, { newOwner: teammate.username });
+  expect(await listEntries()).toMatchObject(Array(2).fill({ subject_name: snapshot.name }));
 });

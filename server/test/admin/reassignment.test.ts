@@ -1,12 +1,14 @@
 import { MAX_TRANSFER_STORE_COUNT } from "@awning/contract";
 import { expect, it } from "vitest";
+import { DEFAULT_STORE_FIELDS } from "../support/api-client";
 import { expectError } from "../support/assertions";
-import { deactivateUser, insertStores, listIds, listItems } from "../support/records";
+import { deactivateUser, insertStores, listIds, listItems, queryRows } from "../support/records";
 import { connectSocket, drainEvents, waitForEvent } from "../support/sockets";
+import { LONG_LOCK_TIMEOUT_VARIABLES, waitForLockWaiters } from "../support/store-lock";
 import { expectFieldErrors, getRowTitles, readForm, setUpConsole } from "./console-client";
 
 const { server, admin, leader, salesperson, teammate, approver, otherTeamSalesperson } =
-  setUpConsole();
+  setUpConsole({ variables: LONG_LOCK_TIMEOUT_VARIABLES });
 
 it("reassigns a pending store to another team, as a transfer", async () => {
   const newLeader = await server.createUser({
@@ -118,6 +120,41 @@ it.each([
     await expectNewOwnerRequired(salesperson, `/admin/${path}`, fields);
   },
 );
+
+/** Deactivates `user` in the console while `sendRequest` waits for a lock on `tableName`. */
+async function raceDeactivation(user, tableName: string, sendRequest) {
+  const pendingResponses = await server.database.transaction().execute(async (transaction) => {
+    await queryRows(transaction, `lock table ${tableName}`);
+    const response = sendRequest();
+    await waitForLockWaiters(server, 1);
+    const page = admin.editForm(`/admin/staff/${user.id}/deactivate`);
+    await (tableName === "lookup_values"
+      ? page
+      : Promise.race([page, waitForLockWaiters(server, 2)]));
+    return [response, page];
+  });
+  return (await Promise.all(pendingResponses)).map(({ status }) => status);
+}
+
+it.each([
+  ["before", "lookup_values", [403, 200]],
+  ["after", "daily_metrics", [201, 400]],
+])(
+  "orphans no store if its owner is deactivated just %s its insertion",
+  async (_, tableName, expectedStatuses) => {
+    const store = { id: crypto.randomUUID(), ...DEFAULT_STORE_FIELDS };
+    const createStore = () => otherTeamSalesperson.api.post("/stores", store);
+    expect(await raceDeactivation(otherTeamSalesperson, tableName, createStore)).toEqual(
+      expectedStatuses,
+    );
+  },
+);
+
+it("orphans no store that a leader takes over while they are deactivated", async () => {
+  const request = { storeIds: await insertStores(server, salesperson, 1), toUserId: leader.id };
+  const transferStore = () => leader.api.post("/transfers", request);
+  expect(await raceDeactivation(leader, "notifications", transferStore)).toEqual([201, 400]);
+});
 
 it("leaves a former salesperson's stores to the leader, and refuses their submission", async () => {
   const store = await salesperson.api.createStore();

@@ -128,11 +128,11 @@ it("shows raw HTML in names, reasons, articles and searches as text", async () =
   });
   const { id: userId, teamId } = salesperson;
   const pages = [
-    await admin.submitForm(`/admin/staff/${userId}`, buildStaffForm({ teamId, name: markup })),
+    await admin.editForm(`/admin/staff/${userId}`, buildStaffForm({ teamId, name: markup })),
     await admin.submitForm("/admin/staff/new", buildStaffForm({ teamId, phone: markup })),
-    await admin.submitForm(`/admin/teams/${teamId}`, { name: markup, leaderId: userId }),
+    await admin.editForm(`/admin/teams/${teamId}`, { name: markup, leaderId: userId }),
     await admin.submitForm("/admin/districts", { name: markup }),
-    await admin.submitForm(`/admin/stores/${storeId}`, { action: "suspend", reason: markup }),
+    await admin.editForm(`/admin/stores/${storeId}`, { action: "suspend", reason: markup }),
     await admin.submitForm("/admin/articles/new", {
       kind: "richtext",
       title: markup,

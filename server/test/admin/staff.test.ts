@@ -17,7 +17,7 @@ import {
 const { server, admin, leader, salesperson, approver, secondApprover } = setUpConsole();
 
 function editUser({ id, name, email, teamId }, fields) {
-  return admin.submitForm(`/admin/staff/${id}`, buildStaffForm({ name, email, teamId, ...fields }));
+  return admin.editForm(`/admin/staff/${id}`, buildStaffForm({ name, email, teamId, ...fields }));
 }
 
 it("creates a user from unnormalised input and shows a working password once", async () => {

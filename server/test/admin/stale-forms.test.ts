@@ -35,6 +35,16 @@ it("does not restore a removed role, also when the refused form is sent again", 
   });
 });
 
+it("refuses a form without a version, as in a tab that release 1.0.0 served", async () => {
+  const user = await server.createUser({ roles: ["sales", "approver"] });
+  const path = `/admin/staff/${user.id}`;
+  const page = await submitStaleForm(path, { phone: "13911112222", recordVersion: [] }, () =>
+    admin.editForm(path, { roles: ["sales"] }),
+  );
+  expect(page.html).toContain("Roles: Salesperson<");
+  expect(readForm(page).phone).toBe("13911112222");
+});
+
 it("names a concurrent change when the form is refused for an invalid field", async () => {
   const path = `/admin/staff/${salesperson.id}`;
   const form = await openForm(path);

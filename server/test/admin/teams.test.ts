@@ -7,11 +7,11 @@ import { buildStaffForm, expectFieldErrors, getRowTitles, setUpConsole } from ".
 const { server, admin, leader, salesperson, teammate } = setUpConsole();
 
 function chooseLeader(leaderId: string, teamId = leader.teamId) {
-  return admin.submitForm(`/admin/teams/${teamId}`, { name: teamId, leaderId });
+  return admin.editForm(`/admin/teams/${teamId}`, { name: teamId, leaderId });
 }
 
 function setRoles(user, roles: string[], teamId = user.teamId) {
-  return admin.submitForm(`/admin/staff/${user.id}`, buildStaffForm({ teamId, roles }));
+  return admin.editForm(`/admin/staff/${user.id}`, buildStaffForm({ teamId, roles }));
 }
 
 /** Checks `teams.leader_id`, and that no other member has the leader role. */
@@ -27,7 +27,7 @@ async function expectLeader(teamId: string, leaderId: string | null) {
 it("adds and renames teams, and refuses a name that is taken in any letter case", async () => {
   const expectedErrors = { name: "Another team has this name." };
   const renameTeam = (name: string) =>
-    admin.submitForm(`/admin/teams/${leader.teamId}`, { name, leaderId: leader.id });
+    admin.editForm(`/admin/teams/${leader.teamId}`, { name, leaderId: leader.id });
   expect(getRowTitles(await admin.submitForm("/admin/teams", { name: "North" }))).toContain(
     "North",
   );

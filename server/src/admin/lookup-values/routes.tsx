@@ -41,7 +41,7 @@ export function createLookupRoutes(kind: LookupKind, section: SectionName): Hono
           addOrRenameLookupValue(change, kind, name),
         );
         const message = previousName
-          ? `${previousName} is now listed as ${name}. Existing stores keep their spelling.`
+          ? `${previousName} is now ${name}, also in existing stores.`
           : `${name} was added.`;
         return redirectWithNotice(context, listPath, message);
       },

@@ -1,3 +1,4 @@
+import { getApprovedValues } from "@awning/contract";
 import { Hono } from "hono";
 import type { Database } from "../../database/tables";
 import { lockStoresForReassignment, reassignStores } from "../../transfers/reassignment";
@@ -9,7 +10,7 @@ import { handleRecordForm } from "../record-versions";
 import { getIdParameter, limitFormSize } from "../requests";
 import { redirectWithNotice, renderPage } from "../responses";
 import { getMember } from "../staff/queries";
-import { countOwnedStores, getApprovedValues, getStore } from "../stores/queries";
+import { countOwnedStores, getStore } from "../stores/queries";
 import { reassignmentFormSchema } from "./form-schema";
 import { ReassignmentPage, type ReassignmentSource } from "./ReassignmentPage";
 

@@ -10,7 +10,7 @@ import type { StaffMember } from "./queries";
 export const AVATAR_RULE: FileRule = {
   accept: "image/jpeg,image/png,image/webp",
   maxBytes: MAX_PHOTO_BYTES,
-  sizeError: "This photo is too large. Choose one of up to 10 MB and 120 megapixels.",
+  sizeError: "This photo is too large. Choose one with fewer pixels, of up to 10 MB.",
 };
 
 export const AVATAR_ERRORS_BY_CODE: FormErrorsByCode = {

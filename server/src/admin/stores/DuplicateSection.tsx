@@ -1,4 +1,4 @@
-import { formatMatchedFields } from "@awning/contract";
+import { formatMatchedFields, getApprovedValues, getDisplayStatus } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { StoreDuplicate } from "../../duplicates/queries";
 import { Section } from "../components/Section";
@@ -12,19 +12,19 @@ export function DuplicateSection({
   if (duplicates.length === 0) return null;
   return (
     <Section title="Possible duplicates">
-      {duplicates.map(({ id, name, ownerName, matchedFields, storeStatus, applicationStatus }) => (
+      {duplicates.map((store) => (
         <div class="row spread">
           <div>
-            <a href={`/admin/stores/${id}`}>
-              <strong>{name}</strong>
+            <a href={`/admin/stores/${store.id}`}>
+              <strong>{getApprovedValues(store).name}</strong>
             </a>
             <small>
-              {ownerName} · Same {formatMatchedFields(matchedFields)}
+              {store.ownerName} · Same {formatMatchedFields(store.matchedFields)}
             </small>
           </div>
           <div class="actions">
-            <StatusChip status={applicationStatus === "none" ? "imported" : applicationStatus} />
-            <StatusChip status={storeStatus} />
+            <StatusChip status={getDisplayStatus(store)} />
+            <StatusChip status={store.status} />
           </div>
         </div>
       ))}

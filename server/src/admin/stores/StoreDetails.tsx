@@ -1,4 +1,5 @@
 import {
+  getApprovedValues,
   getChangesSinceApproval,
   STORE_FIELD_LABELS,
   STORE_FIELD_NAMES,
@@ -6,7 +7,6 @@ import {
 } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { Section } from "../components/Section";
-import { getApprovedValues } from "./queries";
 
 export function FieldSection({ store }: { store: StoreDetail }): JSX.Element {
   const values = getApprovedValues(store);

@@ -1,8 +1,8 @@
-import { getDisplayStatus } from "@awning/contract";
+import { getApprovedValues, getDisplayStatus } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { StatusChip } from "../components/StatusChip";
 import { RowLink, Table, type Column, type EmptyText } from "../components/Table";
-import { getApprovedValues, type StoreRow } from "./queries";
+import type { StoreRow } from "./queries";
 
 const COLUMNS: Column<StoreRow>[] = [
   {

@@ -1,4 +1,4 @@
-import type { StoreDetail, StoreSnapshot } from "@awning/contract";
+import type { StoreDetail } from "@awning/contract";
 import { sql } from "kysely";
 import { createNotFoundError } from "../../api-error";
 import type { Database } from "../../database/tables";
@@ -7,11 +7,6 @@ import type { LockedStore } from "../../stores/locking";
 import { STORE_DETAIL_QUERY } from "../../stores/selections";
 
 export type StoreRow = LockedStore;
-
-/** Returns the company's record of the store or, if it was never approved, the working copy. */
-export function getApprovedValues(store: StoreRow): StoreSnapshot {
-  return store.approvedSnapshot ?? store;
-}
 
 export async function getStore(database: Database, storeId: string): Promise<StoreDetail> {
   const store = await findRow(database, STORE_DETAIL_QUERY.where("id", "=", storeId));

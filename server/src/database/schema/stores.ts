@@ -17,7 +17,6 @@ export interface StoreTables {
     kind: LookupKind;
     name: string;
     is_retired: Generated<boolean>;
-    former_names: Generated<string[]>;
   };
   search_text_version: { version: number };
   stores: {
