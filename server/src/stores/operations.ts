@@ -7,6 +7,7 @@ import {
   storeSnapshotSchema,
   type CreateStoreRequest,
   type StoreDetail,
+  type StoreFieldName,
   type StoreFields,
   type UpdateStoreRequest,
 } from "@awning/contract";
@@ -27,15 +28,10 @@ import { resolveLookupValues } from "./lookup-values";
 import { deleteUnreferencedPhotos } from "./photo-operations";
 import { STORE_DETAIL_QUERY } from "./selections";
 
-type FieldColumnName =
-  | "name"
-  | "category"
-  | "contact_name"
-  | "contact_phone"
-  | "address"
-  | "district"
-  | "licence_no"
-  | "search_text";
+type SnakeCase<Text extends string> = Text extends `${infer First}${infer Rest}`
+  ? `${First extends Lowercase<First> ? First : `_${Lowercase<First>}`}${SnakeCase<Rest>}`
+  : Text;
+type FieldColumnName = SnakeCase<StoreFieldName> | "search_text";
 
 export function buildFieldColumns(fields: StoreFields): Pick<Tables["stores"], FieldColumnName> {
   return {
