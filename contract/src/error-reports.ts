@@ -5,6 +5,8 @@ import { timestampSchema } from "./common";
 export const APP_VERSION_HEADER = "X-App-Version";
 export const APP_PLATFORM_HEADER = "X-App-Platform";
 export const MAX_APP_HEADER_LENGTH = 32;
+/** On every response of the server, so that the app can tell it from a proxy's. */
+export const SERVER_VERSION_HEADER = "X-Awning-Version";
 
 /** Per request. */
 export const MAX_ERROR_REPORT_COUNT = 10;

@@ -1,3 +1,4 @@
+import { SERVER_VERSION_HEADER } from "@awning/contract";
 import { cors } from "hono/cors";
 import packageJson from "../package.json" with { type: "json" };
 import { createAdminRoutes } from "./admin/routes";
@@ -23,7 +24,7 @@ import { transferRoutes } from "./transfers/routes";
 import { userRoutes } from "./users/routes";
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
-const EXPOSED_HEADER_NAMES = ["Date", "ETag", "Retry-After"];
+const EXPOSED_HEADER_NAMES = ["Date", "ETag", "Retry-After", SERVER_VERSION_HEADER];
 
 export function createApp(services: Services, allowedOrigins: string[]): Router {
   const app = createRouter();
@@ -32,6 +33,7 @@ export function createApp(services: Services, allowedOrigins: string[]): Router 
     // Defaults: a header of the handler's response replaces them.
     context.env.outgoing.setHeader("Cache-Control", "no-store");
     context.env.outgoing.setHeader("X-Content-Type-Options", "nosniff");
+    context.env.outgoing.setHeader(SERVER_VERSION_HEADER, packageJson.version);
     return next();
   });
   app.use(logRequest);

@@ -1,4 +1,9 @@
-import { APP_PLATFORM_HEADER, APP_VERSION_HEADER, MAX_ERROR_REPORT_COUNT } from "@awning/contract";
+import {
+  APP_PLATFORM_HEADER,
+  APP_VERSION_HEADER,
+  MAX_ERROR_REPORT_COUNT,
+  SERVER_VERSION_HEADER,
+} from "@awning/contract";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { createApp } from "../src/app";
 import { generateToken } from "../src/database/tokens";
@@ -100,4 +105,11 @@ it("lets an allowed origin send the app's headers and read Date, ETag and Retry-
   expect(preflight.headers.get("access-control-allow-headers")).toBe(headerNames);
   const response = await sendReports([DEFAULT_ERROR_REPORT]);
   expect(response.headers.get("access-control-expose-headers")).toBe("Date,ETag,Retry-After");
+});
+
+it("sends the server's version with successes and errors", async () => {
+  for (const path of ["/health", "/me", "/missing"]) {
+    const { headers } = await server.api.get(path);
+    expect(headers.get(SERVER_VERSION_HEADER), path).toMatch(/^\d+\.\d+\.\d+$/);
+  }
 });
