@@ -6,6 +6,7 @@ import { startChildProcess } from "../../server/test/support/child-process";
 import { createTestEnvironment, findFreePort } from "../../server/test/support/test-environment";
 import accounts from "../accounts.json" with { type: "json" };
 import { dropDatabase } from "../server/database";
+import { expectSeedExamples } from "./seed-examples";
 
 let environment;
 
@@ -56,6 +57,7 @@ it("seeds its database once, also if interrupted, and keeps data across a restar
   expect(
     Object.values({ ...counts.countByStoreStatus, ...counts.countByApplicationStatus }),
   ).not.toContain(0);
+  await expectSeedExamples(clients);
   const { categories, districts } = (await sales4.get("/config")).body;
   const store = await sales4.createStore({ category: categories[0], district: districts[0] });
   const photo = await sales4.addPhoto(store.id);

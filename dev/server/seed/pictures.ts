@@ -27,11 +27,11 @@ function drawAwning(stripeColor: string): string {
   );
 }
 
-function drawStorefront(fields: StoreFields, storeIndex: number, accentColor: string): string {
-  const trimColor = getCyclicElement(TRIM_COLORS, storeIndex);
-  const glassColor = storeIndex % 4 === 0 ? "#ffe9b8" : "#cfe6ee";
-  const [windowX, doorX] = storeIndex % 2 ? [350, 160] : [160, 510];
-  const hasAwning = storeIndex % 3 !== 2;
+function drawStorefront(fields: StoreFields, pictureIndex: number, accentColor: string): string {
+  const trimColor = getCyclicElement(TRIM_COLORS, pictureIndex);
+  const glassColor = pictureIndex % 4 === 0 ? "#ffe9b8" : "#cfe6ee";
+  const [windowX, doorX] = pictureIndex % 2 ? [350, 160] : [160, 510];
+  const hasAwning = pictureIndex % 3 !== 2;
   const radius = hasAwning ? 6 : 65;
   return `<rect x="100" y="40" width="600" height="490" fill="${accentColor}"/>
     ${drawText(fields.name, 122, 38, "#fffaf0")}
@@ -43,11 +43,11 @@ function drawStorefront(fields: StoreFields, storeIndex: number, accentColor: st
     ${hasAwning ? drawAwning(trimColor) : `<rect x="85" y="165" width="630" height="26" fill="${trimColor}"/>`}`;
 }
 
-function drawInterior(storeIndex: number, accentColor: string): string {
+function drawInterior(fields: StoreFields, pictureIndex: number, accentColor: string): string {
   const goods = repeatShape(30, (index) => {
-    const height = 45 + ((index * 13 + storeIndex * 7) % 35);
+    const height = 45 + ((index * 13 + pictureIndex * 7) % 35);
     const y = 150 + Math.floor(index / 10) * 120 - height;
-    const color = getCyclicElement(ACCENT_COLORS, index * index + storeIndex);
+    const color = getCyclicElement(ACCENT_COLORS, index * index + pictureIndex);
     return `<rect x="${95 + (index % 10) * 62}" y="${y}" width="48" height="${height}" rx="6" fill="${color}"/>`;
   });
   const shelves = repeatShape(
@@ -55,7 +55,7 @@ function drawInterior(storeIndex: number, accentColor: string): string {
     (index) => `<rect x="70" y="${150 + index * 120}" width="660" height="14" fill="#8a6a4b"/>`,
   );
   return `${goods}${shelves}<rect y="470" width="800" height="130" fill="${accentColor}"/>
-    <rect y="455" width="800" height="22" fill="#fffaf0"/>`;
+    <rect y="455" width="800" height="22" fill="#fffaf0"/>${drawText(fields.name, 550, 30, "#fffaf0")}`;
 }
 
 function drawLicence(fields: StoreFields): string {
@@ -65,15 +65,24 @@ function drawLicence(fields: StoreFields): string {
     <circle cx="600" cy="440" r="52" fill="none" stroke="#c0392b" stroke-width="6"/>`;
 }
 
+function blurScene(scene: string): string {
+  return `<filter id="blur"><feGaussianBlur stdDeviation="3"/></filter><g filter="url(#blur)">${scene}</g>`;
+}
+
 /** Returns JPEG drawings of the storefront, the interior and, if it has one, the licence. */
-export function drawStorePictures(fields: StoreFields, storeIndex: number): Promise<Buffer[]> {
-  const accentColor = getCyclicElement(ACCENT_COLORS, storeIndex);
+export function drawStorePictures(
+  fields: StoreFields,
+  pictureIndex: number,
+  isLicenceBlurred: boolean,
+): Promise<Buffer[]> {
+  const accentColor = getCyclicElement(ACCENT_COLORS, pictureIndex);
   const scenes = [
-    drawStorefront(fields, storeIndex, accentColor),
-    drawInterior(storeIndex, accentColor),
+    drawStorefront(fields, pictureIndex, accentColor),
+    drawInterior(fields, pictureIndex, accentColor),
   ];
-  if (fields.licenceNo) scenes.push(drawLicence(fields));
-  const background = `<rect width="800" height="600" fill="${getCyclicElement(WALL_COLORS, storeIndex)}"/>`;
+  if (fields.licenceNo)
+    scenes.push(isLicenceBlurred ? blurScene(drawLicence(fields)) : drawLicence(fields));
+  const background = `<rect width="800" height="600" fill="${getCyclicElement(WALL_COLORS, pictureIndex)}"/>`;
   return Promise.all(
     scenes.map((scene) => {
       const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">${background}${scene}</svg>`;

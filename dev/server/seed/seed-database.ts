@@ -8,11 +8,12 @@ import { runSystemTransaction } from "../../../server/src/database/transaction";
 import type { Services } from "../../../server/src/services";
 import { changeStoreStatus } from "../../../server/src/stores/status-operations";
 import { transferStores } from "../../../server/src/transfers/operations";
+import { insertApplications } from "./applications";
 import { seedArticles } from "./articles";
 import { seedStaff, type SeededStaff } from "./staff";
 import { LOOKUP_ROWS } from "./store-fields";
 import { STORE_PLANS } from "./store-plans";
-import { generateStore, insertStore, type GeneratedStore } from "./stores";
+import { generateStore, insertStore, insertStoreActivity, type GeneratedStore } from "./stores";
 
 async function seedTransfersAndStatusChanges(
   services: Services,
@@ -41,18 +42,29 @@ async function backdateRecords(database: Database): Promise<void> {
   await sql`
     update application_events set at = submitted_at + interval '2 hours'
     from applications where applications.id = application_id and to_status = 'withdrawn';
-    update transfers set at = at - interval '2 days';
+    update transfers set at = at - interval '20 hours';
+    update store_edits set at = at - interval '5 hours';
     update store_status_events set at = at - interval '3 days';
     update notifications set created_at = coalesce(
       (select decided_at from applications where applications.id = application_id),
       (select at from transfers where transfers.store_id = notifications.store_id),
       (select at from store_status_events events where events.store_id = notifications.store_id));
-    update notifications set read = created_at < now() - interval '30 hours';
     update stores set updated_at = greatest(
       created_at,
       (select max(at) from application_events where store_id = stores.id),
+      (select max(at) from store_edits where store_id = stores.id),
       (select max(at) from transfers where store_id = stores.id),
       (select max(at) from store_status_events where store_id = stores.id))`.execute(database);
+}
+
+/** Leaves only recent notifications unread and recent updates unseen, with their backdated times. */
+async function markOldChangesSeen(database: Database): Promise<void> {
+  const cutoffTime = sql`now() - interval '30 hours'`;
+  await sql`
+    update notifications set read = true where created_at < ${cutoffTime};
+    update stores set unseen_update = case when updated_at >= ${cutoffTime} then
+      jsonb_set(unseen_update::jsonb, '{at}', to_jsonb(format_timestamp(updated_at)))::json
+    end`.execute(database);
 }
 
 /** Fills a database with invented data, unless it has an account and so may be a real one. */
@@ -69,10 +81,15 @@ export async function seedDatabaseOnce(services: Services): Promise<void> {
   const staff = await runSystemTransaction(services, async (context) => {
     await context.transaction.insertInto("lookup_values").values(LOOKUP_ROWS).execute();
     const seededStaff = await seedStaff(context.transaction);
-    for (const store of stores) await insertStore(context, seededStaff, store);
+    for (const store of stores) {
+      await insertStore(context.transaction, seededStaff, store);
+      await insertApplications(context, seededStaff, store);
+      await insertStoreActivity(context.transaction, seededStaff, store);
+    }
     return seededStaff;
   });
   await seedTransfersAndStatusChanges(services, staff, stores);
   await backdateRecords(systemDatabase);
+  await markOldChangesSeen(systemDatabase);
   await seedArticles(services);
 }

@@ -68,6 +68,8 @@ async function insertUser(
       email: getStaffEmail(username),
       team_id: team.id,
       roles,
+      // A first sign-in would clear the seeded updates.
+      has_signed_in: true,
     })
     .returning(["id", "name", "team_id as teamId"])
     .executeTakeFirstOrThrow();
