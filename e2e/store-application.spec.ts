@@ -66,7 +66,7 @@ test("acceptance check 5: resubmitting a rejected application creates pending ve
   await getButton(page, "Edit and resubmit").click();
   await expect(page.getByText("Rejected by Maya Chen")).toBeVisible();
   await page.getByRole("textbox", { name: "Address" }).fill("18 Canal Street");
-  await expect(page.getByText("Was: 81 Canal Street")).toBeVisible();
+  await expect(page.getByText("Changed. It was 81 Canal Street")).toBeVisible();
   await addPhotos(page, [await createImage()]);
   await getButton(page, "Save and resubmit").click();
 

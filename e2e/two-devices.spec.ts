@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createImage } from "../server/test/support/images";
 import { expect, test } from "./support/fixtures";
-import { getButton, getStoreRow, openStore } from "./support/store-pages";
+import { chooseImages, getButton, getStoreRow, openStore } from "./support/store-pages";
 
 const getField = (page: Page, name: string) => page.getByRole("textbox", { name });
 const selectCategory = (page: Page, category: string) =>
@@ -95,10 +95,7 @@ test("merges an address and a replaced cover with a phone from elsewhere, withou
   await openFormOffline(page);
   await getField(page, "Address").fill("2 Mill Lane");
   await getButton(page, "Replace photo 1").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose from library" }).click();
-  const file = { name: "cover.jpg", mimeType: "image/jpeg", buffer: await createImage() };
-  await (await fileChooser).setFiles(file);
+  await chooseImages(page, [await createImage()]);
   await saveForm(page);
   await api.updateStore(id, { contactPhone: "13900000777" });
   await page.context().setOffline(false);

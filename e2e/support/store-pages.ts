@@ -39,11 +39,8 @@ export async function fillStoreForm(page: Page, overrides = {}) {
   await page.getByRole("textbox", { name: "Contact name" }).fill(fields.contactName);
 }
 
-/** Picks JPEG `images` from the library, and waits until the form has them all. */
-export async function addPhotos(page: Page, images: Buffer[]) {
-  const removeButtons = page.getByRole("button", { name: "Remove photo" });
-  const expectedCount = (await removeButtons.count()) + images.length;
-  await getButton(page, "Add photo").click();
+/** Picks JPEG `images` from the library, once the sheet of photo sources is open. */
+export async function chooseImages(page: Page, images: Buffer[]) {
   const fileChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose from library" }).click();
   await (
@@ -51,5 +48,13 @@ export async function addPhotos(page: Page, images: Buffer[]) {
   ).setFiles(
     images.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })),
   );
+}
+
+/** Waits until the form has all of `images`. */
+export async function addPhotos(page: Page, images: Buffer[]) {
+  const removeButtons = page.getByRole("button", { name: "Remove photo" });
+  const expectedCount = (await removeButtons.count()) + images.length;
+  await getButton(page, "Add photo").click();
+  await chooseImages(page, images);
   await expect(removeButtons).toHaveCount(expectedCount);
 }

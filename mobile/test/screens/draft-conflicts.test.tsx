@@ -69,6 +69,7 @@ it("asks only about the field that both sides changed, and resets a choice that 
 });
 
 it("updates untouched fields of an open form, and asks before submitting a change that it missed", async () => {
+  server.addPhoto(storeId);
   returnApplication();
   await renderForm();
   await enterText("Address", "2 Mill Lane");

@@ -1,5 +1,6 @@
 import { MAX_PHOTO_COUNT } from "@awning/contract";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type Ref, useState } from "react";
+import { StyleSheet, type View } from "react-native";
 import { getErrorMessage } from "../../api/error-messages";
 import { openAppSettings } from "../../hooks/external-links";
 import { useLostPhoto } from "../../hooks/store-form/useInterruptedForm";
@@ -9,7 +10,9 @@ import { formatCount } from "../../lib/format-text";
 import { showToast } from "../../state/toast";
 import type { AddPhotosResult } from "../../sync/photos/form-photos";
 import type { PhotoSource } from "../../sync/photos/photo-picker";
+import { SPACING } from "../../theme/dimensions";
 import { PhotoGrid } from "../photos/PhotoGrid";
+import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
 import { IconTile } from "../ui/IconTile";
 import { InlineNotice } from "../ui/InlineNotice";
@@ -33,7 +36,13 @@ const DENIED_ACCESS_TEXTS: Record<PhotoSource, { title: string; message: string 
   },
 };
 
-export function FormPhotos({ editor }: { editor: StoreEditor }): ReactElement {
+interface FormPhotosProps {
+  editor: StoreEditor;
+  flaggedPaths: readonly string[] | undefined;
+  ref: Ref<View>;
+}
+
+export function FormPhotos({ editor, flaggedPaths, ref }: FormPhotosProps): ReactElement {
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const [replacedPath, setReplacedPath] = useState<string | null>(null);
   const [lastResult, setLastResult] = useState<AddPhotosResult & { source: PhotoSource }>();
@@ -68,6 +77,7 @@ export function FormPhotos({ editor }: { editor: StoreEditor }): ReactElement {
     return (
       <PhotoActions
         index={index}
+        isFlagged={flaggedPaths?.includes(path) ?? false}
         isReplacing={isAddingPhotos && path === replacedPath}
         isPickerBusy={isAddingPhotos}
         onReplace={() => chooseSource(path)}
@@ -83,6 +93,7 @@ export function FormPhotos({ editor }: { editor: StoreEditor }): ReactElement {
   return (
     <>
       <Section
+        ref={ref}
         title="Photos"
         detail={`${photoPaths.length + unloadedPhotoCount} of ${MAX_PHOTO_COUNT}`}
       >
@@ -92,6 +103,9 @@ export function FormPhotos({ editor }: { editor: StoreEditor }): ReactElement {
           renderOverlay={renderActions}
           lastTile={addTile}
         />
+        <AppText variant="label" color="tertiary" style={styles.hint}>
+          Shopfront first, then the inside and the licence.
+        </AppText>
       </Section>
       {isPhotoLost && (
         <InlineNotice
@@ -131,3 +145,7 @@ export function FormPhotos({ editor }: { editor: StoreEditor }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+});

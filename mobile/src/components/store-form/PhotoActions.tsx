@@ -10,6 +10,7 @@ import { ScalePressable } from "../ui/ScalePressable";
 
 interface PhotoActionsProps {
   index: number;
+  isFlagged: boolean;
   isReplacing: boolean;
   /** True while any photo is being picked or compressed. */
   isPickerBusy: boolean;
@@ -20,6 +21,7 @@ interface PhotoActionsProps {
 /** The buttons over one photo of the form. */
 export function PhotoActions({
   index,
+  isFlagged,
   isReplacing,
   isPickerBusy,
   onReplace,
@@ -28,6 +30,7 @@ export function PhotoActions({
   const styles = useStyles();
   return (
     <>
+      {isFlagged && <View style={styles.flagOutline} />}
       <View style={styles.removeButton}>
         {/* After a removal the next photo's button moves under the finger. */}
         <DoubleTapGuard key={index}>
@@ -44,16 +47,16 @@ export function PhotoActions({
         </DoubleTapGuard>
       </View>
       <ScalePressable
-        aria-label={`Replace photo ${index + 1}`}
+        aria-label={`Replace ${isFlagged ? "marked photo" : "photo"} ${index + 1}`}
         aria-busy={isReplacing}
         disabled={isPickerBusy}
         onPress={onReplace}
         style={styles.replaceTarget}
       >
-        <View style={[styles.control, styles.replaceLabel]}>
+        <View style={[styles.control, styles.replaceLabel, isFlagged && styles.flagged]}>
           <AppText
             variant="chip"
-            color="white"
+            color={isFlagged ? "onBrand" : "white"}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
@@ -65,12 +68,21 @@ export function PhotoActions({
   );
 }
 
-const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ foregrounds, radii, sizes, spacing }) => ({
   control: {
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.full,
     backgroundColor: VIEWER_COLORS.control,
+  },
+  flagged: { backgroundColor: foregrounds.info },
+  flagOutline: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 2.5,
+    borderColor: foregrounds.info,
+    borderRadius: radii.panel + spacing.xs,
+    pointerEvents: "none",
   },
   removeButton: { position: "absolute", top: 0, right: 0 },
   removeTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 9 },

@@ -1,45 +1,75 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { usePlatformUi } from "../../adapters/platform-ui";
+import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
+import type { FlagItem, FlagTarget } from "../../lib/stores/flags";
+import { findLatestApplication } from "../../lib/stores/history";
 import {
   APPLICATION_STATUS_LABELS,
   APPLICATION_STATUS_VARIANTS,
 } from "../../lib/stores/status-labels";
-import { findLatestApplication } from "../../lib/stores/history";
 import type { StoreView } from "../../sync/drafts/store-view";
+import { useTintStyles } from "../../theme/color-styles";
 import { RADII, SIZES, SPACING } from "../../theme/dimensions";
-import { InlineNotice } from "../ui/InlineNotice";
+import { FlagChecklist } from "../submission/FlagChecklist";
+import { AppText } from "../ui/AppText";
 
-/** Keeps the approver's reason in view. A long one scrolls, so that the form keeps most of the height. */
-export function PinnedReason({ store }: { store: StoreView }): ReactElement | null {
+interface PinnedReasonProps {
+  store: StoreView;
+  flagItems: readonly FlagItem[];
+  onSelectFlag: (target: FlagTarget) => void;
+}
+
+/**
+ * Keeps the approver's reason and marks in view. Both scroll, and the marks are hidden while the
+ * keyboard is open, so that the form keeps most of the height.
+ */
+export function PinnedReason({
+  store,
+  flagItems,
+  onSelectFlag,
+}: PinnedReasonProps): ReactElement | null {
   const { scrollViewProps } = usePlatformUi();
+  const tintStyles = useTintStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const application = store.latestApplication;
   if (!application?.reason) return null;
   const statusLabel = APPLICATION_STATUS_LABELS[application.status];
+  const variant = APPLICATION_STATUS_VARIANTS[application.status];
   const approverName = findLatestApplication(store)?.approverName;
   return (
-    <ScrollView
-      {...scrollViewProps}
-      alwaysBounceVertical={false}
-      persistentScrollbar
-      style={styles.container}
-    >
-      <InlineNotice
-        variant={APPLICATION_STATUS_VARIANTS[application.status]}
-        title={approverName ? `${statusLabel} by ${approverName}` : statusLabel}
-        message={application.reason}
-      />
-    </ScrollView>
+    <View style={[styles.panel, tintStyles[variant]]}>
+      <ScrollView {...scrollViewProps} alwaysBounceVertical={false} persistentScrollbar>
+        <View accessible style={styles.inset}>
+          <AppText variant="bodyStrong" color={variant}>
+            {approverName ? `${statusLabel} by ${approverName}` : statusLabel}
+          </AppText>
+          <AppText color={variant}>{application.reason}</AppText>
+        </View>
+      </ScrollView>
+      {flagItems.length > 0 && !isKeyboardVisible && (
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          style={styles.checklist}
+          contentContainerStyle={styles.inset}
+        >
+          <FlagChecklist items={flagItems} onSelect={onSelectFlag} />
+        </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: "24%",
+  panel: {
+    maxHeight: "27%",
     marginHorizontal: SIZES.gutter,
     marginBottom: SPACING.md,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.panel,
   },
+  inset: { paddingHorizontal: 14 },
+  checklist: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.xs, marginBottom: -SPACING.xs },
 });

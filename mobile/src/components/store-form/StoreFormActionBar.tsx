@@ -1,51 +1,62 @@
-import { diffSnapshots, type StoreFields } from "@awning/contract";
+import type { StoreFields } from "@awning/contract";
 import { type ReactElement, useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { isStoreAbsent } from "../../hooks/drafts/useFailureCode";
-import type { StoreEditor } from "../../hooks/store-form/useStoreEditor";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
 import type { StoreFormActions } from "../../hooks/store-form/useStoreFormActions";
-import { joinDetails } from "../../lib/format-text";
-import { findLatestApplication } from "../../lib/stores/history";
-import type { StoreFormValues } from "../../sync/drafts/local-drafts";
+import type { SubmissionNoteForm } from "../../hooks/submission/useSubmissionNoteForm";
+import { formatCount, joinDetails } from "../../lib/format-text";
+import { type DuplicateWarning, summarizeWarnings } from "../../lib/stores/duplicate-warnings";
+import type { FlagItem } from "../../lib/stores/flags";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { getLockMessage } from "../drafts/failure-messages";
 import { SaveAsNewStoreSheet } from "../drafts/SaveAsNewStoreSheet";
 import { getSyncLabel } from "../drafts/sync-labels";
 import { StoreChangedSheet } from "../store-detail/StoreChangedSheet";
-import { UNCHANGED_CONFIRMATION } from "../store-detail/submit-confirmation";
+import { SubmitConfirmationSheet } from "../submission/SubmitConfirmationSheet";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 
+function formatFlagProgress(items: readonly FlagItem[]): string | null {
+  if (items.length === 0) return null;
+  const changedCount = items.filter((item) => item.isChanged).length;
+  return `${changedCount} of ${formatCount(items.length, "marked item")} changed`;
+}
+
 interface StoreFormActionBarProps {
-  store: StoreView | null;
+  store: StoreView;
   form: StoreForm;
+  noteForm: SubmissionNoteForm;
   actions: StoreFormActions;
-  editor: StoreEditor;
+  flagItems: readonly FlagItem[];
+  warnings: readonly DuplicateWarning[];
+  isAddingPhotos: boolean;
   isResubmitting: boolean;
   /** Why the store cannot be saved now. */
   lockCode: string | null;
-  onInvalid: (errors: FieldErrors<StoreFormValues>) => void;
+  onInvalid: (errors: FieldErrors) => void;
   onAddAnother?: (savedFields: StoreFields) => void;
 }
 
 export function StoreFormActionBar({
   store,
   form,
+  noteForm,
   actions,
-  editor: { photoPaths, isAddingPhotos },
+  flagItems,
+  warnings,
+  isAddingPhotos,
   isResubmitting,
   lockCode,
   onInvalid,
   onAddAnother,
 }: StoreFormActionBarProps): ReactElement {
   const isOnline = useIsOnline();
-  const [confirmation, setConfirmation] = useState<"unchanged" | "newStore" | null>(null);
-  const closeConfirmation = (): void => setConfirmation(null);
+  const { confirmation } = actions;
+  const [isConfirmingNewStore, setIsConfirmingNewStore] = useState(false);
   const isLocked = lockCode !== null;
   const isAbsent = isStoreAbsent(lockCode);
 
@@ -53,26 +64,23 @@ export function StoreFormActionBar({
     return () => form.handleSubmit((fields) => onValid(fields), onInvalid)();
   }
 
-  async function resubmitIfChanged(fields: StoreFields): Promise<void> {
-    const application = store && findLatestApplication(store);
-    if (application && !diffSnapshots(application.snapshot, { ...fields, photoPaths }))
-      setConfirmation("unchanged");
-    else await actions.saveAndResubmit(fields);
+  function resubmitWithNote(fields: StoreFields): Promise<unknown> {
+    return noteForm.handleSubmit(({ note }) => actions.saveAndResubmit(fields, note), onInvalid)();
   }
 
   function getStatusLine(): string | null {
     if (lockCode) return `${getLockMessage(lockCode)} What you entered stays on this phone.`;
     if (!isResubmitting) return null;
     if (!isOnline) return "You need a connection to resubmit. You can still save.";
-    return actions.isBusy && store?.hasQueuedDraft && store.syncState
+    return actions.isBusy && store.hasQueuedDraft && store.syncState
       ? joinDetails(getSyncLabel(store.syncState), "Stay here to submit")
-      : null;
+      : formatFlagProgress(flagItems);
   }
 
   return (
     <DoubleTapGuard>
       <View collapsable={false} style={actions.isBusy && styles.busy}>
-        <ActionBar disabledReason={getStatusLine()}>
+        <ActionBar warning={summarizeWarnings(warnings)} disabledReason={getStatusLine()}>
           {onAddAnother && (
             <Button
               variant="neutral"
@@ -92,29 +100,32 @@ export function StoreFormActionBar({
           {isAbsent && (
             <Button
               label="Save as new store"
-              onPress={createHandler(() => setConfirmation("newStore"))}
+              onPress={createHandler(() => setIsConfirmingNewStore(true))}
             />
           )}
           {isResubmitting && !isAbsent && (
             <Button
               label="Save and resubmit"
               isDisabled={isLocked || !isOnline || isAddingPhotos}
-              onPress={createHandler(resubmitIfChanged)}
+              onPress={createHandler(resubmitWithNote)}
             />
           )}
         </ActionBar>
       </View>
-      <ConfirmationSheet
-        {...UNCHANGED_CONFIRMATION}
-        isOpen={confirmation === "unchanged"}
-        onConfirm={createHandler(actions.saveAndResubmit)}
-        onClose={closeConfirmation}
-      />
+      {confirmation && (
+        <SubmitConfirmationSheet
+          concerns={confirmation.concerns}
+          initialNote={noteForm.getValues("note") ?? ""}
+          onNoteChange={(note) => noteForm.setValue("note", note)}
+          onConfirm={(note) => actions.submitStore({ note, shownStore: confirmation.store })}
+          onClose={actions.closeConfirmation}
+        />
+      )}
       <SaveAsNewStoreSheet
-        isOpen={confirmation === "newStore"}
+        isOpen={isConfirmingNewStore}
         code={lockCode}
         onConfirm={createHandler(actions.saveAsNewStore)}
-        onClose={closeConfirmation}
+        onClose={() => setIsConfirmingNewStore(false)}
       />
       <StoreChangedSheet {...actions} />
     </DoubleTapGuard>

@@ -1,82 +1,89 @@
 import type { StoreFieldName, StoreFields } from "@awning/contract";
-import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
-import type { FieldScroll } from "../../hooks/ui/useFieldScroll";
+import { type ReactElement, useRef } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { StoreForm } from "../../hooks/store-form/useStoreForm";
+import type { FieldScroll } from "../../hooks/ui/useFieldScroll";
+import { type DuplicateWarning, findWarningMessage } from "../../lib/stores/duplicate-warnings";
 import { findConflict, type StoreSyncState } from "../../sync/drafts/sync-state";
 import { SPACING } from "../../theme/dimensions";
-import { DuplicateWarning } from "./DuplicateWarning";
+import { DuplicateNotice } from "./DuplicateNotice";
+import { FIELD_INPUTS, FORM_FIELD_NAMES } from "./field-inputs";
 import { StoreField } from "./StoreField";
-
-export const FORM_FIELD_ORDER: readonly StoreFieldName[] = [
-  "name",
-  "category",
-  "district",
-  "address",
-  "contactPhone",
-  "contactName",
-  "licenceNo",
-];
 
 /** The narrowest select field, at a font scale of 1, that shows a long word unbroken. */
 const MIN_SELECT_WIDTH = 155;
 
-interface StoreFormFieldsProps {
-  storeId: string;
+interface StoreFormFieldsProps extends Pick<
+  FieldScroll<StoreFieldName>,
+  "setFieldView" | "scrollToField"
+> {
   form: StoreForm;
-  previousFields: StoreFields | null;
+  input: StoreFields;
+  submittedFields: StoreFields | undefined;
+  flaggedFields: readonly StoreFieldName[] | undefined;
+  warnings: readonly DuplicateWarning[];
   syncState: StoreSyncState | undefined;
-  setFieldView: FieldScroll<StoreFieldName>["setFieldView"];
 }
 
 export function StoreFormFields({
-  storeId,
   form,
-  previousFields,
+  input,
+  submittedFields,
+  flaggedFields = [],
+  warnings,
   syncState,
   setFieldView,
+  scrollToField,
 }: StoreFormFieldsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const selectStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SELECT_WIDTH * fontScale };
+  const selectStyle = { flexBasis: MIN_SELECT_WIDTH * fontScale };
+  const lastFocusedNameRef = useRef<StoreFieldName>(null);
 
   /** Focusing a select field opens its picker, so one that has a value is skipped. */
-  function focusAfterName(): void {
-    const emptyName = (["category", "district"] as const).find((name) => !form.getValues(name));
-    form.setFocus(emptyName ?? "address");
+  function focusNextField(index: number): void {
+    const nextName = FORM_FIELD_NAMES.slice(index + 1).find(
+      (name) => !FIELD_INPUTS[name].optionListName || !form.getValues(name),
+    );
+    if (nextName) form.setFocus(nextName);
   }
 
-  function renderField(
-    name: StoreFieldName,
-    { style, onNext }: { style?: ViewStyle; onNext?: () => void } = {},
-  ): ReactElement {
-    return (
-      <View ref={(view) => setFieldView(name, view)} collapsable={false} style={style}>
-        <StoreField
-          {...{ form, name, previousFields, onNext }}
-          conflict={findConflict(syncState, name)}
-        />
-      </View>
-    );
+  /** The action bar or the keyboard can cover the space below the field that is being edited. */
+  function revealWarning(name: StoreFieldName): void {
+    if (lastFocusedNameRef.current === name) scrollToField(name);
   }
 
   return (
     <View style={styles.fields}>
-      {renderField("name", { onNext: focusAfterName })}
-      <View style={styles.selectRow}>
-        {renderField("category", { style: selectStyle })}
-        {renderField("district", { style: selectStyle })}
-      </View>
-      {renderField("address", { onNext: () => form.setFocus("contactPhone") })}
-      {renderField("contactPhone", { onNext: () => form.setFocus("contactName") })}
-      <DuplicateWarning storeId={storeId} form={form} name="contactPhone" />
-      {renderField("contactName", { onNext: () => form.setFocus("licenceNo") })}
-      {renderField("licenceNo")}
-      <DuplicateWarning storeId={storeId} form={form} name="licenceNo" />
+      {FORM_FIELD_NAMES.map((name, index) => (
+        <View
+          key={name}
+          ref={(view) => setFieldView(name, view)}
+          collapsable={false}
+          style={[styles.field, FIELD_INPUTS[name].optionListName && selectStyle]}
+        >
+          <StoreField
+            form={form}
+            name={name}
+            value={input[name]}
+            submittedValue={submittedFields?.[name]}
+            isFlagged={flaggedFields.includes(name)}
+            conflict={findConflict(syncState, name)}
+            onFocus={() => {
+              lastFocusedNameRef.current = name;
+            }}
+            onNext={index < FORM_FIELD_NAMES.length - 1 ? () => focusNextField(index) : undefined}
+          />
+          <DuplicateNotice
+            message={findWarningMessage(warnings, name)}
+            onLayout={() => revealWarning(name)}
+          />
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 14 },
-  selectRow: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: 14 },
+  fields: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: 14 },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: "100%", gap: SPACING.sm },
 });

@@ -1,7 +1,5 @@
-import { submitApplicationRequestSchema } from "@awning/contract";
-import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useEffect } from "react";
-import { useForm } from "react-hook-form";
+import type { ReactElement } from "react";
+import { useSubmissionNoteForm } from "../../hooks/submission/useSubmissionNoteForm";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { SubmissionConcern } from "../../lib/stores/submission-concerns";
 import { BottomSheet } from "../ui/BottomSheet";
@@ -12,9 +10,9 @@ import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
-import { ReasonField } from "../ui/ReasonField";
 import { RowGroup } from "../ui/RowGroup";
 import { OFFLINE_SUBMISSION_MESSAGE } from "./submission-text";
+import { SubmissionNoteField } from "./SubmissionNoteField";
 
 const CONCERN_DETAILS: Record<SubmissionConcern["kind"], { icon: IconName; text: string }> = {
   unfinishedEdit: { icon: "edit-2", text: "Changes that you haven't saved won't be submitted." },
@@ -49,18 +47,7 @@ export function SubmitConfirmationSheet({
   onClose,
 }: SubmitConfirmationSheetProps): ReactElement {
   const isOnline = useIsOnline();
-  const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(submitApplicationRequestSchema),
-    defaultValues: { note: initialNote },
-  });
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => onNoteChange(values.note ?? ""),
-      }),
-    [subscribe, onNoteChange],
-  );
+  const form = useSubmissionNoteForm(initialNote, onNoteChange);
 
   const footer = (
     <>
@@ -71,7 +58,7 @@ export function SubmitConfirmationSheet({
           <Button
             label={concerns.length > 0 ? "Submit anyway" : "Submit"}
             isDisabled={!isOnline}
-            onPress={handleSubmit(({ note }) => onConfirm(note).then(onClose))}
+            onPress={form.handleSubmit(({ note }) => onConfirm(note).then(onClose))}
           />
         </ButtonRow>
       </DoubleTapGuard>
@@ -92,7 +79,7 @@ export function SubmitConfirmationSheet({
           ))}
         </RowGroup>
       )}
-      <ReasonField control={control} name="note" label="Note to the approver" hint="Optional" />
+      <SubmissionNoteField form={form} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { ForegroundColor } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
 
@@ -9,7 +10,10 @@ export interface FieldProps {
   counter?: string;
   /** Shown while there is no `error`. */
   hint?: string | null;
+  hintColor?: ForegroundColor;
   error?: string | null;
+  /** Tints the box. `hint` must say why. */
+  isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,7 +33,9 @@ export function FieldFrame({
   label,
   counter,
   hint,
+  hintColor = "tertiary",
   error,
+  isHighlighted = false,
   variant = "form",
   style,
   messageId,
@@ -58,6 +64,7 @@ export function FieldFrame({
         style={[
           styles.box,
           isFilter && styles.filterBox,
+          isHighlighted && styles.highlighted,
           (isFocused || hasError) && styles.emphasized,
           hasError && styles.invalid,
         ]}
@@ -74,7 +81,7 @@ export function FieldFrame({
           id={messageId}
           role={hasError ? "alert" : undefined}
           variant="label"
-          color={hasError ? "error" : "tertiary"}
+          color={hasError ? "error" : hintColor}
         >
           {message}
         </AppText>
@@ -83,7 +90,7 @@ export function FieldFrame({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, foregrounds, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, foregrounds, tints, radii, sizes, spacing }) => ({
   field: { gap: 6 },
   labelLine: { flexDirection: "row", gap: spacing.sm },
   label: { flex: 1 },
@@ -104,6 +111,7 @@ const useStyles = createThemedStyles(({ colors, foregrounds, radii, sizes, spaci
     backgroundColor: colors.surfaceHigh,
   },
   filterLabel: { paddingLeft: spacing.md },
+  highlighted: { borderColor: foregrounds.info, backgroundColor: tints.info },
   emphasized: { padding: 0, borderWidth: 2, borderColor: foregrounds.brand },
   invalid: { borderColor: foregrounds.error },
 }));

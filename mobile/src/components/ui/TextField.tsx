@@ -16,7 +16,9 @@ export function TextField({
   label,
   counter,
   hint,
+  hintColor,
   error,
+  isHighlighted,
   style,
   isPassword = false,
   onFocus,
@@ -28,7 +30,9 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const message = error ?? hint ?? undefined;
   return (
-    <FieldFrame {...{ label, counter, hint, error, style, messageId, isFocused }}>
+    <FieldFrame
+      {...{ label, counter, hint, hintColor, error, isHighlighted, style, messageId, isFocused }}
+    >
       <AppTextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

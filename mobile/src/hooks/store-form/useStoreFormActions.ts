@@ -7,20 +7,26 @@ import { reportError } from "../../lib/error-reporting";
 import { playHaptic } from "../../lib/haptics";
 import { showToast } from "../../state/toast";
 import type { SubmitOptions } from "../../sync/application-actions";
+import type { StoreView } from "../../sync/drafts/store-view";
 import { openNewStore } from "../drafts/open-new-store";
 import { useDraftQueue } from "../drafts/useDraftQueue";
 import { useStoreActions, type StoreActions } from "../store-detail/useStoreActions";
+import { type SubmissionCheck, useSubmissionCheck } from "../submission/useSubmissionCheck";
 import type { StoreEditor } from "./useStoreEditor";
 
-export interface StoreFormActions extends Pick<
-  StoreActions,
-  "blockedSubmission" | "cancelSubmission"
-> {
+/** New photos cannot be checked ahead of the tap, so their check needs a whole round trip. */
+const CHECK_TIMEOUT_MS = 3_000;
+
+export interface StoreFormActions
+  extends
+    Pick<StoreActions, "blockedSubmission" | "cancelSubmission">,
+    Omit<SubmissionCheck, "checkSubmission"> {
   /** True while an action runs, and after it has succeeded. The form must then take no input. */
   isBusy: boolean;
   saveStore: (fields: StoreFields) => Promise<void>;
   saveAndContinue: (fields: StoreFields, onSaved: () => void) => Promise<void>;
-  saveAndResubmit: (fields: StoreFields, note?: string | null) => Promise<void>;
+  /** Sets `confirmation` instead of submitting if the saved store has a concern. */
+  saveAndResubmit: (fields: StoreFields, note: string | null) => Promise<void>;
   /** Submits a store that is already saved. */
   submitStore: (options: SubmitOptions) => Promise<void>;
   saveAsNewStore: (fields: StoreFields) => Promise<void>;
@@ -31,10 +37,16 @@ export interface StoreFormActions extends Pick<
 type FormExit = (() => void) | null;
 
 /** The ways to finish a store form. Each rejects, and leaves the form open, if storage fails. */
-export function useStoreFormActions(storeId: string, editor: StoreEditor): StoreFormActions {
+export function useStoreFormActions(
+  store: StoreView,
+  editor: StoreEditor,
+  checkSavedFields: (fields: StoreFields) => void,
+): StoreFormActions {
+  const storeId = store.id;
   const navigation = useNavigation();
   const draftQueue = useDraftQueue();
   const { submitStore, blockedSubmission, cancelSubmission } = useStoreActions(storeId);
+  const { confirmation, checkSubmission, closeConfirmation } = useSubmissionCheck(store, false);
   const [isBusy, setIsBusy] = useState(false);
   const [exit, setExit] = useState<{ leaveForm: () => void }>();
   const openDetail = (): void => router.dismissTo(`/stores/${storeId}`);
@@ -56,6 +68,7 @@ export function useStoreFormActions(storeId: string, editor: StoreEditor): Store
   async function saveFields(fields: StoreFields, leaveForm: FormExit): Promise<FormExit> {
     await editor.saveStore(fields);
     playHaptic("success");
+    checkSavedFields(fields);
     return leaveForm;
   }
 
@@ -70,12 +83,18 @@ export function useStoreFormActions(storeId: string, editor: StoreEditor): Store
     );
   }
 
-  async function resubmitStore(fields: StoreFields, note?: string | null): Promise<FormExit> {
+  /** The check follows the upload, because the server can compare only the photos that it holds. */
+  async function resubmitStore(fields: StoreFields, note: string | null): Promise<FormExit> {
     const { photoPaths, unloadedPhotoCount } = editor;
+    const photoCount = photoPaths.length + unloadedPhotoCount;
+    const shownStore = { ...store, ...fields, photoPaths, photoCount };
     await editor.saveStore(fields);
     const outcome = await draftQueue.waitForUpload(storeId);
-    if (outcome === "uploaded" && navigation.isFocused())
-      return submitSavedStore({ note, shownStore: { ...fields, photoPaths, unloadedPhotoCount } });
+    if (outcome === "uploaded" && navigation.isFocused()) {
+      const request = { store: shownStore, checkTimeoutMs: CHECK_TIMEOUT_MS };
+      if (!(await checkSubmission(request))) return null;
+      if (navigation.isFocused()) return submitSavedStore({ note, shownStore });
+    }
     showToast(`${fields.name} is saved, but not submitted yet.`, "warning");
     return openDetail;
   }
@@ -84,6 +103,8 @@ export function useStoreFormActions(storeId: string, editor: StoreEditor): Store
     isBusy,
     blockedSubmission,
     cancelSubmission,
+    confirmation,
+    closeConfirmation,
     saveStore: (fields) => finishForm(() => saveFields(fields, openDetail)),
     saveAndContinue: (fields, onSaved) => finishForm(() => saveFields(fields, onSaved)),
     saveAndResubmit: (fields, note) => finishForm(() => resubmitStore(fields, note)),

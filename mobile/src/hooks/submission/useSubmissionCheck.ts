@@ -20,9 +20,10 @@ interface SubmissionRequest {
   hasUnfinishedEdit?: boolean;
   /** A note that the screen does not show is sent only through the confirmation, which shows it. */
   hasHiddenNote?: boolean;
+  checkTimeoutMs?: number;
 }
 
-interface SubmissionCheck {
+export interface SubmissionCheck {
   /** `store` stays as it was at the tap. A late result of the duplicate check joins `concerns`. */
   confirmation: { store: StoreView; concerns: SubmissionConcern[] } | null;
   /** Resolves to true if nothing needs confirming, and otherwise sets `confirmation`. */
@@ -42,14 +43,17 @@ export function useSubmissionCheck(
     enabled: isPrefetching || facts !== null,
   });
 
-  async function waitForCheck(store: StoreView): Promise<MatchedField[]> {
+  async function waitForCheck({
+    store,
+    checkTimeoutMs = CHECK_TIMEOUT_MS,
+  }: SubmissionRequest): Promise<MatchedField[]> {
     const options = getDuplicateCheckQueryOptions(apiClient, store);
     return (
       queryClient.getQueryData<MatchedField[]>(options.queryKey) ??
       Promise.race([
         // The query cache reports the error.
         queryClient.query(options).catch(() => []),
-        new Promise<[]>((resolve) => setTimeout(() => resolve([]), CHECK_TIMEOUT_MS)),
+        new Promise<[]>((resolve) => setTimeout(() => resolve([]), checkTimeoutMs)),
       ])
     );
   }
@@ -61,7 +65,7 @@ export function useSubmissionCheck(
     );
     const localFacts = { store, hasUnfinishedEdit, ownDuplicate: findOwnDuplicate(store) };
     const needsConfirmation = hasHiddenNote || listSubmissionConcerns(localFacts).length > 0;
-    const matchedFields = needsConfirmation ? [] : await waitForCheck(store);
+    const matchedFields = needsConfirmation ? [] : await waitForCheck(request);
     if (!needsConfirmation && matchedFields.length === 0) return true;
     setFacts({ ...localFacts, colleagueMatchedFields: matchedFields });
     return false;

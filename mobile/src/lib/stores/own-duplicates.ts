@@ -34,10 +34,11 @@ function buildMatchKeys(fields: StoreFields): MatchKeys {
   if (licenceNo.length >= MIN_MATCHED_LICENCE_LENGTH)
     keys.set(`licenceNo:${licenceNo}`, ["licenceNo"]);
   if (name && address) keys.set(`name:${name} ${address}`, ["name", "address"]);
-  return keys.set(`contactPhone:${fields.contactPhone}`, ["contactPhone"]);
+  if (fields.contactPhone) keys.set(`contactPhone:${fields.contactPhone}`, ["contactPhone"]);
+  return keys;
 }
 
-function getMatchKeys(fields: StoreFields): MatchKeys {
+export function getMatchKeys(fields: StoreFields): MatchKeys {
   const keys = matchKeysByStore.get(fields) ?? buildMatchKeys(fields);
   matchKeysByStore.set(fields, keys);
   return keys;

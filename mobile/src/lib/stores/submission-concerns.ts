@@ -34,6 +34,14 @@ export interface SubmissionFacts {
   hasUnfinishedEdit?: boolean;
 }
 
+export function formatColleagueMatch(matchedFields: readonly MatchedField[]): string {
+  return `A colleague has registered this ${formatMatchedFields(matchedFields)}`;
+}
+
+export function formatOwnDuplicate({ storeName, matchedFields }: OwnDuplicate): string {
+  return `Same ${formatMatchedFields(matchedFields)} as your store ${storeName}`;
+}
+
 function equalsApprovedSnapshot(store: StoreSummary | StoreDetail): boolean {
   // `hasUnapprovedChanges` does not reflect a form's values.
   return "approvedSnapshot" in store && store.approvedSnapshot
@@ -70,14 +78,11 @@ export function listSubmissionConcerns({
   if (hasUnfinishedEdit)
     concerns.push({ kind: "unfinishedEdit", title: "You have an unfinished edit" });
   if (colleagueMatchedFields.length > 0) {
-    const title = `A colleague has registered this ${formatMatchedFields(colleagueMatchedFields)}`;
+    const title = formatColleagueMatch(colleagueMatchedFields);
     concerns.push({ kind: "colleagueDuplicate", title });
   }
-  if (ownDuplicate) {
-    const { matchedFields, storeName } = ownDuplicate;
-    const title = `Same ${formatMatchedFields(matchedFields)} as your store ${storeName}`;
-    concerns.push({ kind: "ownDuplicate", title });
-  }
+  if (ownDuplicate)
+    concerns.push({ kind: "ownDuplicate", title: formatOwnDuplicate(ownDuplicate) });
   concerns.push(...listChangeConcerns(store));
   if (store.photoCount === 0) concerns.push({ kind: "noPhotos", title: "No photos" });
   return concerns;
