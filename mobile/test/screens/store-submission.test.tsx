@@ -127,7 +127,7 @@ describe("several stores", () => {
     await pressButton("Back");
     await applyChange(() => setNetworkConnected(false));
     expect(getButton("Submit 1 store")).toBeDisabled();
-    expect(screen.getByText("You need a connection to submit.")).toBeOnTheScreen();
+    expect(screen.getByText("You need a connection to submit stores.")).toBeOnTheScreen();
 
     await applyChange(() => setNetworkConnected(true));
     await pressButton("Submit 1 store");

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useOwnStores } from "../../hooks/store-list/useOwnStores";
 import { openNewStoreForm } from "../../lib/stores/navigation";
 import { SPACING } from "../../theme/dimensions";
-import { OFFLINE_SUBMISSION_MESSAGE } from "../submission/submission-text";
+import { OFFLINE_BATCH_SUBMISSION_MESSAGE } from "../submission/submission-text";
 import { SubmitStoresAction } from "../submission/SubmitStoresAction";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
@@ -27,7 +27,7 @@ export function SalesHome(): ReactElement {
               {submitAction && <Button {...submitAction} variant="neutral" icon="send" />}
             </ButtonRow>
             {submitAction?.isDisabled && (
-              <DisabledReason>{OFFLINE_SUBMISSION_MESSAGE}</DisabledReason>
+              <DisabledReason>{OFFLINE_BATCH_SUBMISSION_MESSAGE}</DisabledReason>
             )}
           </View>
         )}

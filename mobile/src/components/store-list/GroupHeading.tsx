@@ -5,7 +5,7 @@ import { STORE_GROUP_LABELS } from "../../lib/stores/status-labels";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { ArchiveStoresHeading } from "../submission/ArchiveStoresHeading";
 import { BatchHeading } from "../submission/BatchHeading";
-import { OFFLINE_SUBMISSION_MESSAGE } from "../submission/submission-text";
+import { OFFLINE_BATCH_SUBMISSION_MESSAGE } from "../submission/submission-text";
 import { SubmitStoresAction } from "../submission/SubmitStoresAction";
 import { SectionHeading } from "../ui/SectionHeading";
 
@@ -26,7 +26,10 @@ export function GroupHeading({ group, stores }: GroupHeadingProps): ReactElement
       <SubmitStoresAction stores={stores}>
         {(action) =>
           action && (
-            <BatchHeading {...{ title, action }} disabledReason={OFFLINE_SUBMISSION_MESSAGE} />
+            <BatchHeading
+              {...{ title, action }}
+              disabledReason={OFFLINE_BATCH_SUBMISSION_MESSAGE}
+            />
           )
         }
       </SubmitStoresAction>

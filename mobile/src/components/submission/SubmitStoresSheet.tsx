@@ -9,11 +9,11 @@ import { getSyncNote } from "../drafts/sync-labels";
 import type { BatchLabels } from "./batch-labels";
 import type { BatchItem } from "./BatchRow";
 import { BatchSheet } from "./BatchSheet";
-import { OFFLINE_SUBMISSION_MESSAGE } from "./submission-text";
+import { OFFLINE_BATCH_SUBMISSION_MESSAGE } from "./submission-text";
 
 const LABELS: BatchLabels = {
   title: "Submit applications",
-  offline: OFFLINE_SUBMISSION_MESSAGE,
+  offline: OFFLINE_BATCH_SUBMISSION_MESSAGE,
   running: "Submitting",
   succeeded: "Submitted",
   formatAction: (count) => `Submit ${formatCount(count, "application")}`,
