@@ -104,12 +104,7 @@ it("lets an allowed origin send the app's headers and read Date, ETag and Retry-
   const preflight = await sendReports([], { method: "OPTIONS", headers });
   expect(preflight.headers.get("access-control-allow-headers")).toBe(headerNames);
   const response = await sendReports([DEFAULT_ERROR_REPORT]);
-  expect(response.headers.get("access-control-expose-headers")).toBe("Date,ETag,Retry-After");
-});
-
-it("sends the server's version with successes and errors", async () => {
-  for (const path of ["/health", "/me", "/missing"]) {
-    const { headers } = await server.api.get(path);
-    expect(headers.get(SERVER_VERSION_HEADER), path).toMatch(/^\d+\.\d+\.\d+$/);
-  }
+  expect(response.headers.get("access-control-expose-headers")).toBe(
+    `Date,ETag,Retry-After,${SERVER_VERSION_HEADER}`,
+  );
 });

@@ -1,3 +1,4 @@
+import { SERVER_VERSION_HEADER } from "@awning/contract";
 import { expect, it } from "vitest";
 import { createDevServer } from "../../dev/server/create-dev-server";
 import { createApiClient } from "./support/api-client";
@@ -48,7 +49,9 @@ it.each(
     expectError(await sendOperation(api, operation, invalidRequest), code);
   }
   for (const { api } of [teammate, otherLeader]) {
-    if (PRIVATE_RECORD_PATTERN.test(name)) {
+    if (name.endsWith("/ownership")) {
+      expect((await sendOperation(api, operation, request)).body).toEqual({ isTransferred: false });
+    } else if (PRIVATE_RECORD_PATTERN.test(name)) {
       expect([403, 404]).toContain((await sendOperation(api, operation, request)).status);
     } else if (operation.method === "GET" || request.body.ids) {
       const query = { ownerId: salesperson.id };
@@ -58,4 +61,11 @@ it.each(
   }
   expect(await readServerState(server)).toEqual(initialState);
   expect(operation.statuses).toContain((await sendOperation(user.api, operation, request)).status);
+});
+
+it("sends the server's version with successes and errors", async () => {
+  for (const path of ["/health", "/me", "/missing"]) {
+    const { headers } = await server.api.get(path);
+    expect(headers.get(SERVER_VERSION_HEADER), path).toMatch(/^\d+\.\d+\.\d+$/);
+  }
 });
