@@ -1,6 +1,5 @@
 import * as z from "zod";
 import {
-  createPageSchema,
   createQueryParameterSchema,
   createTolerantArraySchema,
   idSchema,
@@ -62,8 +61,6 @@ export const applicationOutcomeSchema = applicationSchema
   .pick({ status: true, approverId: true, approverName: true, decidedAt: true })
   .meta({ id: "ApplicationOutcome" });
 export type ApplicationOutcome = z.infer<typeof applicationOutcomeSchema>;
-
-export const applicationPageSchema = createPageSchema(applicationSchema);
 
 export const submitApplicationRequestSchema = z.object({
   id: optionalIdSchema,

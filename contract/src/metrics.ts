@@ -43,7 +43,9 @@ export const metricsSchema = z
     trend: z.array(metricValuesSchema.extend({ startDate: z.iso.date() })),
     ranking: z.array(
       metricValuesSchema.extend({
-        rank: z.int().meta({ description: "Members without an approval share the last rank." }),
+        rank: z
+          .int()
+          .meta({ description: "If no member has an approval, all share the last rank." }),
         userId: idSchema,
         name: z.string(),
       }),

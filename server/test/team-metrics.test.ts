@@ -56,6 +56,8 @@ it("ranks a member who became an approver for the periods in which they have fig
 
 it("gives no one the first rank in a period without approvals", async () => {
   expect((await getMetrics(leader)).ranking.map(({ rank }) => rank)).toEqual([3, 3, 3]);
+  await createDecidedApplication(salesperson, approver, "approved");
+  expect((await getMetrics(leader)).ranking.map(({ rank }) => rank)).toEqual([1, 2, 2]);
 });
 
 it("credits a submission and its decision to the submitter's team at the time of each", async () => {

@@ -1,6 +1,6 @@
 import {
   applicationDetailSchema,
-  applicationPageSchema,
+  approvalPageSchema,
   loginResponseSchema,
   metricsSchema,
   notificationPageSchema,
@@ -20,8 +20,8 @@ it("takes a store from creation through return, transfer and approval", async ()
   const { id: storeId } = await salesperson.api.createStore();
   const photo = await salesperson.api.addPhoto(storeId);
   const firstApplication = await salesperson.api.submitStore(storeId);
-  const queue = applicationPageSchema.parse((await approver.api.get("/approvals")).body);
-  expect(queue.items).toEqual([firstApplication]);
+  const queue = approvalPageSchema.parse((await approver.api.get("/approvals")).body);
+  expect(queue.items).toEqual([{ ...firstApplication, claim: null }]);
 
   await approver.api.decideApplication(firstApplication, "returned");
   await leader.api.transferStores([storeId], teammate.id);
