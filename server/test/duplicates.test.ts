@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it, onTestFinished } from "vitest";
-import { listStoreDuplicates } from "../src/duplicates/queries";
+import { listStoreDuplicates } from "../src/admin/stores/queries";
 import { MAX_CHECKS_PER_MINUTE } from "../src/duplicates/routes";
 import { DEFAULT_STORE_FIELDS } from "./support/api-client";
 import { expectError, expectInvalidFields } from "./support/assertions";

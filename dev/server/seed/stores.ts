@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { buildPhotoPath, HOUR_MS, type StoreFields } from "@awning/contract";
 import type { Database, Tables } from "../../../server/src/database/tables";
 import type { FileStorage } from "../../../server/src/file-storage/file-storage";
-import { buildFieldColumns } from "../../../server/src/stores/operations";
+import { buildFieldColumns } from "../../../server/src/stores/field-columns";
 import { writePhotoFiles } from "../../../server/src/stores/photo-operations";
 import { drawStorePictures } from "./pictures";
 import type { SeededStaff } from "./staff";

@@ -7,17 +7,6 @@ import type {
 import { sql } from "kysely";
 import { CURRENT_USER_ID, equalsAny, queryBuilder } from "../database/expressions";
 import type { Session } from "../database/session";
-import type { Database } from "../database/tables";
-import type { LockedStore } from "../stores/locking";
-import { STORE_ROW_QUERY } from "../stores/selections";
-
-export type StoreDuplicate = LockedStore & DuplicateCheck;
-
-interface DuplicateRow {
-  duplicate_id: string;
-  matched_fields: MatchedField[];
-  ordinality: string;
-}
 
 const OWN_STORE_CHECK_QUERY = queryBuilder
   .selectFrom("stores")
@@ -47,18 +36,4 @@ export function checkOwnStores(
   storeIds: string[],
 ): Promise<StoreDuplicateCheck[]> {
   return session.readRows(OWN_STORE_CHECK_QUERY.where(equalsAny("id", storeIds)));
-}
-
-/** The 10 strongest matches, first. It identifies the stores, so only the console may show it. */
-export async function listStoreDuplicates(
-  systemDatabase: Database,
-  storeId: string,
-): Promise<StoreDuplicate[]> {
-  const duplicates = sql<DuplicateRow>`(
-    select * from list_store_duplicates(${storeId}) with ordinality
-  )`;
-  const query = STORE_ROW_QUERY.innerJoin(duplicates.as("duplicates"), "duplicate_id", "id")
-    .select("matched_fields as matchedFields")
-    .orderBy("ordinality");
-  return (await systemDatabase.executeQuery(query)).rows;
 }

@@ -3,7 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { pickStoreFields, type StoreFields, type StoreSnapshot } from "@awning/contract";
 import { sql, type Selectable } from "kysely";
 import type { Database, Tables } from "../database/tables";
-import { buildFieldColumns } from "../stores/operations";
+import { buildFieldColumns } from "../stores/field-columns";
 import type { Owner } from "./owners";
 
 const MIN_ANALYZED_STORE_COUNT = 1_000;

@@ -1,21 +1,20 @@
 import {
   areStoreFieldsEqual,
-  buildStoreSearchText,
   getArchiveError,
   getDeletionError,
   getModificationError,
   storeSnapshotSchema,
   type CreateStoreRequest,
   type StoreDetail,
-  type StoreFieldName,
   type StoreFields,
   type UpdateStoreRequest,
 } from "@awning/contract";
 import type { Session, UserTransactionContext } from "../database/session";
-import type { Database, Tables } from "../database/tables";
+import type { Database } from "../database/tables";
 import { findRow, type IdempotentResult } from "../database/transaction";
 import { ApiError } from "../api-error";
 import { publishStoreUpdate } from "./events";
+import { buildFieldColumns } from "./field-columns";
 import {
   assertStoreRule,
   lockNewOwner,
@@ -27,24 +26,6 @@ import {
 import { resolveLookupValues } from "./lookup-values";
 import { deleteUnreferencedPhotos } from "./photo-operations";
 import { STORE_DETAIL_QUERY } from "./selections";
-
-type SnakeCase<Text extends string> = Text extends `${infer First}${infer Rest}`
-  ? `${First extends Lowercase<First> ? First : `_${Lowercase<First>}`}${SnakeCase<Rest>}`
-  : Text;
-type FieldColumnName = SnakeCase<StoreFieldName> | "search_text";
-
-export function buildFieldColumns(fields: StoreFields): Pick<Tables["stores"], FieldColumnName> {
-  return {
-    name: fields.name,
-    category: fields.category,
-    contact_name: fields.contactName,
-    contact_phone: fields.contactPhone,
-    address: fields.address,
-    district: fields.district,
-    licence_no: fields.licenceNo,
-    search_text: buildStoreSearchText(fields),
-  };
-}
 
 function findStoreDetail(database: Database, storeId: string): Promise<StoreDetail | undefined> {
   return findRow(database, STORE_DETAIL_QUERY.where("id", "=", storeId));

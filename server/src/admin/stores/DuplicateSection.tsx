@@ -1,8 +1,8 @@
 import { formatMatchedFields, getApprovedValues, getDisplayStatus } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import type { StoreDuplicate } from "../../duplicates/queries";
 import { Section } from "../components/Section";
 import { StatusChip } from "../components/StatusChip";
+import type { StoreDuplicate } from "./queries";
 
 export function DuplicateSection({
   duplicates,

@@ -1,11 +1,11 @@
 import { getApprovedValues, getDisplayStatus, type StoreDetail } from "@awning/contract";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import type { StoreDuplicate } from "../../duplicates/queries";
 import { Page } from "../components/Page";
 import { Section } from "../components/Section";
 import { StatusChip } from "../components/StatusChip";
 import { Timestamp } from "../components/Timestamp";
 import { DuplicateSection } from "./DuplicateSection";
+import type { StoreDuplicate } from "./queries";
 import { StatusForm } from "./StatusForm";
 import { FieldSection, PhotoSection } from "./StoreDetails";
 import { NoteSection, TimelineSection } from "./Timeline";

@@ -1,12 +1,20 @@
-import type { StoreDetail } from "@awning/contract";
+import type { DuplicateCheck, MatchedField, StoreDetail } from "@awning/contract";
 import { sql } from "kysely";
 import { createNotFoundError } from "../../api-error";
 import type { Database } from "../../database/tables";
 import { findRow } from "../../database/transaction";
 import type { LockedStore } from "../../stores/locking";
-import { STORE_DETAIL_QUERY } from "../../stores/selections";
+import { STORE_DETAIL_QUERY, STORE_ROW_QUERY } from "../../stores/selections";
 
 export type StoreRow = LockedStore;
+
+export type StoreDuplicate = StoreRow & DuplicateCheck;
+
+interface DuplicateRow {
+  duplicate_id: string;
+  matched_fields: MatchedField[];
+  ordinality: string;
+}
 
 export async function getStore(database: Database, storeId: string): Promise<StoreDetail> {
   const store = await findRow(database, STORE_DETAIL_QUERY.where("id", "=", storeId));
@@ -34,4 +42,18 @@ export async function getPhotoFileId(
     .where((builder) => builder.and({ id: photoId, store_id: storeId }))
     .executeTakeFirstOrThrow(() => createNotFoundError(`photoId ${photoId}`));
   return fileId;
+}
+
+/** The 10 strongest matches, first. It identifies the stores, so only the console may show it. */
+export async function listStoreDuplicates(
+  database: Database,
+  storeId: string,
+): Promise<StoreDuplicate[]> {
+  const duplicates = sql<DuplicateRow>`(
+    select * from list_store_duplicates(${storeId}) with ordinality
+  )`;
+  const query = STORE_ROW_QUERY.innerJoin(duplicates.as("duplicates"), "duplicate_id", "id")
+    .select("matched_fields as matchedFields")
+    .orderBy("ordinality");
+  return (await database.executeQuery(query)).rows;
 }

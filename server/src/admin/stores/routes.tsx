@@ -7,7 +7,6 @@ import {
 import { Hono } from "hono";
 import * as z from "zod";
 import { createNotFoundError } from "../../api-error";
-import { listStoreDuplicates } from "../../duplicates/queries";
 import { createJpegResponse } from "../../http/jpeg-response";
 import { lockStore } from "../../stores/locking";
 import {
@@ -23,7 +22,7 @@ import { handleRecordForm } from "../record-versions";
 import { getIdParameter, limitFormSize, parseInput } from "../requests";
 import { redirectWithNotice, renderPage } from "../responses";
 import { getMember } from "../staff/queries";
-import { getPhotoFileId, getStore } from "./queries";
+import { getPhotoFileId, getStore, listStoreDuplicates } from "./queries";
 import { searchStores, storeFilterSchema } from "./search";
 import { buildStatusRecord } from "./StatusForm";
 import { StoreListPage } from "./StoreListPage";
