@@ -30,7 +30,10 @@ const changeArbitrary = fc.oneof(
   ...["create", "edit", "addNote", "delete", "transfer", "transferAwayAndBack"].map((kind) =>
     createCommand(kind, storeParameters),
   ),
-  createCommand("decide", { ...storeParameters, decision: fc.constantFrom("approved", "returned") }),
+  createCommand("decide", {
+    ...storeParameters,
+    decision: fc.constantFrom("approved", "returned"),
+  }),
   createCommand("submit", storeParameters),
   createCommand("renameOwner"),
 );
@@ -93,11 +96,13 @@ async function runCommands(commands) {
   const changeHandlers = {
     create: (id) => api.post("/stores", { ...DEFAULT_STORE_FIELDS, id }),
     edit: async (id) => api.put("/stores", { ...(await readStore(id)), name: createName() }),
-    addNote: (id) => leader.api.post(`/stores/${id}/notes`, { id: crypto.randomUUID(), text: "Call." }),
+    addNote: (id) =>
+      leader.api.post(`/stores/${id}/notes`, { id: crypto.randomUUID(), text: "Call." }),
     delete: (id) => api.delete(`/stores/${id}`),
     transfer: async (id) =>
       transferStore(id, (await readStore(id)).ownerId === teammate.id ? salesperson : teammate),
-    transferAwayAndBack: (id) => transferStore(id, teammate).then(() => transferStore(id, salesperson)),
+    transferAwayAndBack: (id) =>
+      transferStore(id, teammate).then(() => transferStore(id, salesperson)),
     submit: (id) => api.post(`/stores/${id}/applications`),
     async decide(id, { decision }) {
       await changeHandlers.submit(id);
@@ -115,6 +120,15 @@ async function runCommands(commands) {
     return { download: storeId && !change.isEventLost && device.replica.downloadStore(storeId) };
   }
 
+  /** A delivered event updates or removes its store without a round. */
+  async function verifyChange(change) {
+    const { download } = await applyChange(change);
+    if (!download) return;
+    const store = await download;
+    const summary = device.replica.getSummary(storeIds[change.storeIndex]);
+    expect(summary?.syncVersion).toBe(store?.syncVersion);
+  }
+
   async function runRoundWithHook(responseIndex, hook) {
     device.responseHooks[responseIndex] = hook;
     await device.runRound();
@@ -123,7 +137,10 @@ async function runCommands(commands) {
 
   async function expectServerState() {
     await device.runRound();
-    const rows = await runQuery("select id from stores where owner_id = $1 order by 1", salesperson.id);
+    const rows = await runQuery(
+      "select id from stores where owner_id = $1 order by 1",
+      salesperson.id,
+    );
     const { items } = (await api.post("/stores/details", { ids: getIds(rows) })).body;
     const expectedStores = getIds(rows).map((id) =>
       storeDetailSchema.parse(items.find((item) => item.id === id)),
@@ -165,7 +182,9 @@ async function runCommands(commands) {
       }),
     async failPage({ responseIndex }) {
       await changeHandlers.renameOwner();
-      await runRoundWithHook(responseIndex, () => Promise.reject(new NetworkError("Response lost")));
+      await runRoundWithHook(responseIndex, () =>
+        Promise.reject(new NetworkError("Response lost")),
+      );
     },
     async crash({ writeCount }) {
       device.remainingWriteCount = writeCount;
@@ -180,7 +199,7 @@ async function runCommands(commands) {
 
   try {
     await createBackup();
-    for (const command of commands) await (handlers[command.kind] ?? applyChange)(command);
+    for (const command of commands) await (handlers[command.kind] ?? verifyChange)(command);
     await expectServerState();
     expect(errorReportState.getState().queuedReports).toEqual([]);
   } finally {
