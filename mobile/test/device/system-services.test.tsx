@@ -1,10 +1,11 @@
 import { pushMessageSchema, userListSchema } from "@awning/contract";
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { Linking, Platform, RefreshControl } from "react-native";
 import { createFakePushGateway } from "../../../dev/adapters/fake-push-gateway";
 import { createDeviceAdapters } from "../../src/adapters/device-adapters";
 import { MAX_CRASH_DELAY_MS } from "../../src/adapters/uncaught-errors";
+import { FatalErrorBoundary } from "../../src/components/shell/FatalErrorBoundary";
 import { fakeAsyncStorage } from "../support/fake-async-storage";
 import { setAppState, setNetworkConnected } from "../support/fake-device";
 import { notificationSystem, pressSystemNotification } from "../support/fake-notifications";
@@ -124,6 +125,18 @@ describe("uncaught errors", () => {
       { source: "unhandled-rejection", name: "RangeError", isFatal: false },
       { source: "uncaught-error", name: "TypeError", isFatal: true, platform: Platform.OS },
     ]);
+  });
+
+  it("rethrows a render error above the router's boundaries outside React", () => {
+    const error = new Error("render failed");
+    const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+    function FailingProvider() {
+      throw error;
+    }
+    render(<FailingProvider />, { wrapper: FatalErrorBoundary });
+    consoleError.mockRestore();
+
+    expect(() => jest.runOnlyPendingTimers()).toThrow(error);
   });
 
   it("ends the process although storage does not respond", async () => {

@@ -9,6 +9,7 @@ import { APP_VERSION } from "../../src/lib/app-version";
 import { describeError } from "../../src/lib/error-description";
 import { getFailureMessage } from "../../src/components/drafts/failure-messages";
 import { MAX_REPORTS_PER_HOUR, reportError } from "../../src/lib/error-reporting";
+import { DiagnosticError } from "../../src/lib/errors";
 import { REPORT_RETRY_DELAY_MS } from "../../src/sync/error-upload";
 import { fakeAsyncStorage } from "../support/fake-async-storage";
 import { setAppState, setNetworkConnected } from "../support/fake-device";
@@ -31,6 +32,9 @@ describe("describeError", () => {
     ["Invalid regular expression: north tea", "Invalid regular expression…"],
     ["Cannot save 全家便利商店", "Cannot save…"],
     ["North Tea House is invalid", "…"],
+    ["Maxims is invalid", "…"],
+    ["Cannot save north tea house", "Cannot save…"],
+    ["mei.lin is not valid", "…"],
     [`Invalid token ${"a".repeat(43)}`, "Invalid token…"],
     ["Invalid note\n    at 12 Canal Street", "Invalid…"],
   ])("reduces the message %j to %j", (message, expectedMessage) => {
@@ -84,7 +88,8 @@ it("reports neither lost connections, error responses nor a sign-out during a re
 it("keeps the latest reports across an offline restart, and sends each once", async () => {
   const { app, server } = await startApp();
   setNetworkConnected(false);
-  for (let length = 1; length <= 15; length++) reportError(new Error("a".repeat(length)), "test");
+  for (let length = 1; length <= 15; length++)
+    reportError(new DiagnosticError("a".repeat(length)), "test");
   await advanceTime();
   await app.restartApp();
   server.failRequests(REPORT_ROUTE, "RATE_LIMITED");
@@ -103,7 +108,7 @@ it("keeps the latest reports across an offline restart, and sends each once", as
 it("drops repeated errors and enforces MAX_REPORTS_PER_HOUR, also with full storage", async () => {
   const { server } = await startApp();
   fakeAsyncStorage.capacityBytes = 0;
-  const errors = Array.from({ length: 30 }, (_, index) => new Error("a".repeat(index)));
+  const errors = Array.from({ length: 30 }, (_, index) => new DiagnosticError("a".repeat(index)));
   for (const error of errors) {
     reportError(error, "query");
     reportError(error, "user-action");
