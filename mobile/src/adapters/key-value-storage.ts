@@ -14,7 +14,12 @@ export function createDeviceKeyValueStorage(): KeyValueStorage {
   return {
     listKeys: async (prefix) =>
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
-    readValues: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value),
+    async readValues(keys) {
+      const entriesPromise = AsyncStorage.multiGet(keys);
+      // Concurrent calls would share one native read, in which one unreadable entry fails them all.
+      AsyncStorage.flushGetRequests();
+      return (await entriesPromise).map(([, value]) => value);
+    },
     async writeEntries(entries) {
       if (entries.length > 0) await AsyncStorage.multiSet(entries);
     },

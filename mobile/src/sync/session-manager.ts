@@ -32,8 +32,11 @@ export function createSessionManager({
   const runExclusive = createMutex();
   let sessionTokens: SessionTokens | undefined;
   let sessionController = new AbortController();
+  let isRunning = false;
 
   async function openSession(credentials: Credentials, profile?: Profile): Promise<void> {
+    // JavaScript outlives an Android activity, whose successor opens the stored session itself.
+    if (!isRunning) return;
     sessionController.abort();
     sessionController = new AbortController();
     const { signal } = sessionController;
@@ -54,19 +57,26 @@ export function createSessionManager({
     useSession.setState({ status: "signedIn", signOutReason: null });
   }
 
+  /** Never rejects. */
+  async function clearCachedData(): Promise<void> {
+    const results = await Promise.allSettled([
+      clearCacheStorage(keyValueStorage),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+    for (const result of results) {
+      if (result.status === "rejected") reportError(result.reason, "sign-out");
+    }
+  }
+
   function endSession(signOutReason: SessionEndCode | null): Promise<void> {
     sessionController.abort();
     useSession.setState({ status: "signedOut", profile: null, signOutReason });
     return runExclusive(async () => {
-      const results = await Promise.allSettled([
-        sessionTokens?.replaceCredentials(null),
-        clearCacheStorage(keyValueStorage),
-        Image.clearMemoryCache(),
-        Image.clearDiskCache(),
+      await Promise.all([
+        sessionTokens?.replaceCredentials(null).catch(createErrorReporter("sign-out")),
+        clearCachedData(),
       ]);
-      for (const result of results) {
-        if (result.status === "rejected") reportError(result.reason, "sign-out");
-      }
     });
   }
 
@@ -77,7 +87,7 @@ export function createSessionManager({
     ]);
     const credentials = sessionTokens.getCredentials();
     // With neither a cached profile nor a connection this fails; the token stays for the next start.
-    await (credentials ? openSession(credentials) : clearCacheStorage(keyValueStorage)).catch(
+    await (credentials ? openSession(credentials) : clearCachedData()).catch(
       createErrorReporter("session-restore"),
     );
     if (!signal.aborted && useSession.getState().status === "loading") {
@@ -90,11 +100,13 @@ export function createSessionManager({
     runtimeState,
     start() {
       const controller = new AbortController();
+      isRunning = true;
       monitorConnectivity(controller.signal);
       runExclusive(() => restoreSession(controller.signal)).catch(
         createErrorReporter("session-restore"),
       );
       return () => {
+        isRunning = false;
         controller.abort();
         sessionController.abort();
         useSession.setState(useSession.getInitialState());

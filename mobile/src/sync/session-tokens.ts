@@ -8,7 +8,7 @@ import { getRetryDelayMs } from "../lib/backoff";
 import { createErrorReporter } from "../lib/error-reporting";
 import { AbortError } from "../lib/errors";
 import { parseJson } from "../lib/parse-json";
-import { createCoalescedTask, createMutex, waitForDelay } from "../lib/tasks";
+import { addCleanup, createCoalescedTask, createMutex, waitForDelay } from "../lib/tasks";
 import { addResumeListener, reportReachability } from "./connectivity";
 
 const READ_RETRY_DELAY_MS = 1_000;
@@ -59,12 +59,14 @@ export async function loadSessionTokens(
   const tokens = await readStoredTokens(tokenStorage, signal);
   const runExclusive = createMutex();
   let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function persistTokens(): Promise<void> {
     return runExclusive(() => tokenStorage.writeTokens(JSON.stringify(tokens)));
   }
 
   const sendRevocations = createCoalescedTask(async () => {
+    clearTimeout(retryTimer);
     for (const token of tokens.tokensToRevoke) {
       if (signal.aborted) return;
       try {
@@ -73,8 +75,7 @@ export async function loadSessionTokens(
         );
       } catch (error) {
         if (!hasErrorCode(error, ...SESSION_END_CODES)) {
-          failureCount += 1;
-          void waitForDelay(getRetryDelayMs(failureCount), signal).then(sendRevocations);
+          retryTimer = setTimeout(sendRevocations, getRetryDelayMs(++failureCount));
           return;
         }
       }
@@ -84,6 +85,7 @@ export async function loadSessionTokens(
   });
 
   addResumeListener(sendRevocations, signal);
+  addCleanup(signal, () => clearTimeout(retryTimer));
   sendRevocations();
 
   return {

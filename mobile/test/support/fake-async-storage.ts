@@ -2,6 +2,8 @@
 const ANDROID_CAPACITY_BYTES = 50 * 1024 * 1024;
 const ANDROID_MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 
+const pendingReads = [];
+
 function getByteCount(entries: Map<string, string>) {
   return [...entries].reduce((sum, [key, value]) => sum + key.length + Buffer.byteLength(value), 0);
 }
@@ -34,8 +36,16 @@ export const fakeAsyncStorage = {
     }
     return value;
   },
-  async multiGet(keys: string[]) {
-    return Promise.all(keys.map(async (key) => [key, await this.getItem(key)]));
+  /** The calls of one tick share one read, and its error. */
+  multiGet(keys: string[]) {
+    void Promise.resolve().then(() => this.flushGetRequests());
+    return new Promise((resolve) => pendingReads.push({ keys, resolve }));
+  },
+  flushGetRequests() {
+    const reads = pendingReads.splice(0);
+    const readEntry = async (key) => [key, await this.getItem(key)];
+    const batch = Promise.all(reads.map(({ keys }) => Promise.all(keys.map(readEntry))));
+    reads.forEach(({ resolve }, index) => resolve(batch.then((results) => results[index])));
   },
   async multiSet(pairs: [string, string][]) {
     const entries = new Map([...this.entries, ...pairs]);

@@ -140,6 +140,55 @@ it("signs out offline at once, and revokes the token after a restart and a recon
   expect(await app.adapters.tokenStorage.readTokens()).not.toContain(token);
 });
 
+it("keeps one retry timer for a revocation, however often the app resumes", async () => {
+  const { app, server } = await startApp();
+  server.failRequests("POST /auth/logout", "INTERNAL_ERROR", { count: Infinity });
+  await app.signOut();
+  for (let index = 0; index < 20; index += 1) {
+    setAppState("active");
+    await advanceTime();
+  }
+  server.clearRequests();
+  await advanceTime(60_000);
+
+  expect(server.getRequests("POST /auth/logout").length).toBeLessThan(6);
+});
+
+it("starts no second queue for a sign-in that completes after the activity has ended", async () => {
+  const { app, server, user } = await startApp();
+  await app.signOut();
+  app.stopApp();
+  await app.signIn(user);
+  await advanceTime();
+  expect(useSession.getState().status).toBe("loading");
+
+  await app.restartApp();
+  await advanceTime();
+  expect(useSession.getState().status).toBe("signedIn");
+  expect(server.getSocketCount()).toBe(1);
+});
+
+it("clears the cached images after a termination during sign-out", async () => {
+  const { app } = await startApp();
+  await app.adapters.tokenStorage.writeTokens('{"credentials":null,"tokensToRevoke":[]}');
+  const clearDiskCache = jest.spyOn(Image, "clearDiskCache").mockClear();
+  await app.restartApp();
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+it("opens the session and its drafts although storage cannot read a chunk of the list", async () => {
+  const { app } = await startApp();
+  setNetworkConnected(false);
+  const storeId = await app.saveStore();
+  const [key] = fakeAsyncStorage.findKeys("/summaries/");
+  fakeAsyncStorage.entries.set(key, " ".repeat(3 * 1024 * 1024));
+  await app.restartApp();
+
+  expect(useSession.getState().status).toBe("signedIn");
+  expect(app.listStores()).toMatchObject([{ id: storeId }]);
+});
+
 describe("unreadable secure storage", () => {
   async function restartWithReadError(appState) {
     const { app } = await startApp();

@@ -33,6 +33,7 @@ export async function startApp(seedServer = undefined) {
     get runtime() {
       return sessionManager.runtimeState.getState();
     },
+    stopApp: () => stopApp(),
     async restartApp() {
       stopApp();
       resetProcessState();
