@@ -62,10 +62,11 @@ async function fetchResponse(
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  const startTimeMs = Date.now();
+  const startTimeMs = performance.now();
   function restartTimeout({ upload, loaded }: AxiosProgressEvent): void {
     // Upload progress counts the bytes in the socket's send buffer, which can hold a whole photo.
-    const drainTimeMs = upload ? loaded / MIN_UPLOAD_BYTES_PER_MS - (Date.now() - startTimeMs) : 0;
+    const elapsedMs = performance.now() - startTimeMs;
+    const drainTimeMs = upload ? loaded / MIN_UPLOAD_BYTES_PER_MS - elapsedMs : 0;
     clearTimeout(timer);
     timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + Math.max(0, drainTimeMs));
   }

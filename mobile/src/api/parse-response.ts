@@ -1,4 +1,8 @@
-import { errorResponseSchema, HTTP_STATUS_BY_ERROR_CODE } from "@awning/contract";
+import {
+  errorResponseSchema,
+  HTTP_STATUS_BY_ERROR_CODE,
+  SERVER_VERSION_HEADER,
+} from "@awning/contract";
 import type { AxiosResponse } from "axios";
 import * as z from "zod";
 import {
@@ -47,21 +51,28 @@ function createIntermediaryError(status: number, path: string): Error {
     : new NetworkError(message);
 }
 
+/** A body outside the contract comes from a later server only if the response has its header. */
+function isFromServer({ headers }: AxiosResponse<unknown>): boolean {
+  return headers[SERVER_VERSION_HEADER.toLowerCase()] !== undefined;
+}
+
 /** Returns the validated body, or throws ApiError, NetworkError or UnreadableResponseError. */
 export function parseResponse<Result>(
-  { status, data }: AxiosResponse<unknown>,
+  response: AxiosResponse<unknown>,
   { path, schema }: { path: string; schema: z.ZodType<Result> },
 ): Result {
+  const { status, data } = response;
   if (status < 300) {
     const result = schema.safeParse(status === 204 ? undefined : data);
     if (result.success) return result.data;
     // axios leaves a body that is not JSON as a string.
-    if (typeof data !== "object") throw createIntermediaryError(status, path);
+    if (typeof data !== "object" || !isFromServer(response))
+      throw createIntermediaryError(status, path);
     const fieldPath = ["body", ...(result.error.issues[0]?.path ?? [])].join(".");
     throw new UnreadableResponseError(`${fieldPath} of ${path} is outside the contract`);
   }
   const body = errorBodySchema.safeParse(data).data;
-  if (!body) throw createIntermediaryError(status, path);
-  const knownCode = errorResponseSchema.shape.code.safeParse(body.code).data;
+  const knownCode = errorResponseSchema.shape.code.safeParse(body?.code).data;
+  if (!body || !(knownCode ?? isFromServer(response))) throw createIntermediaryError(status, path);
   throw new ApiError({ ...body, code: knownCode ?? getGenericErrorCode(status) });
 }

@@ -1,4 +1,4 @@
-import { notificationPageSchema } from "@awning/contract";
+import { notificationPageSchema, SERVER_VERSION_HEADER } from "@awning/contract";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "node:crypto";
 import axios from "axios";
@@ -13,10 +13,16 @@ function sendUpload(adapter) {
   axios.defaults.adapter = adapter;
   const onReachabilityResult = jest.fn();
   const apiClient = createApiClient({ token: "secret-token", onReachabilityResult });
-  const errorPromise = uploadPhoto(apiClient, "store-id", "photo-id", "file").catch(
-    (error) => error,
-  );
+  const errorPromise = uploadPhoto(apiClient, "store-id", {
+    photoId: "photo-id",
+    file: "file",
+  }).catch((error) => error);
   return { errorPromise, onReachabilityResult };
+}
+
+function receiveServerResponse(status, data) {
+  const headers = { [SERVER_VERSION_HEADER.toLowerCase()]: "2.0.0" };
+  return sendUpload(async () => ({ status, headers, data }));
 }
 
 it("times an upload out after 15 s without progress, however long it has run", async () => {
@@ -56,12 +62,22 @@ it.each([
   [502, "<html>", /^The server is unavailable/, false],
   [504, { message: "Endpoint request timed out" }, /^The server is unavailable/, false],
   [413, "<html>", /at most 10 MB/, true],
-  [200, { id: 7 }, /^Update Awning/, true],
-])("classifies status %i with the body %j", async (status, data, expectedMessage, isReachable) => {
-  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({ status, data }));
+  [200, { id: 7 }, /^No network/, false],
+])(
+  "classifies a proxy's status %i with the body %j",
+  async (status, data, expectedMessage, isReachable) => {
+    const { errorPromise, onReachabilityResult } = sendUpload(async () => ({ status, data }));
 
-  expect(getErrorMessage(await errorPromise)).toMatch(expectedMessage);
-  expect(onReachabilityResult.mock.calls).toEqual([[isReachable]]);
+    expect(getErrorMessage(await errorPromise)).toMatch(expectedMessage);
+    expect(onReachabilityResult.mock.calls).toEqual([[isReachable]]);
+  },
+);
+
+it("asks for an update if the server's own response is outside the contract", async () => {
+  const { errorPromise, onReachabilityResult } = receiveServerResponse(200, { id: 7 });
+
+  expect(getErrorMessage(await errorPromise)).toMatch(/^Update Awning/);
+  expect(onReachabilityResult.mock.calls).toEqual([[true]]);
 });
 
 it.each([
@@ -74,7 +90,7 @@ it.each([
   [507, "INTERNAL_ERROR"],
 ])("handles an unknown code with status %i as %s", async (status, expectedCode) => {
   const data = { code: "LATER_CODE", message: "", details: { fields: [] } };
-  const { errorPromise, onReachabilityResult } = sendUpload(async () => ({ status, data }));
+  const { errorPromise, onReachabilityResult } = receiveServerResponse(status, data);
 
   expect(await errorPromise).toMatchObject({ code: expectedCode, details: {} });
   expect(onReachabilityResult).toHaveBeenCalledWith(true);

@@ -19,6 +19,13 @@ export interface UploadTask {
   recordFailure: (code: string) => Promise<void>;
 }
 
+interface Backoff {
+  failureCount: number;
+  isWaiting: boolean;
+  /** The failure itself took the app offline, so the reconnect says nothing about this request. */
+  ignoresNextResume: boolean;
+}
+
 interface UploadLoop {
   /** The id of the store whose request is in flight. */
   uploadingStoreIdState: StoreApi<string | null>;
@@ -32,7 +39,7 @@ interface UploadLoop {
 export function createUploadLoop(listTasks: () => UploadTask[], signal: AbortSignal): UploadLoop {
   const uploadingStoreIdState = createStore<string | null>(() => null);
   const priorityStoreIds = new Set<string>();
-  const backoffByKey = new Map<string, { failureCount: number; isWaiting: boolean }>();
+  const backoffByKey = new Map<string, Backoff>();
 
   /** Lower goes first: failing tasks cannot block others, and text does not wait for photos. */
   function getRank({ key, storeId, isPhotoUpload }: UploadTask): number {
@@ -66,7 +73,7 @@ export function createUploadLoop(listTasks: () => UploadTask[], signal: AbortSig
 
   async function retryAfterBackoff(key: string): Promise<void> {
     const failureCount = (backoffByKey.get(key)?.failureCount ?? 0) + 1;
-    const backoff = { failureCount, isWaiting: true };
+    const backoff = { failureCount, isWaiting: true, ignoresNextResume: !onlineManager.isOnline() };
     backoffByKey.set(key, backoff);
     await waitForDelay(getRetryDelayMs(failureCount), signal);
     backoff.isWaiting = false;
@@ -87,7 +94,10 @@ export function createUploadLoop(listTasks: () => UploadTask[], signal: AbortSig
   });
 
   addResumeListener(() => {
-    for (const backoff of backoffByKey.values()) backoff.isWaiting = false;
+    for (const backoff of backoffByKey.values()) {
+      backoff.isWaiting &&= backoff.ignoresNextResume;
+      backoff.ignoresNextResume = false;
+    }
     flushDraftQueue();
   }, signal);
   return { uploadingStoreIdState, priorityStoreIds, flushDraftQueue };

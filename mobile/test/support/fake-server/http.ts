@@ -1,4 +1,9 @@
-import { getFieldErrors, HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from "@awning/contract";
+import {
+  getFieldErrors,
+  HTTP_STATUS_BY_ERROR_CODE,
+  SERVER_VERSION_HEADER,
+  type ErrorCode,
+} from "@awning/contract";
 import axios, { AxiosError } from "axios";
 import { ZodError } from "zod";
 
@@ -62,7 +67,11 @@ export function createHttpServer({
     try {
       const user = isPublic ? undefined : authenticateToken(request.token);
       const data = await handler({ ...request, user });
-      const headers = { date: new Date(getTimeMs()).toUTCString(), "cache-control": "no-store" };
+      const headers = {
+        date: new Date(getTimeMs()).toUTCString(),
+        "cache-control": "no-store",
+        [SERVER_VERSION_HEADER.toLowerCase()]: "1.1.0",
+      };
       return { status: data === undefined ? 204 : 200, headers, data: JSON.stringify(data) ?? "" };
     } catch (error) {
       if (error instanceof HttpError) return createErrorResponse(error);
