@@ -16,6 +16,10 @@ export function createBrowserPhotoStorage(): PhotoStorage {
       await set(fileName, blob, store);
       objectUrlByFileName.set(fileName, sourceUri);
     },
+    async copyFile(sourceName, fileName) {
+      const blob = await readBlob(sourceName);
+      if (blob) await set(fileName, blob, store);
+    },
     async getFileUri(fileName) {
       const blob = await readBlob(fileName);
       if (!blob) return null;

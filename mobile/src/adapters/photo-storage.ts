@@ -4,6 +4,8 @@ import { Directory, File, Paths } from "expo-file-system";
 export interface PhotoStorage {
   /** Takes ownership of the temporary file at `sourceUri`. */
   saveFile(fileName: string, sourceUri: string): Promise<void>;
+  /** Does nothing if the file `sourceName` is missing. */
+  copyFile(sourceName: string, fileName: string): Promise<void>;
   /** Resolves to a URI that an image view can show, or null if the file is missing. */
   getFileUri(fileName: string): Promise<string | null>;
   /** Resolves to a value for `FormData.append`, or null if the file is missing. */
@@ -31,6 +33,9 @@ export function createFilePhotoStorage(): PhotoStorage {
     async saveFile(fileName, sourceUri) {
       directory.create({ idempotent: true });
       await new File(sourceUri).move(new File(directory, fileName));
+    },
+    async copyFile(sourceName, fileName) {
+      await findFile(sourceName)?.copy(new File(directory, fileName));
     },
     getFileUri: (fileName) => Promise.resolve(findFile(fileName)?.uri ?? null),
     getUploadPart(fileName) {

@@ -4,7 +4,7 @@ import { DiagnosticError } from "./errors";
 export class StorageError extends DiagnosticError {
   override name = "StorageError";
 
-  constructor(key: string, cause: unknown) {
-    super(`Cannot write key ${key}`, { cause });
+  constructor(target: string, cause: unknown) {
+    super(`Cannot write ${target}`, { cause });
   }
 }

@@ -23,6 +23,10 @@ export function createMemoryAdapters() {
       async saveFile(fileName: string, sourceUri: string) {
         sourceUriByFileName.set(fileName, sourceUri);
       },
+      async copyFile(sourceName: string, fileName: string) {
+        if (sourceUriByFileName.has(sourceName))
+          sourceUriByFileName.set(fileName, sourceUriByFileName.get(sourceName));
+      },
       getFileUri: async (fileName: string) => sourceUriByFileName.get(fileName) ?? null,
       getUploadPart: async (fileName: string) => sourceUriByFileName.get(fileName) ?? null,
       async deleteFile(fileName: string) {

@@ -38,8 +38,10 @@ describe("photo storage", () => {
       type: "image/jpeg",
     });
 
+    await photoStorage.copyFile("photo.jpg", "copy.jpg");
+    await photoStorage.copyFile("missing.jpg", "absent.jpg");
     await photoStorage.deleteFile("photo.jpg");
-    expect(expectedFile.exists).toBe(false);
+    expect(await photoStorage.listFileNames()).toEqual(["copy.jpg"]);
   });
 
   it("reports a missing file as null, and accepts its deletion", async () => {

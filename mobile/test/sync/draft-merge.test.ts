@@ -164,9 +164,33 @@ describe("edits", () => {
     ]);
     expect(fakeAsyncStorage.findKeys("Drafts/")).toEqual([]);
   });
+
+  it("gives the new store the photos that were uploaded before the transfer", async () => {
+    await app.saveStore({ storeId, photoCount: 3 });
+    server.failRequests("POST /stores/:id/photos", "lateResponse", { skipCount: 1 });
+    await reconnect();
+    expect(server.stores.get(storeId).photoCount).toBe(2);
+    server.transferStore(storeId, server.addUser());
+    await advanceTime(30_000);
+    const newStoreId = await app.runtime.draftQueue.saveAsNewStore(storeId, createStoreFields());
+    await advanceTime();
+
+    expect(server.stores.get(newStoreId).photoCount).toBe(3);
+    expect(await app.adapters.photoStorage.listFileNames()).toEqual([]);
+  });
 });
 
 describe("deletions", () => {
+  it("stops at an earlier photo from elsewhere if the phone lacks the store's detail", async () => {
+    await app.runtime.replica.evictTier();
+    server.addPhoto(storeId);
+    await advanceTime();
+    await app.deleteStore(storeId);
+    await reconnect();
+
+    expect(getSyncState()).toMatchObject({ subject: "deletion", code: "REVISION_CONFLICT" });
+  });
+
   it.each([
     ["an edit", () => server.editFields(storeId, { address: "2 Mill Lane" })],
     ["a photo", () => server.addPhoto(storeId)],

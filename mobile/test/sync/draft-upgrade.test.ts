@@ -114,6 +114,19 @@ describe("format 1", () => {
     expect(server.stores.has(storeId)).toBe(isKept);
   });
 
+  it("deletes a store without replaying the edit that was in flight", async () => {
+    const context = await startApp(seedOneStore);
+    const { server, storeId } = context;
+    const fields = createStoreFields({ name: "Sent" });
+    server.addPhoto(storeId);
+    const savedAt = server.stores.get(storeId).updatedAt;
+    await advanceTime();
+    const sentRequest = { kind: "updateStore", revision: 1, fields };
+    await restartWithQueuedDraftV1(context, { savedAt, fields, isDeleted: true, sentRequest });
+
+    expect(server.stores.has(storeId)).toBe(false);
+  });
+
   it("resumes an unfinished edit on top of the current store", async () => {
     const context = await startApp(seedOneStore);
     const { app, server, storeId } = context;

@@ -88,3 +88,18 @@ it("keeps a note on a transferred store, and uploads it when the store returns",
   await advanceTime();
   expect(getServerTexts()).toEqual(["Call first."]);
 });
+
+it("uploads a forbidden note when the sales role returns", async () => {
+  const setRoles = (roles) => {
+    user.roles = roles;
+    server.emitEvent("sync:required");
+    return advanceTime();
+  };
+  server.failRequests(NOTE_ROUTE, "FORBIDDEN");
+  await addNote("Call first.");
+  await setRoles(["approver"]);
+  expect(getQueuedNotes()).toMatchObject([{ failure: { code: "FORBIDDEN" } }]);
+
+  await setRoles(["sales"]);
+  expect(getServerTexts()).toEqual(["Call first."]);
+});

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { getPhotoId, MAX_PHOTO_BYTES } from "@awning/contract";
+import { StorageError } from "../../src/lib/storage-error";
 import { setNetworkConnected } from "../support/fake-device";
 import {
   createPickedPhoto,
+  fakeImageManipulator,
   fakeImagePicker,
   setPhotoPermission,
   setPickedPhotos,
@@ -34,6 +36,18 @@ describe("picking", () => {
     await form.addPhotos("camera", 9);
 
     expect(getFileUris()).toEqual([expect.stringContaining(expectedSuffix)]);
+  });
+
+  it("reports a full disk, not an unreadable file, if a library photo cannot be written", async () => {
+    const { form } = await openNewForm();
+    const saveAsync = () => Promise.reject(new Error("No space left on device"));
+    const image = { width: 640, height: 480, saveAsync, release() {} };
+    jest
+      .spyOn(fakeImageManipulator.ImageManipulator, "manipulate")
+      .mockReturnValueOnce({ renderAsync: async () => image, release() {} });
+    setPickedPhotos([createPickedPhoto()]);
+
+    expect((await form.addPhotos("library", 9)).errors).toEqual([expect.any(StorageError)]);
   });
 
   it("keeps the alpha channel of a PNG for the server to flatten", async () => {

@@ -1,42 +1,27 @@
 import type { Profile } from "@awning/contract";
-import { InfiniteQueryObserver, QueryObserver, type QueryClient } from "@tanstack/react-query";
+import { InfiniteQueryObserver } from "@tanstack/react-query";
 import { getApprovalsQueryOptions } from "../../api/approvals";
-import type { ApiClient } from "../../api/client";
 import { getNotificationsQueryOptions } from "../../api/notifications";
-import { getProfileQueryOptions } from "../../api/profile";
 import type { PagedQueryOptions } from "../../api/query-options";
 import { addCleanup } from "../../lib/tasks";
-
-interface CountedListOptions {
-  apiClient: ApiClient;
-  queryClient: QueryClient;
-  signal: AbortSignal;
-}
+import { addProfileListener, type ProfileListenerOptions } from "../profile-listener";
 
 /** Keeps a list loaded while its badge shows a count, so that it also opens offline. */
-export function observeCountedLists({ apiClient, queryClient, signal }: CountedListOptions): void {
-  const profileObserver = new QueryObserver(queryClient, {
-    ...getProfileQueryOptions(apiClient),
-    enabled: false,
-  });
+export function observeCountedLists(options: ProfileListenerOptions): void {
+  const { apiClient, queryClient, signal } = options;
 
   function observeList<Item>(
-    listOptions: PagedQueryOptions<Item>,
+    queryOptions: PagedQueryOptions<Item>,
     countName: keyof Profile & `${string}Count`,
   ): void {
-    const getOptions = (): PagedQueryOptions<Item> => ({
-      ...listOptions,
-      // Live updates refetch it once the socket is connected.
-      refetchOnMount: false,
-      enabled: Boolean(profileObserver.getCurrentResult().data?.[countName]),
-    });
-    const listObserver = new InfiniteQueryObserver(queryClient, getOptions());
-    const updateOptions = (): void => listObserver.setOptions(getOptions());
-    addCleanup(signal, profileObserver.subscribe(updateOptions));
-    addCleanup(
-      signal,
-      listObserver.subscribe(() => undefined),
+    // Live updates refetch it once the socket is connected.
+    const listOptions = { ...queryOptions, refetchOnMount: false, enabled: false };
+    const observer = new InfiniteQueryObserver(queryClient, listOptions);
+    addProfileListener(options, (profile) =>
+      observer.setOptions({ ...listOptions, enabled: profile[countName] > 0 }),
     );
+    const unsubscribe = observer.subscribe(() => undefined);
+    addCleanup(signal, unsubscribe);
   }
 
   observeList(getNotificationsQueryOptions(apiClient), "unreadNotificationCount");

@@ -48,7 +48,7 @@ function createEdit(storeId: string, values: Partial<DraftEdit>): DraftEdit {
 }
 
 export function createDraftActions(options: DraftQueueOptions): DraftActions {
-  const { queuedDrafts, localDrafts, noteDrafts, replica } = options;
+  const { queuedDrafts, localDrafts, noteDrafts, photoFiles, replica } = options;
 
   function changeDraft(
     storeId: string,
@@ -71,14 +71,13 @@ export function createDraftActions(options: DraftQueueOptions): DraftActions {
     const storeId = createId();
     const queuedPhotoChanges = queuedDrafts.state.getState().get(previousId)?.photoChanges ?? [];
     const allChanges = [...queuedPhotoChanges, ...formPhotoChanges];
-    const uploadedIds = allChanges.flatMap((change) =>
-      change.isAcknowledged ? change.photoId : [],
-    );
-    const photoChanges = applyPhotoChanges([], { storeId, photoChanges: allChanges })
-      .map(getPhotoId)
-      // The id of an uploaded photo belongs to the previous store.
-      .filter((photoId) => !uploadedIds.includes(photoId))
-      .map((photoId) => createPhotoChange("addPhoto", photoId));
+    const photoChanges: DraftEdit["photoChanges"] = [];
+    for (const path of applyPhotoChanges([], { storeId, photoChanges: allChanges })) {
+      // The id of a photo that the server has received belongs to the previous store.
+      const photoId = createId();
+      await photoFiles.copyPhoto(getPhotoId(path), photoId);
+      photoChanges.push(createPhotoChange("addPhoto", photoId));
+    }
     const fieldChanges = diffFields(applyFieldChanges(), fields);
     await saveStore(createEdit(storeId, { isNewStore: true, fieldChanges, photoChanges }));
 
@@ -101,6 +100,7 @@ export function createDraftActions(options: DraftQueueOptions): DraftActions {
       const draft = applyEdit(previousDraft, createEdit(store.id, { baseFields }), summary);
       const { sentRequest } = draft;
       const knownIds = [
+        // Without the detail, any later `syncVersion` makes every photo and note count as unseen.
         ...(detail?.photoPaths ?? []).map(getPhotoId),
         ...draft.photoChanges.map(({ photoId }) => photoId),
         ...[...(detail?.notes ?? []), ...queuedNotes].map(({ id }) => id),
@@ -112,7 +112,7 @@ export function createDraftActions(options: DraftQueueOptions): DraftActions {
           pickStoreFields(summary ?? store),
           sentRequest && "fields" in sentRequest ? sentRequest.fields : getDraftFields(draft),
         ],
-        knownIds: detail || !draft.base ? knownIds : null,
+        knownIds,
       };
       return { ...draft, deletion };
     });

@@ -27,8 +27,8 @@ export function startDraftQueue(options: DraftQueueOptions): DraftQueue {
   for (const { state } of [queuedDrafts, noteDrafts, replica])
     addCleanup(signal, state.subscribe(flushDraftQueue));
   flushDraftQueue();
-  const draftActions = createDraftActions(options);
-  retryOnRoleChange(options, draftActions.retryDraft);
+  const actions = { ...createDraftActions(options), ...createNoteQueue(options) };
+  retryOnRoleChange(options, actions);
 
   function getUploadOutcome(storeId: string): UploadOutcome | null {
     const draft = queuedDrafts.state.getState().get(storeId);
@@ -56,10 +56,5 @@ export function startDraftQueue(options: DraftQueueOptions): DraftQueue {
     });
   }
 
-  return {
-    ...draftActions,
-    ...createNoteQueue(options),
-    uploadingStoreIdState,
-    waitForUpload,
-  };
+  return { ...actions, uploadingStoreIdState, waitForUpload };
 }

@@ -1,30 +1,30 @@
 import { canOwnStores } from "@awning/contract";
-import { QueryObserver } from "@tanstack/react-query";
-import { getProfileQueryOptions } from "../../api/profile";
 import { createErrorReporter } from "../../lib/error-reporting";
-import { addCleanup } from "../../lib/tasks";
+import { addProfileListener } from "../profile-listener";
 import type { DraftActions } from "./draft-actions";
 import type { DraftQueueOptions } from "./draft-upload";
+import type { NoteQueue } from "./note-queue";
 
-/** Retries the drafts that failed with FORBIDDEN when the user starts with or regains the sales role. */
+/** Retries what failed with FORBIDDEN when the user starts with or regains the sales role. */
 export function retryOnRoleChange(
-  { apiClient, queryClient, queuedDrafts, signal }: DraftQueueOptions,
-  retryDraft: DraftActions["retryDraft"],
+  options: DraftQueueOptions,
+  { retryDraft, retryNote }: DraftActions & NoteQueue,
 ): void {
-  const options = { ...getProfileQueryOptions(apiClient), enabled: false };
-  const observer = new QueryObserver(queryClient, options);
+  const { queuedDrafts, noteDrafts } = options;
   let hasRole = false;
 
-  function applyProfile(): void {
-    const { data: profile } = observer.getCurrentResult();
-    const hadRole = hasRole;
-    hasRole = profile !== undefined && canOwnStores(profile);
-    if (hadRole || !hasRole) return;
+  async function retryForbiddenDrafts(): Promise<void> {
     for (const { storeId, failure } of queuedDrafts.state.getState().values())
-      if (failure?.code === "FORBIDDEN")
-        retryDraft(storeId).catch(createErrorReporter("draft-retry"));
+      if (failure?.code === "FORBIDDEN") await retryDraft(storeId);
+    for (const { storeId, notes } of noteDrafts.state.getState().values()) {
+      for (const { id, failure } of notes)
+        if (failure?.code === "FORBIDDEN") await retryNote(storeId, id);
+    }
   }
 
-  applyProfile();
-  addCleanup(signal, observer.subscribe(applyProfile));
+  addProfileListener(options, (profile) => {
+    const hadRole = hasRole;
+    hasRole = canOwnStores(profile);
+    if (hasRole && !hadRole) retryForbiddenDrafts().catch(createErrorReporter("draft-retry"));
+  });
 }

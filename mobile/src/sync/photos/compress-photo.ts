@@ -1,5 +1,6 @@
 import { MAX_PHOTO_DIMENSION } from "@awning/contract";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
+import { StorageError } from "../../lib/storage-error";
 import type { PickedPhoto } from "./photo-picker";
 
 const COMPRESSION_QUALITY = 0.8;
@@ -27,7 +28,12 @@ export async function compressPhoto({ uri, mimeType = "" }: PickedPhoto): Promis
       image.release();
       image = resizedImage;
     }
-    return (await image.saveAsync({ format, compress: COMPRESSION_QUALITY })).uri;
+    const result = await image
+      .saveAsync({ format, compress: COMPRESSION_QUALITY })
+      .catch((error: unknown) => {
+        throw new StorageError("the compressed photo", error);
+      });
+    return result.uri;
   } finally {
     // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
     image?.release();

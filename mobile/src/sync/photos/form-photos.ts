@@ -2,6 +2,7 @@ import { MAX_PHOTO_BYTES } from "@awning/contract";
 import { ApiError } from "../../api/api-error";
 import { createId } from "../../lib/create-id";
 import { createErrorReporter, reportError } from "../../lib/error-reporting";
+import { StorageError } from "../../lib/storage-error";
 import type { PickerRequest } from "../drafts/draft-schemas";
 import type { DraftStorage } from "../drafts/draft-storage";
 import { changeFormPhoto, updateLocalDraft, type FormBaseline } from "../drafts/local-drafts";
@@ -43,7 +44,7 @@ async function importPhoto(
   if (photo.source === "library" && (photo.fileSize ?? 0) > MAX_PHOTO_BYTES)
     throw new ApiError({ code: "PAYLOAD_TOO_LARGE", message: "fileSize exceeds MAX_PHOTO_BYTES" });
   const compressedUri = await compressPhoto(photo).catch((error: unknown) => {
-    if (photo.source === "camera") throw error;
+    if (photo.source === "camera" || error instanceof StorageError) throw error;
     throw new ApiError({ code: "UNSUPPORTED_MEDIA_TYPE", message: "compressPhoto failed" });
   });
   const photoId = createId();

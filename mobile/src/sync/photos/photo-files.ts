@@ -9,6 +9,8 @@ export interface PhotoFiles {
   uriState: StoreApi<ReadonlyMap<string, string>>;
   /** Rejects with StorageError. */
   savePhoto(photoId: string, sourceUri: string): Promise<void>;
+  /** Rejects with StorageError. */
+  copyPhoto(sourceId: string, photoId: string): Promise<void>;
   getUploadPart(photoId: string): Promise<Blob | null>;
   deletePhoto(photoId: string): Promise<void>;
   deleteTemporaryFile(uri: string): Promise<void>;
@@ -30,6 +32,18 @@ export async function loadPhotoFiles(
     if (uri) uriState.setState((uris) => new Map(uris).set(photoId, uri), true);
   }
 
+  async function createFile(
+    photoId: string,
+    writeFile: (fileName: string) => Promise<void>,
+  ): Promise<void> {
+    try {
+      await writeFile(getFileName(photoId));
+    } catch (error) {
+      throw new StorageError(getFileName(photoId), error);
+    }
+    await loadUri(photoId);
+  }
+
   const fileNames = await photoStorage.listFileNames();
   await Promise.all(
     fileNames
@@ -39,14 +53,10 @@ export async function loadPhotoFiles(
 
   return {
     uriState,
-    async savePhoto(photoId, sourceUri) {
-      try {
-        await photoStorage.saveFile(getFileName(photoId), sourceUri);
-      } catch (error) {
-        throw new StorageError(getFileName(photoId), error);
-      }
-      await loadUri(photoId);
-    },
+    savePhoto: (photoId, sourceUri) =>
+      createFile(photoId, (fileName) => photoStorage.saveFile(fileName, sourceUri)),
+    copyPhoto: (sourceId, photoId) =>
+      createFile(photoId, (fileName) => photoStorage.copyFile(getFileName(sourceId), fileName)),
     getUploadPart: (photoId) => photoStorage.getUploadPart(getFileName(photoId)),
     async deletePhoto(photoId) {
       uriState.setState((uris) => new Map([...uris].filter(([id]) => id !== photoId)), true);

@@ -44,7 +44,8 @@ export function upgradeQueuedDraft(draft: QueuedDraftV1): QueuedDraftV2 {
     deletion: draft.isDeleted
       ? { syncVersion: UNKNOWN_VERSION, knownFields, knownIds: null }
       : null,
-    sentRequest: upgradeRequest(sentRequest),
+    // A replayed edit would be later than `savedAt`, and so stop the deletion.
+    sentRequest: draft.isDeleted && base ? null : upgradeRequest(sentRequest),
     failure: failure && { code: failure.code, syncVersion: null },
   };
 }

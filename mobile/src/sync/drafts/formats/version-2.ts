@@ -30,7 +30,7 @@ const failureSchema = z.object({ code: z.string(), syncVersion: z.int().nullable
 const deletionSchema = z.object({
   syncVersion: z.int(),
   knownFields: z.array(fieldValuesSchema),
-  /** The ids of its photos and notes, or null if they were not loaded. */
+  /** The ids of its photos and notes, or null after an upgrade from version 1. */
   knownIds: z.array(z.string()).nullable(),
 });
 
