@@ -71,17 +71,21 @@ export function createInvalidResult<Key extends string>(
   return { rowNumber, outcome: "invalid", values, errors };
 }
 
-/** A row that repeats an earlier row is unchanged. One that contradicts it is invalid. */
+/** A row that repeats an earlier row has its errors, or is unchanged. One that contradicts it is invalid. */
 export function compareRepeatedRow<Key extends string>(
   row: SourceRow<Key>,
   values: RowResult<Key>["values"],
-  earlierResult: Pick<RowResult<Key>, "rowNumber" | "values">,
+  earlierResult: Pick<RowResult<Key>, "rowNumber" | "values" | "errors">,
   recordName: string,
 ): RowResult<Key> {
   const differentKey = (Object.keys(values) as Key[]).find(
     (key) => foldText(values[key] ?? "") !== foldText(earlierResult.values[key] ?? ""),
   );
-  if (!differentKey) return { rowNumber: row.rowNumber, outcome: "unchanged", values };
+  if (!differentKey) {
+    return earlierResult.errors
+      ? createInvalidResult(row, earlierResult.errors)
+      : { rowNumber: row.rowNumber, outcome: "unchanged", values };
+  }
   const message = `Row ${earlierResult.rowNumber} is the same ${recordName} but has another value here. Keep one of the two rows.`;
   return createInvalidResult(row, { [differentKey]: message } as RowErrors<Key>);
 }

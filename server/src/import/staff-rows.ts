@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { formatRoles, ROLE_LABELS, ROLES, type Role } from "@awning/contract";
 import * as z from "zod";
 import { queryBuilder } from "../database/expressions";
@@ -5,13 +6,7 @@ import type { Database } from "../database/tables";
 import { teamNameSchema, USER_FIELD_SCHEMAS } from "../users/field-schemas";
 import type { StaffColumnKey } from "./columns";
 import { foldText, NameIndex } from "./names";
-import {
-  compareRepeatedRow,
-  createInvalidResult,
-  parseRow,
-  type RowResult,
-  type SourceRow,
-} from "./rows";
+import { createInvalidResult, parseRow, type RowResult, type SourceRow } from "./rows";
 
 export type StaffValues = Record<Exclude<StaffColumnKey, "roles">, string> & { roles: Role[] };
 
@@ -21,6 +16,21 @@ export interface StaffChange {
   member: StaffValues;
   /** Absent for a new user. */
   user?: { id: string; teamId: string; roles: Role[] };
+}
+
+type ParsedRow = Pick<RowResult<StaffColumnKey>, "rowNumber" | "values">;
+
+interface StaffPlan {
+  changes: StaffChange[];
+  /** The rows that are invalid or unchanged. */
+  results: RowResult[];
+  /** Rows with the employee number of an earlier row, on whose result theirs depends. */
+  repetitions: {
+    row: SourceRow<StaffColumnKey>;
+    values: ParsedRow["values"];
+    earlierRow: ParsedRow;
+  }[];
+  existingUserIds: string[];
 }
 
 export const STAFF_QUERY = queryBuilder
@@ -63,20 +73,19 @@ export function formatStaffValues(member: StaffValues): Record<StaffColumnKey, s
 export async function planStaffChanges(
   database: Database,
   rows: SourceRow<StaffColumnKey>[],
-): Promise<{ changes: StaffChange[]; results: RowResult[]; existingUserIds: string[] }> {
+): Promise<StaffPlan> {
   const { rows: storedUsers } = await database.executeQuery(STAFF_QUERY);
   const users = new NameIndex(storedUsers.map((user) => [user.employeeNo, user]));
-  const earlierRowByKey = new Map<
-    string,
-    Pick<RowResult<StaffColumnKey>, "rowNumber" | "values">
-  >();
-  const changes: StaffChange[] = [];
-  const existingUserIds: string[] = [];
+  const earlierRowByKey = new Map<string, ParsedRow>();
+  const plan: StaffPlan = { changes: [], results: [], repetitions: [], existingUserIds: [] };
 
-  const results = rows.flatMap((row): RowResult | [] => {
+  for (const row of rows) {
     const { rowNumber } = row;
     const { data, errors } = parseRow(staffRowSchema, row);
-    if (errors) return createInvalidResult(row, errors);
+    if (errors) {
+      plan.results.push(createInvalidResult(row, errors));
+      continue;
+    }
     const user = users.get(data.employeeNo);
     const member = {
       ...data,
@@ -87,14 +96,17 @@ export async function planStaffChanges(
     const values = formatStaffValues(member);
     const key = user?.id ?? foldText(member.employeeNo);
     const earlierRow = earlierRowByKey.get(key);
-    if (earlierRow) return compareRepeatedRow(row, values, earlierRow, "person");
-    earlierRowByKey.set(key, { rowNumber, values });
-    if (user) existingUserIds.push(user.id);
-    if (user && JSON.stringify(formatStaffValues(user)) === JSON.stringify(values)) {
-      return { rowNumber, outcome: "unchanged", values };
+    if (earlierRow) {
+      plan.repetitions.push({ row, values, earlierRow });
+      continue;
     }
-    changes.push({ row, member, user });
-    return [];
-  });
-  return { changes, results, existingUserIds };
+    earlierRowByKey.set(key, { rowNumber, values });
+    if (user) plan.existingUserIds.push(user.id);
+    if (user && isDeepStrictEqual(formatStaffValues(user), values)) {
+      plan.results.push({ rowNumber, outcome: "unchanged", values });
+    } else {
+      plan.changes.push({ row, member, user });
+    }
+  }
+  return plan;
 }

@@ -105,6 +105,38 @@ it("replaces a leader who moves to lead another team, whatever the order of the 
   expect((await importStaff(rows)).counts).toEqual(buildCounts({ unchanged: 2 }));
 });
 
+it("swaps the leaders of two teams, and does not move a leader to a team that keeps its own", async () => {
+  const [bayLeader, capeLeader] = ["Bay", "Cape"].map((Team) =>
+    buildStaffRow({ Team, Roles: "Team leader" }),
+  );
+  await importStaff([bayLeader, capeLeader]);
+  const rows = [
+    { ...bayLeader, Team: "Cape" },
+    { ...capeLeader, Team: "Bay" },
+  ];
+
+  const { errors } = await importStaff([rows[0], buildStaffRow({ Team: "Bay", Roles: "Leader" })]);
+  expect(errors).toEqual([
+    expect.stringContaining("row 2, Roles: Cape already has a leader."),
+    expect.stringContaining("row 3, Roles: Bay already has a leader."),
+  ]);
+  expect(await readUser(bayLeader)).toMatchObject({ team: "Bay", is_leader: true });
+
+  expect((await importStaff(rows)).counts).toEqual(buildCounts({ updated: 2 }));
+  expect(await Promise.all(rows.map(readUser))).toMatchObject([
+    { team: "Cape", is_leader: true, roles: ["leader"] },
+    { team: "Bay", is_leader: true, roles: ["leader"] },
+  ]);
+});
+
+it("reports the repetition of a rejected row as invalid", async () => {
+  const row = buildStaffRow({ "E-mail": salesperson.email });
+  const { counts, errors } = await importStaff([row, row]);
+
+  expect(counts).toEqual(buildCounts({ invalid: 2 }));
+  expect(errors[1]).toBe("row 3, E-mail: Someone else has this e-mail address.");
+});
+
 it("rejects only the row that would orphan stores", async () => {
   const owner = buildStaffRow({ Team: "Leaderless" });
   await importStaff([owner]);
