@@ -73,7 +73,7 @@ test("two uploads set up a company, and a salesperson signs in and finds their s
   await getButton(app, "Change password").click();
   await openMyStores(app);
   await app.getByRole("searchbox", { name: "Search stores" }).fill("Unit 19992");
-  await expect(getStoreRow(app, "19992")).toBeVisible();
+  await expect(getStoreRow(app, "19992")).toContainText("Imported");
 });
 
 test("an administrator chooses a column, downloads the invalid rows and exports, on accessible pages", async ({
@@ -105,7 +105,7 @@ test("an administrator chooses a column, downloads the invalid rows and exports,
   await getButton(page, "Import 1 valid row").click();
   await waitForHeading(page, "Import finished");
   expect(await downloadRecords(page, "link", "Download invalid rows")).toMatchObject([
-    { Rep: "nobody" },
+    { Owner: "nobody" },
   ]);
 
   await page.getByRole("link", { name: "Export" }).click();

@@ -18,7 +18,7 @@ export function formatLayoutError(layout: SheetLayout): string {
           `Several sheets have these columns: ${ambiguousSheetNames.join(", ")}. Choose one with --sheet NAME.`,
         ]
       : [
-          ...Object.values(columnErrors),
+          ...columnErrors,
           `${location} has these headings: ${headings.filter(Boolean).join(", ")}.`,
           "Correct the headings, or choose the columns in the console, under Import.",
         ];

@@ -31,8 +31,8 @@ export interface SheetLayout {
   headingRowIndex: number;
   headings: string[];
   columnIndexes: ColumnIndexes;
-  /** Why a column is missing or ambiguous, by its key. */
-  columnErrors: Record<string, string>;
+  /** Sentences about the missing and the ambiguous columns. */
+  columnErrors: string[];
 }
 
 function normalizeHeading(heading: string): string {
@@ -62,6 +62,10 @@ function findColumnIndexes(headings: string[], { heading, aliases = [] }: Import
   return exactIndexes.length > 0
     ? exactIndexes
     : findIndexes(headings.map(removeAnnotation), [heading, ...aliases]);
+}
+
+export function isHeadingRecognized(heading: string, columns: ImportColumns): boolean {
+  return Object.values(columns).some((column) => findColumnIndexes([heading], column).length > 0);
 }
 
 function findMaximum<Item>(items: Item[], getScore: (item: Item) => number): Item {
@@ -98,7 +102,8 @@ function mapColumns(
   selectedIndexes: ColumnIndexes = {},
 ): Pick<SheetLayout, "columnIndexes" | "columnErrors"> {
   const columnIndexes: ColumnIndexes = {};
-  const columnErrors: Record<string, string> = {};
+  const columnErrors: string[] = [];
+  const missingHeadings: string[] = [];
   for (const [key, column] of Object.entries(columns)) {
     const selectedIndex = selectedIndexes[key];
     const indexes =
@@ -110,10 +115,14 @@ function mapColumns(
     columnIndexes[key] = indexes.length === 1 ? indexes[0] : null;
     if (indexes.length > 1) {
       const letters = indexes.map(formatColumnLetters).join(" and ");
-      columnErrors[key] = `Columns ${letters} could each be ${column.heading}.`;
+      columnErrors.push(`Columns ${letters} could each be ${column.heading}.`);
     } else if (indexes.length === 0 && !column.isOptional) {
-      columnErrors[key] = `No column has the heading ${column.heading}.`;
+      missingHeadings.push(column.heading);
     }
+  }
+  if (missingHeadings.length > 0) {
+    const list = new Intl.ListFormat("en-GB", { type: "disjunction" }).format(missingHeadings);
+    columnErrors.unshift(`No column has the heading ${list}.`);
   }
   return { columnIndexes, columnErrors };
 }
@@ -155,7 +164,7 @@ export function findLayout(
 }
 
 export function isLayoutComplete({ ambiguousSheetNames, columnErrors }: SheetLayout): boolean {
-  return ambiguousSheetNames.length === 0 && Object.keys(columnErrors).length === 0;
+  return ambiguousSheetNames.length === 0 && columnErrors.length === 0;
 }
 
 export function listIgnoredHeadings({ headings, columnIndexes }: SheetLayout): string[] {

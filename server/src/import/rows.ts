@@ -25,7 +25,19 @@ export interface RowResult<Key extends string = string> {
 }
 
 const SHIFTED_ROW_ERROR =
-  "This row has more values than there are headings. Put quotation marks around a value that contains the separator, or save the file as .xlsx.";
+  "This row has more values than there are headings, so some are in the wrong column. In CSV, put quotation marks around a value that contains the separator.";
+
+/** Returns the CSV rows that an unquoted separator has split into more than `headingCount` values. */
+function findShiftedRows(dataRows: Cell[][], headingCount: number): Set<Cell[]> {
+  const rows = dataRows.filter((cells) => cells.some(Boolean));
+  const longRows = rows.filter((cells) => cells.length > headingCount);
+  // Some programs end every data row with a separator.
+  return new Set(
+    longRows.length === rows.length
+      ? longRows.filter((cells) => cells.slice(headingCount).some(Boolean))
+      : longRows,
+  );
+}
 
 /** Skips rows that are empty in every imported column, and repetitions of the heading row. */
 export function extractRows(sheet: Sheet, layout: SheetLayout): SourceRow[] {
@@ -34,6 +46,8 @@ export function extractRows(sheet: Sheet, layout: SheetLayout): SourceRow[] {
     .map(([key, index]) => ({ key, index: index ?? -1 }))
     .toSorted((left, right) => left.index - right.index);
   const getCell = (cells: Cell[], index: number): Cell => (index < 0 ? "" : (cells[index] ?? ""));
+  const csvRows = sheet.name === null ? sheet.rows.slice(layout.headingRowIndex + 1) : [];
+  const shiftedRows = findShiftedRows(csvRows, headingCells.length);
   const sourceRows: SourceRow[] = [];
   sheet.rows.forEach((cells, rowIndex) => {
     if (rowIndex <= layout.headingRowIndex) return;
@@ -41,7 +55,7 @@ export function extractRows(sheet: Sheet, layout: SheetLayout): SourceRow[] {
     if (columns.every(({ index }) => getCell(cells, index) === getCell(headingCells, index)))
       return;
     const row: SourceRow = { rowNumber: rowIndex + 1, values: {} };
-    if (sheet.name === null && cells.slice(headingCells.length).some(Boolean)) {
+    if (shiftedRows.has(cells)) {
       row.cellErrors = { [columns.at(-1)?.key as string]: SHIFTED_ROW_ERROR };
     }
     for (const { key, index } of columns) {

@@ -1,4 +1,5 @@
 import { storeFieldsInputSchema } from "@awning/contract";
+import { sql } from "kysely";
 import * as z from "zod";
 import type { LookupKind } from "../database/schema/stores";
 import type { Database } from "../database/tables";
@@ -64,6 +65,8 @@ export async function importStores(
     owner: await createOwnerSchema(transaction),
     status: statusSchema,
   });
+  // A name that is new now must still be new when it is added. Reads continue.
+  await sql`lock table lookup_values in share row exclusive mode`.execute(transaction);
   const categories = await readLookupList(transaction, "category");
   const districts = await readLookupList(transaction, "district");
   const existingKeys = await readIdentityKeys(

@@ -69,9 +69,16 @@ export function convertNumber(value: number): Cell {
 
 /** No imported column holds a date, so a date is text, such as 3-12, that was converted. */
 export function convertDate(value: Date): InvalidCell {
+  // A spreadsheet displays a date that is out of range as number signs.
+  const text = Number.isNaN(value.getTime()) ? "####" : value.toISOString().replace(/T.*/, "");
   return {
-    text: Number.isNaN(value.getTime()) ? "" : value.toISOString().replace(/T.*/, ""),
-    error:
-      "The spreadsheet has turned this into a date. Format the column as text, and type the value again.",
+    text,
+    error: `The spreadsheet has turned this into the date ${text}. Format the column as text, and type the value again.`,
   };
+}
+
+/** Returns text that `convertText` reads as invalid if `cell` is invalid. */
+export function serializeCell(cell: Cell = ""): string {
+  if (typeof cell === "string") return cell;
+  return typeof convertText(cell.text) === "string" ? "#VALUE!" : cell.text;
 }

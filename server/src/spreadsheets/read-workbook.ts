@@ -10,12 +10,12 @@ import {
 } from "./cells";
 import { SpreadsheetError } from "./limits";
 import {
+  applyIdentifierMasks,
   assertSheetSize,
   ERROR_MARKER,
-  getPaddedLengthByStyle,
+  getIdentifierMaskByStyle,
   listMergedRanges,
   markErrorCells,
-  padNumberCells,
   removeNamespacePrefix,
   type MergedRange,
 } from "./sheet-xml";
@@ -45,13 +45,13 @@ function convertValue(value: CellValue | null): Cell {
 
 /** Rewrites the sheets in `parts`, and returns each one's merged ranges. A hidden sheet is emptied. */
 function prepareSheets(parts: WorkbookParts): MergedRange[][] {
-  const lengthByStyle = getPaddedLengthByStyle(getPartText(parts, "xl/styles.xml"));
+  const maskByStyle = getIdentifierMaskByStyle(getPartText(parts, "xl/styles.xml"));
   return listSheetReferences(parts).map(({ path, isHidden }) => {
     const content = (isHidden ? undefined : parts.get(path)) ?? EMPTY_SHEET_XML;
     // Only ASCII markup is rewritten, so Latin-1 keeps the bytes and halves the memory.
     const xml = removeNamespacePrefix(content.toString("latin1"));
     assertSheetSize(xml);
-    const preparedXml = padNumberCells(markErrorCells(xml), lengthByStyle);
+    const preparedXml = applyIdentifierMasks(markErrorCells(xml), maskByStyle);
     parts.set(path, preparedXml === xml ? content : Buffer.from(preparedXml, "latin1"));
     return listMergedRanges(xml);
   });

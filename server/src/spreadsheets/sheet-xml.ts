@@ -19,6 +19,9 @@ const UNCALCULATED_CELL_PATTERN = new RegExp(
   "g",
 );
 
+/** In a number format: quotation marks, escapes, padding, and the sections for other than positive numbers. */
+const FORMAT_SYNTAX_PATTERN = /&quot;|\\|_.|;.*/g;
+
 /** The rows that a merged cell covers in its first column. */
 export interface MergedRange {
   columnIndex: number;
@@ -74,27 +77,29 @@ export function markErrorCells(xml: string): string {
     });
 }
 
-/** Returns the digit count of each style whose number format is zeros only, such as 00000. */
-export function getPaddedLengthByStyle(stylesXml: string): Map<string, number> {
+/** Returns the display of 0, such as 00000 or E-0000, for each style that formats identifiers. */
+export function getIdentifierMaskByStyle(stylesXml: string): Map<string, string> {
   const formatById = new Map(
     listElements(stylesXml, "numFmt").map(({ numFmtId, formatCode }) => [numFmtId, formatCode]),
   );
-  const lengthByStyle = new Map<string, number>();
+  const maskByStyle = new Map<string, string>();
   listElements(stylesXml.split("cellXfs")[1] ?? "", "xf").forEach(({ numFmtId }, styleIndex) => {
-    const format = formatById.get(numFmtId) ?? "";
-    if (/^00+$/.test(format)) lengthByStyle.set(String(styleIndex), format.length);
+    const mask = formatById.get(numFmtId)?.replace(FORMAT_SYNTAX_PATTERN, "") ?? "";
+    if (/^(?:[A-Z]+-?|0)0+$/i.test(mask)) maskByStyle.set(String(styleIndex), mask);
   });
-  return lengthByStyle;
+  return maskByStyle;
 }
 
-/** Rewrites a number that is displayed with leading zeros as that text. */
-export function padNumberCells(xml: string, lengthByStyle: Map<string, number>): string {
-  if (lengthByStyle.size === 0) return xml;
-  const pattern = createCellPattern(`s="(?:${[...lengthByStyle.keys()].join("|")})"`);
+/** Rewrites a number that is displayed with leading letters or zeros as that text. */
+export function applyIdentifierMasks(xml: string, maskByStyle: Map<string, string>): string {
+  if (maskByStyle.size === 0) return xml;
+  const pattern = createCellPattern(`s="(?:${[...maskByStyle.keys()].join("|")})"`);
   return xml.replace(pattern, (cell, attributes: string, value: string) => {
     const { s: style = "", t: type = "n" } = parseAttributes(attributes);
-    if (type !== "n" || !/^\d{1,15}$/.test(value)) return cell;
-    return buildTextCell(attributes, value.padStart(lengthByStyle.get(style) ?? 0, "0"));
+    const mask = maskByStyle.get(style);
+    if (!mask || type !== "n" || !/^\d{1,15}$/.test(value)) return cell;
+    const text = mask.replace(/0+$/, (zeros) => value.padStart(zeros.length, "0"));
+    return buildTextCell(attributes, text);
   });
 }
 

@@ -95,7 +95,7 @@ it("asks for the sheet and an unrecognised column, previews, imports once and re
   const response = await admin.sendRequest(`${result.path}/invalid-rows`);
   expect(await readRecords(Buffer.from(await response.arrayBuffer()))).toMatchObject([
     {
-      店名: rows[1].Name,
+      Name: rows[1].Name,
       "Licence number": "9.13100001234568E+17",
       "Original row": 3,
       "What to correct": expect.stringContaining("Licence number: "),

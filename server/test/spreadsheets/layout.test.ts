@@ -31,10 +31,10 @@ it("finds headings in any order, case and width below title rows", () => {
 });
 
 it("reports missing and repeated headings, and prefers a heading to its alias", () => {
-  expect(findStaffLayout([[...HEADINGS.slice(1), "team", "Mobile"]]).columnErrors).toEqual({
-    name: "No column has the heading Name.",
-    team: "Columns D and F could each be Team.",
-  });
+  expect(findStaffLayout([[...HEADINGS.slice(2), "team", "Mobile"]]).columnErrors).toEqual([
+    "No column has the heading Name or Employee number.",
+    "Columns C and E could each be Team.",
+  ]);
 });
 
 it("uses selected columns when no heading is recognised", () => {
@@ -92,5 +92,21 @@ it("skips empty rows and repeated headings, and marks a CSV row with too many va
   });
   expect(otherRows).toMatchObject([
     { rowNumber: 5, cellErrors: { roles: expect.stringContaining("more values") } },
+  ]);
+});
+
+it("marks a CSV row whose excess value is empty, unless every row ends with a separator", () => {
+  const listErrors = (...dataRows) => {
+    const rows = [[...HEADINGS, "Username"], ...dataRows];
+    return extractRows({ name: null, rows }, findStaffLayout(rows)).map((row) => row.cellErrors);
+  };
+
+  expect(listErrors([...VALUES, ""], [...VALUES, "Salesperson", ""])).toEqual([
+    undefined,
+    { username: expect.stringContaining("more values") },
+  ]);
+  expect(listErrors([...VALUES, "", ""], [...VALUES, "lin", ""], [""])).toEqual([
+    undefined,
+    undefined,
   ]);
 });

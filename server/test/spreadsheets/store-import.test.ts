@@ -1,10 +1,12 @@
 import { getDisplayStatus } from "@awning/contract";
 import { expect, it } from "vitest";
+import { buildResultColumns } from "../../src/import/result-columns";
 import { expectError } from "../support/assertions";
 import { deactivateUser, listItems, queryRows, readServerState } from "../support/records";
 import { setUpTestServer } from "../support/shared-server";
 import { connectSocket, drainEvents } from "../support/sockets";
-import { buildCounts, buildStoreRow, importRows } from "./files";
+import { waitForLockWaiters } from "../support/store-lock";
+import { buildCounts, buildStoreRow, buildWorkbook, importRows, readRecords } from "./files";
 
 const { server, salesperson, teammate, approver } = setUpTestServer();
 
@@ -147,6 +149,51 @@ it("creates each store once when one file is imported concurrently", async () =>
 
   expect(results.map(({ counts }) => counts.created).toSorted()).toEqual([0, 2]);
   expect(await listStores()).toHaveLength(2);
+});
+
+it("uses a list value that is added concurrently", async () => {
+  let pendingImport;
+  await server.database.transaction().execute(async (transaction) => {
+    await transaction
+      .insertInto("lookup_values")
+      .values({ kind: "district", name: "Docks" })
+      .execute();
+    pendingImport = importStores([buildStoreRow(salesperson, { District: "DOCKS" })]);
+    await waitForLockWaiters(server, 1);
+  });
+
+  expect((await pendingImport).newNames.district).toEqual([]);
+  expect(await listStores()).toMatchObject([{ district: "Docks" }]);
+});
+
+it("writes invalid rows that import with the selected columns, and only once corrected", async () => {
+  const date = { value: new Date("2027-03-12"), format: "d-mmm" };
+  const rows = [{ Owner: "recruit" }, { Address: date }].map((values) =>
+    buildStoreRow(salesperson, {
+      ...values,
+      "Licence number": "Expired",
+      Status: "Gold",
+      状态: "Draft",
+    }),
+  );
+  let workbook;
+  await importStores(
+    await buildWorkbook({ Data: [Object.keys(rows[0]), ...rows.map(Object.values)] }),
+    {
+      selection: { columnIndexes: { status: 9, licenceNo: null } },
+      saveResult: async (_, result) => {
+        workbook = (await buildResultColumns(result)).invalid_rows_workbook;
+      },
+    },
+  );
+  const owner = await server.createUser({ username: "recruit" });
+
+  expect((await importStores(workbook)).errors).toEqual([expect.stringMatching(/^row 3, Address/)]);
+  expect(await listItems(owner, "/stores")).toMatchObject([{ status: "draft", licenceNo: null }]);
+  expect((await readRecords(workbook))[1]).toMatchObject({
+    "Ignored: Status": "Gold",
+    "What to correct": expect.stringContaining("the date 2027-03-12"),
+  });
 });
 
 it("writes nothing in a dry run, with an unskipped invalid row, or after a late failure", async () => {

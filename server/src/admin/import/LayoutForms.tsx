@@ -35,7 +35,7 @@ export function SheetForm({ record, layout }: LayoutFormProps): JSX.Element | nu
 
 export function ColumnForm({ record, layout }: LayoutFormProps): JSX.Element | null {
   if (layout.ambiguousSheetNames.length > 0) return null;
-  const errors = Object.values(layout.columnErrors);
+  const errors = layout.columnErrors;
   const ignoredHeadings = listIgnoredHeadings(layout);
   const options = layout.headings.map((heading, index) => ({
     value: String(index),

@@ -28,8 +28,9 @@ export function PasswordSection({
             {pendingCount > MAX_PASSWORDS_PER_DOWNLOAD &&
               ` Each download covers the next ${formatPersonCount(MAX_PASSWORDS_PER_DOWNLOAD)}.`}
           </p>
-          <RunForm record={record} action="passwords">
+          <RunForm record={record} action="passwords" class="actions">
             <button class="button primary">Download passwords</button>
+            <span class="secondary">It takes a moment to start. Stay on this page.</span>
           </RunForm>
         </>
       ) : (
