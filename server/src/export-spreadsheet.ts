@@ -8,6 +8,7 @@ import {
   parseCommandArguments,
   resolveArgumentPath,
   runWithCommandServices,
+  WORKBOOK_PATH_PATTERN,
 } from "./spreadsheets/command";
 import { StartupError } from "./startup-error";
 
@@ -15,7 +16,7 @@ const USAGE = `Usage: npm run export -- staff|stores|applications|metrics FILE.x
 Writes one workbook. The dates, as YYYY-MM-DD, limit applications and metrics.
 They are inclusive, in the company's time zone.`;
 
-const positionalsSchema = z.tuple([z.enum(EXPORT_KINDS), z.string().regex(/\.xlsx$/i)]);
+const positionalsSchema = z.tuple([z.enum(EXPORT_KINDS), z.string().regex(WORKBOOK_PATH_PATTERN)]);
 
 await runCommand(async () => {
   const { values, positionals } = parseCommandArguments(
@@ -33,11 +34,12 @@ await runCommand(async () => {
     console.error(`--from and --to do not apply to ${kind}: the workbook has all of them.`);
   }
   const filePath = resolveArgumentPath(fileArgument);
-  const { workbook, rowCount } = await runWithCommandServices((services) =>
-    exportWorkbook(services, { command: "npm run export" }, request),
+  const saveWorkbook = (workbook: Buffer): Promise<void> =>
+    writeFile(filePath, workbook).catch((error: unknown) => {
+      throw new StartupError(`Cannot write ${filePath}: ${(error as Error).message}`);
+    });
+  const rowCount = await runWithCommandServices((services) =>
+    exportWorkbook(services, { command: "npm run export" }, request, saveWorkbook),
   );
-  await writeFile(filePath, workbook).catch((error: unknown) => {
-    throw new StartupError(`Cannot write ${filePath}: ${(error as Error).message}`);
-  });
   console.log(`Wrote ${filePath}. Rows: ${rowCount}.`);
 });

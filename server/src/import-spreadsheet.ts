@@ -6,6 +6,7 @@ import {
   parseCommandArguments,
   resolveArgumentPath,
   runWithCommandServices,
+  WORKBOOK_PATH_PATTERN,
 } from "./spreadsheets/command";
 import { StartupError } from "./startup-error";
 
@@ -30,6 +31,9 @@ await runCommand(async () => {
   );
   const { data: [kind, filePath] = [] } = positionalsSchema.safeParse(positionals);
   if (!kind || !filePath) throw new StartupError(USAGE);
+  if (values.passwords !== undefined && !WORKBOOK_PATH_PATTERN.test(values.passwords)) {
+    throw new StartupError("--passwords: The file's name must end in .xlsx.");
+  }
   process.exitCode = await runWithCommandServices((services) =>
     runImportCommand(services, {
       kind,
@@ -37,8 +41,7 @@ await runCommand(async () => {
       sheetName: values.sheet,
       passwordsPath:
         values.passwords === undefined ? undefined : resolveArgumentPath(values.passwords),
-      // Without the "--", npm takes --dry-run as its own option and still runs the script.
-      isDryRun: values["dry-run"] || process.env.npm_config_dry_run === "true",
+      isDryRun: values["dry-run"],
       skipsInvalidRows: values["skip-invalid"],
     }),
   );

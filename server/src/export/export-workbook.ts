@@ -16,12 +16,13 @@ const EXPORTER_BY_KIND: Record<ExportKind, TableExporter> = {
   metrics: exportMetrics,
 };
 
-/** Both the console and the command call it. */
+/** Returns the row count. If `saveWorkbook` throws, no export is audited. */
 export function exportWorkbook(
   services: DatabaseServices,
   auditActor: AuditActor,
   { kind, from, to }: ExportRequest,
-): ReturnType<TableExporter> {
+  saveWorkbook: (workbook: Buffer) => Promise<void>,
+): Promise<number> {
   return runAuditedTransaction(services, auditActor, async (context) => {
     const range = {
       from: sql<string>`${from ?? "-infinity"}::date`,
@@ -36,6 +37,7 @@ export function exportWorkbook(
         Rows: String(result.rowCount),
       },
     });
-    return result;
+    await saveWorkbook(result.workbook);
+    return result.rowCount;
   });
 }

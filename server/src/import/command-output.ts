@@ -35,6 +35,10 @@ export function formatRowErrors({ kind, rowResults }: ImportResult): string[] {
 
 export function formatNotes({ layout, newNames }: ImportReport): string[] {
   return [
+    {
+      label: "Ignored sheets",
+      names: layout.sheetNames.filter((name) => name !== layout.sheetName),
+    },
     { label: "Ignored columns", names: listIgnoredHeadings(layout) },
     ...listNewNames(newNames),
   ]

@@ -52,7 +52,11 @@ async function deliverPasswords(
   passwordsPath: string | undefined,
 ): Promise<boolean> {
   const { pendingCount } = await countPasswords(services.systemDatabase, importId);
-  if (pendingCount === 0) return true;
+  if (pendingCount === 0) {
+    if (passwordsPath)
+      console.error(`No one needs a password, so ${passwordsPath} was not written.`);
+    return true;
+  }
   if (passwordsPath === undefined) {
     console.error(`Staff without a password yet: ${pendingCount}. ${PASSWORD_ADVICE}`);
     return true;

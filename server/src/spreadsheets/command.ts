@@ -7,11 +7,23 @@ import { StartupError } from "../startup-error";
 import { runWithBulkServices } from "./bulk-services";
 import { SpreadsheetError } from "./limits";
 
+/** Excel does not open a workbook that has another extension. */
+export const WORKBOOK_PATH_PATTERN = /\.xlsx$/i;
+
 /** Throws a `StartupError` with `usage` for an unknown or incomplete option. */
 export function parseCommandArguments<Options extends ParseArgsConfig["options"]>(
   options: Options,
   usage: string,
 ): ReturnType<typeof parseArgs<{ options: Options; allowPositionals: true }>> {
+  // Without the "--", npm moves an option to the environment and runs the script without it.
+  const consumedName = Object.keys(options ?? {}).find(
+    (name) => process.env[`npm_config_${name.replaceAll("-", "_")}`],
+  );
+  if (consumedName) {
+    throw new StartupError(
+      `npm took --${consumedName} as its own option. Put -- before the arguments.\n${usage}`,
+    );
+  }
   try {
     return parseArgs({ options, allowPositionals: true });
   } catch (error) {

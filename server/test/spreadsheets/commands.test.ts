@@ -90,6 +90,8 @@ it("imports into an empty database, delivers the passwords once and exports", as
 it.each([
   ["import -- teams a.csv", "Usage: npm run import"],
   ["import -- staff missing.csv", "Cannot read"],
+  ["import -- staff a.csv --passwords b.csv", "--passwords: The file's name must end in .xlsx"],
+  ["export metrics a.xlsx --from=2026-02-01", "npm took --from as its own option"],
   ["export -- metrics a.xlsx --from 2026-02-30 --to 2026-03-01", "--from: Enter a date"],
 ])("exits 1 with a message for npm run %s", async (command, expectedMessage) => {
   expect(await runNpm(...command.split(" "))).toMatchObject({

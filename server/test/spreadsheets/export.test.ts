@@ -1,10 +1,11 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { exportWorkbook } from "../../src/export/export-workbook";
 import {
   applyStatusAction,
   createDecidedApplication,
   deactivateUser,
   queryRows,
+  readServerState,
   setApplicationAge,
 } from "../support/records";
 import { setUpTestServer } from "../support/shared-server";
@@ -14,8 +15,17 @@ const { server, leader, salesperson, teammate, otherTeamSalesperson, approver } 
   variables: { COMPANY_TIME_ZONE: "Asia/Shanghai" },
 });
 
-const exportFile = (kind, range = {}) =>
-  exportWorkbook(server.services, { command: "test" }, { kind, ...range });
+async function exportFile(kind, range = {}, saveWorkbook = vi.fn()) {
+  const request = { kind, ...range };
+  const rowCount = await exportWorkbook(
+    server.services,
+    { command: "test" },
+    request,
+    saveWorkbook,
+  );
+  return { workbook: saveWorkbook.mock.lastCall[0], rowCount };
+}
+
 const exportRecords = async (kind, range?) => readRecords((await exportFile(kind, range)).workbook);
 const getTeamName = async (user) => (await user.api.get("/me")).body.teamName;
 
@@ -152,4 +162,13 @@ it("exports the figures of Data Overview, also for a person who changed team", a
   expect(await exportRecords("metrics")).toEqual(
     expect.arrayContaining(records.filter((record) => record.Approvals > 0)),
   );
+});
+
+it("audits no export whose workbook cannot be saved", async () => {
+  const initialState = await readServerState(server);
+  const saveWorkbook = vi.fn().mockRejectedValue(new Error("Injected"));
+
+  await expect(exportFile("staff", {}, saveWorkbook)).rejects.toThrow("Injected");
+
+  expect(await readServerState(server)).toEqual(initialState);
 });

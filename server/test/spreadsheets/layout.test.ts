@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { STAFF_COLUMNS } from "../../src/import/columns";
+import { formatNotes } from "../../src/import/command-output";
 import { findLayout, isLayoutComplete, listIgnoredHeadings } from "../../src/import/layout";
 import { extractRows } from "../../src/import/rows";
 
@@ -65,10 +66,9 @@ it("finds the one sheet that has the columns, and does not guess among several",
     { name: "East", rows: [HEADINGS] },
     { name: "West", rows: [HEADINGS] },
   ];
-  expect(findLayout(sheets.slice(0, 2), STAFF_COLUMNS, {}).layout).toMatchObject({
-    sheetName: "East",
-    ambiguousSheetNames: [],
-  });
+  const { layout } = findLayout(sheets.slice(0, 2), STAFF_COLUMNS, {});
+  expect(layout).toMatchObject({ sheetName: "East", ambiguousSheetNames: [] });
+  expect(formatNotes({ layout, newNames: {} })).toEqual(["Ignored sheets: Notes"]);
   expect(findLayout(sheets, STAFF_COLUMNS, {}).layout.ambiguousSheetNames).toEqual([
     "East",
     "West",

@@ -35,7 +35,9 @@ export const WORKBOOK_TASKS = {
     { filePath, ...request }: ExportRequest & { filePath: string },
   ): Promise<void> => {
     const { exportWorkbook } = await import("../../export/export-workbook");
-    await writeFile(filePath, (await exportWorkbook(services, auditActor, request)).workbook);
+    await exportWorkbook(services, auditActor, request, (workbook) =>
+      writeFile(filePath, workbook),
+    );
   },
 };
 
