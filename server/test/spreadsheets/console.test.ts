@@ -1,6 +1,10 @@
 import { expect, it, onTestFinished } from "vitest";
 import { generateZipBomb } from "../../../dev/server/seed/import-files";
-import { runWorkbookTask } from "../../src/admin/workbooks/run-task";
+import {
+  MAX_QUEUED_TASK_COUNT,
+  MAX_WORKER_COUNT,
+  runWorkbookTask,
+} from "../../src/admin/workbooks/run-task";
 import { getImport } from "../../src/import/records";
 import { MAX_FILE_BYTES } from "../../src/spreadsheets/limits";
 import {
@@ -33,6 +37,11 @@ async function waitForRun(page) {
 
 function submitAction({ path, runId }, action: string, fields = {}, client = admin) {
   return client.submitForm(`${path}/${action}`, { runId, ...fields });
+}
+
+function runTask(options) {
+  const variables = { services: server.services, administrator: { command: "test" } };
+  return runWorkbookTask(variables, "writeTemplate", "stores", options);
 }
 
 async function readCompanyData() {
@@ -173,11 +182,19 @@ it.each([
   [{ maxHeapMegabytes: 8 }, "needs more memory"],
   [{ signal: AbortSignal.abort() }, "cancelled"],
 ])("stops a worker with the options %j", async (options, expectedMessage) => {
-  const variables = {
-    services: server.services,
-    administrator: await server.createAdministrator(),
-  };
-  await expect(
-    runWorkbookTask(variables, "exportWorkbook", { kind: "stores" }, options),
-  ).rejects.toThrow(expectedMessage);
+  await expect(runTask(options)).rejects.toThrow(expectedMessage);
+});
+
+it("refuses a task while every worker is busy and the queue is full", async () => {
+  const controller = new AbortController();
+  const results = Promise.allSettled(
+    Array.from({ length: MAX_WORKER_COUNT + MAX_QUEUED_TASK_COUNT }, () =>
+      runTask({ signal: controller.signal }),
+    ),
+  );
+
+  await expect(runTask({})).rejects.toThrow("busy with other files");
+
+  controller.abort();
+  for (const { reason } of await results) expect(reason.message).toBe("This was cancelled.");
 });

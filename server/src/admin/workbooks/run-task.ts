@@ -1,7 +1,5 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
-import { createRequire } from "node:module";
-import { pathToFileURL } from "node:url";
 import pLimit from "p-limit";
 import type { AuditActor } from "../../audit/transaction";
 import type { ProgressListener } from "../../import/table-import";
@@ -9,13 +7,13 @@ import type { Services } from "../../services";
 import { SpreadsheetError } from "../../spreadsheets/limits";
 import type { TaskInput, TaskName, TaskRequest, TaskResult, WorkerMessage } from "./tasks";
 
-const MAX_WORKER_COUNT = 2;
-const MAX_QUEUED_TASK_COUNT = 8;
+export const MAX_WORKER_COUNT = 2;
+export const MAX_QUEUED_TASK_COUNT = 8;
 const MAX_HEAP_MEGABYTES = 2048;
 const TIMEOUT_MS = 15 * 60_000;
 
 const WORKER_URL = new URL("worker.ts", import.meta.url);
-const LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
+const LOADER_URL = new URL("../../spreadsheets/loader.js", import.meta.url);
 
 export interface TaskOptions {
   onProgress?: ProgressListener;
