@@ -7,6 +7,7 @@ import {
 } from "../spreadsheets/cells";
 import { SpreadsheetError } from "../spreadsheets/limits";
 import type { ImportColumn, ImportColumns } from "./columns";
+import { foldLabel } from "./names";
 
 /** The heading row is one of a sheet's first rows that have a value. */
 const MAX_HEADING_CANDIDATE_COUNT = 50;
@@ -35,13 +36,6 @@ export interface SheetLayout {
   columnErrors: string[];
 }
 
-function normalizeHeading(heading: string): string {
-  return heading
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, "");
-}
-
 /** Turns "Status (optional)" into "Status". */
 function removeAnnotation(heading: string): string {
   return heading.replace(/(?<=\S)\s*[(（[].*/s, "");
@@ -53,10 +47,8 @@ function getHeadings(row: Cell[] = []): string[] {
 
 function findColumnIndexes(headings: string[], { heading, aliases = [] }: ImportColumn): number[] {
   const findIndexes = (texts: string[], names: string[]): number[] => {
-    const expectedTexts = names.map(normalizeHeading);
-    return texts.flatMap((text, index) =>
-      expectedTexts.includes(normalizeHeading(text)) ? index : [],
-    );
+    const expectedTexts = names.map(foldLabel);
+    return texts.flatMap((text, index) => (expectedTexts.includes(foldLabel(text)) ? index : []));
   };
   const exactIndexes = findIndexes(headings, [heading]);
   return exactIndexes.length > 0

@@ -1,14 +1,24 @@
 import { INVISIBLE_CHARACTER_PATTERN } from "@awning/contract";
 
-/** Removes differences of case, width, spacing and apostrophe style. */
+/**
+ * Removes differences of case, width, spacing and apostrophe style. It maps İ and Σ as the unique
+ * indexes on `lower(name)` do, which `toLowerCase` does not.
+ */
 export function foldText(text: string): string {
   return text
     .normalize("NFKC")
     .replace(INVISIBLE_CHARACTER_PATTERN, "")
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, " ")
+    .replaceAll("İ", "i")
+    .replaceAll("Σ", "σ")
     .trim()
     .toLowerCase();
+}
+
+/** Keeps only the letters and digits of a heading or a role, in lower case. */
+export function foldLabel(label: string): string {
+  return foldText(label).replace(/[^\p{L}\p{N}]/gu, "");
 }
 
 /** Finds a record by its exact name or, failing that, by any spelling that folds equally. */

@@ -5,7 +5,7 @@ import { queryBuilder } from "../database/expressions";
 import type { Database } from "../database/tables";
 import { teamNameSchema, USER_FIELD_SCHEMAS } from "../users/field-schemas";
 import type { StaffColumnKey } from "./columns";
-import { foldText, NameIndex } from "./names";
+import { foldLabel, foldText, NameIndex } from "./names";
 import { createInvalidResult, parseRow, type RowResult, type SourceRow } from "./rows";
 
 export type StaffValues = Record<Exclude<StaffColumnKey, "roles">, string> & { roles: Role[] };
@@ -39,22 +39,32 @@ export const STAFF_QUERY = queryBuilder
   .select(["users.id", "users.name", "employee_no as employeeNo", "phone", "email"])
   .select(["team_id as teamId", "teams.name as team", "roles", "username", "active"]);
 
-const ROLE_SEPARATOR_PATTERN = /[,;/|+&、\n]|\band\b/;
-const ROLE_BY_NAME = new Map(
-  ROLES.flatMap((role) => [role, foldText(ROLE_LABELS[role])].map((name) => [name, role] as const)),
+const ROLE_SEPARATOR_PATTERN = /[,;/|+&、\n]|\band\b/i;
+const ROLE_BY_LABEL = new Map(
+  ROLES.flatMap((role) =>
+    [role, ROLE_LABELS[role]].map((label) => [foldLabel(label), role] as const),
+  ),
 );
 const ROLE_ADVICE = `Use ${ROLE_LABELS.sales}, ${ROLE_LABELS.leader} or ${ROLE_LABELS.approver}, with commas between them.`;
 
+function findRole(name: string): Role | undefined {
+  return ROLE_BY_LABEL.get(foldLabel(name));
+}
+
 const rolesSchema = z.string().transform((text, context) => {
-  const names = text.normalize("NFKC").split(ROLE_SEPARATOR_PATTERN).map(foldText).filter(Boolean);
-  const unknownName = names.find((name) => !ROLE_BY_NAME.has(name));
+  const names = text
+    .normalize("NFKC")
+    .split(ROLE_SEPARATOR_PATTERN)
+    .map((name) => name.trim())
+    .filter(Boolean);
+  const unknownName = names.find((name) => !findRole(name));
   if (unknownName !== undefined || names.length === 0) {
     const cause = unknownName
       ? `“${unknownName.slice(0, 50)}” isn't a role.`
       : "Enter at least one role.";
     context.addIssue({ code: "custom", message: `${cause} ${ROLE_ADVICE}` });
   }
-  return ROLES.filter((role) => names.some((name) => ROLE_BY_NAME.get(name) === role));
+  return ROLES.filter((role) => names.some((name) => findRole(name) === role));
 });
 
 const staffRowSchema = z.object({

@@ -15,9 +15,10 @@ export interface Sheet {
 }
 
 const MAX_EXACT_DIGIT_COUNT = 15;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d{1,3}$/i;
+/** Scientific notation, or a number of over `MAX_EXACT_DIGIT_COUNT` digits with decimal places. */
+const ROUNDED_NUMBER_PATTERN = /^(?:\d(?:[.,]\d+E\+?|E\+)\d{1,3}|\d{16,}[.,]00?)$/i;
 const ERROR_VALUE_PATTERN =
-  /^(?:#(?:N\/A|NAME\?|(?:NULL|DIV\/0|VALUE|REF|NUM|SPILL|CALC|ERROR)!)|Err:5\d\d)$/;
+  /^(?:#(?:N\/A|NAME\?|(?:NULL|DIV\/0|VALUE|REF|NUM|SPILL|CALC|ERROR)!)|Err:5\d\d|#{3,})$/;
 
 export function getCellText(cell: Cell = ""): string {
   return typeof cell === "string" ? cell : cell.text;
@@ -55,7 +56,7 @@ function createRoundedCell(text: string): InvalidCell {
 
 export function convertText(rawText: string): Cell {
   const text = rawText.trim();
-  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) return createRoundedCell(text);
+  if (ROUNDED_NUMBER_PATTERN.test(text)) return createRoundedCell(text);
   return ERROR_VALUE_PATTERN.test(text) ? createErrorCell(text) : text;
 }
 

@@ -8,8 +8,8 @@ const SAMPLE_LENGTH = 64 * 1024;
 const MAX_LINE_COUNT = 1_048_576;
 /** Excel reads this line as a setting and does not display it as a row. */
 const DELIMITER_LINE_PATTERN = /^sep=.\n/i;
-/** Programs write `="007"` or `'007` to keep digits as text, and `1001.0` for a whole number. */
-const DECORATED_VALUE_PATTERN = /^="(.*)"$|^'(\+?\d+)$|^(\d{3,15})\.0$/;
+/** Programs write `="007"` or `'007` to keep digits as text, and `1001.00` for a whole number. */
+const DECORATED_VALUE_PATTERN = /^="(.*)"$|^'(\+?\d+)$|^(\d{3,15})[.,]00?$/;
 
 function decodeText(content: Uint8Array): string {
   try {

@@ -48,13 +48,14 @@ it("imports into an empty database, delivers the passwords once and exports", as
   expect(
     await runImport("--skip-invalid", "--dry-run", "--passwords", passwordsPath),
   ).toMatchObject({ exitCode: 0, stdout: buildOutput(1, 0) });
-  expect(await runImport("--skip-invalid", "--passwords", filePath)).toMatchObject({
+  await writeFile(exportPath, "");
+  expect(await runImport("--skip-invalid", "--passwords", exportPath)).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining("Cannot write --passwords"),
   });
   expect([await queryDatabase("table users"), await readdir(directory)]).toEqual([
     [],
-    ["staff.csv"],
+    ["export.xlsx", "staff.csv"],
   ]);
 
   expect(await runImport("--skip-invalid")).toMatchObject({

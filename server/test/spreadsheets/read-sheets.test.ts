@@ -32,14 +32,20 @@ describe("CSV", () => {
   );
 
   it("reads a delimiter line and text markers as a spreadsheet displays them", async () => {
-    expect(await readRows(`sep=;\n="007";'0123;'Tis Tea;1001.0;2.0`)).toEqual([
-      ["007", "0123", "'Tis Tea", "1001", "2.0"],
+    expect(await readRows(`sep=;\n="007";'0123;'Tis Tea;1001.0;13800000142,00;2.0`)).toEqual([
+      ["007", "0123", "'Tis Tea", "1001", "13800000142", "2.0"],
     ]);
   });
 
   it("marks rounded numbers and error values, and keeps similar text", async () => {
     expect(await readRows('9.13E+17,"1,38E+10",#N/A,12E45,#1 Tea!')).toEqual([
       [matchError("rounded"), matchError("rounded"), matchError("#N/A"), "12E45", "#1 Tea!"],
+    ]);
+  });
+
+  it("marks a long number with decimal places, and a number that was saved as number signs", async () => {
+    expect(await readRows("913100001234567000.00,########,913100001234567000")).toEqual([
+      [matchError("rounded"), matchError("####"), "913100001234567000"],
     ]);
   });
 

@@ -32,8 +32,8 @@ async function readUser(row) {
 
 it("creates people and teams, then updates by employee number and keeps an omitted username", async () => {
   const rows = [
-    buildStaffRow({ "Employee number": "007A", Team: "North", Roles: "team leader; SALES" }),
-    buildStaffRow({ Team: "north", Roles: "Salesperson，Approver", Username: "Noor.H" }),
+    buildStaffRow({ "Employee number": "007A", Team: "North", Roles: "team-leader AND sales" }),
+    buildStaffRow({ Team: "north", Roles: "Sales person，Approver", Username: "Noor.H" }),
   ];
   const initialState = await readServerState(server);
   const expectedReport = { counts: buildCounts({ created: 2 }), newNames: { team: ["North"] } };
@@ -80,7 +80,7 @@ it("reports the console's errors by row, and creates no team for an invalid row"
       "row 4, E-mail: Someone else has this e-mail address.",
       "row 4, Username: Someone else has this username.",
       "row 5, E-mail: Enter an address",
-      "row 5, Roles: “manager” isn't a role.",
+      "row 5, Roles: “Manager” isn't a role.",
       "row 6, Name: Row 2 is the same person",
     ].map((text) => expect.stringContaining(text)),
   );

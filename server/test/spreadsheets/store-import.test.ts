@@ -53,7 +53,7 @@ it("imports active stores and drafts with one event, and without figures or noti
 it("creates each unknown list value of the valid rows once, and uses the list's spelling", async () => {
   const { newNames } = await importStores([
     buildStoreRow(salesperson, { Name: "AA", Category: "Florist", District: "old  town" }),
-    buildStoreRow(salesperson, { Name: "BB", Category: "FLORIST", District: "Hillside" }),
+    buildStoreRow(salesperson, { Name: "BB", Category: "FLORİST", District: "Hillside" }),
     buildStoreRow(salesperson, { Name: "", Category: "Unused" }),
   ]);
 
