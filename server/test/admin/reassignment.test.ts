@@ -4,11 +4,11 @@ import { DEFAULT_STORE_FIELDS } from "../support/api-client";
 import { expectError } from "../support/assertions";
 import { deactivateUser, insertStores, listIds, listItems, queryRows } from "../support/records";
 import { connectSocket, drainEvents, waitForEvent } from "../support/sockets";
-import { LONG_LOCK_TIMEOUT_VARIABLES, waitForLockWaiters } from "../support/store-lock";
+import { waitForLockWaiters } from "../support/store-lock";
 import { expectFieldErrors, getRowTitles, readForm, setUpConsole } from "./console-client";
 
 const { server, admin, leader, salesperson, teammate, approver, otherTeamSalesperson } =
-  setUpConsole({ variables: LONG_LOCK_TIMEOUT_VARIABLES });
+  setUpConsole({ variables: { DATABASE_LOCK_TIMEOUT_MS: "10000" } });
 
 it("reassigns a pending store to another team, as a transfer", async () => {
   const newLeader = await server.createUser({

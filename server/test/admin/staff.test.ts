@@ -82,6 +82,14 @@ it("refuses an unknown team", async () => {
   });
 });
 
+it("refuses an e-mail address that was pasted with a mail app's punctuation", async () => {
+  for (const email of ["lin@example.com;", "mailto:lin@example.com", "<lin@example.com>"]) {
+    expectFieldErrors(await editUser(salesperson, { email }), {
+      email: "Enter an address such as name@example.com.",
+    });
+  }
+});
+
 it("searches without regard to case or accents, and pages the results", async () => {
   const { id: teamId } = await server.createTeam();
   for (let index = 0; index <= DEFAULT_PAGE_SIZE; index++) {
