@@ -5,6 +5,7 @@ export const queryKeys = {
   config: ["config"],
   storeMarks: ["storeMarks"],
   storeDetails: ["storeDetails"],
+  storeOwnership: ["storeOwnership"],
   applications: ["applications"],
   applicationOutcomes: ["applicationOutcomes"],
   applicationClaims: ["applicationClaims"],

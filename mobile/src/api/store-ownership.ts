@@ -1,6 +1,7 @@
 import { storeOwnershipSchema, type StoreOwnership } from "@awning/contract";
 import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "./client";
+import { queryKeys } from "./query-keys";
 import type { ApiQueryOptions } from "./query-options";
 
 export function fetchOwnership(
@@ -17,7 +18,7 @@ export function getOwnershipQueryOptions(
   storeId: string,
 ): ApiQueryOptions<StoreOwnership> {
   return queryOptions<StoreOwnership>({
-    queryKey: ["storeOwnership", storeId],
+    queryKey: [...queryKeys.storeOwnership, storeId],
     queryFn: ({ signal }) => fetchOwnership(apiClient, storeId, signal),
     meta: { persistedSchema: storeOwnershipSchema },
   });

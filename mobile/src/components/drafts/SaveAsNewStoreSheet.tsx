@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 
 const CONTENT_MESSAGE =
-  "The new store gets these details, and the photos and notes that weren't uploaded yet. It starts as a draft.";
+  "The new store gets these details, and the photos and notes that you added with them. It starts as a draft.";
 
 interface SaveAsNewStoreSheetProps {
   isOpen: boolean;
