@@ -4,6 +4,7 @@ import { expect, it, vi } from "vitest";
 import { NetworkError } from "../../mobile/src/api/api-error";
 import { errorReportState } from "../../mobile/src/lib/error-reporting";
 import { DEFAULT_STORE_FIELDS } from "../../server/test/support/api-client";
+import { createBackup, restoreBackup } from "../../server/test/support/backup";
 import { getIds, queryRows } from "../../server/test/support/records";
 import { setUpTestServer } from "../../server/test/support/shared-server";
 import { startDevice } from "./replica-device";
@@ -55,30 +56,6 @@ function createStoreId(index) {
 }
 
 const runQuery = (text, ...parameters) => queryRows(server.database, text, ...parameters);
-
-/** Copies every table from one schema to the other, without running triggers. */
-function copyTables(buildStatements) {
-  return runQuery(`do $$ declare name text; columns text; begin
-    set local session_replication_role = replica;
-    create schema if not exists backup;
-    for name, columns in
-      select table_name, string_agg(quote_ident(column_name), ',') from information_schema.columns
-      join pg_tables on (schemaname, tablename) = (table_schema, table_name)
-      where table_schema = 'public' and is_generated = 'NEVER' group by 1
-    loop execute format('${buildStatements("%1$I", "%2$s")}', name, columns); end loop;
-  end $$`);
-}
-
-const createBackup = () =>
-  copyTables(
-    (table) => `create table if not exists backup.${table} (like public.${table});
-      delete from backup.${table}; insert into backup.${table} table public.${table}`,
-  );
-const restoreBackup = () =>
-  copyTables(
-    (table, columns) => `delete from public.${table}; insert into public.${table} (${columns})
-      overriding system value select ${columns} from backup.${table}`,
-  );
 
 async function runCommands(commands) {
   const { salesperson, teammate, leader, approver } = await server.createStaff();
@@ -192,13 +169,13 @@ async function runCommands(commands) {
       await device.replica.flushWrites();
       await device.restartApp();
     },
-    createBackup,
-    restoreBackup,
+    createBackup: () => createBackup(server),
+    restoreBackup: () => restoreBackup(server),
     verify: expectServerState,
   };
 
   try {
-    await createBackup();
+    await createBackup(server);
     for (const command of commands) await (handlers[command.kind] ?? verifyChange)(command);
     await expectServerState();
     expect(errorReportState.getState().queuedReports).toEqual([]);
