@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
 // These packages publish untranspiled source or ES modules only.
@@ -37,6 +38,8 @@ function createProject(platform, testDirectory) {
 }
 
 module.exports = {
+  // The default leaves one core idle. A worker needs about 1 GB.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   // Only the tests in test/device depend on the platform.
   projects: [createProject("ios", "test"), createProject("android", "test/device")],

@@ -86,10 +86,12 @@ export async function listUploadedFileNames(server) {
 
 /** Returns every row of every table, and the names of the uploaded files. */
 export async function readServerState(server) {
-  const tableQuery = "select tablename from pg_tables where schemaname = 'public'";
-  const columns = (await queryRows(server.database, tableQuery)).map(
+  // Both queries have a parameter, so the pool prepares them: planning costs more than running.
+  const tableQuery = "select tablename from pg_tables where schemaname = $1";
+  const columns = (await queryRows(server.database, tableQuery, "public")).map(
     ({ tablename: table }) => `array(select ${table}::text from ${table} order by 1) as ${table}`,
   );
-  const [rowsByTable] = await queryRows(server.database, `select ${columns}`);
-  return { ...rowsByTable, files: await listUploadedFileNames(server) };
+  const files = await listUploadedFileNames(server);
+  const [state] = await queryRows(server.database, `select ${columns}, $1::text[] as files`, files);
+  return state;
 }
