@@ -189,7 +189,7 @@ describe("GET /auth/company/callback", () => {
     const port = await findFreePort();
     const secondServer = await createServer({ ...server.services.settings, port });
     onTestFinished(() => secondServer.close());
-    await secondServer.listen();
+    await secondServer.listen({ runsJobs: false });
     const callbackUrl = await signIn.submitLogin({ email: user.email });
     callbackUrl.port = String(port);
     const code = (await signIn.openCallback(callbackUrl)).searchParams.get("code");

@@ -2,6 +2,7 @@ import { expect, it, onTestFinished } from "vitest";
 import { createDatabase } from "../src/database/pool";
 import { runSystemTransaction } from "../src/database/transaction";
 import { createServer } from "../src/server";
+import { DEFAULT_LOCK_TIMEOUT_MS } from "../src/settings";
 import { expectError } from "./support/assertions";
 import { setUpLogRecorder } from "./support/log-recorder";
 import { queryRows, readServerState, runConcurrently } from "./support/records";
@@ -11,6 +12,7 @@ import { LOCK_WAITER_QUERY, queueBehindStoreLock, waitForLockWaiters } from "./s
 
 const { logger, logEntries } = setUpLogRecorder("error");
 const { server, salesperson, otherTeamSalesperson } = setUpTestServer({
+  variables: { DATABASE_LOCK_TIMEOUT_MS: String(DEFAULT_LOCK_TIMEOUT_MS) },
   createInstance: (settings) => createServer(settings, { logger }),
 });
 

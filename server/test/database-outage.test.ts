@@ -49,7 +49,7 @@ async function startProxiedServer() {
   const port = await findFreePort();
   const instance = await createServer({ ...settings, databaseUrl, port, logLevel: "silent" });
   onTestFinished(instance.close);
-  await instance.listen();
+  await instance.listen({ runsJobs: false });
   const url = `http://127.0.0.1:${port}`;
   return { proxy, url, api: createApiClient(url, salesperson.token) };
 }

@@ -10,11 +10,9 @@ import {
   runConcurrently,
 } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
-import { LONG_LOCK_TIMEOUT_VARIABLES, queueBehindStoreLock } from "./support/store-lock";
+import { queueBehindStoreLock } from "./support/store-lock";
 
-const { server, salesperson, teammate, leader, approver } = setUpTestServer({
-  variables: LONG_LOCK_TIMEOUT_VARIABLES,
-});
+const { server, salesperson, teammate, leader, approver } = setUpTestServer();
 
 function getOutcomes(responses) {
   return responses.map(({ status, body }) => body.code ?? status);

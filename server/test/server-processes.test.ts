@@ -9,17 +9,13 @@ import { startChildProcess } from "./support/child-process";
 import { getIds, insertStores, queryRows, runConcurrently } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
 import { connectSocket, waitForDisconnection, waitForEvent } from "./support/sockets";
-import {
-  LONG_LOCK_TIMEOUT_VARIABLES,
-  queueBehindStoreLock,
-  waitForLockWaiters,
-} from "./support/store-lock";
+import { queueBehindStoreLock, waitForLockWaiters } from "./support/store-lock";
 import { findFreePort } from "./support/test-environment";
 import { verifyWritesAcrossFault } from "./support/workload";
 
 const OVERDUE_APPLICATION_COUNT = 160;
 
-const { server, ...staff } = setUpTestServer({ variables: LONG_LOCK_TIMEOUT_VARIABLES });
+const { server, ...staff } = setUpTestServer();
 const { salesperson, approver } = staff;
 
 /** Runs the production entry point on the test server's database and upload directory. */

@@ -11,9 +11,12 @@ import {
 import { probePort } from "../../../dev/server/network";
 import { DEV_TIME_ZONE } from "../../../dev/server/settings";
 
-/** Returns a free port below the ephemeral range, where no outgoing connection can take it. */
+/**
+ * Returns a free port below the ephemeral range, where no outgoing connection can take it, and
+ * above 10080, the highest port that fetch and Chromium block.
+ */
 export async function findFreePort(): Promise<number> {
-  return probePort(10_000 + (randomBytes(2).readUInt16BE() % 20_000)).catch(findFreePort);
+  return probePort(11_000 + (randomBytes(2).readUInt16BE() % 20_000)).catch(findFreePort);
 }
 
 /** Creates an empty database and an upload directory, and returns the settings that name them. */
@@ -31,6 +34,8 @@ export async function createTestEnvironment(overrides: Record<string, string> = 
       PORT: port,
       PUBLIC_URL: `http://127.0.0.1:${port}`,
       LOG_LEVEL: "error",
+      // Concurrent requests can wait longer than the default for a lock on a loaded machine.
+      DATABASE_LOCK_TIMEOUT_MS: "10000",
       ...overrides,
     },
     async destroy() {
