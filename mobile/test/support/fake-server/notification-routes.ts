@@ -20,7 +20,8 @@ export function addNotificationRoutes(server) {
       if (markAll || ids.includes(notification.id)) notification.read = true;
     }
     updateUnreadCount(user);
-    if (server.isEmittingEvents) server.emitEvent("notification:read", {}, ({ id }) => id === user.id);
+    if (server.isEmittingEvents)
+      server.emitEvent("notification:read", {}, ({ id }) => id === user.id);
   });
   server.addRoute("POST /devices", ({ body }) => void registerDeviceRequestSchema.parse(body));
 
