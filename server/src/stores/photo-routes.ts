@@ -8,8 +8,10 @@ import {
   photoQuerySchema,
   photoSchema,
 } from "@awning/contract";
+import type { MiddlewareHandler } from "hono";
 import * as z from "zod";
 import { createValidationError } from "../api-error";
+import type { HttpEnvironment } from "../http/environment";
 import { createJpegResponse, JPEG_RESPONSE } from "../http/jpeg-response";
 import { limitBodySize, MULTIPART_OVERHEAD_BYTES } from "../http/middleware";
 import { runWithMultipartForm, type MultipartForm } from "../http/multipart";
@@ -28,6 +30,10 @@ const PHOTO_FORM_CONTENT = {
   },
 };
 
+const limitPhotoFormSize: MiddlewareHandler<HttpEnvironment> = limitBodySize(
+  MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
+);
+
 function parsePhotoForm({ fields, filePath }: MultipartForm): z.infer<typeof photoFormSchema> {
   const { data, error } = photoFormSchema.safeParse({ id: fields.get("id"), file: filePath });
   if (error) throw createValidationError(getFieldErrors(error));
@@ -41,7 +47,7 @@ photoRoutes.openapi(
     method: "post",
     path: "/stores/{id}/photos",
     summary: "Add a JPEG, PNG or WebP photo to a store",
-    middleware: [limitBodySize(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)],
+    middleware: [limitPhotoFormSize],
     request: {
       params: idParamsSchema,
       query: addPhotoQuerySchema,

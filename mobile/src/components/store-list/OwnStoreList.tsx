@@ -14,7 +14,7 @@ import type { StoreListItem } from "../../sync/drafts/store-view";
 import { SIZES } from "../../theme/dimensions";
 import { DraftEntryRow } from "../drafts/DraftEntryRow";
 import { IsThumbnailLoadingPausedContext } from "../ui/AvatarImage";
-import { CardList, type CardListSection } from "../ui/CardList";
+import { CardList, type CardListRef, type CardListSection } from "../ui/CardList";
 import { StoreRow } from "./StoreRow";
 
 const TYPING_PAUSE_MS = 400;
@@ -43,7 +43,7 @@ export function OwnStoreList({ list, query, header, footer }: OwnStoreListProps)
   const { syncedAt } = list.ownStores;
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const listRef = useScrollReset<Entry>(list.criteriaKey);
+  const listRef = useScrollReset<CardListRef<Entry>>(list.criteriaKey);
   useScrollToTop(listRef);
   const searchQuery = useMemo(() => parseSearchQuery(query), [query]);
   const isTyping = useDebouncedValue(searchQuery, TYPING_PAUSE_MS) !== searchQuery;

@@ -11,7 +11,7 @@ import { useNow } from "../../hooks/useNow";
 import { loadNextPage } from "../../lib/pagination";
 import { SPACING } from "../../theme/dimensions";
 import { StoreRow } from "../store-list/StoreRow";
-import { CardList } from "../ui/CardList";
+import { CardList, type CardListRef } from "../ui/CardList";
 import { InertView } from "../ui/InertView";
 import { NextPageButton } from "../ui/NextPageButton";
 import { QueryState } from "../ui/QueryState";
@@ -39,7 +39,7 @@ export function TeamStoreList({
   const isLoading = useIsOnline() && query.isPlaceholderData;
   const searchQuery = useMemo(() => parseSearchQuery(criteria.query), [criteria.query]);
   const criteriaKey = JSON.stringify(criteria);
-  const listRef = useScrollReset<StoreSummary>(criteriaKey);
+  const listRef = useScrollReset<CardListRef<StoreSummary>>(criteriaKey);
   const [isScrolled, handleScroll] = useIsScrolled(criteriaKey);
   const shownStores = useDeferredPrepend(stores ?? [], isScrolled);
 

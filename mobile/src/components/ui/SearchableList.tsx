@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useSearchResults } from "../../hooks/ui/useSearchResults";
-import { CardList, type CardListSection } from "./CardList";
+import { CardList, type CardListRef, type CardListSection } from "./CardList";
 import { EmptyState } from "./EmptyState";
 import { QueryState } from "./QueryState";
 import { ScreenBlock } from "./ScreenBlock";
@@ -38,7 +38,7 @@ export function SearchableList<Item extends { id: string }>({
   emptyState,
 }: SearchableListProps<Item>): ReactElement {
   const [queryText, setQueryText] = useState("");
-  const listRef = useScrollReset<Item>(queryText);
+  const listRef = useScrollReset<CardListRef<Item>>(queryText);
   const results = useSearchResults(
     query.data?.items ?? [],
     getSearchValues,
