@@ -47,35 +47,43 @@ test("reopening Directory after colleagues were deactivated raises no error", as
   await expect(page.getByText(staff.teammate.name)).toBeHidden();
 });
 
-test("reports uncaught errors after an offline restart, without their values", async ({
-  openApp,
-  uncaughtErrors,
-}) => {
-  const page = await openApp();
-  await expect(page.getByLabel("Work username")).toBeVisible();
-  await page.context().setOffline(true);
-  await page.evaluate(() => {
-    setTimeout(() => JSON.parse("Sunrise Tea"));
-    void Promise.reject(new RangeError("Could not open tel:13800000142"));
+test.describe(() => {
+  // The server logs each report as an error.
+  test.use({ serverVariables: { LOG_LEVEL: "silent" } });
+
+  test("reports uncaught errors after an offline restart, without their values", async ({
+    openApp,
+    uncaughtErrors,
+  }) => {
+    const page = await openApp();
+    await expect(page.getByLabel("Work username")).toBeVisible();
+    await page.context().setOffline(true);
+    await page.evaluate(() => {
+      setTimeout(() => JSON.parse("Sunrise Tea"));
+      void Promise.reject(new RangeError("Could not open tel:13800000142"));
+    });
+    for (const name of ["SyntaxError", "RangeError"]) await waitForStoredText(page, name);
+    await page.goto("about:blank");
+    await page.context().setOffline(false);
+
+    const [response] = await Promise.all([
+      page.waitForResponse("**/error-reports"),
+      page.goto("/"),
+    ]);
+
+    const request = response.request();
+    expect(response.status()).toBe(204);
+    expect(
+      request
+        .postDataJSON()
+        .reports.map(({ source }) => source)
+        .sort(),
+    ).toEqual(["uncaught-error", "unhandled-rejection"]);
+    expect(request.postData()).not.toMatch(/Sunrise|13800000142/);
+    expect(await request.headerValue(APP_VERSION_HEADER)).toMatch(/^\d+\.\d+\.\d+$/);
+    expect(await request.headerValue(APP_PLATFORM_HEADER)).toBe("web");
+    expect(uncaughtErrors.splice(0)).toHaveLength(2);
   });
-  for (const name of ["SyntaxError", "RangeError"]) await waitForStoredText(page, name);
-  await page.goto("about:blank");
-  await page.context().setOffline(false);
-
-  const [response] = await Promise.all([page.waitForResponse("**/error-reports"), page.goto("/")]);
-
-  const request = response.request();
-  expect(response.status()).toBe(204);
-  expect(
-    request
-      .postDataJSON()
-      .reports.map(({ source }) => source)
-      .sort(),
-  ).toEqual(["uncaught-error", "unhandled-rejection"]);
-  expect(request.postData()).not.toMatch(/Sunrise|13800000142/);
-  expect(await request.headerValue(APP_VERSION_HEADER)).toMatch(/^\d+\.\d+\.\d+$/);
-  expect(await request.headerValue(APP_PLATFORM_HEADER)).toBe("web");
-  expect(uncaughtErrors.splice(0)).toHaveLength(2);
 });
 
 test("collects the uncaught errors of pages that openApp did not open", async ({

@@ -40,7 +40,8 @@ function createProject(platform, testDirectory) {
 module.exports = {
   // The default leaves one core idle. A worker needs about 1 GB.
   maxWorkers: Math.min(availableParallelism(), 4),
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also waits for Babel to transform the app.
+  testTimeout: 180_000,
   // Only the tests in test/device depend on the platform.
   projects: [createProject("ios", "test"), createProject("android", "test/device")],
 };

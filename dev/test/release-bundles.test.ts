@@ -7,7 +7,8 @@ import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
 const ROOT_DIRECTORY = join(import.meta.dirname, "../..");
 const MOBILE_DIRECTORY = join(ROOT_DIRECTORY, "mobile");
-const EXPO_TIMEOUT_MS = 300_000;
+/** With an empty cache, Metro takes minutes for two platforms on a loaded machine. */
+const EXPO_TIMEOUT_MS = 600_000;
 
 let temporaryDirectory;
 

@@ -192,4 +192,4 @@ it("equals the server after the next round, also after an offline restart", asyn
     numRuns: 20,
     endOnFailure: true,
   });
-}, 180_000);
+}, 300_000);

@@ -8,7 +8,7 @@ import { waitForLockWaiters } from "../support/store-lock";
 import { expectFieldErrors, getRowTitles, readForm, setUpConsole } from "./console-client";
 
 const { server, admin, leader, salesperson, teammate, approver, otherTeamSalesperson } =
-  setUpConsole({ variables: { DATABASE_LOCK_TIMEOUT_MS: "10000" } });
+  setUpConsole();
 
 it("reassigns a pending store to another team, as a transfer", async () => {
   const newLeader = await server.createUser({

@@ -2,9 +2,6 @@ import { expect } from "vitest";
 import { waitForAssertion } from "./assertions";
 import { queryRows } from "./records";
 
-/** Settings for a server whose queued requests must keep their order on a slow machine. */
-export const LONG_LOCK_TIMEOUT_VARIABLES = { DATABASE_LOCK_TIMEOUT_MS: "10000" };
-
 export const LOCK_WAITER_QUERY = `select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock'`;
 
