@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   name: "Awning",
   slug: "awning",
   scheme: "awning",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["android", "ios"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
