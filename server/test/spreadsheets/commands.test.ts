@@ -74,7 +74,7 @@ it("imports into an empty database, delivers the passwords once and exports", as
 
   expect(await runNpm("export", "--", "staff", exportPath)).toMatchObject({ exitCode: 0 });
   expect(await readRecords(exportPath)).toEqual([
-    { ...validRow, Username: "n1", Status: "Active" },
+    { ...validRow, Username: validRow["Employee number"].toLowerCase(), Status: "Active" },
   ]);
   expect(
     await queryDatabase(

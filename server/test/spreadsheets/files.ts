@@ -6,7 +6,8 @@ import writeXlsxFile from "write-excel-file/node";
 import { formatRowErrors } from "../../src/import/command-output";
 import { importFile } from "../../src/import/import-file";
 
-let sequenceNumber = 0;
+/** Test files share this counter. With a fixed digit count, names sort in creation order. */
+let sequenceNumber = 100_000;
 
 export function buildStaffRow(values = {}) {
   const number = ++sequenceNumber;
