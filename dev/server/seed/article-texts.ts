@@ -11,9 +11,10 @@ export const RICH_TEXT_ARTICLES = [
 2. Tap **New store** and copy the name exactly as the licence spells it.
 3. Enter the person who can sign for the business, and ring their number once.
 4. Photograph the shopfront, the inside and the licence.
-5. Save, then tap **Submit application**.
+5. Save, then tap **Submit application**. Awning asks first if it sees a problem, such as a possible duplicate.
+6. Tap **Add note** and write down what you agreed. Approvers can't see notes.
 
-> No signal? Save anyway. The draft uploads when you are back online with the app open, and you can submit it then.
+> No signal? Save anyway. The draft uploads when you are back online with the app open, and Home then lets you submit all of the day's stores together.
 
 ## What happens next
 
@@ -22,7 +23,8 @@ export const RICH_TEXT_ARTICLES = [
 | Pending | Risk is reviewing it | Wait, or withdraw it to edit |
 | Returned | Something can be fixed | Edit and resubmit |
 | Rejected | It does not qualify | Read the reason and talk to your leader |
-| Approved | The store is active | Tell the owner |`,
+| Approved | The store is active | Tell the owner |
+| Edited | It has changed since its approval | Submit or undo the changes |`,
   },
   {
     category: "Getting started",
@@ -34,6 +36,7 @@ export const RICH_TEXT_ARTICLES = [
 
 - Searching your stores and reading their details
 - Creating and editing drafts, with photos
+- Writing notes
 - The directory, and text articles that you have opened before
 
 ## Needs a connection
@@ -70,7 +73,7 @@ Shoot from the entrance towards the till, with stock on the shelves. Wait until 
     category: "Approval and risk",
     title: "Why applications are returned",
     ageInDays: 17,
-    markdown: `A returned application keeps its history. Fix the point that the approver names and resubmit: they see exactly what changed.
+    markdown: `A returned application keeps its history. Fix each item that the approver marked and resubmit: they see exactly what changed.
 
 | Reason | How to fix it |
 | --- | --- |

@@ -6,23 +6,40 @@ import type { Database } from "../../../server/src/database/tables";
 import { hashToken } from "../../../server/src/database/tokens";
 import { runSystemTransaction } from "../../../server/src/database/transaction";
 import type { Services } from "../../../server/src/services";
+import { updateStore } from "../../../server/src/stores/operations";
 import { changeStoreStatus } from "../../../server/src/stores/status-operations";
 import { transferStores } from "../../../server/src/transfers/operations";
 import { insertApplications } from "./applications";
 import { seedArticles } from "./articles";
-import { seedStaff, type SeededStaff } from "./staff";
+import { seedStaff, type SeededStaff, type SeededUser } from "./staff";
 import { LOOKUP_ROWS } from "./store-fields";
 import { STORE_PLANS } from "./store-plans";
 import { generateStore, insertStore, insertStoreActivity, type GeneratedStore } from "./stores";
 
-async function seedTransfersAndStatusChanges(
+async function runAsUser(
+  services: Services,
+  user: SeededUser,
+  operation: (session: Session) => Promise<unknown>,
+): Promise<void> {
+  const { token } = await createSession(services, user.id);
+  const session = new Session(services, hashToken(token));
+  await operation(session);
+  await revokeSession(session);
+}
+
+/** Applies edits, status changes and transfers through the operations that record their actor. */
+async function seedStoreChanges(
   services: Services,
   { users, administrator }: SeededStaff,
   stores: GeneratedStore[],
 ): Promise<void> {
-  const { token } = await createSession(services, users.leader1.id);
-  const leaderSession = new Session(services, hashToken(token));
-  for (const { id, statusChange, transferTargetUsername } of stores) {
+  for (const store of stores) {
+    const { id, fields, unapprovedChanges, statusChange, transferTargetUsername } = store;
+    if (unapprovedChanges) {
+      await runAsUser(services, users[store.ownerUsername], (session) =>
+        updateStore(session, { id, revision: 1, ...fields, ...unapprovedChanges }),
+      );
+    }
     if (statusChange) {
       await runAuditedTransaction(services, administrator, (context) =>
         changeStoreStatus(context, { storeId: id, ...statusChange }),
@@ -31,10 +48,11 @@ async function seedTransfersAndStatusChanges(
     if (transferTargetUsername) {
       const toUserId = users[transferTargetUsername].id;
       const reason = "This street moves to a new route.";
-      await transferStores(leaderSession, { storeIds: [id], toUserId, reason });
+      await runAsUser(services, users.leader1, (session) =>
+        transferStores(session, { storeIds: [id], toUserId, reason }),
+      );
     }
   }
-  await revokeSession(leaderSession);
 }
 
 /** Operations record the current time. This moves those times to follow the events' own. */
@@ -62,6 +80,7 @@ async function markOldChangesSeen(database: Database): Promise<void> {
   const cutoffTime = sql`now() - interval '30 hours'`;
   await sql`
     update notifications set read = true where created_at < ${cutoffTime};
+    update stores set unseen_update = null where id in (select store_id from store_edits);
     update stores set unseen_update = case when updated_at >= ${cutoffTime} then
       jsonb_set(unseen_update::jsonb, '{at}', to_jsonb(format_timestamp(updated_at)))::json
     end`.execute(database);
@@ -88,7 +107,7 @@ export async function seedDatabaseOnce(services: Services): Promise<void> {
     }
     return seededStaff;
   });
-  await seedTransfersAndStatusChanges(services, staff, stores);
+  await seedStoreChanges(services, staff, stores);
   await backdateRecords(systemDatabase);
   await markOldChangesSeen(systemDatabase);
   await seedArticles(services);

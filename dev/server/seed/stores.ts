@@ -79,11 +79,11 @@ export async function insertStore(
   if (store.photos.length > 0) await database.insertInto("photos").values(store.photos).execute();
 }
 
-/** Adds what follows the store's applications: notes, an unapproved edit and archiving. */
+/** Adds what follows the store's applications: notes and archiving. */
 export async function insertStoreActivity(
   database: Database,
   { users }: SeededStaff,
-  { id, fields, notes = [], unapprovedChanges, isArchived }: GeneratedStore,
+  { id, notes = [], isArchived }: GeneratedStore,
 ): Promise<void> {
   for (const { authorUsername, ageHours, text } of notes) {
     const author = users[authorUsername];
@@ -99,13 +99,10 @@ export async function insertStoreActivity(
       })
       .execute();
   }
-  const ownerUpdate = database
+  if (!isArchived) return;
+  await database
     .updateTable("stores")
-    .set("unseen_update", null)
-    .where("id", "=", id);
-  if (isArchived) await ownerUpdate.set({ is_archived: true }).execute();
-  if (unapprovedChanges) {
-    const columns = buildFieldColumns({ ...fields, ...unapprovedChanges });
-    await ownerUpdate.set({ ...columns, revision: 2 }).execute();
-  }
+    .set({ is_archived: true, unseen_update: null })
+    .where("id", "=", id)
+    .execute();
 }
