@@ -4,7 +4,13 @@ import { createDecidedApplication, setApplicationAge } from "../server/test/supp
 import { findViolations } from "./support/accessibility";
 import { expect, signIn, submitCredentials, test } from "./support/fixtures";
 import { createColoredPdf } from "../server/test/support/pdf-files";
-import { fillStoreForm, getButton, getStoreRow, openMyStores } from "./support/store-pages";
+import {
+  fillStoreForm,
+  getButton,
+  getStoreRow,
+  openMyStores,
+  openStore,
+} from "./support/store-pages";
 
 const FAILING_IMPACTS = ["serious", "critical"];
 const BACKGROUND_COLORS = { dark: "rgb(28, 26, 23)", light: "rgb(241, 244, 247)" };
@@ -98,15 +104,84 @@ test("the screens of a rejected store pass axe", async ({ staff, openApp }) => {
   await expectAccessible(getButton(page, "Save and resubmit"));
 });
 
+test("updates, flags, notes and an edited store pass axe", async ({
+  staff: { salesperson, approver },
+  openApp,
+}) => {
+  const { api } = salesperson;
+  const { storeId } = await createDecidedApplication(salesperson, approver, "approved");
+  await api.updateStore(storeId, { address: "81 Canal Street" });
+  for (const name of ["Fresh Mart", "Jade Tea"]) {
+    const { id } = await api.createStore({ name });
+    const { path } = await api.addPhoto(id);
+    await approver.api.postDecision(await api.submitStore(id), {
+      decision: "rejected",
+      reason: "The sign shows another address.",
+      flaggedFields: ["address"],
+      flaggedPhotoPaths: [path],
+    });
+  }
+  const page = await openApp(salesperson, CONTEXT_OPTIONS);
+  await expectAccessibleDialog(getButton(page, "Submit 1 store"));
+  const application = await api.createPendingApplication({ name: "Park Kiosk" });
+  await approver.api.decideApplication(application, "approved");
+  await expectAccessible(page.getByRole("heading", { name: "Updates" }));
+
+  await getButton(page, /^Needs fixing/).click();
+  await expectAccessibleDialog(getButton(page, "Stop pursuing…"));
+  await page.getByRole("searchbox").fill("canal");
+  await expectAccessible(getStoreRow(page, "Jade Tea"));
+  await getStoreRow(page, "Jade Tea").click();
+  await expectAccessible(getButton(page, "Photo 1, marked"));
+  await getButton(page, "Edit and resubmit").click();
+  await expectAccessible(page.getByText("0 of 2 marked items changed"));
+
+  await page.goto(`/stores/${storeId}`);
+  await expectAccessibleDialog(getButton(page, "Undo changes"));
+  await page.context().setOffline(true);
+  await getButton(page, "Add note").click();
+  await page.getByRole("textbox", { name: "Note" }).fill("Back on Thursday.");
+  await expectAccessible(page.getByRole("dialog"));
+  await getButton(page, "Save note").click();
+  await expectAccessible(page.getByText("Will upload when you have a signal"));
+});
+
+test("a conflict and a failed edit pass axe", async ({
+  staff: { salesperson, teammate, leader },
+  openApp,
+}) => {
+  const { id, name } = await salesperson.api.createStore();
+  const page = await openApp(salesperson, CONTEXT_OPTIONS);
+  await openStore(page, name);
+  await getButton(page, "Edit store").click();
+  await page.context().setOffline(true);
+  await page.getByRole("textbox", { name: "Address" }).fill("2 Mill Lane");
+  await getButton(page, "Save").click();
+  await expect(getButton(page, "Save")).toBeHidden();
+  await salesperson.api.updateStore(id, { address: "9 Dock Road" });
+  await page.context().setOffline(false);
+  await page.getByRole("radio", { name: "This phone" }).click();
+  await expectAccessible(getButton(page, "Keep selected"));
+
+  await leader.api.transferStores([id], teammate.id);
+  await expectAccessible(getButton(page, "Save as new store"));
+  await expectAccessibleDialog(getButton(page, "Save as new store"));
+});
+
 test("an approver's screens pass axe", async ({ server, staff, openApp }) => {
-  await setApplicationAge(server, await createResubmission(staff), "25 hours");
+  const application = await createResubmission(staff);
+  await setApplicationAge(server, application, "25 hours");
+  await createDecidedApplication(staff.teammate, staff.secondApprover, "approved");
+  await staff.secondApprover.api.post(`/applications/${application.id}/claim`);
   const page = await openApp(staff.approver, CONTEXT_OPTIONS);
   await expectAccessible(getButton(page, /Sunrise Tea/));
   await getButton(page, "Review applications").click();
   await expectAccessible(page.getByRole("tab", { name: "Pending · 1" }));
 
   await getButton(page, /Sunrise Tea/).click();
-  await expectAccessible(page.getByText("Prior decisions"));
+  await expect(page.getByText("is reviewing this")).toBeVisible();
+  await expectAccessible(page.getByText("Possible duplicate"));
+  await expectAccessibleDialog(getButton(page, "View photo 1"));
   await expectAccessibleDialog(getButton(page, "Reject"));
   await expectAccessibleDialog(getButton(page, "Return"));
   await getButton(page, "Back").click();
