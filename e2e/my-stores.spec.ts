@@ -119,7 +119,7 @@ test("the exact address is the first of 45 results", async ({
   await expect(page.getByRole("radio", { name: "All, 45" })).toBeChecked();
 });
 
-test("catches up on a decision that was made while the socket was down", async ({
+test("synchronises a decision that was made while the socket was down", async ({
   staff: { salesperson, approver },
   openApp,
 }) => {

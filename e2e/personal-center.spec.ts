@@ -195,7 +195,7 @@ test("fits pages of every size, and reloads a replaced PDF whose colour profile 
   await expect.poll(() => readViewportCenterColor(page)).toEqual([0, 0, 0]);
 });
 
-test("tells an unreadable PDF from a password-protected one", async ({
+test("distinguishes an unreadable PDF from a password-protected one", async ({
   server,
   staff,
   openApp,

@@ -2,13 +2,20 @@ import { findViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { getButton } from "./support/store-pages";
 
-test("submits eight stores in two taps", async ({ staff: { salesperson, approver }, openApp }) => {
+test("submits eight stores in two taps, from a Home whose buttons fit 320 points", async ({
+  staff: { salesperson, approver },
+  openApp,
+}) => {
   const names = Array.from({ length: 8 }, (_, index) => `Basement Shop ${index + 1}`);
   for (const name of names) {
     const store = await salesperson.api.createStore({ name });
     await salesperson.api.addPhoto(store.id);
   }
-  const page = await openApp(salesperson, { reducedMotion: "reduce" });
+  const viewport = { width: 320, height: 640 };
+  const page = await openApp(salesperson, { viewport, reducedMotion: "reduce" });
+  const getTop = async (name) => (await getButton(page, name).boundingBox()).y;
+  expect(await getTop("Submit 8 stores")).toBe(await getTop("New store"));
+  expect(await getTop("Me")).toBe(await getTop("My Stores"));
 
   await getButton(page, "Submit 8 stores").click();
   await expect(getButton(page, "Submit 8 applications")).toBeEnabled();
@@ -38,6 +45,7 @@ test("clears fifteen rejections from Needs fixing at once", async ({
   await getButton(page, "Stop pursuing 15 stores").click();
 
   await expect(page.getByText(/15 stores no longer pursued/)).toBeVisible();
+  await expect(page.getByText("Nothing to fix")).toBeVisible();
   await expect(page.getByRole("radio", { name: "All, 15" })).toBeVisible();
   await page.getByRole("tab", { name: "Home" }).click();
   await expect(needsFixingFigure).toHaveText("Needs fixing0");

@@ -98,5 +98,5 @@ test("scrolls to a flagged field, and sends a note with an unchanged one", async
   await page.getByRole("textbox", { name: "Note to the approver" }).fill("It is an old licence.");
   await getButton(page, "Submit anyway").click();
   await expect(getTimelineEntries(page).first()).toHaveText(/version 2.*It is an old licence/);
-  await expect(page.getByText("First in the queue")).toBeVisible();
+  await expect(page.getByText("First in the queue")).toBeInViewport();
 });

@@ -53,7 +53,7 @@ test("submits the category that the form shows after a conflict on it", async ({
   });
 });
 
-test("saves only the typed licence from a form that outlived a discarded conflict", async ({
+test("saves only the typed licence from an unfinished form after its conflict is discarded", async ({
   staff,
   openApp,
 }) => {

@@ -1,3 +1,6 @@
+/** CJK characters and emoji start here, and are about twice as wide as a Latin letter. */
+const FIRST_WIDE_CHARACTER = "\u2e80";
+
 /** Groups 11 digits as "138 0000 0142". Any other `phone` is returned unchanged. */
 export function formatPhone(phone: string): string {
   return phone.replace(/^(\d{3})(\d{4})(\d{4})$/, "$1 $2 $3");
@@ -18,9 +21,15 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ");
 }
 
-/** Cuts `text` after `maxLength` code points, and then adds an ellipsis. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const prefix = Array.from(text).slice(0, maxLength).join("");
-  return prefix === text ? text : `${prefix.trimEnd()}…`;
+/** Cuts `text` at the width of `maxWidth` Latin letters, and then adds an ellipsis. */
+export function truncateText(text: string, maxWidth: number): string {
+  if (text.length * 2 <= maxWidth) return text;
+  let prefix = "";
+  let width = 0;
+  for (const character of text) {
+    width += character < FIRST_WIDE_CHARACTER ? 1 : 2;
+    if (width > maxWidth) return `${prefix.trimEnd()}…`;
+    prefix += character;
+  }
+  return text;
 }

@@ -1,5 +1,5 @@
 import { formatDateTime, formatHours, formatLongDate } from "../../src/lib/format-date";
-import { formatCount, formatPhone, joinDetails } from "../../src/lib/format-text";
+import { formatCount, formatPhone, joinDetails, truncateText } from "../../src/lib/format-text";
 import { getInitials } from "../../src/lib/initials";
 
 const NOW_MS = new Date(2027, 0, 7, 10, 30).getTime();
@@ -38,6 +38,15 @@ it("pluralises every count except 1", () => {
     "2 stores",
   ]);
   expect(formatCount(2, "person", "people")).toBe("2 people");
+});
+
+it.each([
+  ["12 Canal", "12 Canal"],
+  ["12 Canal Street", "12 Canal…"],
+  ["中山路12号", "中山路12…"],
+  ["𠮷𠮷𠮷𠮷𠮷", "𠮷𠮷𠮷𠮷…"],
+])("truncates %s to the width of 8 Latin letters", (text, expectedText) => {
+  expect(truncateText(text, 8)).toBe(expectedText);
 });
 
 it("omits empty details", () => {

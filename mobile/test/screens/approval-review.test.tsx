@@ -27,7 +27,7 @@ function getHeadings() {
   return screen.getAllByRole("heading").map((element) => element.props.children);
 }
 
-it("leads with the suspension and with the changes since the last version and approval", async () => {
+it("shows first the suspension, then the changes since the last version and approval", async () => {
   const { id } = server.addStore(salesperson);
   server.submitApplication(id);
   server.closeApplication(id, "approved");
@@ -145,6 +145,31 @@ it("names another approver's claim in the queue and the detail until it expires"
   expect(screen.queryByText(/is reviewing/)).toBeNull();
 });
 
+it("labels only the photos that were added since the previous version", async () => {
+  const { id } = server.addStore(salesperson);
+  server.addPhoto(id);
+  server.submitApplication(id);
+  server.closeApplication(id, "returned", { reason: "Add the licence." });
+  server.addPhoto(id);
+
+  await openPath(`/approvals/${server.submitApplication(id).id}`);
+
+  expect(screen.getAllByRole("button", { name: /View photo/ })).toHaveLength(2);
+  expect(screen.getAllByText("New")).toHaveLength(1);
+});
+
+it.each([
+  ["active", "approved", "An active store of another salesperson"],
+  ["active", "none", "An active store of another salesperson (imported)"],
+  ["closed", "rejected", "A closed store of another salesperson (latest application rejected)"],
+])(
+  "describes a duplicate with the statuses %s and %s",
+  (storeStatus, applicationStatus, expectedSubject) => {
+    const duplicate = { matchedFields: ["photoPaths"], storeStatus, applicationStatus };
+    expect(describeDuplicates([duplicate])).toBe(`${expectedSubject} has the same photo.`);
+  },
+);
+
 it("describes equal matches in one line", () => {
   const createDuplicate = (matchedFields, applicationStatus, isSameOwner) => ({
     matchedFields,
@@ -158,7 +183,7 @@ it("describes equal matches in one line", () => {
   ];
   expect(describeDuplicates(duplicates).split("\n")).toEqual([
     "A rejected store of the same salesperson has the same photo, name and address.",
-    "At least 9 draft stores of other salespeople have the same phone.",
+    "At least 9 draft stores of other salespeople (imported) have the same phone.",
   ]);
   expect(describeDuplicates(duplicates.slice(-2))).toMatch(/^2 draft stores/);
 });

@@ -108,7 +108,7 @@ describe("queue", () => {
     for (const name of ["Reject", "Return", "Approve"]) expect(getButton(name)).toBeDisabled();
   });
 
-  it.each(["/approvals", "/approvals/1"])("closes %s to other roles", async (initialUrl) => {
+  it.each(["/approvals", "/approvals/1"])("denies other roles access to %s", async (initialUrl) => {
     const user = server.addUser({ roles: ["sales", "leader"] });
 
     const app = await renderApp({ server, user, initialUrl });
@@ -277,7 +277,7 @@ describe.each([
     expect(screen.queryByText(/Couldn't/)).toBeNull();
   }
 
-  it("shows the outcome after a refused decision", async () => {
+  it("shows the outcome after a 409 response to the decision", async () => {
     await openApprovals(application);
     server.isEmittingEvents = false;
     closeApplication();

@@ -168,6 +168,7 @@ it("lists a queued deletion, undoes it, and asks before it destroys another devi
   expect(
     screen.getByText("This store has changes from another device: address, 1 photo."),
   ).toBeOnTheScreen();
+  expect(screen.getByText("Choose “Keep store” before you submit.")).toBeOnTheScreen();
   await pressButton("Delete anyway");
   await pressButton("Delete");
 

@@ -19,7 +19,7 @@ function openUrl(initialUrl) {
 }
 
 describe("On this phone", () => {
-  it("leads from Home to an unfinished form after a restart", async () => {
+  it("navigates from Home to an unfinished form after a restart", async () => {
     const app = await openUrl("/stores/new");
     await enterText("Store name", "River Cycles");
     await app.restartApp();
@@ -42,7 +42,7 @@ describe("On this phone", () => {
     expect(screen.getByLabelText("Store name")).toHaveDisplayValue("South Tea");
   });
 
-  it("claims no status for a queued edit of a store that was transferred", async () => {
+  it("shows no status for a queued edit of a store that was transferred", async () => {
     const storeId = server.addStore(user, { status: "active" }).id;
     const app = await openUrl(`/stores/${storeId}/edit`);
     await applyChange(() => setNetworkConnected(false));

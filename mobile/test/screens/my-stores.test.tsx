@@ -142,7 +142,7 @@ describe("updates", () => {
 
     await applyChange(() => fireEvent.press(screen.getAllByRole("button", { name: "See all" })[0]));
     expect(getRowNames()).toEqual(["Park Kiosk", "Lotus Bakery", "Fresh Mart", "Corner Pharmacy"]);
-    expect(within(getButton(/Park Kiosk/)).getByLabelText("Transferred to you")).toBeOnTheScreen();
+    expect(getButton(/Park Kiosk/)).toHaveTextContent(/Transferred to you/);
     await pressButton("Mark all seen");
     expect(screen.getByText("No updates")).toBeOnTheScreen();
     expect([...server.stores.values()].filter((store) => store.unseenUpdate)).toEqual([]);

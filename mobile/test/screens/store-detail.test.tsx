@@ -175,17 +175,20 @@ describe("actions", () => {
     expect(screen.queryByText("Withdraw this application?")).toBeNull();
   });
 
-  it.each(["lostResponse", "lateResponse"])("shows the true state after a %s", async (failure) => {
-    await renderDetail();
-    server.isEmittingEvents = false;
-    server.failRequests(SUBMIT_ROUTE, failure);
+  it.each(["lostResponse", "lateResponse"])(
+    "shows the server's state after a %s",
+    async (failure) => {
+      await renderDetail();
+      server.isEmittingEvents = false;
+      server.failRequests(SUBMIT_ROUTE, failure);
 
-    await pressButton("Submit application");
-    await advanceTime(20_000);
+      await pressButton("Submit application");
+      await advanceTime(20_000);
 
-    expect(getChips()).toHaveTextContent("PendingDraft");
-    expect(getServerStore().applications).toHaveLength(1);
-  });
+      expect(getChips()).toHaveTextContent("PendingDraft");
+      expect(getServerStore().applications).toHaveLength(1);
+    },
+  );
 
   it("withdraws after a confirmation, and not while offline", async () => {
     const submittedAt = new Date(Date.now() - 3 * HOUR_MS).toISOString();
@@ -284,7 +287,7 @@ describe("uploads", () => {
   it.each([
     ["Retry", 9],
     ["Remove", 8],
-  ])("offers %s for a refused photo, and resends no other", async (buttonName, expectedCount) => {
+  ])("offers %s for a rejected photo, and resends no other", async (buttonName, expectedCount) => {
     server.failRequests(UPLOAD_ROUTE, "UNSUPPORTED_MEDIA_TYPE", { skipCount: 3 });
     await renderDetail();
     await pressButton("Edit");

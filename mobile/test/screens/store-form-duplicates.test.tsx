@@ -65,16 +65,16 @@ it("checks colleagues' stores once typing pauses, and keeps a warning only with 
   await advanceTime();
   expect(server.getRequests(CHECK_ROUTE)).toHaveLength(2);
   expect(listWarnings()).toEqual([
-    "A colleague has registered this phone.",
+    "A colleague has registered this phone number.",
     "A colleague has registered this licence number.",
   ]);
 
   server.failRequests(CHECK_ROUTE, "RATE_LIMITED");
   fireEvent.changeText(screen.getByLabelText("Licence number"), "9131test03");
-  expect(listWarnings()).toEqual(["A colleague has registered this phone."]);
+  expect(listWarnings()).toEqual(["A colleague has registered this phone number."]);
   await advanceTime();
   await advanceTime();
-  expect(listWarnings()).toEqual(["A colleague has registered this phone."]);
+  expect(listWarnings()).toEqual(["A colleague has registered this phone number."]);
   expect(screen.queryByRole("alert")).toBeNull();
 });
 

@@ -4,7 +4,7 @@ import { createFakeServer } from "../support/fake-server";
 import { enterText, getButton, pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
 
-const NOTE_LABEL = "Note to the approver";
+const NOTE_LABEL = "Note to the approver (optional)";
 
 let server;
 let app;
@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 const getLatestApplication = () => server.stores.get(storeId).applications[0];
 
-it("ticks each flagged item once it has changed, and then resubmits in one tap", async () => {
+it("checks each flagged item once it has changed, and then resubmits in one tap", async () => {
   await enterText("Address", " 12 Canal Street ");
   expect(screen.getByHintText("Marked by the approver")).toHaveAccessibleName("Address");
   expect(screen.getByText("0 of 2 marked items changed")).toBeOnTheScreen();

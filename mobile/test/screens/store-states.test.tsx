@@ -30,6 +30,7 @@ it("shows an edit of an imported store, and undoes only the changes that were sh
   await renderDetail();
   expect(screen.getByRole("heading", { name: "Imported" })).toBeOnTheScreen();
   expect(queryButton(/Undo changes|Stop pursuing/)).toBeNull();
+  expect(screen.queryByRole("heading", { name: "Photos" })).toBeNull();
 
   await applyChange(() => server.editFields(storeId, { address: "2 Mill Lane" }));
   expect(getChips()).toHaveTextContent("EditedActive");
@@ -64,7 +65,7 @@ it("needs no fixing once a rejected edit is undone", async () => {
   expect(queryButton(/Edit and resubmit|marked/)).toBeNull();
 });
 
-it("ticks each flag once it has changed, and keeps flags and note with the submission", async () => {
+it("checks each flag once it has changed, and keeps flags and note with the submission", async () => {
   const photoPaths = [server.addPhoto(storeId), server.addPhoto(storeId)];
   decideApplication("returned", {
     reason: "Check both.",

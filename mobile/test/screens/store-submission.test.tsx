@@ -7,7 +7,7 @@ import { addPhotos } from "../support/store-form";
 
 const SUBMIT_ROUTE = "POST /stores/:id/applications";
 const CHECK_ROUTE = "POST /stores/duplicate-check";
-const NOTE_LABEL = "Note to the approver";
+const NOTE_LABEL = "Note to the approver (optional)";
 
 let server;
 let user;
@@ -80,7 +80,7 @@ describe("one store", () => {
 });
 
 describe("several stores", () => {
-  it("ticks those without a concern, continues after a failure and retries it", async () => {
+  it("selects the stores without a concern, continues after a failure and retries it", async () => {
     addColleagueStore("TEST 0101");
     addReadyStore("Corner Grocers", { licenceNo: "TEST 0101" });
     server.addStore(user, { name: "Jade Tea", contactPhone: "13700000000" });
@@ -140,6 +140,7 @@ describe("several stores", () => {
     await advanceTime();
     await pressButton("Submit 2 applications");
     expect(listSubmittedNames()).toEqual(["Harbour Mart", "Metro Cycles"]);
+    expect(screen.getByText("Nothing to submit")).toBeOnTheScreen();
   });
 
   it("renders a window of many rows, and continues behind a closed sheet until cancelled", async () => {

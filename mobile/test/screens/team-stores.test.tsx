@@ -185,7 +185,7 @@ describe("list", () => {
 });
 
 describe("selection", () => {
-  it("covers only the matches of a query that was just typed", async () => {
+  it("selects only the matches of a query that was just typed", async () => {
     await openTeamStores();
     await pressButton("Select");
     server.clearRequests();
@@ -199,7 +199,7 @@ describe("selection", () => {
     });
   });
 
-  it("covers the first 500 stores of the current filter, and says so", async () => {
+  it("selects the first 500 stores of the current filter, with a notice", async () => {
     for (let index = 0; index < 499; index++) server.addStore(source);
     server.addStore(target);
     await openTeamStores();
@@ -252,14 +252,14 @@ describe("transfer", () => {
     expect(server.getRequests(TRANSFER_ROUTE)).toEqual([]);
   });
 
-  it("refuses a transfer to the current owner", async () => {
+  it("rejects a transfer to the current owner", async () => {
     await prepareTransfer("Store C");
 
     expect(screen.getByText(/^Ana Costa already owns this store/)).toBeOnTheScreen();
     expect(getButton(/^Transfer/)).toBeDisabled();
   });
 
-  it("leaves out the target's stores, including one that changed owner meanwhile", async () => {
+  it("excludes the target's stores, including one that changed owner meanwhile", async () => {
     await prepareTransfer("Store A", "Store B", "Store C");
     expect(screen.getByText(/already owns 1 of these, so only 2 stores will/)).toBeOnTheScreen();
     await applyChange(() => server.transferStore(stores[1].id, target));

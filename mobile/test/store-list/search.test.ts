@@ -30,6 +30,7 @@ it.each([
       { address: "Unit 3, 12 Canal Street" },
       { address: "112 Canal Street" },
       { address: "120 Canal Street" },
+      { address: "69 Canal Street", contactPhone: "13800000122" },
     ],
   ],
   [

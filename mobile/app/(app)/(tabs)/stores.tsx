@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { FieldFilters } from "../../../src/components/store-list/FieldFilters";
-import { GroupHeading } from "../../../src/components/store-list/GroupHeading";
+import { GroupPrompt } from "../../../src/components/store-list/GroupPrompt";
 import { OwnStoreList } from "../../../src/components/store-list/OwnStoreList";
 import { SortOrderSection } from "../../../src/components/store-list/SortOrderSection";
 import { StatusFilterChips } from "../../../src/components/store-list/StatusFilterChips";
@@ -32,11 +32,11 @@ export default function MyStoresScreen(): ReactElement {
     <>
       {hasControls && (
         <StoreFilterButton {...filterProps}>
-          <FieldFilters stores={allStores} filter={filter} onChange={changeFilter} />
           <SortOrderSection
             sortOrder={sortOrder}
             onChange={(nextOrder) => changeCriteria({ sortOrder: nextOrder })}
           />
+          <FieldFilters stores={allStores} filter={filter} onChange={changeFilter} />
         </StoreFilterButton>
       )}
       <IconButton icon="plus" label="Add store" onPress={openNewStoreForm} />
@@ -59,7 +59,7 @@ export default function MyStoresScreen(): ReactElement {
       <OwnStoreList
         list={list}
         query={query}
-        header={<GroupHeading group={getSingleGroup(filter)} stores={list.stores} />}
+        header={<GroupPrompt group={getSingleGroup(filter)} list={list} />}
         footer={<StoreListFallback list={list} criteria={criteria} onChange={changeCriteria} />}
       />
     </Screen>

@@ -21,14 +21,15 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
   const waitingTime = formatHours(
     getWaitingHours(submittedAt, decidedAt ? Date.parse(decidedAt) : nowMs),
   );
+  const submissionTime = formatDateTime(submittedAt, nowMs);
   const rowProps = {
     title: name,
     subtitle: joinDetails(
       submitterName,
-      `submitted ${formatDateTime(submittedAt, nowMs)}`,
+      decidedAt ? `submitted ${submissionTime}` : submissionTime,
       version > 1 && `version ${version}`,
-      decidedAt && `waited ${waitingTime}`,
     ),
+    isTruncated: false,
     leading: <Avatar id={storeId} name={name} imagePath={photoPaths[0]} />,
     onPress: () => router.navigate(`/approvals/${id}`),
   };
@@ -37,7 +38,7 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
     return (
       <ListRow
         {...rowProps}
-        note={`Decided ${formatDateTime(decidedAt, nowMs)}`}
+        note={`Decided ${formatDateTime(decidedAt, nowMs)}, after ${waitingTime}`}
         chips={<ApplicationStatusChip status={status} />}
       />
     );

@@ -6,8 +6,8 @@ import {
 } from "@awning/contract";
 import type { ReactElement } from "react";
 import { joinDetails } from "../../lib/format-text";
-import { formatUnchangedFlags, listFlagItems } from "../../lib/stores/flags";
-import { APPLICATION_STATUS_LABELS } from "../../lib/stores/status-labels";
+import { describeUnchangedFlags, formatFlagLabels, listFlagItems } from "../../lib/stores/flags";
+import { formatDecision } from "../../lib/stores/status-labels";
 import { SnapshotDiffView } from "../store-detail/SnapshotDiffView";
 import { AppText } from "../ui/AppText";
 import { CaptionedText } from "../ui/CaptionedText";
@@ -24,11 +24,8 @@ function SnapshotChanges({
 
 function describeDecision(application: Application): string {
   const { status, approverName } = application;
-  const flagText = formatUnchangedFlags(listFlagItems(application));
-  return joinDetails(
-    APPLICATION_STATUS_LABELS[status] + (approverName ? ` by ${approverName}` : ""),
-    flagText && `marked ${flagText}`,
-  );
+  const flagText = formatFlagLabels(listFlagItems(application));
+  return joinDetails(formatDecision(status, approverName), flagText && `marked ${flagText}`);
 }
 
 /** What changed since the previous version and why, and since the last approval or the import. */
@@ -37,7 +34,7 @@ export function ChangeSections({ review }: { review: ApplicationReview }): React
   const [previous] = priorApplications;
   const lastApproval = priorApplications.find(({ status }) => status === "approved");
   const approvedSnapshot = lastApproval?.snapshot ?? store?.approvedSnapshot;
-  const unchangedFlagText = previous && formatUnchangedFlags(listFlagItems(previous, snapshot));
+  const unchangedFlagText = previous && describeUnchangedFlags(previous, snapshot);
   const note = submissionNote ? (
     <CaptionedText text={`“${submissionNote}”`} caption={submitterName} />
   ) : null;
@@ -47,9 +44,7 @@ export function ChangeSections({ review }: { review: ApplicationReview }): React
         <CardSection title={`Since version ${previous.version}`}>
           <CaptionedText text={previous.reason} caption={describeDecision(previous)} />
           <SnapshotChanges previous={previous.snapshot} current={snapshot} />
-          {unchangedFlagText ? (
-            <AppText color="warning">{`Marked but not changed: ${unchangedFlagText}`}</AppText>
-          ) : null}
+          {unchangedFlagText ? <AppText color="warning">{unchangedFlagText}</AppText> : null}
           {note}
         </CardSection>
       ) : (

@@ -2,6 +2,7 @@ import { STORE_FIELD_NAMES, type ApplicationFlags } from "@awning/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SHORT_FIELD_LABELS } from "../../lib/stores/field-labels";
+import { toggleValue } from "../../lib/toggle-value";
 import { createThemedStyles } from "../../theme/theme";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { AppText } from "../ui/AppText";
@@ -14,11 +15,6 @@ interface FlagFieldsProps {
   photoPaths: readonly string[];
   flags: ApplicationFlags;
   onChange: (flags: ApplicationFlags) => void;
-}
-
-/** Adds or removes `value`. The result has the order of `options`. */
-function toggleValue<Value>(options: readonly Value[], selection: Value[], value: Value): Value[] {
-  return options.filter((option) => selection.includes(option) !== (option === value));
 }
 
 export function FlagFields({ photoPaths, flags, onChange }: FlagFieldsProps): ReactElement {

@@ -2,6 +2,7 @@ import type { Application, ApplicationReview } from "@awning/contract";
 import type { ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { joinDetails } from "../../lib/format-text";
+import { diffWithPreviousVersion } from "../../lib/stores/history";
 import { formatWaitingTime } from "../../lib/stores/status-labels";
 import { ApplicationSummaryCard } from "../store-detail/ApplicationSummaryCard";
 import { SnapshotContent, SnapshotIdentity } from "../store-detail/SnapshotView";
@@ -35,7 +36,10 @@ export function ReviewContent({ application, review }: ReviewContentProps): Reac
       )}
       {review && status === "pending" && <RiskNotices review={review} />}
       {review && <ChangeSections review={review} />}
-      <SnapshotContent application={application} />
+      <SnapshotContent
+        application={application}
+        diff={diffWithPreviousVersion(application, review?.priorApplications ?? [])}
+      />
       {review && review.priorApplications.length > 0 && (
         <PriorDecisions applications={review.priorApplications} />
       )}

@@ -3,7 +3,7 @@ import { hasErrorCode, NetworkError } from "../../api/api-error";
 import { getErrorMessage } from "../../api/error-messages";
 import { formatDateTime } from "../../lib/format-date";
 import { joinDetails } from "../../lib/format-text";
-import { APPLICATION_STATUS_LABELS } from "../../lib/stores/status-labels";
+import { formatDecision } from "../../lib/stores/status-labels";
 
 const ALREADY_DECIDED_MESSAGE = "Already decided by another approver";
 export const OFFLINE_DECISION_MESSAGE = "You need a connection to decide.";
@@ -23,9 +23,9 @@ export function describeOutcome(
   if (!approverName || !decidedAt) {
     return { title: "This application was withdrawn", message: "It no longer needs a decision." };
   }
-  const decisionText = `${APPLICATION_STATUS_LABELS[status]} by ${approverName}`;
+
   return {
     title: ALREADY_DECIDED_MESSAGE,
-    message: joinDetails(decisionText, formatDateTime(decidedAt, nowMs)),
+    message: joinDetails(formatDecision(status, approverName), formatDateTime(decidedAt, nowMs)),
   };
 }

@@ -2,9 +2,11 @@ import { memo, type ReactElement } from "react";
 import type { DraftEntry } from "../../hooks/drafts/useDraftEntries";
 import { useFormLockCode } from "../../hooks/drafts/useFailureCode";
 import { formatCount, joinDetails } from "../../lib/format-text";
+import { shortenAddress } from "../../lib/stores/field-labels";
 import { openStore, openStoreForm } from "../../lib/stores/navigation";
 import { applyPhotoChanges } from "../../sync/drafts/photo-changes";
 import { Avatar } from "../ui/Avatar";
+import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { StatusChip } from "../ui/StatusChip";
 
@@ -49,11 +51,13 @@ export const DraftEntryRow = memo(function DraftEntryRow({
   return (
     <ListRow
       title={fields.name}
-      subtitle={joinDetails(fields.address, fields.district)}
+      subtitle={joinDetails(shortenAddress(fields.address), fields.district)}
       isTruncated={false}
       note={getQueueNote(entry)}
       noteColor={entry.kind === "notes" && entry.failedNoteCount > 0 ? "error" : "warning"}
-      leading={<Avatar id={storeId} name={fields.name} />}
+      leading={
+        <IconTile size="large" icon={entry.kind === "notes" ? "message-square" : "trash-2"} />
+      }
       onPress={() => openStore(storeId)}
     />
   );

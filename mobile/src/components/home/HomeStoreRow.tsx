@@ -2,18 +2,23 @@ import type { StoreSummary } from "@awning/contract";
 import type { ReactElement } from "react";
 import { usePreloadStore } from "../../hooks/store-detail/usePreloadStore";
 import { openStore } from "../../lib/stores/navigation";
-import { getUpdateDotLabel, type StoreRowNote } from "../store-list/store-note";
+import { getReasonNote, getUpdateDotLabel } from "../store-list/store-note";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
 
 interface HomeStoreRowProps {
   store: StoreSummary;
   subtitle: string | undefined;
-  note: StoreRowNote | null;
+  isReasonShown: boolean;
   chip: ReactElement;
 }
 
-export function HomeStoreRow({ store, subtitle, note, chip }: HomeStoreRowProps): ReactElement {
+export function HomeStoreRow({
+  store,
+  subtitle,
+  isReasonShown,
+  chip,
+}: HomeStoreRowProps): ReactElement {
   const { id, name } = store;
   const preloadStore = usePreloadStore();
   return (
@@ -21,8 +26,7 @@ export function HomeStoreRow({ store, subtitle, note, chip }: HomeStoreRowProps)
       title={name}
       subtitle={subtitle}
       isTruncated={false}
-      note={note?.text}
-      noteColor={note?.color}
+      note={isReasonShown ? getReasonNote(store)?.text : null}
       leading={<Avatar id={id} name={name} imagePath={store.coverPhotoPath} />}
       chips={chip}
       dotLabel={getUpdateDotLabel(store)}

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useProfile } from "../../hooks/useProfile";
-import { SPACING } from "../../theme/dimensions";
+import { SIZES, SPACING } from "../../theme/dimensions";
 import { MAX_COMPACT_FONT_SCALE } from "../../theme/typography";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -12,9 +12,8 @@ import { IconTile } from "../ui/IconTile";
 import { ScalePressable } from "../ui/ScalePressable";
 import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 
-/** The scaled widths from which the labels fit. */
-const MIN_WIDTH_FOR_THREE_COLUMNS = 310;
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
+/** Fits the longest word of a label, at a font scale of 1. */
+const MIN_TILE_WIDTH = 71;
 
 interface Tile {
   label: string;
@@ -57,10 +56,10 @@ function getTiles(profile: Profile): Tile[] {
   return tiles.filter((tile) => !tile.isHidden);
 }
 
+/** Spreads the tiles evenly over as few lines as possible. */
 function getColumnCount(tileCount: number, scaledWidth: number): number {
-  // Three columns would leave the fourth tile alone on its line.
-  if (tileCount === 4) return scaledWidth < MIN_WIDTH_FOR_FOUR_COLUMNS ? 2 : 4;
-  return scaledWidth < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
+  const maxColumnCount = Math.max(2, Math.floor((scaledWidth - 2 * SIZES.gutter) / MIN_TILE_WIDTH));
+  return Math.ceil(tileCount / Math.ceil(tileCount / maxColumnCount));
 }
 
 export function HomeTiles(): ReactElement {
@@ -77,7 +76,7 @@ export function HomeTiles(): ReactElement {
         >
           <IconTile icon={icon} size="large" badgeCount={badge?.count} />
           <AppText
-            variant={columnCount === 4 ? "tabLabel" : "label"}
+            variant={columnCount >= 4 ? "tabLabel" : "label"}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >

@@ -4,10 +4,11 @@ import { getApprovalsQueryOptions } from "../../api/approvals";
 import { useApiClient } from "../../hooks/useApiClient";
 import { useNow } from "../../hooks/useNow";
 import { ApprovalRow } from "../approvals/ApprovalRow";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
 import { QueryState } from "../ui/QueryState";
 import { RowGroup } from "../ui/RowGroup";
 import { Section } from "../ui/Section";
-import { NoTasksRow } from "./NoTasksRow";
 
 const MAX_ROW_COUNT = 3;
 
@@ -24,7 +25,11 @@ export function OldestApplications(): ReactElement {
               <ApprovalRow key={application.id} application={application} nowMs={nowMs} />
             ))}
             {applications.length === 0 && (
-              <NoTasksRow title="Nothing to decide" subtitle="Submitted stores appear here." />
+              <ListRow
+                title="Nothing to decide"
+                subtitle="Submitted stores appear here."
+                leading={<IconTile icon="check" variant="success" />}
+              />
             )}
           </RowGroup>
         )}

@@ -2,7 +2,6 @@ import { getDisplayStatus } from "@awning/contract";
 import { memo, type ReactElement } from "react";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { getSyncNote } from "../drafts/sync-labels";
-import { getReasonNote } from "../store-list/store-note";
 import { ApplicationStatusChip } from "../ui/StatusChip";
 import { HomeStoreRow } from "./HomeStoreRow";
 
@@ -16,7 +15,7 @@ export const ResubmissionRow = memo(function ResubmissionRow({
     <HomeStoreRow
       store={store}
       subtitle={store.syncState && getSyncNote(store.syncState).text}
-      note={getReasonNote(store)}
+      isReasonShown
       chip={<ApplicationStatusChip status={getDisplayStatus(store)} />}
     />
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOwnStores } from "../../hooks/store-list/useOwnStores";
+import { useScaledWidth } from "../../hooks/ui/useScaledWidth";
 import { openNewStoreForm } from "../../lib/stores/navigation";
 import { SPACING } from "../../theme/dimensions";
-import { OFFLINE_BATCH_SUBMISSION_MESSAGE } from "../submission/submission-text";
+import { BATCH_SUBMISSION_PROMPT } from "../submission/submission-text";
 import { SubmitStoresAction } from "../submission/SubmitStoresAction";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
@@ -13,9 +14,13 @@ import { HomeTiles } from "./HomeTiles";
 import { SalesSummary } from "./SalesSummary";
 import { StoreSections } from "./StoreSections";
 
+/** Below this scaled width, a second icon would make the two buttons wrap. */
+const MIN_WIDTH_FOR_SUBMIT_ICON = 350;
+
 /** Home's content for a user who can own stores. */
 export function SalesHome(): ReactElement {
   const ownStores = useOwnStores();
+  const submitIcon = useScaledWidth() < MIN_WIDTH_FOR_SUBMIT_ICON ? undefined : "send";
   return (
     <>
       <SalesSummary ownStores={ownStores} />
@@ -24,10 +29,10 @@ export function SalesHome(): ReactElement {
           <View style={styles.actions}>
             <ButtonRow>
               <Button icon="plus" label="New store" onPress={openNewStoreForm} />
-              {submitAction && <Button {...submitAction} variant="neutral" icon="send" />}
+              {submitAction && <Button {...submitAction} variant="neutral" icon={submitIcon} />}
             </ButtonRow>
             {submitAction?.isDisabled && (
-              <DisabledReason>{OFFLINE_BATCH_SUBMISSION_MESSAGE}</DisabledReason>
+              <DisabledReason>{BATCH_SUBMISSION_PROMPT.disabledReason}</DisabledReason>
             )}
           </View>
         )}

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from "react";
 import { formatDateTime } from "../../lib/format-date";
 import { formatCount, joinDetails } from "../../lib/format-text";
 import { SHORT_FIELD_LABELS } from "../../lib/stores/field-labels";
-import { getReasonNote } from "../store-list/store-note";
 import { ApplicationStatusChip, StatusChip, StoreStatusChip } from "../ui/StatusChip";
 import { HomeStoreRow } from "./HomeStoreRow";
 
@@ -35,7 +34,7 @@ export const UpdateRow = memo(function UpdateRow({
     <HomeStoreRow
       store={store}
       subtitle={joinDetails(flagsText || update.actorName, formatDateTime(update.at, nowMs))}
-      note={flagsText || update.kind === "transfer" ? null : getReasonNote(store)}
+      isReasonShown={!flagsText && update.kind !== "transfer"}
       chip={renderChip(store, update)}
     />
   );

@@ -1,12 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { useStoreActions } from "../../hooks/store-detail/useStoreActions";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { SPACING } from "../../theme/dimensions";
-import { OFFLINE_ARCHIVE_MESSAGE } from "../submission/submission-text";
-import { AppText } from "../ui/AppText";
+import { ARCHIVE_PROMPT } from "../submission/submission-text";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
-import { TextButton } from "../ui/TextButton";
+import { PromptRow } from "../ui/PromptRow";
 
 /** Asks for no confirmation, because Resume reverses it. */
 export function ArchivePrompt({ storeId }: { storeId: string }): ReactElement {
@@ -14,26 +11,10 @@ export function ArchivePrompt({ storeId }: { storeId: string }): ReactElement {
   const isOnline = useIsOnline();
   return (
     <DoubleTapGuard>
-      <View style={styles.prompt}>
-        <AppText color="secondary" style={styles.question}>
-          {isOnline ? "Not going ahead?" : OFFLINE_ARCHIVE_MESSAGE}
-        </AppText>
-        <TextButton
-          label="Stop pursuing"
-          isDisabled={!isOnline}
-          onPress={() => setArchived(true)}
-        />
-      </View>
+      <PromptRow
+        {...ARCHIVE_PROMPT}
+        action={{ label: "Stop pursuing", isDisabled: !isOnline, onPress: () => setArchived(true) }}
+      />
     </DoubleTapGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-  },
-  question: { flex: 1 },
-});

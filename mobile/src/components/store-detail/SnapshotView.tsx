@@ -1,4 +1,4 @@
-import type { Application, ApplicationDetail } from "@awning/contract";
+import type { Application, ApplicationDetail, SnapshotDiff } from "@awning/contract";
 import type { ReactElement } from "react";
 import type { FieldScroll } from "../../hooks/ui/useFieldScroll";
 import { useNow } from "../../hooks/useNow";
@@ -14,6 +14,7 @@ import { ApplicationStatusChip, StatusChip } from "../ui/StatusChip";
 import { ApplicationSummaryCard } from "./ApplicationSummaryCard";
 import { DiffSection } from "./DiffSection";
 import type { FlagProps } from "./flag-props";
+import { PhotoChip } from "./PhotoChip";
 import { PhotoSection } from "./PhotoSection";
 import { StoreFieldRows } from "./StoreFieldRows";
 import { StoreIdentity } from "./StoreIdentity";
@@ -37,13 +38,29 @@ export function SnapshotIdentity({ application, setFieldView }: SnapshotProps): 
   );
 }
 
-export function SnapshotContent({ application, setFieldView }: SnapshotProps): ReactElement {
+interface SnapshotContentProps extends SnapshotProps {
+  /** The changes since the previous version. Its added photos are labelled. */
+  diff: SnapshotDiff | null | undefined;
+}
+
+export function SnapshotContent({
+  application,
+  diff,
+  setFieldView,
+}: SnapshotContentProps): ReactElement {
   const nowMs = useNow();
   const { snapshot, submitterName, submittedAt } = application;
   const flagProps = { flagItems: listFlagItems(application), setFieldView };
   return (
     <>
-      <PhotoSection {...flagProps} photoPaths={snapshot.photoPaths} captionFields={snapshot} />
+      <PhotoSection
+        {...flagProps}
+        photoPaths={snapshot.photoPaths}
+        captionFields={snapshot}
+        renderOverlay={(path) =>
+          diff?.addedPhotoPaths.includes(path) && <PhotoChip label="New" variant="success" />
+        }
+      />
       <StoreFieldRows {...flagProps} fields={snapshot}>
         <DetailRow
           icon="send"
@@ -82,7 +99,7 @@ export function SnapshotView({
           <CaptionedText text={submissionNote} caption={submitterName} />
         </CardSection>
       ) : null}
-      <SnapshotContent application={application} setFieldView={setFieldView} />
+      <SnapshotContent application={application} diff={diff} setFieldView={setFieldView} />
       {diff && <DiffSection title={`Changed since version ${version - 1}`} diff={diff} />}
     </>
   );

@@ -3,10 +3,8 @@ import type { StoreActions } from "../../hooks/store-detail/useStoreActions";
 import type { SubmitOptions } from "../../sync/application-actions";
 import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
-import { ButtonRow } from "../ui/ButtonRow";
 import { Card } from "../ui/Card";
-import { DoubleTapGuard } from "../ui/DoubleTapGuard";
+import { ConfirmationButtons } from "../ui/ConfirmationButtons";
 import { SnapshotDiffView } from "./SnapshotDiffView";
 
 interface StoreChangedSheetProps extends Pick<
@@ -24,15 +22,11 @@ export function StoreChangedSheet({
 }: StoreChangedSheetProps): ReactElement | null {
   if (!blockedSubmission) return null;
   const footer = (
-    <DoubleTapGuard>
-      <ButtonRow>
-        <Button variant="neutral" label="Cancel" onPress={cancelSubmission} />
-        <Button
-          label="Submit with changes"
-          onPress={() => submitStore(blockedSubmission.options)}
-        />
-      </ButtonRow>
-    </DoubleTapGuard>
+    <ConfirmationButtons
+      label="Submit with changes"
+      onPress={() => submitStore(blockedSubmission.options)}
+      onCancel={cancelSubmission}
+    />
   );
   return (
     <BottomSheet

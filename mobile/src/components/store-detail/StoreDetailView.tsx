@@ -10,6 +10,7 @@ import { type ReactElement, useState } from "react";
 import { useLocalDraft } from "../../hooks/drafts/useLocalDrafts";
 import { useNameVisibility } from "../../hooks/store-detail/useNameVisibility";
 import type { StoreDetailResult } from "../../hooks/store-detail/useStoreDetail";
+import { useSubmissionListener } from "../../hooks/store-detail/useSubmissionListener";
 import { useVisibleRowCount } from "../../hooks/store-detail/useVisibleRowCount";
 import { useFieldScroll } from "../../hooks/ui/useFieldScroll";
 import { useIsPastFirstFrame } from "../../hooks/ui/useIsPastFirstFrame";
@@ -65,9 +66,12 @@ export function StoreDetailView({
   const { isNameHidden, handleScroll } = useNameVisibility();
   const { setScrollView, setContentView, setFieldView, scrollToField } =
     useFieldScroll<FlagTarget>();
+  useSubmissionListener(store, () => {
+    if (isOwner) scrollToField("name");
+  });
   const isPastFirstFrame = useIsPastFirstFrame();
   const visibleRowCount = useVisibleRowCount(store, actions.length > 0);
-  // The question is about the store as it was when it was asked, so a later change closes it.
+  // The confirmation applies to one `updatedAt`, so a later change of the store closes it.
   const [undoUpdatedAt, setUndoUpdatedAt] = useState<string | null>(null);
 
   const flagProps = { flagItems: listStoreFlagItems(store), setFieldView };
@@ -139,7 +143,7 @@ export function StoreDetailView({
           action={needsFixing ? undoAction : undefined}
         />
       )}
-      <StorePhotos {...flagProps} store={store} isFetching={isFetching} />
+      {store.photoCount > 0 && <StorePhotos {...flagProps} store={store} isFetching={isFetching} />}
       <StoreFieldRows
         {...flagProps}
         fields={store}

@@ -27,8 +27,10 @@ export function getDisabledReason(store: StoreView, isOnline: boolean): string |
   const verb = getOnlineVerb(store);
   if (!isOnline) return `You need a connection to ${verb}.`;
   if (getLatestApplicationStatus(store) === "pending" || !store.hasQueuedDraft) return null;
-  if (store.syncState?.kind === "conflict") return `Choose what to keep before you ${verb}.`;
-  return store.syncState?.kind === "failed"
-    ? `Fix the upload problem before you ${verb}.`
-    : `You can ${verb} when the upload has finished.`;
+  const { syncState } = store;
+  if (syncState?.kind === "conflict") return `Choose what to keep before you ${verb}.`;
+  if (syncState?.kind !== "failed") return `You can ${verb} when the upload has finished.`;
+  return syncState.subject === "deletion"
+    ? `Choose “Keep store” before you ${verb}.`
+    : `Fix the upload problem before you ${verb}.`;
 }

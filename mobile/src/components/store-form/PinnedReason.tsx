@@ -4,10 +4,7 @@ import { usePlatformUi } from "../../adapters/platform-ui";
 import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
 import type { FlagItem, FlagTarget } from "../../lib/stores/flags";
 import { findLatestApplication } from "../../lib/stores/history";
-import {
-  APPLICATION_STATUS_LABELS,
-  APPLICATION_STATUS_VARIANTS,
-} from "../../lib/stores/status-labels";
+import { APPLICATION_STATUS_VARIANTS, formatDecision } from "../../lib/stores/status-labels";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { useTintStyles } from "../../theme/color-styles";
 import { RADII, SIZES, SPACING } from "../../theme/dimensions";
@@ -34,7 +31,6 @@ export function PinnedReason({
   const isKeyboardVisible = useIsKeyboardVisible();
   const application = store.latestApplication;
   if (!application?.reason) return null;
-  const statusLabel = APPLICATION_STATUS_LABELS[application.status];
   const variant = APPLICATION_STATUS_VARIANTS[application.status];
   const approverName = findLatestApplication(store)?.approverName;
   return (
@@ -42,7 +38,7 @@ export function PinnedReason({
       <ScrollView {...scrollViewProps} alwaysBounceVertical={false} persistentScrollbar>
         <View accessible style={styles.inset}>
           <AppText variant="bodyStrong" color={variant}>
-            {approverName ? `${statusLabel} by ${approverName}` : statusLabel}
+            {formatDecision(application.status, approverName)}
           </AppText>
           <AppText color={variant}>{application.reason}</AppText>
         </View>

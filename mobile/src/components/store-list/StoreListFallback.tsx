@@ -2,11 +2,27 @@ import type { ReactElement } from "react";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { StoreCriteria } from "../../hooks/store-list/useStoreCriteria";
 import type { StoreListState } from "../../hooks/store-list/useStoreList";
-import { countActiveFilters, EMPTY_STORE_FILTER, getSingleGroup } from "../../lib/stores/filter";
+import {
+  countActiveFilters,
+  EMPTY_STORE_FILTER,
+  getSingleGroup,
+  type SelectableGroup,
+} from "../../lib/stores/filter";
 import { openNewStoreForm } from "../../lib/stores/navigation";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";
 import { SkeletonRows } from "../ui/SkeletonRows";
+
+/** The groups of open work, for which an empty list is the goal and not a failed search. */
+const COMPLETED_GROUP_TEXTS: Partial<Record<SelectableGroup, { title: string; message: string }>> =
+  {
+    updates: {
+      title: "No updates",
+      message: "Decisions and transfers stay here until you open the store.",
+    },
+    needsFixing: { title: "Nothing to fix", message: "Returned and rejected stores appear here." },
+    none: { title: "Nothing to submit", message: "New and edited stores appear here." },
+  };
 
 interface StoreListFallbackProps {
   list: StoreListState;
@@ -41,13 +57,14 @@ export function StoreListFallback({
   const filterCount = countActiveFilters(criteria.filter);
   const hasQuery = criteria.query.trim() !== "";
   const clearFilter = (): void => onChange({ filter: EMPTY_STORE_FILTER });
-  if (getSingleGroup(criteria.filter) === "updates" && filterCount === 1 && !hasQuery) {
+  const group = getSingleGroup(criteria.filter);
+  const completedText = group && COMPLETED_GROUP_TEXTS[group];
+  if (completedText && filterCount === 1 && !hasQuery) {
     return (
       <EmptyState
         icon="check"
         variant="success"
-        title="No updates"
-        message="Decisions and transfers stay here until you open the store."
+        {...completedText}
         action={{ label: "Show all stores", onPress: clearFilter }}
       />
     );

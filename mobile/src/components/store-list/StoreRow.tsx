@@ -6,7 +6,7 @@ import { openStore } from "../../lib/stores/navigation";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
-import { getStoreNote, getUpdateDotLabel, UNMATCHED_NOTE } from "./store-note";
+import { getStoreNote, getTransferNote, getUpdateDotLabel, UNMATCHED_NOTE } from "./store-note";
 import { buildRowText } from "./store-row-text";
 import { StoreChips } from "./StoreChips";
 
@@ -17,7 +17,7 @@ interface StoreRowProps {
   /** Its matches are highlighted. */
   searchQuery: SearchQuery;
   nowMs: number;
-  /** For a team's list, which names the owner and omits the owner's update dot. */
+  /** For a team's list, which names the owner and omits the owner's unseen update. */
   isOwnerShown?: boolean;
   liveChange?: LiveChange;
   /** If defined, the row is a check box. */
@@ -38,7 +38,9 @@ export const StoreRow = memo(function StoreRow({
   const { id, name } = store;
   const preloadStore = usePreloadStore();
   const { title, subtitle } = buildRowText(store, searchQuery, isOwnerShown);
-  const note = liveChange === "unmatched" ? UNMATCHED_NOTE : getStoreNote(store, nowMs);
+  const transferNote = isOwnerShown ? null : getTransferNote(store);
+  const note =
+    liveChange === "unmatched" ? UNMATCHED_NOTE : (getStoreNote(store, nowMs) ?? transferNote);
   return (
     <ListRow
       title={title}

@@ -14,6 +14,8 @@ export interface StoreRowNote {
   color: ForegroundColor;
 }
 
+const TRANSFER_NOTE: StoreRowNote = { text: "Transferred to you", color: "brand" };
+
 export const UNMATCHED_NOTE: StoreRowNote = {
   text: "No longer in this filter",
   color: "secondary",
@@ -49,8 +51,13 @@ export function getStoreNote(store: StoreListItem, nowMs: number): StoreRowNote 
   };
 }
 
+/** Explains an unseen update that the row's chips do not show. */
+export function getTransferNote({ unseenUpdate }: StoreSummary): StoreRowNote | null {
+  return unseenUpdate?.kind === "transfer" ? TRANSFER_NOTE : null;
+}
+
 /** Returns the screen reader's label for the dot of an unseen update. */
 export function getUpdateDotLabel({ unseenUpdate }: StoreSummary): string | undefined {
   if (!unseenUpdate) return undefined;
-  return unseenUpdate.kind === "transfer" ? "Transferred to you" : "Status changed";
+  return unseenUpdate.kind === "transfer" ? "New" : "Status changed";
 }

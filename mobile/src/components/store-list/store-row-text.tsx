@@ -1,12 +1,12 @@
 import { type SearchQuery, type StoreFieldName, type StoreSummary } from "@awning/contract";
 import { Fragment, type ReactNode } from "react";
-import { truncateText } from "../../lib/format-text";
-import { formatFieldValue, SHORT_FIELD_LABELS } from "../../lib/stores/field-labels";
+import {
+  formatFieldValue,
+  SHORT_FIELD_LABELS,
+  shortenAddress,
+} from "../../lib/stores/field-labels";
 import { findFieldMatches, ROW_FIELD_NAMES } from "../../lib/stores/search-matches";
 import { highlightRanges } from "./MatchedText";
-
-/** The address is cut here and not by a line limit, which would cut the district first. */
-const MAX_ADDRESS_LENGTH = 60;
 
 /**
  * Returns a row's title and subtitle. The subtitle has a line for the owner if `isOwnerShown`, one
@@ -19,7 +19,7 @@ export function buildRowText(
 ): { title: ReactNode; subtitle: ReactNode } {
   const matches = findFieldMatches(store, searchQuery);
   const ownerLine = isOwnerShown ? `${store.ownerName}\n` : "";
-  const shortAddress = truncateText(store.address, MAX_ADDRESS_LENGTH);
+  const shortAddress = shortenAddress(store.address);
   if (matches.length === 0) {
     return { title: store.name, subtitle: `${ownerLine}${shortAddress} · ${store.district}` };
   }

@@ -75,7 +75,7 @@ export function BatchFooter({
         />
       )}
       {(!isOnline || checkedCount === 0) && (
-        <DisabledReason>{isOnline ? "Tick at least one store." : labels.offline}</DisabledReason>
+        <DisabledReason>{isOnline ? "Select at least one store." : labels.offline}</DisabledReason>
       )}
       <DoubleTapGuard key="start">
         <Button

@@ -2,14 +2,15 @@ import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { BatchTask, StoreBatch } from "../../hooks/submission/useStoreBatch";
 import { SIZES, SPACING } from "../../theme/dimensions";
+import { AppText } from "../ui/AppText";
 import { BottomSheet } from "../ui/BottomSheet";
 import { CardList } from "../ui/CardList";
-import { SectionHeading } from "../ui/SectionHeading";
+import { PromptRow } from "../ui/PromptRow";
 import { type BatchLabels, formatBatchOutcome } from "./batch-labels";
 import { BatchFooter } from "./BatchFooter";
 import { type BatchItem, BatchRow, isItemSelectable } from "./BatchRow";
 
-/** Fewer rows are as quickly ticked one by one. */
+/** Fewer rows are as quickly selected one by one. */
 const MIN_ROW_COUNT_FOR_SELECT_ALL = 6;
 
 interface BatchSheetProps extends Pick<BatchTask, "processStore"> {
@@ -20,7 +21,7 @@ interface BatchSheetProps extends Pick<BatchTask, "processStore"> {
   isLoading?: boolean;
 }
 
-/** Lets the user tick stores, applies `processStore` to each, and shows the results. */
+/** Lets the user select stores, applies `processStore` to each, and shows the results. */
 export function BatchSheet({
   batch,
   items,
@@ -67,7 +68,7 @@ export function BatchSheet({
   const checkedCount = checkedStores.length;
 
   function startRun(): Promise<void> {
-    // A failed store is ticked again only if a retry can succeed.
+    // A failed store is checked again only if a retry can succeed.
     setChoices(
       checkedStores.map(({ id }) => id),
       undefined,
@@ -78,6 +79,24 @@ export function BatchSheet({
     });
   }
 
+  const header = (
+    <>
+      {labels.description ? (
+        <AppText color="secondary" style={styles.description}>
+          {labels.description}
+        </AppText>
+      ) : null}
+      {!isRunning && selectableIds.length >= MIN_ROW_COUNT_FOR_SELECT_ALL && (
+        <PromptRow
+          text={`${checkedCount} of ${selectableIds.length} selected`}
+          action={{
+            label: checkedCount > 0 ? "Deselect all" : "Select all",
+            onPress: () => setChoices(selectableIds, checkedCount === 0),
+          }}
+        />
+      )}
+    </>
+  );
   return (
     <BottomSheet
       isOpen
@@ -93,23 +112,13 @@ export function BatchSheet({
         renderRow={(item) => <BatchRow {...item} onCheck={isRunning ? undefined : setChoices} />}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          !isRunning && selectableIds.length >= MIN_ROW_COUNT_FOR_SELECT_ALL ? (
-            <SectionHeading
-              title="Ticked"
-              detail={`${checkedCount} of ${selectableIds.length}`}
-              action={{
-                label: checkedCount > 0 ? "Untick all" : "Tick all",
-                onPress: () => setChoices(selectableIds, checkedCount === 0),
-              }}
-            />
-          ) : null
-        }
+        ListHeaderComponent={header}
       />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  description: { paddingBottom: SPACING.md },
   list: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.xs },
 });

@@ -12,7 +12,7 @@ interface FlagChecklistProps {
   onSelect: (target: FlagTarget) => void;
 }
 
-/** What the approver marked, each item ticked once it has changed. For a tinted or dark surface. */
+/** The flagged items, each with a check mark once it has changed. For a tinted or dark surface. */
 export function FlagChecklist({ items, onSelect }: FlagChecklistProps): ReactElement | null {
   const styles = useStyles();
   if (items.length === 0) return null;

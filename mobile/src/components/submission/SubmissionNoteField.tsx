@@ -3,7 +3,5 @@ import type { SubmissionNoteForm } from "../../hooks/submission/useSubmissionNot
 import { ReasonField } from "../ui/ReasonField";
 
 export function SubmissionNoteField({ form }: { form: SubmissionNoteForm }): ReactElement {
-  return (
-    <ReasonField control={form.control} name="note" label="Note to the approver" hint="Optional" />
-  );
+  return <ReasonField control={form.control} name="note" label="Note to the approver (optional)" />;
 }

@@ -3,15 +3,12 @@ import { useSubmissionNoteForm } from "../../hooks/submission/useSubmissionNoteF
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { SubmissionConcern } from "../../lib/stores/submission-concerns";
 import { BottomSheet } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
-import { ButtonRow } from "../ui/ButtonRow";
+import { ConfirmationButtons } from "../ui/ConfirmationButtons";
 import { DisabledReason } from "../ui/DisabledReason";
-import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
-import { OFFLINE_SUBMISSION_MESSAGE } from "./submission-text";
 import { SubmissionNoteField } from "./SubmissionNoteField";
 
 const CONCERN_DETAILS: Record<SubmissionConcern["kind"], { icon: IconName; text: string }> = {
@@ -51,17 +48,13 @@ export function SubmitConfirmationSheet({
 
   const footer = (
     <>
-      {!isOnline && <DisabledReason>{OFFLINE_SUBMISSION_MESSAGE}</DisabledReason>}
-      <DoubleTapGuard>
-        <ButtonRow>
-          <Button variant="neutral" label="Cancel" onPress={onClose} />
-          <Button
-            label={concerns.length > 0 ? "Submit anyway" : "Submit"}
-            isDisabled={!isOnline}
-            onPress={form.handleSubmit(({ note }) => onConfirm(note).then(onClose))}
-          />
-        </ButtonRow>
-      </DoubleTapGuard>
+      {!isOnline && <DisabledReason>You need a connection to submit.</DisabledReason>}
+      <ConfirmationButtons
+        label={concerns.length > 0 ? "Submit anyway" : "Submit"}
+        isDisabled={!isOnline}
+        onPress={form.handleSubmit(({ note }) => onConfirm(note).then(onClose))}
+        onCancel={onClose}
+      />
     </>
   );
   return (

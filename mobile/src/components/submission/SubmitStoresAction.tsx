@@ -12,13 +12,18 @@ import { SubmitStoresSheet } from "./SubmitStoresSheet";
 
 interface SubmitStoresActionProps {
   stores: readonly StoreListItem[];
-  /** Draws the button. `action` is null if no store is ready, and disabled while offline. */
+  onRunEnd?: () => void;
+  /** Renders the button. `action` is null if no store is ready, and disabled while offline. */
   children: (action: SectionAction | null) => ReactNode;
 }
 
-/** Owns the sheet behind "Submit N stores", which must outlast that button. */
-export function SubmitStoresAction({ stores, children }: SubmitStoresActionProps): ReactElement {
-  const batch = useStoreBatch();
+/** Owns the sheet behind "Submit N stores", which stays mounted when that button is removed. */
+export function SubmitStoresAction({
+  stores,
+  onRunEnd,
+  children,
+}: SubmitStoresActionProps): ReactElement {
+  const batch = useStoreBatch(onRunEnd);
   const readyCount = stores.filter(isReadyToSubmit).length;
   const action = {
     label: `Submit ${formatCount(readyCount, "store")}`,

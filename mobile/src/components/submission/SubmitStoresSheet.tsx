@@ -5,15 +5,16 @@ import {
   useSubmissionCandidates,
 } from "../../hooks/submission/useSubmissionCandidates";
 import { formatCount, joinDetails } from "../../lib/format-text";
+import { shortenAddress } from "../../lib/stores/field-labels";
 import { getSyncNote } from "../drafts/sync-labels";
 import type { BatchLabels } from "./batch-labels";
 import type { BatchItem } from "./BatchRow";
 import { BatchSheet } from "./BatchSheet";
-import { OFFLINE_BATCH_SUBMISSION_MESSAGE } from "./submission-text";
+import { BATCH_SUBMISSION_PROMPT } from "./submission-text";
 
 const LABELS: BatchLabels = {
   title: "Submit applications",
-  offline: OFFLINE_BATCH_SUBMISSION_MESSAGE,
+  offline: BATCH_SUBMISSION_PROMPT.disabledReason,
   running: "Submitting",
   succeeded: "Submitted",
   formatAction: (count) => `Submit ${formatCount(count, "application")}`,
@@ -22,7 +23,8 @@ const LABELS: BatchLabels = {
 };
 
 function createItem({ store, isReady, concerns, savedNote }: SubmissionCandidate): BatchItem {
-  const { address, photoCount, syncState } = store;
+  const { photoCount, syncState } = store;
+  const address = shortenAddress(store.address);
   if (store.hasQueuedDraft && syncState) {
     const { text, color } = getSyncNote(syncState);
     const noteColor = color === "error" ? color : "secondary";

@@ -3,6 +3,7 @@ import { joinDetails } from "../../lib/format-text";
 
 export interface BatchLabels {
   title: string;
+  description?: string;
   offline: string;
   /** "Submitting" */
   running: string;

@@ -1,3 +1,9 @@
-export const OFFLINE_SUBMISSION_MESSAGE = "You need a connection to submit.";
-export const OFFLINE_ARCHIVE_MESSAGE = "You need a connection to stop pursuing.";
-export const OFFLINE_BATCH_SUBMISSION_MESSAGE = "You need a connection to submit stores.";
+export const ARCHIVE_PROMPT = {
+  text: "Not going ahead?",
+  disabledReason: "You need a connection to stop pursuing.",
+};
+
+export const BATCH_SUBMISSION_PROMPT = {
+  text: "Ready for approval?",
+  disabledReason: "You need a connection to submit stores.",
+};

@@ -1,6 +1,7 @@
 import type { StoreSummary } from "@awning/contract";
 import { type ReactElement, useState } from "react";
 import { joinDetails } from "../../lib/format-text";
+import { shortenAddress } from "../../lib/stores/field-labels";
 import { IconButton } from "../ui/IconButton";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
@@ -26,7 +27,8 @@ export function SelectedStores({
         <ListRow
           key={id}
           title={name}
-          subtitle={joinDetails(ownerName, address)}
+          subtitle={joinDetails(ownerName, shortenAddress(address))}
+          isTruncated={false}
           trailing={
             <IconButton
               variant="plain"

@@ -77,7 +77,13 @@ const useStyles = createThemedStyles(({ colors, tints, elevations, radii, sizes,
   tonal: { backgroundColor: tints.brand },
   neutral: { backgroundColor: colors.surfaceHigh, ...elevations.control },
   destructive: { backgroundColor: tints.error },
-  disabled: { backgroundColor: colors.surfaceHigh, opacity: 0.55, ...elevations.control },
+  // The outline keeps its shape visible on a card, which has the same background.
+  disabled: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceHigh,
+    opacity: 0.55,
+  },
   content: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.sm },
   // The label keeps its space, so the button's width does not change while it is busy.
   transparent: { opacity: 0 },

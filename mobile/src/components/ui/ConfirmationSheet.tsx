@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
-import { Button } from "./Button";
-import { ButtonRow } from "./ButtonRow";
-import { DoubleTapGuard } from "./DoubleTapGuard";
+import { ConfirmationButtons } from "./ConfirmationButtons";
 
 interface ConfirmationSheetProps {
   isOpen: boolean;
@@ -22,7 +20,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
-  cancelLabel = "Cancel",
+  cancelLabel,
   isDestructive = false,
   onConfirm,
   onClose,
@@ -33,16 +31,13 @@ export function ConfirmationSheet({
   }
 
   const footer = (
-    <DoubleTapGuard>
-      <ButtonRow>
-        <Button variant="neutral" label={cancelLabel} onPress={onClose} />
-        <Button
-          variant={isDestructive ? "destructive" : "primary"}
-          label={confirmLabel}
-          onPress={confirmAction}
-        />
-      </ButtonRow>
-    </DoubleTapGuard>
+    <ConfirmationButtons
+      variant={isDestructive ? "destructive" : "primary"}
+      label={confirmLabel}
+      cancelLabel={cancelLabel}
+      onPress={confirmAction}
+      onCancel={onClose}
+    />
   );
   return (
     <BottomSheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>

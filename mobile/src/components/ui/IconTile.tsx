@@ -11,7 +11,7 @@ const ICON_SIZES = { small: 15, medium: 19, large: 21, extraLarge: 28 };
 interface IconTileProps {
   icon: IconName;
   variant?: ColorVariant;
-  /** 28 and round, 40, 46 or 64. */
+  /** 28 and round, 40, 44 or 64. */
   size?: keyof typeof ICON_SIZES;
   badgeCount?: number;
 }
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },
   small: { width: 28, height: 28, borderRadius: RADII.full },
   medium: { width: 40, height: 40, borderRadius: RADII.control },
-  large: { width: 46, height: 46, borderRadius: 14 },
+  large: { width: 44, height: 44, borderRadius: 13 },
   extraLarge: { width: 64, height: 64, borderRadius: RADII.card },
   badge: { top: -4, right: -4 },
 });

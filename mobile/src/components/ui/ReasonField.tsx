@@ -8,7 +8,7 @@ interface ReasonFieldProps<Values extends FieldValues, Output>
   extends
     FormFieldProps<Values, Output>,
     Pick<TextFieldProps, "label" | "hint" | "placeholder" | "autoFocus"> {
-  /** For the counter. Longer text is not cut, so that the form can refuse it. */
+  /** For the counter. Longer text is not cut, so that the form can reject it. */
   lengthLimit?: number;
 }
 

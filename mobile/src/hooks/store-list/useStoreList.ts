@@ -33,7 +33,9 @@ export interface StoreListState {
   /** True if there is no store and no draft entry, whatever the criteria. */
   isEmpty: boolean;
   handleScroll: ScrollHandler;
-  /** Downloads the list, then resets the order and the highlights. */
+  /** Sorts the rows again, and removes the highlights and the rows that no longer match. */
+  resetOrder: () => void;
+  /** Downloads the list, then calls `resetOrder`. */
   refreshList: () => Promise<void>;
 }
 
@@ -68,10 +70,10 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
 
   const criteriaKey = JSON.stringify(criteria);
   const [isScrolled, handleScroll] = useIsScrolled(criteriaKey);
-  const [refreshCount, setRefreshCount] = useState(0);
+  const [resetCount, setResetCount] = useState(0);
   const entryCount = useTabEntryCount();
   const missedUpdateTimeMs = useMissedUpdateTime(allStores, isScrolled);
-  const resetKey = [criteriaKey, isLoaded, refreshCount, entryCount].join();
+  const resetKey = [criteriaKey, isLoaded, resetCount, entryCount].join();
   const { changedStores, removedStoreCount } = useLiveStoreChanges(allStores, isLoaded, resetKey);
   const orderedStores = useStableOrder(matches, `${resetKey},${missedUpdateTimeMs}`, changedStores);
   const stores = useDeferredPrepend(orderedStores, isScrolled);
@@ -80,9 +82,11 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
     [changedStores, matches],
   );
 
+  const resetOrder = (): void => setResetCount((count) => count + 1);
+
   async function refreshList(): Promise<void> {
     await refetch();
-    setRefreshCount((count) => count + 1);
+    resetOrder();
   }
 
   return {
@@ -97,6 +101,7 @@ export function useStoreList(criteria: StoreCriteria): StoreListState {
     criteriaKey,
     isEmpty: allStores.length + allDraftEntries.length === 0,
     handleScroll,
+    resetOrder,
     refreshList,
   };
 }

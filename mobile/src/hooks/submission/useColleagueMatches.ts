@@ -23,7 +23,7 @@ function combineResults(results: UseQueryResult<MatchedFieldsByStoreId>[]): Coll
 
 /**
  * Checks own stores against colleagues' stores. Each group is checked once, so a store that is added
- * later needs its own. `isChecking` turns false for good if a check exceeds CHECK_TIMEOUT_MS.
+ * later needs its own. `isChecking` stays false once a check has exceeded CHECK_TIMEOUT_MS.
  */
 export function useColleagueMatches(storeIdGroups: readonly string[][]): ColleagueMatches {
   const apiClient = useApiClient();

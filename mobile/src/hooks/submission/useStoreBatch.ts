@@ -56,8 +56,8 @@ async function runTask(task: BatchTask, store: StoreListItem): Promise<BatchResu
   }
 }
 
-/** Applies one action to stores in turn. A run outlasts a failure and the closing of its sheet. */
-export function useStoreBatch(): StoreBatch {
+/** Applies one action to stores in turn. A run continues after a failure, and with its sheet closed. */
+export function useStoreBatch(onRunEnd?: () => void): StoreBatch {
   const [isOpen, setIsOpen] = useState(false);
   const [isRunning, setIsRunning] = useState(false);
   const [listedStores, setListedStores] = useState<readonly StoreListItem[]>([]);
@@ -88,6 +88,7 @@ export function useStoreBatch(): StoreBatch {
       setProgress({ ...counts });
     }
     setIsRunning(false);
+    onRunEnd?.();
     playHaptic(counts.failedCount > 0 ? "error" : "success");
     if (counts.failedCount > 0) showFallbackToast(task.formatOutcome(counts));
     else showToast(task.formatOutcome(counts));

@@ -2,10 +2,12 @@ import {
   createEmptyStoreCounts,
   getStoreStage,
   requiresResubmission,
+  STORE_STATUSES,
   type StoreStage,
   type StoreStatus,
   type StoreSummary,
 } from "@awning/contract";
+import { toggleValue } from "../toggle-value";
 
 /** The value of a filter chip. A store has one stage, and can also be in the two other groups. */
 export type StoreGroup = StoreStage | "updates" | "needsFixing";
@@ -74,16 +76,12 @@ export function getSingleGroup({ groups }: StoreFilter): SelectableGroup | undef
   return groups.length === 1 ? groups[0] : undefined;
 }
 
-function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}
-
 export function toggleGroup(filter: StoreFilter, group: SelectableGroup): StoreFilter {
-  return { ...filter, groups: toggleValue(filter.groups, group) };
+  return { ...filter, groups: toggleValue(OWN_STORE_GROUPS, filter.groups, group) };
 }
 
 export function toggleStoreStatus(filter: StoreFilter, status: StoreStatus): StoreFilter {
-  return { ...filter, storeStatuses: toggleValue(filter.storeStatuses, status) };
+  return { ...filter, storeStatuses: toggleValue(STORE_STATUSES, filter.storeStatuses, status) };
 }
 
 function isInGroup(store: StoreSummary, group: StoreGroup, nowMs: number): boolean {

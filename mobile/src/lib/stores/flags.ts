@@ -64,7 +64,16 @@ export function hasUnchangedFlag(items: readonly FlagItem[], key: string): boole
   return items.some((item) => item.key === key && !item.isChanged);
 }
 
-/** Returns "Address, Photo 3", or "" if every item has changed. */
-export function formatUnchangedFlags(items: readonly FlagItem[]): string {
-  return items.flatMap((item) => (item.isChanged ? [] : item.label)).join(", ");
+/** Returns "Address, Photo 3". */
+export function formatFlagLabels(items: readonly FlagItem[]): string {
+  return items.map((item) => item.label).join(", ");
+}
+
+/** Returns null if every flagged item of `application` differs in `current`. */
+export function describeUnchangedFlags(
+  application: Application,
+  current: StoreSnapshot,
+): string | null {
+  const items = listFlagItems(application, current).filter((item) => !item.isChanged);
+  return items.length > 0 ? `Marked but not changed: ${formatFlagLabels(items)}` : null;
 }

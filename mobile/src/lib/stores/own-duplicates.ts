@@ -1,10 +1,5 @@
-import {
-  normalizeSearchText,
-  removePunctuation,
-  type MatchedField,
-  type StoreFields,
-  type StoreSummary,
-} from "@awning/contract";
+import type { MatchedField, StoreFields, StoreSummary } from "@awning/contract";
+import { normalizeTerm } from "./normalize-term";
 
 const MIN_MATCHED_LICENCE_LENGTH = 6;
 
@@ -21,16 +16,12 @@ type MatchKeys = Map<string, MatchedField[]>;
 
 const matchKeysByStore = new WeakMap<StoreFields, MatchKeys>();
 
-function normalizeMatchText(text: string): string {
-  return removePunctuation(normalizeSearchText(text)).replace(/\s/g, "");
-}
-
 /** Follows the SQL function `build_match_keys`, for a check without a request. */
 function buildMatchKeys(fields: StoreFields): MatchKeys {
   const keys: MatchKeys = new Map();
-  const licenceNo = normalizeMatchText(fields.licenceNo ?? "");
-  const name = normalizeMatchText(fields.name);
-  const address = normalizeMatchText(fields.address);
+  const licenceNo = normalizeTerm(fields.licenceNo ?? "");
+  const name = normalizeTerm(fields.name);
+  const address = normalizeTerm(fields.address);
   if (licenceNo.length >= MIN_MATCHED_LICENCE_LENGTH)
     keys.set(`licenceNo:${licenceNo}`, ["licenceNo"]);
   if (name && address) keys.set(`name:${name} ${address}`, ["name", "address"]);

@@ -1,13 +1,12 @@
 // Locates a query's matches in the displayed text of one store.
 import {
-  normalizeSearchText,
-  removePunctuation,
   SEARCHED_FIELD_NAMES,
   type SearchQuery,
   type StoreFieldName,
   type StoreFields,
 } from "@awning/contract";
 import { formatFieldValue } from "./field-labels";
+import { normalizeTerm } from "./normalize-term";
 
 /** UTF-16 indices; `endIndex` is exclusive. */
 export interface TextRange {
@@ -36,7 +35,7 @@ const termByCharacter = new Map<string, string>();
 function normalizeCharacter(character: string): string {
   let term = termByCharacter.get(character);
   if (term === undefined) {
-    term = removePunctuation(normalizeSearchText(character)).replace(/\s/g, "");
+    term = normalizeTerm(character);
     termByCharacter.set(character, term);
   }
   return term;

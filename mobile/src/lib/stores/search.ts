@@ -23,13 +23,14 @@ const RANKS = {
   phraseInName: 6,
   phraseInField: 7,
   separateWordsInName: 8,
-  separateWords: 9,
+  separateWordsInField: 9,
+  separateWords: 10,
 };
 
 /** The name is the first field of both texts. */
 interface SearchEntry {
   searchText: string;
-  nameSearchText: string;
+  nameSearchTextLength: number;
   wordText: string;
   nameWordTextLength: number;
 }
@@ -50,7 +51,7 @@ function getSearchEntry(fields: StoreFields): SearchEntry {
   const wordText = buildWordText(["", ...values, ""].join(FIELD_SEPARATOR)).trim();
   const entry = {
     searchText,
-    nameSearchText: searchText.slice(0, searchText.indexOf(" ")),
+    nameSearchTextLength: searchText.indexOf(" "),
     wordText,
     nameWordTextLength: wordText.indexOf(FIELD_SEPARATOR, 1),
   };
@@ -73,18 +74,21 @@ function createRanker(query: string): (entry: SearchEntry) => number | null {
   const wordStart = wholeWords.trimEnd();
   const wholeField = FIELD_SEPARATOR + wholeWords + FIELD_SEPARATOR;
 
-  return ({ searchText, nameSearchText, wordText, nameWordTextLength }) => {
+  return ({ searchText, nameSearchTextLength, wordText, nameWordTextLength }) => {
     const phraseIndex = searchText.indexOf(phrase);
     if (phraseIndex < 0) {
       if (searchQuery.words.length === 1 || !matchesSearchQuery(searchText, searchQuery))
         return null;
-      const isInName = matchesSearchQuery(nameSearchText, searchQuery);
-      return isInName ? RANKS.separateWordsInName : RANKS.separateWords;
+      const fieldIndex = searchText
+        .split(" ")
+        .findIndex((term) => matchesSearchQuery(term, searchQuery));
+      if (fieldIndex < 0) return RANKS.separateWords;
+      return fieldIndex === 0 ? RANKS.separateWordsInName : RANKS.separateWordsInField;
     }
     // `wordStart` is empty if the query has only punctuation.
     const wordStartIndex = wordStart ? wordText.indexOf(wordStart) : -1;
     if (wordStartIndex < 0) {
-      return phraseIndex < nameSearchText.length ? RANKS.phraseInName : RANKS.phraseInField;
+      return phraseIndex < nameSearchTextLength ? RANKS.phraseInName : RANKS.phraseInField;
     }
     const wholeWordsIndex = wordText.indexOf(wholeWords, wordStartIndex);
     if (wholeWordsIndex < 0) {

@@ -46,6 +46,11 @@ export const STORE_STATUS_VARIANTS: Record<StoreStatus, ColorVariant> = {
   closed: "neutral",
 };
 
+/** Returns "Returned by Maya Chen" or, without `approverName`, "Returned". */
+export function formatDecision(status: DisplayStatus, approverName?: string | null): string {
+  return APPLICATION_STATUS_LABELS[status] + (approverName ? ` by ${approverName}` : "");
+}
+
 /** Returns "Waiting 3 h" or "Waiting 26 h · overdue". */
 export function formatWaitingTime(submittedAt: string, nowMs: number): string {
   return joinDetails(

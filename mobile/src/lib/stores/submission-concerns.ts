@@ -7,7 +7,7 @@ import {
   type StoreDetail,
   type StoreSummary,
 } from "@awning/contract";
-import { formatUnchangedFlags, listFlagItems } from "./flags";
+import { describeUnchangedFlags } from "./flags";
 import { findLatestApplication } from "./history";
 import type { OwnDuplicate } from "./own-duplicates";
 
@@ -35,7 +35,9 @@ export interface SubmissionFacts {
 }
 
 export function formatColleagueMatch(matchedFields: readonly MatchedField[]): string {
-  return `A colleague has registered this ${formatMatchedFields(matchedFields)}`;
+  // "This phone" means the device in every other message.
+  const suffix = matchedFields[0] === "contactPhone" ? " number" : "";
+  return `A colleague has registered this ${formatMatchedFields(matchedFields)}${suffix}`;
 }
 
 export function formatOwnDuplicate({ storeName, matchedFields }: OwnDuplicate): string {
@@ -58,9 +60,8 @@ function listChangeConcerns(store: StoreSummary | StoreDetail): SubmissionConcer
   if (!application) return [{ kind: "unknownChanges", title: "Your changes weren't checked" }];
 
   const concerns: SubmissionConcern[] = [];
-  const flagText = formatUnchangedFlags(listFlagItems(application, store));
-  if (flagText)
-    concerns.push({ kind: "unchangedFlags", title: `Marked but not changed: ${flagText}` });
+  const flagText = describeUnchangedFlags(application, store);
+  if (flagText) concerns.push({ kind: "unchangedFlags", title: flagText });
   if (!diffSnapshots(application.snapshot, store)) {
     const title = `Nothing has changed since version ${application.version}`;
     concerns.push({ kind: "unchangedSinceSubmission", title });

@@ -3,53 +3,60 @@ import type { ReactElement } from "react";
 import { useStoreBatch } from "../../hooks/submission/useStoreBatch";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { formatCount } from "../../lib/format-text";
+import { shortenAddress } from "../../lib/stores/field-labels";
 import type { StoreListItem } from "../../sync/drafts/store-view";
 import { useUserRuntime } from "../../sync/sync-context";
 import { getSyncNote } from "../drafts/sync-labels";
 import { getReasonNote } from "../store-list/store-note";
+import { PromptRow } from "../ui/PromptRow";
 import type { BatchLabels } from "./batch-labels";
-import { BatchHeading } from "./BatchHeading";
 import type { BatchItem } from "./BatchRow";
 import { BatchSheet } from "./BatchSheet";
-import { OFFLINE_ARCHIVE_MESSAGE } from "./submission-text";
+import { ARCHIVE_PROMPT } from "./submission-text";
 
 /** One store is as quickly archived on its own screen. */
 const MIN_BATCH_SIZE = 2;
 
 const LABELS: BatchLabels = {
   title: "Stop pursuing",
-  offline: OFFLINE_ARCHIVE_MESSAGE,
+  description: "They leave Needs fixing and stay under All, where you can resume them.",
+  offline: ARCHIVE_PROMPT.disabledReason,
   running: "Updating",
   succeeded: "No longer pursued",
   formatAction: (count) => `Stop pursuing ${formatCount(count, "store")}`,
-  formatSuccess: (count) => `${formatCount(count, "store")} no longer pursued, and kept under All`,
+  formatSuccess: (count) => `${formatCount(count, "store")} no longer pursued`,
   formatFailure: (count) => `${formatCount(count, "store")} couldn't be updated`,
 };
 
-/** Ticks a rejected store, unless the user has saved a fix for it. */
+/** True for a rejected store, unless the user has saved a fix for it. */
+function isCheckedByDefault(store: StoreListItem): boolean {
+  return getLatestApplicationStatus(store) === "rejected" && !store.syncState;
+}
+
 function createItem(store: StoreListItem): BatchItem {
   const { address, syncState } = store;
-  const isChecked = getLatestApplicationStatus(store) === "rejected" && !syncState;
   const note = syncState ? getSyncNote(syncState) : getReasonNote(store);
   return {
     store,
-    state: isChecked ? "checked" : "unchecked",
-    subtitle: address,
+    state: isCheckedByDefault(store) ? "checked" : "unchecked",
+    subtitle: shortenAddress(address),
     note: note?.text,
     noteColor: note?.color,
   };
 }
 
-interface ArchiveStoresHeadingProps {
-  title: string;
+interface ArchiveStoresPromptProps {
   stores: readonly StoreListItem[];
+  onRunEnd: () => void;
 }
 
 /** Offers to stop pursuing several of `stores` at once. */
-export function ArchiveStoresHeading({ title, stores }: ArchiveStoresHeadingProps): ReactElement {
+export function ArchiveStoresPrompt({ stores, onRunEnd }: ArchiveStoresPromptProps): ReactElement {
   const { applicationActions } = useUserRuntime();
-  const batch = useStoreBatch();
-  const candidates = stores.filter((store) => !store.isArchived && !getArchiveError(store));
+  const batch = useStoreBatch(onRunEnd);
+  const candidates = stores
+    .filter((store) => !store.isArchived && !getArchiveError(store))
+    .sort((left, right) => Number(isCheckedByDefault(right)) - Number(isCheckedByDefault(left)));
   const action = {
     label: "Stop pursuing…",
     isDisabled: !useIsOnline(),
@@ -57,9 +64,7 @@ export function ArchiveStoresHeading({ title, stores }: ArchiveStoresHeadingProp
   };
   return (
     <>
-      {candidates.length >= MIN_BATCH_SIZE && (
-        <BatchHeading title={title} action={action} disabledReason={LABELS.offline} />
-      )}
+      {candidates.length >= MIN_BATCH_SIZE && <PromptRow {...ARCHIVE_PROMPT} action={action} />}
       {batch.isOpen && (
         <BatchSheet
           batch={batch}
