@@ -16,6 +16,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Makes the spaces of `text` non-breaking, so that a number stays on the line of its unit. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}
+
 /** Replaces line breaks and runs of spaces with one space, for a truncated preview. */
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ");

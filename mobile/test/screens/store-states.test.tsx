@@ -87,6 +87,20 @@ it("checks each flag once it has changed, and keeps flags and note with the subm
   expect(screen.getByText("Their second branch.")).toBeOnTheScreen();
 });
 
+it("lists the preselected rejections first in the Stop pursuing sheet", async () => {
+  decideApplication("rejected", { reason: "No licence." });
+  storeId = server.addStore(user).id;
+  decideApplication("returned", { reason: "Blurred photo." });
+  await renderApp({ server, user, initialUrl: "/stores?filter=needsFixing" });
+
+  await pressButton("Stop pursuing…");
+
+  const [firstRow, secondRow] = screen.getAllByRole("checkbox");
+  expect(firstRow).toBeChecked();
+  expect(secondRow).not.toBeChecked();
+  expect(secondRow).toHaveTextContent(/Blurred photo/);
+});
+
 it("stops pursuing a rejected store with one tap while online, and resumes it", async () => {
   decideApplication("rejected", { reason: "No licence." });
   await renderDetail();

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useProfile } from "../../hooks/useProfile";
 import { formatDateTime, formatHours } from "../../lib/format-date";
-import { joinDetails } from "../../lib/format-text";
+import { joinDetails, preventWrapping } from "../../lib/format-text";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
 import { ApplicationStatusChip, StatusChip } from "../ui/StatusChip";
@@ -28,6 +28,7 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
       submitterName,
       decidedAt ? `submitted ${submissionTime}` : submissionTime,
       version > 1 && `version ${version}`,
+      decidedAt && preventWrapping(`waited ${waitingTime}`),
     ),
     isTruncated: false,
     leading: <Avatar id={storeId} name={name} imagePath={photoPaths[0]} />,
@@ -38,7 +39,7 @@ export function ApprovalRow({ application, nowMs }: ApprovalRowProps): ReactElem
     return (
       <ListRow
         {...rowProps}
-        note={`Decided ${formatDateTime(decidedAt, nowMs)}, after ${waitingTime}`}
+        note={`Decided ${formatDateTime(decidedAt, nowMs)}`}
         chips={<ApplicationStatusChip status={status} />}
       />
     );

@@ -24,7 +24,7 @@ export function StoreChangedSheet({
   const footer = (
     <ConfirmationButtons
       label="Submit with changes"
-      onPress={() => submitStore(blockedSubmission.options)}
+      onConfirm={() => submitStore(blockedSubmission.options)}
       onCancel={cancelSubmission}
     />
   );

@@ -5,7 +5,7 @@ import type {
   TimelineEntry,
 } from "@awning/contract";
 import { formatDateTime, formatDay, formatHours } from "../../lib/format-date";
-import { joinDetails } from "../../lib/format-text";
+import { joinDetails, preventWrapping } from "../../lib/format-text";
 import { formatWaitingTime } from "../../lib/stores/status-labels";
 
 export interface ApplicationFacts {
@@ -39,7 +39,7 @@ function formatQueuePosition(position: QueuePosition): string {
   return joinDetails(
     aheadCount === 0 ? "First in the queue" : `${aheadCount} ahead of it`,
     medianDecisionHours !== null &&
-      `usually decided in ${formatHours(Math.round(medianDecisionHours))}`,
+      `usually decided in ${preventWrapping(formatHours(Math.round(medianDecisionHours)))}`,
   );
 }
 

@@ -52,7 +52,7 @@ export function SubmitConfirmationSheet({
       <ConfirmationButtons
         label={concerns.length > 0 ? "Submit anyway" : "Submit"}
         isDisabled={!isOnline}
-        onPress={form.handleSubmit(({ note }) => onConfirm(note).then(onClose))}
+        onConfirm={form.handleSubmit(({ note }) => onConfirm(note).then(onClose))}
         onCancel={onClose}
       />
     </>

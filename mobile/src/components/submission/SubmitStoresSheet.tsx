@@ -4,7 +4,7 @@ import {
   type SubmissionCandidate,
   useSubmissionCandidates,
 } from "../../hooks/submission/useSubmissionCandidates";
-import { formatCount, joinDetails } from "../../lib/format-text";
+import { formatCount, joinDetails, preventWrapping } from "../../lib/format-text";
 import { shortenAddress } from "../../lib/stores/field-labels";
 import { getSyncNote } from "../drafts/sync-labels";
 import type { BatchLabels } from "./batch-labels";
@@ -30,7 +30,10 @@ function createItem({ store, isReady, concerns, savedNote }: SubmissionCandidate
     const noteColor = color === "error" ? color : "secondary";
     return { store, state: "uploading", subtitle: address, note: text, noteColor };
   }
-  const subtitle = joinDetails(address, photoCount > 0 && formatCount(photoCount, "photo"));
+  const subtitle = joinDetails(
+    address,
+    photoCount > 0 && preventWrapping(formatCount(photoCount, "photo")),
+  );
   if (!isReady)
     return { store, state: "unavailable", subtitle, note: "No longer under Not submitted" };
   return {

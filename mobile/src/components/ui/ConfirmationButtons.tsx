@@ -3,14 +3,16 @@ import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { DoubleTapGuard } from "./DoubleTapGuard";
 
-interface ConfirmationButtonsProps extends ButtonProps {
+interface ConfirmationButtonsProps extends Omit<ButtonProps, "onPress"> {
   cancelLabel?: string;
+  onConfirm: ButtonProps["onPress"];
   onCancel: () => void;
 }
 
 /** A sheet's footer: Cancel, then the button that the other props describe. */
 export function ConfirmationButtons({
   cancelLabel = "Cancel",
+  onConfirm,
   onCancel,
   ...buttonProps
 }: ConfirmationButtonsProps): ReactElement {
@@ -18,7 +20,7 @@ export function ConfirmationButtons({
     <DoubleTapGuard>
       <ButtonRow>
         <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
-        <Button {...buttonProps} />
+        <Button {...buttonProps} onPress={onConfirm} />
       </ButtonRow>
     </DoubleTapGuard>
   );

@@ -35,7 +35,7 @@ export function ConfirmationSheet({
       variant={isDestructive ? "destructive" : "primary"}
       label={confirmLabel}
       cancelLabel={cancelLabel}
-      onPress={confirmAction}
+      onConfirm={confirmAction}
       onCancel={onClose}
     />
   );

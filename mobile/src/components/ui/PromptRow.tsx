@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
-  text: { flex: 1, minWidth: "40%" },
+  text: { flex: 1, minWidth: "40%", paddingVertical: SPACING.sm },
 });
