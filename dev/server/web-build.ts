@@ -40,15 +40,17 @@ export async function exportWebBuild(): Promise<void> {
   });
 }
 
-export async function serveWebBuild(): Promise<{ port: number; close: () => void }> {
+export async function serveWebBuild(
+  directory = OUTPUT_DIRECTORY,
+): Promise<{ port: number; close: () => void }> {
   const app = new Hono()
     .use("/_expo/static/*", (context, next) => {
       // These file names contain a hash of their content.
       context.header("Cache-Control", "public, max-age=31536000, immutable");
       return next();
     })
-    .use(serveStatic({ root: OUTPUT_DIRECTORY }))
-    .use(serveStatic({ root: OUTPUT_DIRECTORY, path: "index.html" }));
+    .use(serveStatic({ root: directory }))
+    .use(serveStatic({ root: directory, path: "index.html" }));
   const server = serve({ fetch: app.fetch, hostname: "127.0.0.1", port: 0 }) as Server;
   await once(server, "listening");
   return {
