@@ -55,7 +55,9 @@ function createCsrfProtection(publicUrl: string): MiddlewareHandler {
 }
 
 /** Returns the console, to be mounted at /admin. */
-export function createAdminRoutes({ publicUrl }: Settings): Hono<AdminEnvironment> {
+export function createAdminRoutes({
+  publicUrl,
+}: Pick<Settings, "publicUrl">): Hono<AdminEnvironment> {
   const routes = new Hono<AdminEnvironment>();
   routes.onError((error, context) => {
     const apiError = convertToApiError(error);

@@ -12,6 +12,7 @@ import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import { sql, type RawBuilder } from "kysely";
 import { IS_DECIDABLE_APPLICATION } from "../auth/profile-query";
 import { CURRENT_USER_ID, queryBuilder } from "../database/expressions";
+import type { JsonText } from "../database/json-text";
 import { readPage, type PageOrder } from "../database/pagination";
 import type { Session } from "../database/session";
 import type { Database } from "../database/tables";
@@ -54,6 +55,7 @@ const DONE_QUERY = APPROVAL_ITEM_QUERY.where("approver_id", "=", CURRENT_USER_ID
 const DONE_ORDER: PageOrder<Application> = {
   direction: "desc",
   timestamp: { column: "decided_at", getValue: (application) => application.decidedAt },
+  isPageReversed: true,
 };
 
 export function findApplication(database: Database, id: string): Promise<Application | undefined> {
@@ -71,14 +73,13 @@ export function getApplicationReview(session: Session, id: string): Promise<Appl
 }
 
 /** Items are oldest first. The `done` tab starts at the latest page; its cursor leads backwards. */
-export async function listApprovals(
+export function listApprovals(
   session: Session,
   listQuery: ApprovalListQuery,
-): Promise<Page<ApprovalItem>> {
-  if (listQuery.tab === "pending")
-    return readPage(session, PENDING_QUERY, PENDING_ORDER, listQuery);
-  const page = await readPage(session, DONE_QUERY, DONE_ORDER, listQuery);
-  return { ...page, items: page.items.toReversed() };
+): Promise<JsonText<Page<ApprovalItem>>> {
+  return listQuery.tab === "pending"
+    ? readPage(session, PENDING_QUERY, PENDING_ORDER, listQuery)
+    : readPage(session, DONE_QUERY, DONE_ORDER, listQuery);
 }
 
 export function getRecentReasons(session: Session): Promise<RecentReasons> {

@@ -10,6 +10,7 @@ import {
   idParamsSchema,
   submitApplicationRequestSchema,
 } from "@awning/contract";
+import { createJsonResponse } from "../http/json-response";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { decideApplication, getApplicationOutcome } from "./decision";
 import { submitApplication, withdrawApplication } from "./owner-operations";
@@ -103,7 +104,7 @@ applicationRoutes.openapi(
     canDecideApplications,
   ),
   async (context) =>
-    context.json(await listApprovals(context.get("session"), context.req.valid("query")), 200),
+    createJsonResponse(await listApprovals(context.get("session"), context.req.valid("query"))),
 );
 
 applicationRoutes.openapi(

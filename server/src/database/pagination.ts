@@ -2,6 +2,7 @@ import { idSchema, timestampSchema, type Page, type PageQuery } from "@awning/co
 import { sql, type SelectQueryBuilder } from "kysely";
 import * as z from "zod";
 import { createValidationError } from "../api-error";
+import { buildJsonArray, buildJsonObject, encodeJson, parseJson, type JsonText } from "./json-text";
 import type { Session } from "./session";
 import type { Tables } from "./tables";
 
@@ -9,6 +10,8 @@ import type { Tables } from "./tables";
 export interface PageOrder<Item> {
   direction: "asc" | "desc";
   timestamp?: { column: string; getValue: (item: Item) => string | null };
+  /** The items of each page are in the opposite order to the pages. */
+  isPageReversed?: boolean;
 }
 
 const ID_CURSOR_SCHEMA = z.tuple([idSchema]);
@@ -49,12 +52,13 @@ export async function readPage<Table extends keyof Tables, Item extends { id: st
   query: SelectQueryBuilder<Tables, Table, Item>,
   order: PageOrder<NoInfer<Item>>,
   pageQuery: PageQuery,
-): Promise<Page<Item>> {
+): Promise<JsonText<Page<Item>>> {
   const { limit } = pageQuery;
-  const rows = await session.readRows<Item>(paginateQuery(query, order, pageQuery));
-  const lastItem = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: lastItem ? encodeCursor(lastItem, order) : null,
-  };
+  const rows = await session.readJsonRows<Item>(paginateQuery(query, order, pageQuery));
+  const items = rows.slice(0, limit);
+  const lastItem = rows.length > limit ? items.at(-1) : undefined;
+  return buildJsonObject<Page<Item>>({
+    items: buildJsonArray(order.isPageReversed ? items.toReversed() : items),
+    nextCursor: encodeJson(lastItem ? encodeCursor(parseJson(lastItem), order) : null),
+  });
 }

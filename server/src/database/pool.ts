@@ -1,8 +1,9 @@
-import { Kysely, PostgresDialect, sql, type PostgresPoolClient, type RawBuilder } from "kysely";
+import { Kysely, sql, type PostgresPoolClient, type RawBuilder } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import type { ApiError } from "../api-error";
 import { DEFAULT_LOCK_TIMEOUT_MS, type Settings } from "../settings";
+import { CachingPostgresDialect } from "./dialect";
 import { createOutageError, isConnectionFailure, isServerTimeout } from "./errors";
 import type { Database, Tables } from "./tables";
 import { hashToken } from "./tokens";
@@ -106,7 +107,7 @@ export function createDatabase(kind: PoolKind, settings: PoolSettings, logger: L
   // The pool re-emits errors of idle clients, which the listener above has logged.
   pool.on("error", () => undefined);
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({
+    dialect: new CachingPostgresDialect({
       pool: { connect: () => acquireClient(pool), end: () => pool.end() },
     }),
   });

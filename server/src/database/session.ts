@@ -2,6 +2,7 @@ import type { Role } from "@awning/contract";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import { ApiError, createNotFoundError } from "../api-error";
 import type { Services } from "../services";
+import { parseJson, type JsonText } from "./json-text";
 import { buildConnectionAssertion } from "./pool";
 import type { Database } from "./tables";
 import { runTransaction, type TransactionContext } from "./transaction";
@@ -21,6 +22,8 @@ export interface UserTransactionContext extends TransactionContext {
 type SessionRow<Result> = Actor & { active: boolean; result: Result };
 
 const NULL_EXPRESSION = sql<null>`null`;
+/** A control character, which JSON text cannot contain. */
+const ROW_SEPARATOR = "\x1e";
 
 /**
  * Database access on behalf of a token, under row-level security. Every method authenticates the
@@ -39,17 +42,33 @@ export class Session {
     return this.actor ?? this.authenticateToken(this.services.requestDatabase, NULL_EXPRESSION);
   }
 
-  /** Authenticates and runs `query` in one statement. Rows arrive as JSON, so times are strings. */
-  async readRows<Row>(query: Expression<Row>): Promise<Row[]> {
-    const rows = sql<Row[] | null>`(select json_agg(result_row) from ${query} result_row)`;
-    return (await this.authenticateToken(this.services.requestDatabase, rows)).result ?? [];
+  /** Authenticates and runs `query` in one statement. */
+  async readJsonRows<Row>(query: Expression<Row>): Promise<JsonText<Row>[]> {
+    const rows = sql<string | null>`(
+      select string_agg(row_to_json(result_row)::text, ${sql.lit(ROW_SEPARATOR)})
+      from ${query} result_row
+    )`;
+    const { result } = await this.authenticateToken(this.services.requestDatabase, rows);
+    return (result?.split(ROW_SEPARATOR) ?? []) as JsonText<Row>[];
   }
 
   /** Returns the first row of `query`, or throws NOT_FOUND for `recordDescription`. */
-  async readRow<Row>(query: Expression<Row>, recordDescription: string): Promise<Row> {
-    const [row] = await this.readRows(query);
+  async readJsonRow<Row>(
+    query: Expression<Row>,
+    recordDescription: string,
+  ): Promise<JsonText<Row>> {
+    const [row] = await this.readJsonRows(query);
     if (!row) throw createNotFoundError(recordDescription);
     return row;
+  }
+
+  /** Rows arrive as JSON, so times are strings. */
+  async readRows<Row>(query: Expression<Row>): Promise<Row[]> {
+    return (await this.readJsonRows(query)).map(parseJson);
+  }
+
+  async readRow<Row>(query: Expression<Row>, recordDescription: string): Promise<Row> {
+    return parseJson(await this.readJsonRow(query, recordDescription));
   }
 
   runTransaction<Result>(

@@ -13,6 +13,7 @@ import {
   formatTimestamp,
   queryBuilder,
 } from "../database/expressions";
+import type { JsonText } from "../database/json-text";
 import { readPage, type PageOrder } from "../database/pagination";
 import type { Session } from "../database/session";
 import { runSystemTransaction, type TransactionContext } from "../database/transaction";
@@ -41,7 +42,7 @@ const PAGE_ORDER: PageOrder<Notification> = {
 export function listNotifications(
   session: Session,
   pageQuery: PageQuery,
-): Promise<Page<Notification>> {
+): Promise<JsonText<Page<Notification>>> {
   return readPage(session, NOTIFICATION_QUERY, PAGE_ORDER, pageQuery);
 }
 

@@ -4,6 +4,7 @@ import {
   pageQuerySchema,
   registerDeviceRequestSchema,
 } from "@awning/contract";
+import { createJsonResponse } from "../http/json-response";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { listNotifications, markNotificationsRead, registerDevice } from "./operations";
 
@@ -18,7 +19,7 @@ notificationRoutes.openapi(
     responses: { 200: describeJsonResponse(notificationPageSchema, "A page, newest first") },
   }),
   async (context) =>
-    context.json(await listNotifications(context.get("session"), context.req.valid("query")), 200),
+    createJsonResponse(await listNotifications(context.get("session"), context.req.valid("query"))),
 );
 
 notificationRoutes.openapi(

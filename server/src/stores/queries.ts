@@ -16,6 +16,7 @@ import {
   LED_TEAM_ID,
   queryBuilder,
 } from "../database/expressions";
+import type { JsonText } from "../database/json-text";
 import { paginateQuery, readPage, type PageOrder } from "../database/pagination";
 import type { Session } from "../database/session";
 import type { Tables } from "../database/tables";
@@ -66,7 +67,7 @@ function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
 export function listStores(
   session: Session,
   listQuery: StoreListQuery,
-): Promise<Page<StoreSummary>> {
+): Promise<JsonText<Page<StoreSummary>>> {
   const order = PAGE_ORDERS[listQuery.order];
   let condition = buildFilterCondition(listQuery);
   if (listQuery.q || listQuery.status || listQuery.application || listQuery.stage) {
@@ -92,8 +93,8 @@ export async function countStores(
   return counts;
 }
 
-export function getStoreDetail(session: Session, storeId: string): Promise<StoreDetail> {
-  return session.readRow(STORE_DETAIL_QUERY.where("id", "=", storeId), `storeId ${storeId}`);
+export function getStoreDetail(session: Session, storeId: string): Promise<JsonText<StoreDetail>> {
+  return session.readJsonRow(STORE_DETAIL_QUERY.where("id", "=", storeId), `storeId ${storeId}`);
 }
 
 export function getStoreOwnership(session: Session, storeId: string): Promise<StoreOwnership> {

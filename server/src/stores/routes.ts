@@ -15,6 +15,7 @@ import {
 } from "@awning/contract";
 import { duplicateRoutes } from "../duplicates/routes";
 import type { AuthorizationRule } from "../http/middleware";
+import { createJsonResponse } from "../http/json-response";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { getConfig } from "./lookup-values";
 import {
@@ -55,7 +56,7 @@ storeRoutes.openapi(
     canUseStoreScope,
   ),
   async (context) =>
-    context.json(await listStores(context.get("session"), context.req.valid("query")), 200),
+    createJsonResponse(await listStores(context.get("session"), context.req.valid("query"))),
 );
 
 storeRoutes.openapi(
@@ -82,7 +83,7 @@ storeRoutes.openapi(
     responses: { 200: describeJsonResponse(storeDetailSchema, "The store") },
   }),
   async (context) =>
-    context.json(await getStoreDetail(context.get("session"), context.req.valid("param").id), 200),
+    createJsonResponse(await getStoreDetail(context.get("session"), context.req.valid("param").id)),
 );
 
 storeRoutes.openapi(

@@ -7,6 +7,7 @@ import {
 } from "@awning/contract";
 import { sql, type RawBuilder } from "kysely";
 import { CURRENT_USER_ID, equalsAny } from "../database/expressions";
+import { buildJsonArray, type JsonText } from "../database/json-text";
 import type { Session } from "../database/session";
 import { STORE_DETAIL_QUERY, STORE_SUMMARY_QUERY } from "./selections";
 
@@ -34,10 +35,18 @@ function buildOwnStoreCondition(storeIds: string[]): RawBuilder<boolean> {
   return sql`owner_id = ${CURRENT_USER_ID} and ${equalsAny("id", storeIds)}`;
 }
 
-export function listOwnSummaries(session: Session, storeIds: string[]): Promise<StoreSummary[]> {
-  return session.readRows(STORE_SUMMARY_QUERY.where(buildOwnStoreCondition(storeIds)));
+export function listOwnSummaries(
+  session: Session,
+  storeIds: string[],
+): Promise<JsonText<StoreSummary[]>> {
+  const query = STORE_SUMMARY_QUERY.where(buildOwnStoreCondition(storeIds));
+  return session.readJsonRows(query).then(buildJsonArray);
 }
 
-export function listOwnDetails(session: Session, storeIds: string[]): Promise<StoreDetail[]> {
-  return session.readRows(STORE_DETAIL_QUERY.where(buildOwnStoreCondition(storeIds)));
+export function listOwnDetails(
+  session: Session,
+  storeIds: string[],
+): Promise<JsonText<StoreDetail[]>> {
+  const query = STORE_DETAIL_QUERY.where(buildOwnStoreCondition(storeIds));
+  return session.readJsonRows(query).then(buildJsonArray);
 }

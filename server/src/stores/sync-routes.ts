@@ -7,6 +7,8 @@ import {
   storeSyncResponseSchema,
 } from "@awning/contract";
 import { compress } from "hono/compress";
+import { buildJsonObject } from "../database/json-text";
+import { createJsonResponse } from "../http/json-response";
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from "../http/routing";
 import { listChangedBuckets, listOwnDetails, listOwnSummaries } from "./sync-queries";
 
@@ -41,7 +43,8 @@ storeSyncRoutes.openapi(
   }),
   async (context) => {
     const { ids } = context.req.valid("json");
-    return context.json({ items: await listOwnSummaries(context.get("session"), ids) }, 200);
+    const items = await listOwnSummaries(context.get("session"), ids);
+    return createJsonResponse(buildJsonObject({ items }));
   },
 );
 
@@ -55,6 +58,7 @@ storeSyncRoutes.openapi(
   }),
   async (context) => {
     const { ids } = context.req.valid("json");
-    return context.json({ items: await listOwnDetails(context.get("session"), ids) }, 200);
+    const items = await listOwnDetails(context.get("session"), ids);
+    return createJsonResponse(buildJsonObject({ items }));
   },
 );
