@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { expect, it, onTestFinished } from "vitest";
 import { generateZipBomb } from "../../../dev/server/seed/import-files";
 import {
@@ -41,7 +42,8 @@ function submitAction({ path, runId }, action: string, fields = {}, client = adm
 
 function runTask(options) {
   const variables = { services: server.services, administrator: { command: "test" } };
-  return runWorkbookTask(variables, "writeTemplate", "stores", options);
+  const request = { importId: randomUUID(), maxUserCount: 1 };
+  return runWorkbookTask(variables, "issuePasswords", request, options);
 }
 
 async function readCompanyData() {

@@ -10,7 +10,7 @@ import { FILE_SIZE_MESSAGE, MAX_FILE_BYTES } from "../../spreadsheets/limits";
 import type { AdminContext, AdminEnvironment } from "../environment";
 import { limitFormSize } from "../requests";
 import { renderPage } from "../responses";
-import { createWorkbookResponse, runRequestTask } from "../workbooks/responses";
+import { createWorkbookResponse } from "../workbooks/responses";
 import { getImportPath } from "./formatting";
 import { startRun } from "./start-run";
 import { UploadPage } from "./UploadPage";
@@ -77,12 +77,11 @@ export function createUploadRoutes(kind: ImportKind): Hono<AdminEnvironment> {
     }),
   );
 
-  routes.get("/template", async (context) =>
-    createWorkbookResponse(
-      await runRequestTask(context, "writeTemplate", kind),
-      `${kind}-template`,
-    ),
-  );
+  routes.get("/template", async (context) => {
+    // A template has no rows, so it needs no worker. Nothing else here loads the workbook library.
+    const { writeTemplate } = await import("../../import/template");
+    return createWorkbookResponse(await writeTemplate(kind), `${kind}-template`);
+  });
 
   return routes;
 }

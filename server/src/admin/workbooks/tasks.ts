@@ -1,6 +1,5 @@
 import { writeFile } from "node:fs/promises";
 import type { AuditActor } from "../../audit/transaction";
-import type { ImportKind } from "../../database/schema/imports";
 import type { ExportRequest } from "../../export/request";
 import type { ImportRun } from "../../import/records";
 import type { ImportProgress, ProgressListener } from "../../import/table-import";
@@ -25,10 +24,6 @@ export const WORKBOOK_TASKS = {
   ): Promise<Buffer | null> => {
     const { issuePasswords } = await import("../../import/issue-passwords");
     return issuePasswords(services, auditActor, request);
-  },
-  writeTemplate: async (_: TaskContext, kind: ImportKind): Promise<Buffer> => {
-    const { writeTemplate } = await import("../../import/template");
-    return writeTemplate(kind);
   },
   exportWorkbook: async (
     { services, auditActor }: TaskContext,
