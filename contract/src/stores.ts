@@ -167,6 +167,8 @@ export const storeFilterQuerySchema = z.object({
   status: createCommaSeparatedSchema(STORE_STATUSES).optional(),
   application: createCommaSeparatedSchema(LATEST_APPLICATION_STATUSES).optional(),
   stage: createCommaSeparatedSchema(STORE_STAGES).optional(),
+  district: createQueryParameterSchema(storeFieldsInputSchema.shape.district.optional()),
+  category: createQueryParameterSchema(storeFieldsInputSchema.shape.category.optional()),
 });
 export type StoreFilterQuery = z.infer<typeof storeFilterQuerySchema>;
 

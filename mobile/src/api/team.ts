@@ -26,7 +26,7 @@ export interface TeamStoreCriteria {
   /** The empty string selects the whole team. */
   ownerId: string;
   query: string;
-  /** The server filters by stages and store statuses only. */
+  /** Its groups must be stages. */
   filter: StoreFilter;
 }
 
@@ -40,7 +40,8 @@ export const TEAM_STORE_LISTS_KEY = [...queryKeys.teamStores, "list"];
 
 /** Omits empty criteria, which the server would reject or ignore. */
 function buildParams({ ownerId, query, filter }: TeamStoreCriteria): ApiRequest<unknown>["params"] {
-  const params = { ownerId, q: query, status: filter.storeStatuses, stage: filter.groups };
+  const { storeStatuses, groups, district, category } = filter;
+  const params = { ownerId, q: query, status: storeStatuses, stage: groups, district, category };
   const entries = Object.entries(params)
     .map(([name, value]) => [name, [value].flat().sort().join(",")] as const)
     .filter(([, value]) => value !== "");

@@ -78,6 +78,20 @@ describe("list", () => {
     expect(getButton("Show 1 store")).toBeOnTheScreen();
   });
 
+  it("filters by district, as My Stores does", async () => {
+    server.updateStore(stores[1].id, { district: "Harbour" });
+    await openTeamStores();
+
+    await pressButton("Filters");
+    await pressButton("District");
+    await applyChange(() => fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "Harbour"));
+    await pressButton("Done");
+    await advanceTime();
+    await pressButton("Show 1 store");
+
+    expect(getStoreNames()).toEqual(["Store B"]);
+  });
+
   it("debounces the search and disables the previous rows below a spinner", async () => {
     await openTeamStores();
     server.clearRequests();

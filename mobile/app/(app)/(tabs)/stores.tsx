@@ -36,7 +36,11 @@ export default function MyStoresScreen(): ReactElement {
             sortOrder={sortOrder}
             onChange={(nextOrder) => changeCriteria({ sortOrder: nextOrder })}
           />
-          <FieldFilters stores={allStores} filter={filter} onChange={changeFilter} />
+          <FieldFilters
+            getValues={(fieldName) => allStores.map((store) => store[fieldName])}
+            filter={filter}
+            onChange={changeFilter}
+          />
         </StoreFilterButton>
       )}
       <IconButton icon="plus" label="Add store" onPress={openNewStoreForm} />

@@ -1,4 +1,4 @@
-import { STORE_FIELD_LABELS, type StoreFields } from "@awning/contract";
+import { STORE_FIELD_LABELS } from "@awning/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { compareNames } from "../../lib/name-order";
@@ -8,11 +8,11 @@ import { SelectField } from "../ui/SelectField";
 import type { StoreFilterProps } from "./StatusFilterChips";
 
 interface FieldFiltersProps extends Pick<StoreFilterProps, "filter" | "onChange"> {
-  /** Only the districts and categories of these stores are offered. */
-  stores: readonly StoreFields[];
+  /** Returns the values to offer, in any order and possibly repeated. */
+  getValues: (fieldName: (typeof FILTERED_FIELD_NAMES)[number]) => string[] | undefined;
 }
 
-export function FieldFilters({ stores, filter, onChange }: FieldFiltersProps): ReactElement {
+export function FieldFilters({ getValues, filter, onChange }: FieldFiltersProps): ReactElement {
   return (
     <View style={styles.fields}>
       {FILTERED_FIELD_NAMES.map((fieldName) => (
@@ -22,7 +22,7 @@ export function FieldFilters({ stores, filter, onChange }: FieldFiltersProps): R
           label={STORE_FIELD_LABELS[fieldName]}
           options={[
             { value: "", label: "All" },
-            ...[...new Set(stores.map((store) => store[fieldName]))].sort(compareNames),
+            ...[...new Set(getValues(fieldName))].sort(compareNames),
           ]}
           value={filter[fieldName]}
           onChange={(value) => onChange({ ...filter, [fieldName]: value })}

@@ -2,11 +2,13 @@ import { MAX_SEARCH_QUERY_LENGTH, MAX_TRANSFER_STORE_COUNT, normalizeText } from
 import { type ReactElement, useState } from "react";
 import { useDebouncedValue } from "../../hooks/ui/useDebouncedValue";
 import { useIsKeyboardVisible } from "../../hooks/ui/useIsKeyboardVisible";
+import { useConfig } from "../../hooks/useConfig";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useStoreSelection } from "../../hooks/team-stores/useStoreSelection";
 import { useTeamStoreCounts } from "../../hooks/team-stores/useTeamStoreCounts";
 import { useTeamStores } from "../../hooks/team-stores/useTeamStores";
 import { EMPTY_STORE_FILTER, STAGE_GROUPS } from "../../lib/stores/filter";
+import { FieldFilters } from "../store-list/FieldFilters";
 import { StatusFilterChips } from "../store-list/StatusFilterChips";
 import { StoreFilterButton } from "../store-list/StoreFilterButton";
 import { InlineNotice } from "../ui/InlineNotice";
@@ -28,6 +30,7 @@ function createSearchQuery(searchText: string): string {
 
 export function TeamStores(): ReactElement {
   const isOnline = useIsOnline();
+  const { data: config } = useConfig();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [ownerId, setOwnerId] = useState("");
   const [searchText, setSearchText] = useState("");
@@ -62,7 +65,15 @@ export function TeamStores(): ReactElement {
           onPress={resetSelection}
         />
       )}
-      <StoreFilterButton {...filterProps} />
+      <StoreFilterButton {...filterProps}>
+        <FieldFilters
+          getValues={(fieldName) =>
+            fieldName === "district" ? config?.districts : config?.categories
+          }
+          filter={filter}
+          onChange={setFilter}
+        />
+      </StoreFilterButton>
     </>
   );
   const header = selection ? (

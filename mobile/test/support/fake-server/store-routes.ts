@@ -57,6 +57,9 @@ export function addStoreRoutes(server) {
       .filter(
         (store) => !application?.length || application.includes(getLatestApplicationStatus(store)),
       )
+      .filter((store) =>
+        ["district", "category"].every((name) => !query[name] || store[name] === query[name]),
+      )
       .filter((store) => !stage?.length || stage.includes(getStoreStage(store)))
       .sort((left, right) =>
         (order === "id" ? left.id < right.id : left.updatedAt > right.updatedAt) ? -1 : 1,
