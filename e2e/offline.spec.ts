@@ -98,7 +98,7 @@ test("opens a store offline with its timeline, snapshot and photos, although it 
   await expect(page.getByText("18 Canal Street").last()).toBeVisible();
 });
 
-test("says why a photo is missing offline, and loads it on reconnect or with Retry", async ({
+test("shows the cause of a missing photo offline, and loads it on reconnect or with Retry", async ({
   staff,
   openApp,
 }) => {

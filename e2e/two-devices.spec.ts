@@ -84,7 +84,7 @@ test("saves only the typed licence from an unfinished form after its conflict is
     .toMatchObject({ address, contactName: "Wen Zhao", licenceNo: "L-7" });
 });
 
-test("merges an address and a replaced cover with a phone from elsewhere, without a question", async ({
+test("merges an address and a replaced cover with another device's contact phone, without a conflict", async ({
   staff,
   openApp,
 }) => {

@@ -119,11 +119,3 @@ export function getChangesSinceApproval(
 ): SnapshotDiff | null {
   return store.approvedSnapshot && diffSnapshots(store.approvedSnapshot, store);
 }
-
-/** Returns null if the store equals its latest snapshot or was never submitted. */
-export function getChangesSinceSubmission(
-  store: StoreSnapshot & Pick<StoreDetail, "applications">,
-): SnapshotDiff | null {
-  const [application] = store.applications;
-  return application ? diffSnapshots(application.snapshot, store) : null;
-}

@@ -15,7 +15,7 @@ import { DEFAULT_STORE_FIELDS } from "../../server/test/support/api-client";
 import { createImage } from "../../server/test/support/images";
 import { setUpTestServer } from "../../server/test/support/shared-server";
 
-const realStaff = setUpTestServer();
+const realServerFixture = setUpTestServer();
 
 function createFakeStaff() {
   const records = createRecords(() => undefined);
@@ -141,7 +141,7 @@ const SCENARIOS = [
 ];
 
 describe.each([
-  ["real", () => realStaff],
+  ["real", () => realServerFixture],
   ["fake", createFakeStaff],
 ])("the %s server", (_, getStaff) => {
   it.each(SCENARIOS)("responds to %s", async (steps, expectedStore) => {

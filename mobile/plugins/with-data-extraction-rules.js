@@ -24,7 +24,7 @@ async function writeRules(config) {
   return config;
 }
 
-function referenceRules(config) {
+function addRulesToManifest(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
   application.$["android:dataExtractionRules"] = `@xml/${RESOURCE_NAME}`;
   return config;
@@ -32,5 +32,5 @@ function referenceRules(config) {
 
 /** Excludes the app's data from device-to-device transfer, which ignores `allowBackup` on Android 12+. */
 module.exports = function withDataExtractionRules(config) {
-  return withAndroidManifest(withDangerousMod(config, ["android", writeRules]), referenceRules);
+  return withAndroidManifest(withDangerousMod(config, ["android", writeRules]), addRulesToManifest);
 };

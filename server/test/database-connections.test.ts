@@ -16,7 +16,7 @@ const { server, salesperson, otherTeamSalesperson } = setUpTestServer({
   createInstance: (settings) => createServer(settings, { logger }),
 });
 
-/** The pool hands out the last released connection first, so the next request gets this one. */
+/** The pool reuses the last released connection first, so the next request gets this one. */
 function alterNextConnection(statement) {
   return queryRows(server.services.requestDatabase, statement);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { getChangesSinceSubmission } from "@awning/contract";
+import { diffSnapshots } from "@awning/contract";
 import { expect, it } from "vitest";
 import { DEFAULT_STORE_FIELDS } from "./support/api-client";
 import { expectSameMembers } from "./support/assertions";
@@ -90,7 +90,8 @@ it.each([
       expect(
         await raceRequests(store.id, isSubmissionFirst ? requests : requests.toReversed()),
       ).toEqual(isSubmissionFirst ? [201, "APPLICATION_PENDING"] : [status, 201]);
-      expect(getChangesSinceSubmission(await salesperson.api.getStore(store.id))).toBeNull();
+      const detail = await salesperson.api.getStore(store.id);
+      expect(diffSnapshots(detail.applications[0].snapshot, detail)).toBeNull();
     }
   },
 );

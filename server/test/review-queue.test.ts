@@ -47,7 +47,7 @@ function postClaim(user, { id }) {
   return user.api.post(`/applications/${id}/claim`);
 }
 
-async function claimNext(user, previousId = undefined) {
+async function claimNextApplication(user, previousId = undefined) {
   const { status, body } = await user.api.post("/approvals/claim-next", { previousId });
   expect(status).toBe(200);
   return body.applicationId;
@@ -173,14 +173,14 @@ it("refuses a submission from an owner who may no longer own stores", async () =
 describe("POST /approvals/claim-next", () => {
   it("continues after previousId, wraps around, and skips unexpired claims of others", async () => {
     const [first, second, third] = await insertApplications(salesperson, 3);
-    expect(await claimNext(secondApprover)).toBe(first.id);
-    expect(await claimNext(approver, second.id)).toBe(third.id);
+    expect(await claimNextApplication(secondApprover)).toBe(first.id);
+    expect(await claimNextApplication(approver, second.id)).toBe(third.id);
     await approver.api.decideApplication(third, "approved");
-    expect(await claimNext(approver, third.id)).toBe(second.id);
+    expect(await claimNextApplication(approver, third.id)).toBe(second.id);
     await approver.api.decideApplication(second, "approved");
-    expect(await claimNext(approver, second.id)).toBeNull();
+    expect(await claimNextApplication(approver, second.id)).toBeNull();
     await setClaimExpiry("-1 second");
-    expect(await claimNext(approver, randomUUID())).toBe(first.id);
+    expect(await claimNextApplication(approver, randomUUID())).toBe(first.id);
   });
 
   it("skips an application that the approver submitted or whose store they own", async () => {
@@ -188,7 +188,7 @@ describe("POST /approvals/claim-next", () => {
     const [submitter, owner] = [await server.createUser(options), await server.createUser(options)];
     const [{ storeId }] = await insertApplications(submitter, 1);
     await leader.api.transferStores([storeId], owner.id);
-    for (const user of [submitter, owner]) expect(await claimNext(user)).toBeNull();
+    for (const user of [submitter, owner]) expect(await claimNextApplication(user)).toBeNull();
   });
 
   it("lets six approvers clear 200 applications without a conflict", async () => {
@@ -197,7 +197,11 @@ describe("POST /approvals/claim-next", () => {
 
     await runConcurrently(6, async () => {
       const user = await server.createUser({ roles: ["approver"] });
-      for (let id = await claimNext(user); id; id = await claimNext(user, id)) {
+      for (
+        let id = await claimNextApplication(user);
+        id;
+        id = await claimNextApplication(user, id)
+      ) {
         statuses.push((await user.api.postDecision({ id, version: 1 })).status);
       }
     });

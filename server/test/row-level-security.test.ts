@@ -1,7 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest";
-import { Session } from "../src/database/session";
-import { hashToken } from "../src/database/tokens";
 import { expectSameMembers } from "./support/assertions";
+import { queryAsUser } from "./support/query-as-user";
 import { applyStatusAction, getIds, queryRows, readServerState } from "./support/records";
 import { setUpTestServer } from "./support/shared-server";
 
@@ -17,19 +16,16 @@ beforeEach(async () => {
   await queryRows(server.database, "truncate stores, daily_metrics, company_daily_metrics cascade");
 });
 
-function queryAsUser({ token }, text, ...parameters) {
-  const session = new Session(server.services, hashToken(token));
-  return session.runTransaction(({ transaction }) => queryRows(transaction, text, ...parameters));
-}
-
 async function readDistinctValues(user, table, column) {
-  return getIds(await queryAsUser(user, `select distinct ${column} as id from ${table}`));
+  return getIds(await queryAsUser(server, user, `select distinct ${column} as id from ${table}`));
 }
 
 /** The statement must match no row, or fail on a privilege or policy. */
 async function expectNoEffect(user, text, ...parameters) {
   const initialState = await readServerState(server);
-  await queryAsUser(user, text, ...parameters).catch((error) => expect(error.code).toBe("42501"));
+  await queryAsUser(server, user, text, ...parameters).catch((error) =>
+    expect(error.code).toBe("42501"),
+  );
   expect(await readServerState(server), text).toEqual(initialState);
 }
 
@@ -79,8 +75,8 @@ describe("a query without a WHERE clause", () => {
       teammate.id,
     ]);
     const text = "select sum(new_stores)::integer from company_daily_metrics";
-    expect(await queryAsUser(approver, text)).toEqual([{ sum: 2 }]);
-    expect(await queryAsUser(leader, text)).toEqual([{ sum: null }]);
+    expect(await queryAsUser(server, approver, text)).toEqual([{ sum: 2 }]);
+    expect(await queryAsUser(server, leader, text)).toEqual([{ sum: null }]);
   });
 });
 
@@ -97,7 +93,7 @@ describe("a write", () => {
     await leader.api.transferStores([storeId], owner.id);
     await expectNoEffect(owner, APPROVAL_STATEMENT, owner.id);
 
-    await queryAsUser(approver, APPROVAL_STATEMENT, approver.id);
+    await queryAsUser(server, approver, APPROVAL_STATEMENT, approver.id);
     expect((await owner.api.getStore(storeId)).status).toBe("active");
   });
 
@@ -117,7 +113,7 @@ describe("a write", () => {
     await expectNoEffect(salesperson, ...buildTransfer(salesperson));
     await expectNoEffect(leader, ...buildTransfer(otherTeamSalesperson));
 
-    await queryAsUser(leader, ...buildTransfer(salesperson));
+    await queryAsUser(server, leader, ...buildTransfer(salesperson));
     expect(await readDistinctValues(salesperson, "stores", "id")).toEqual([id]);
   });
 
@@ -163,7 +159,9 @@ describe("the request role", () => {
       "* from device_tokens",
       "* from administrators",
     ]) {
-      await expect(queryAsUser(leader, `select ${source}`)).rejects.toThrow("permission denied");
+      await expect(queryAsUser(server, leader, `select ${source}`)).rejects.toThrow(
+        "permission denied",
+      );
     }
   });
 

@@ -29,7 +29,7 @@ export function getSubmissionAgeHours(store: GeneratedStore, version: number): n
   );
 }
 
-/** A returned store has the faults that its approver marked: the house number and a blurred licence. */
+/** A returned store has the defects that were flagged: no house number, and a blurred licence photo. */
 export async function generateStore(
   fileStorage: FileStorage,
   plan: StorePlan,

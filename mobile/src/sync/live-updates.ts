@@ -94,8 +94,8 @@ function refetchQueriesOnEvents({ socket, queryClient, signal }: LiveUpdateOptio
  * Refreshes everything whenever events may have been missed. A round that precedes the handshake
  * must be repeated after it, so a start that has a list to show waits for the handshake's outcome.
  */
-function refreshAfterGaps({ socket, queryClient, replica, signal }: LiveUpdateOptions): void {
-  const startTimer = setTimeout(refreshOnce, MAX_HANDSHAKE_WAIT_MS);
+function recoverMissedEvents({ socket, queryClient, replica, signal }: LiveUpdateOptions): void {
+  const startTimer = setTimeout(ensureInitialRefresh, MAX_HANDSHAKE_WAIT_MS);
   let hasRefreshed = false;
 
   function createRefresher(minIntervalMs: number): () => void {
@@ -108,14 +108,14 @@ function refreshAfterGaps({ socket, queryClient, replica, signal }: LiveUpdateOp
     };
   }
 
-  const refreshAll = createRefresher(MIN_INVALIDATION_INTERVAL_MS);
-  function refreshOnce(): void {
-    if (!hasRefreshed) refreshAll();
+  const refreshData = createRefresher(MIN_INVALIDATION_INTERVAL_MS);
+  function ensureInitialRefresh(): void {
+    if (!hasRefreshed) refreshData();
   }
 
-  socket.on("connect", refreshAll);
-  socket.on("connect_error", refreshOnce);
-  socket.on("sync:required", refreshAll);
+  socket.on("connect", refreshData);
+  socket.on("connect_error", ensureInitialRefresh);
+  socket.on("sync:required", refreshData);
   addResumeListener(createRefresher(MIN_RESUME_INTERVAL_MS), signal);
   addCleanup(signal, () => clearTimeout(startTimer));
   if (replica.state.getState().syncedAt === null) void replica.synchronize();
@@ -136,6 +136,6 @@ function pollWhileDisconnected({ socket, queryClient, replica, signal }: LiveUpd
 export function applyLiveUpdates(options: LiveUpdateOptions): void {
   refetchStoresOnEvents(options);
   refetchQueriesOnEvents(options);
-  refreshAfterGaps(options);
+  recoverMissedEvents(options);
   pollWhileDisconnected(options);
 }

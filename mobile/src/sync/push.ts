@@ -42,7 +42,7 @@ export function startPushNotifications(options: PushOptions): void {
     .catch(createErrorReporter("push-permission"));
   const scheduleRefetch = createCoalescedTask(() => refetchNotifications(runtime.queryClient));
 
-  // After an offline sign-out, the token belongs to the previous user until the server learns of it.
+  // After an offline sign-out, the token belongs to the previous user until the revocation.
   function isOwnMessage(message: PushMessage): boolean {
     return message.userId === runtime.initialProfile.id;
   }

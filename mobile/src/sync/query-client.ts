@@ -4,7 +4,7 @@ import { createErrorReporter } from "../lib/error-reporting";
 
 const MAX_QUERY_RETRY_COUNT = 2;
 /** The app stays online while the server returns errors, so no reconnect would refetch. */
-export const FAILED_QUERY_REFETCH_INTERVAL_MS = 15_000;
+const FAILED_QUERY_REFETCH_INTERVAL_MS = 15_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -238,14 +238,14 @@ describe("deciding", () => {
     expect(screen.queryByText("Already decided by another approver")).toBeNull();
   });
 
-  it("says why the submitter cannot decide", async () => {
+  it("explains why the submitter cannot decide", async () => {
     await openApprovals(addApplication("Store A", {}, approver));
 
     expect(screen.getByText(/^You submitted this/)).toBeOnTheScreen();
     expect(getButton("Approve")).toBeDisabled();
   });
 
-  it("says why an approver who has become the owner cannot decide", async () => {
+  it("explains why an approver who has become the owner cannot decide", async () => {
     const application = addApplication("Store A");
     await openApprovals(application);
 

@@ -46,18 +46,18 @@ it("asks only about the field that both sides changed, and resets a choice that 
   await saveAddressOffline();
   server.editFields(storeId, { address: "9 Dock Road", contactPhone: "13900000777" });
   await setConnected(true);
-  const chooseMine = () =>
+  const selectLocalValue = () =>
     applyChange(() =>
       fireEvent.press(screen.getByRole("radio", { name: "This phone: 2 Mill Lane" })),
     );
   expect(screen.getAllByRole("radio")).toHaveLength(2);
   expect(getButton("Submit application")).toBeDisabled();
 
-  await chooseMine();
+  await selectLocalValue();
   await applyChange(() => server.editFields(storeId, { address: "1 Quay" }));
   expect(screen.getByRole("radio", { name: "Other device: 1 Quay" })).toBeOnTheScreen();
   expect(getButton("Keep selected")).toBeDisabled();
-  await chooseMine();
+  await selectLocalValue();
   await pressButton("Keep selected");
 
   expect(getServerStore()).toMatchObject({

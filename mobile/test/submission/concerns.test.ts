@@ -19,8 +19,8 @@ function closeApplication(status, flags = {}) {
 }
 
 const getStore = (values = {}) => ({ ...records.stores.get(storeId), ...values });
-const listTitles = (values = {}, facts = {}) =>
-  listSubmissionConcerns({ store: getStore(values), ...facts }).map(({ title }) => title);
+const listTitles = (values = {}, submissionState = {}) =>
+  listSubmissionConcerns({ store: getStore(values), ...submissionState }).map(({ title }) => title);
 
 describe("listSubmissionConcerns", () => {
   it("finds none for a new or withdrawn store with a photo", () => {
@@ -31,13 +31,13 @@ describe("listSubmissionConcerns", () => {
 
   it("lists every concern together", () => {
     closeApplication("returned", { flaggedFields: ["address"] });
-    const facts = {
+    const submissionState = {
       hasUnfinishedEdit: true,
       colleagueMatchedFields: ["licenceNo", "contactPhone"],
       ownDuplicate: { storeName: "Jade Tea", matchedFields: ["contactPhone"] },
     };
 
-    expect(listTitles({ photoPaths: [], photoCount: 0 }, facts)).toEqual([
+    expect(listTitles({ photoPaths: [], photoCount: 0 }, submissionState)).toEqual([
       "You have an unfinished edit",
       "A colleague has registered this licence number and phone",
       "Same phone as your store Jade Tea",

@@ -64,7 +64,7 @@ it("refuses to submit a store that has a queued draft", async () => {
   await expect(actions.submitApplication(storeId)).rejects.toThrow("has a queued draft");
 });
 
-it("submits without a question if only the store's version changed", async () => {
+it("submits without a confirmation if only the store's version changed", async () => {
   const { actions, server, user, storeId } = await startWithoutEvents();
   server.addNote(storeId, user, "Call first.");
 

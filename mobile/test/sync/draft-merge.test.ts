@@ -23,7 +23,7 @@ async function reconnect() {
   await advanceTime(10_000);
 }
 
-async function chooseSide(side) {
+async function resolveConflict(side) {
   const choices = getSyncState().conflicts.map((conflict) => ({ ...conflict, side }));
   await app.runtime.draftQueue.resolveConflicts(storeId, choices);
   await advanceTime();
@@ -44,7 +44,7 @@ it.each([
 });
 
 describe("edits", () => {
-  it("merges changes to different fields without a question, also after a lost response", async () => {
+  it("merges changes to different fields without a conflict, also after a lost response", async () => {
     await app.saveStore({ storeId, address: "2 Mill Lane" });
     server.editFields(storeId, { contactPhone: "13900000777" });
     server.failRequests("PUT /stores", "lateResponse", { skipCount: 1 });
@@ -71,7 +71,7 @@ describe("edits", () => {
     expect(getSyncState().conflicts).toEqual([
       { fieldName: "name", localValue: "Mine", serverValue: "Theirs" },
     ]);
-    await chooseSide(side);
+    await resolveConflict(side);
 
     expect(getServerStore()).toMatchObject({
       name,
@@ -87,7 +87,7 @@ describe("edits", () => {
     await reconnect();
     server.isEmittingEvents = false;
     server.editFields(storeId, { name: "Newer" });
-    await chooseSide("local");
+    await resolveConflict("local");
 
     expect(getSyncState().conflicts).toMatchObject([{ localValue: "Mine", serverValue: "Newer" }]);
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { act, renderHook } from "@testing-library/react-native";
-import { AdaptersContext } from "../../src/adapters/adapters";
+import { act } from "@testing-library/react-native";
 import { useImageSource } from "../../src/hooks/useImageSource";
 import { useIsOnline } from "../../src/hooks/useIsOnline";
 import { useLocalDrafts } from "../../src/hooks/drafts/useLocalDrafts";
@@ -14,13 +13,11 @@ import { useDraftCount } from "../../src/hooks/drafts/useDraftCount";
 import { useQueuedNotes } from "../../src/hooks/drafts/useQueuedNotes";
 import { useSubmissionNote } from "../../src/hooks/drafts/useSubmissionNote";
 import { useUserRuntime } from "../../src/sync/sync-context";
-import { useSession } from "../../src/state/session";
-import { SyncProvider } from "../../src/sync/SyncProvider";
 import { setNetworkConnected } from "../support/fake-device";
 import { createPickedPhoto, setPickedPhotos } from "../support/fake-photos";
 import { createFakeServer, createStoreFields } from "../support/fake-server";
-import { createMemoryAdapters } from "../support/memory-adapters";
-import { advanceTime, applyChange, persistSession } from "../support/render-app";
+import { advanceTime, applyChange } from "../support/render-app";
+import { renderSessionHook } from "../support/render-session-hook";
 
 let server;
 let user;
@@ -29,10 +26,6 @@ beforeEach(() => {
   server = createFakeServer();
   user = server.addUser();
 });
-
-function SessionGate({ children }) {
-  return useSession((session) => session.status) === "loading" ? null : children;
-}
 
 function useStoreHooks(storeId) {
   const detail = useStoreDetail(storeId);
@@ -53,22 +46,8 @@ function useStoreHooks(storeId) {
   };
 }
 
-async function renderStoreHooks(storeId) {
-  const adapters = createMemoryAdapters();
-  await persistSession(server, user, adapters);
-  const view = renderHook(useStoreHooks, {
-    initialProps: storeId,
-    wrapper: ({ children }) => (
-      <AdaptersContext value={adapters}>
-        <SyncProvider>
-          <SessionGate>{children}</SessionGate>
-        </SyncProvider>
-      </AdaptersContext>
-    ),
-  });
-  await advanceTime();
-  await advanceTime();
-  return view;
+function renderStoreHooks(storeId) {
+  return renderSessionHook(server, user, useStoreHooks, storeId);
 }
 
 it("shows a store from its form, through the queue, to the server", async () => {

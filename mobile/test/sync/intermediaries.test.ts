@@ -8,7 +8,7 @@ it.each([
   [200, { captive: true, "user-portal-url": "https://portal.test" }],
   [401, { code: "Unauthorized", message: "Sign in to the gateway" }],
   [404, { code: "no_route", message: "No route matched" }],
-])("is offline while a proxy answers %i with %j, and then uploads", async (status, data) => {
+])("is offline while a proxy responds with %i and %j, and then uploads", async (status, data) => {
   const { app, server, storeId } = await startApp(seedOneStore);
   const serverAdapter = axios.defaults.adapter;
   axios.defaults.adapter = async () => ({ status, data });

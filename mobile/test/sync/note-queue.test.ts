@@ -33,7 +33,7 @@ it("uploads offline notes on a pending store once and in order, despite a lost r
   expect(fakeAsyncStorage.findKeys("Drafts/")).toEqual([]);
 });
 
-it("holds a note until its store is created, and drops it with a store that never is", async () => {
+it("defers a note until its store is created, and drops it with a store that never is", async () => {
   setNetworkConnected(false);
   const [keptId, deletedId] = [await app.saveStore(), await app.saveStore()];
   for (const id of [keptId, deletedId]) await addNote("Call first.", app.findStore(id));

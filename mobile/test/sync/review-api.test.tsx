@@ -1,14 +1,10 @@
-import { renderHook } from "@testing-library/react-native";
-import { AdaptersContext } from "../../src/adapters/adapters";
 import { createApiClient } from "../../src/api/client";
 import { checkDuplicates, checkOwnStores } from "../../src/api/duplicates";
 import { useQueuePosition } from "../../src/hooks/approvals/useQueuePosition";
-import { useSession } from "../../src/state/session";
-import { SyncProvider } from "../../src/sync/SyncProvider";
 import { setNetworkConnected } from "../support/fake-device";
 import { createFakeServer } from "../support/fake-server";
-import { createMemoryAdapters } from "../support/memory-adapters";
-import { advanceTime, applyChange, persistSession } from "../support/render-app";
+import { advanceTime, applyChange } from "../support/render-app";
+import { renderSessionHook } from "../support/render-session-hook";
 
 let server;
 let user;
@@ -21,25 +17,9 @@ beforeEach(() => {
   server.submitApplication(colleagueStore.id);
 });
 
-function SessionGate({ children }) {
-  return useSession((session) => session.status) === "loading" ? null : children;
-}
-
 it("keeps the queue position current, and returns none offline", async () => {
   const { id } = server.submitApplication(server.addStore(user).id);
-  const adapters = createMemoryAdapters();
-  await persistSession(server, user, adapters);
-  const { result } = renderHook(() => useQueuePosition(id), {
-    wrapper: ({ children }) => (
-      <AdaptersContext value={adapters}>
-        <SyncProvider>
-          <SessionGate>{children}</SessionGate>
-        </SyncProvider>
-      </AdaptersContext>
-    ),
-  });
-  await advanceTime();
-  await advanceTime();
+  const { result } = await renderSessionHook(server, user, useQueuePosition, id);
   expect(result.current).toEqual({ aheadCount: 1, medianDecisionHours: null, isInReview: false });
 
   server.closeApplication(colleagueStore.id, "approved");

@@ -7,7 +7,7 @@ import { selectOrphanedFileIds } from "./file-references";
 import { getAgeMs } from "./file-system";
 
 /** A row can still appear: its upload is in progress, or the database is an older snapshot. */
-export const ORPHAN_RETENTION_MS = 30 * 24 * HOUR_MS;
+const ORPHAN_RETENTION_MS = 30 * 24 * HOUR_MS;
 const BATCH_SIZE = 1000;
 
 /**

@@ -8,7 +8,7 @@ import { getAgeMs, ignoreMissingFile } from "./file-system";
 const DIRECTORY_PREFIX = "awning-upload-";
 const FILE_NAME = "file";
 /** Far longer than the 5 minutes that Node allows for receiving a request. */
-export const MAX_TEMPORARY_FILE_AGE_MS = HOUR_MS;
+const MAX_TEMPORARY_FILE_AGE_MS = HOUR_MS;
 
 /** Calls `callback` with an unused path that only this user can access, and then deletes the file. */
 export async function runWithTemporaryFile<Result>(

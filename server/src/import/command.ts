@@ -15,7 +15,7 @@ import { isLayoutComplete } from "./layout";
 import { buildResultColumns } from "./result-columns";
 
 const AUDIT_ACTOR = { command: "npm run import" };
-const PASSWORD_ADVICE =
+const PASSWORD_HINT =
   "Download them in the console, under Import, or run this command again with --passwords FILE.xlsx.";
 
 export interface ImportCommandOptions {
@@ -58,7 +58,7 @@ async function deliverPasswords(
     return true;
   }
   if (passwordsPath === undefined) {
-    console.error(`Staff without a password yet: ${pendingCount}. ${PASSWORD_ADVICE}`);
+    console.error(`Staff without a password yet: ${pendingCount}. ${PASSWORD_HINT}`);
     return true;
   }
   try {
@@ -72,7 +72,7 @@ async function deliverPasswords(
   } catch (error) {
     const { message } = error as Error;
     console.error(
-      `${message}\nThe staff were imported, but have no passwords yet. ${PASSWORD_ADVICE}`,
+      `${message}\nThe staff were imported, but have no passwords yet. ${PASSWORD_HINT}`,
     );
     return false;
   }

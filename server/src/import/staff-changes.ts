@@ -10,7 +10,7 @@ import { formatStaffValues, type StaffChange } from "./staff-rows";
 import type { ImportContext } from "./table-import";
 
 const PROGRESS_ROW_COUNT = 100;
-/** A row may need a later row's change, such as the previous leader stepping down. */
+/** A row may need a later row's change, such as the removal of the previous leader. */
 const MAX_PASS_COUNT = 5;
 
 export interface AppliedChanges {

@@ -45,7 +45,7 @@ const ROLE_BY_LABEL = new Map(
     [role, ROLE_LABELS[role]].map((label) => [foldLabel(label), role] as const),
   ),
 );
-const ROLE_ADVICE = `Use ${ROLE_LABELS.sales}, ${ROLE_LABELS.leader} or ${ROLE_LABELS.approver}, with commas between them.`;
+const ROLE_HINT = `Use ${ROLE_LABELS.sales}, ${ROLE_LABELS.leader} or ${ROLE_LABELS.approver}, with commas between them.`;
 
 function findRole(name: string): Role | undefined {
   return ROLE_BY_LABEL.get(foldLabel(name));
@@ -62,7 +62,7 @@ const rolesSchema = z.string().transform((text, context) => {
     const cause = unknownName
       ? `“${unknownName.slice(0, 50)}” isn't a role.`
       : "Enter at least one role.";
-    context.addIssue({ code: "custom", message: `${cause} ${ROLE_ADVICE}` });
+    context.addIssue({ code: "custom", message: `${cause} ${ROLE_HINT}` });
   }
   return ROLES.filter((role) => names.some((name) => findRole(name) === role));
 });

@@ -41,16 +41,16 @@ function compareResults(left: MetricValues, right: MetricValues): number {
 }
 
 /**
- * Sorts by approvals, then by lower average hours. Equal members share a rank: 1, 2, 2, 4. A period
- * without approvals has no winner, so everyone then has the last rank.
+ * Sorts by approvals, then by lower average hours. Equal members share a rank: 1, 2, 2, 4. If no
+ * member has an approval, all have the last rank.
  */
 export function rankMembers(members: Omit<RankingEntry, "rank">[]): RankingEntry[] {
   const sortedMembers = members.toSorted(
     (left, right) => compareResults(left, right) || left.name.localeCompare(right.name),
   );
-  const hasWinner = members.some(({ approvals }) => approvals > 0);
+  const hasApprovals = members.some(({ approvals }) => approvals > 0);
   return sortedMembers.map((member) => ({
-    rank: hasWinner
+    rank: hasApprovals
       ? sortedMembers.findIndex((other) => compareResults(other, member) === 0) + 1
       : members.length,
     ...member,

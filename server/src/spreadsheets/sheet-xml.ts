@@ -3,7 +3,7 @@ import { assertRowCount, MAX_CELL_COUNT, SpreadsheetError } from "./limits";
 import { listElements, parseAttributes } from "./xml";
 
 // read-excel-file has no size limit, reads an error cell or an uncalculated formula as empty, and
-// ignores number formats and merged cells. These functions get those facts from the sheet's XML.
+// ignores number formats and merged cells. These functions read them from the sheet's XML.
 
 /** A noncharacter that starts the text of an error cell. Alone, it is an uncalculated formula. */
 export const ERROR_MARKER = "\ufdd0";

@@ -14,7 +14,7 @@ export interface TeamInput {
 }
 
 export interface Team extends TeamInput {
-  /** The leader's name and employee number, which tells namesakes apart. */
+  /** The leader's name and employee number, because names are not unique. */
   leaderLabel: string | null;
 }
 

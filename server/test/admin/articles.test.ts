@@ -79,7 +79,7 @@ it("refuses a missing file, and one that is a PDF only by name", async () => {
   expectFieldErrors(await savePdf("<html>"), { file: "This file isn't a PDF." }, 415);
 });
 
-it("names why it refuses a new or a replacement PDF, and stores nothing", async () => {
+it("refuses an unreadable new or replacement PDF with its cause, and stores nothing", async () => {
   const page = await savePdf(FIRST_PDF);
   const fileNames = await listUploadedFileNames(server);
 

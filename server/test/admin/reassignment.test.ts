@@ -65,11 +65,11 @@ it("shows a person's stores, and reassigns more of them than a leader's transfer
 
 it("refuses a new owner who is ambiguous, ineligible or the present one", async () => {
   const { id } = await salesperson.api.createStore();
-  const namesake = await server.createUser({ name: "Zoë Park" });
+  const sameNameUser = await server.createUser({ name: "Zoë Park" });
   await server.createUser({ name: "Zoe Park" });
   await deactivateUser(server, teammate);
   for (const [newOwner, expectedError] of [
-    ["zoe park", `Zoë Park (${namesake.username}, `],
+    ["zoe park", `Zoë Park (${sameNameUser.username}, `],
     ["zoe", "Enter the username"],
     [teammate.email, "No active salesperson"],
     [approver.email, "No active salesperson"],

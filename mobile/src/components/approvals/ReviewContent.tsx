@@ -17,7 +17,7 @@ interface ReviewContentProps {
   review: ApplicationReview | undefined;
 }
 
-/** What bears on the decision, then the snapshot, then the prior decisions. */
+/** The risk notices and changes, then the snapshot, then the prior decisions. */
 export function ReviewContent({ application, review }: ReviewContentProps): ReactElement {
   const nowMs = useNow();
   const { status, submitterName, submittedAt } = application;

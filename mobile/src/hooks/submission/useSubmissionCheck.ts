@@ -6,7 +6,7 @@ import { createOwnDuplicateFinder } from "../../lib/stores/own-duplicates";
 import {
   listSubmissionConcerns,
   type SubmissionConcern,
-  type SubmissionFacts,
+  type SubmissionState,
 } from "../../lib/stores/submission-concerns";
 import type { StoreView } from "../../sync/drafts/store-view";
 import { useUserRuntime } from "../../sync/sync-context";
@@ -37,10 +37,12 @@ export function useSubmissionCheck(
   isPrefetching: boolean,
 ): SubmissionCheck {
   const { apiClient, queryClient, replica } = useUserRuntime();
-  const [facts, setFacts] = useState<(SubmissionFacts & { store: StoreView }) | null>(null);
-  const { data: colleagueMatchedFields = facts?.colleagueMatchedFields } = useQuery({
-    ...getDuplicateCheckQueryOptions(apiClient, facts?.store ?? currentStore),
-    enabled: isPrefetching || facts !== null,
+  const [submission, setSubmission] = useState<(SubmissionState & { store: StoreView }) | null>(
+    null,
+  );
+  const { data: colleagueMatchedFields = submission?.colleagueMatchedFields } = useQuery({
+    ...getDuplicateCheckQueryOptions(apiClient, submission?.store ?? currentStore),
+    enabled: isPrefetching || submission !== null,
   });
 
   async function waitForCheck({
@@ -63,20 +65,20 @@ export function useSubmissionCheck(
     const findOwnDuplicate = createOwnDuplicateFinder(
       replica.state.getState().summaryById.values(),
     );
-    const localFacts = { store, hasUnfinishedEdit, ownDuplicate: findOwnDuplicate(store) };
-    const needsConfirmation = hasHiddenNote || listSubmissionConcerns(localFacts).length > 0;
+    const localSubmission = { store, hasUnfinishedEdit, ownDuplicate: findOwnDuplicate(store) };
+    const needsConfirmation = hasHiddenNote || listSubmissionConcerns(localSubmission).length > 0;
     const matchedFields = needsConfirmation ? [] : await waitForCheck(request);
     if (!needsConfirmation && matchedFields.length === 0) return true;
-    setFacts({ ...localFacts, colleagueMatchedFields: matchedFields });
+    setSubmission({ ...localSubmission, colleagueMatchedFields: matchedFields });
     return false;
   }
 
   return {
-    confirmation: facts && {
-      store: facts.store,
-      concerns: listSubmissionConcerns({ ...facts, colleagueMatchedFields }),
+    confirmation: submission && {
+      store: submission.store,
+      concerns: listSubmissionConcerns({ ...submission, colleagueMatchedFields }),
     },
     checkSubmission,
-    closeConfirmation: () => setFacts(null),
+    closeConfirmation: () => setSubmission(null),
   };
 }

@@ -25,7 +25,7 @@ export interface SubmissionConcern {
   title: string;
 }
 
-export interface SubmissionFacts {
+export interface SubmissionState {
   /** With the values to submit. A summary suffices unless it was returned or rejected. */
   store: StoreSummary | StoreDetail;
   /** Undefined while the duplicate check has no result. */
@@ -74,7 +74,7 @@ export function listSubmissionConcerns({
   colleagueMatchedFields = [],
   ownDuplicate,
   hasUnfinishedEdit,
-}: SubmissionFacts): SubmissionConcern[] {
+}: SubmissionState): SubmissionConcern[] {
   const concerns: SubmissionConcern[] = [];
   if (hasUnfinishedEdit)
     concerns.push({ kind: "unfinishedEdit", title: "You have an unfinished edit" });

@@ -30,7 +30,7 @@ export function getStoreVersion(store: StoreSummary): NonNullable<QueuedDraft["b
   return { revision: store.revision, fields: pickStoreFields(store) };
 }
 
-export function createEmptyDraft(storeId: string, base: QueuedDraft["base"]): QueuedDraft {
+function createEmptyDraft(storeId: string, base: QueuedDraft["base"]): QueuedDraft {
   return {
     ...createDraftHeader(storeId),
     base,

@@ -6,19 +6,19 @@ const WORD_PATTERN = /\p{sc=Han}|\p{L}[^\s\p{sc=Han}]*/gu;
 const RIGHT_TO_LEFT_PATTERN = /^[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
 
 /** Returns, for each block's opening token, its right-to-left words less its other words. */
-function computeWordBalances(tokens: Token[]): Map<Token, number> {
-  const balanceByBlock = new Map<Token, number>();
-  const openBlocks: { token: Token; startBalance: number }[] = [];
-  let balance = 0;
+function computeDirectionScores(tokens: Token[]): Map<Token, number> {
+  const scoreByBlock = new Map<Token, number>();
+  const openBlocks: { token: Token; startScore: number }[] = [];
+  let score = 0;
   for (const token of tokens) {
     for (const [word] of getPlainText(token).matchAll(WORD_PATTERN)) {
-      balance += RIGHT_TO_LEFT_PATTERN.test(word) ? 1 : -1;
+      score += RIGHT_TO_LEFT_PATTERN.test(word) ? 1 : -1;
     }
-    if (token.nesting === 1) openBlocks.push({ token, startBalance: balance });
+    if (token.nesting === 1) openBlocks.push({ token, startScore: score });
     const closedBlock = token.nesting === -1 && openBlocks.pop();
-    if (closedBlock) balanceByBlock.set(closedBlock.token, balance - closedBlock.startBalance);
+    if (closedBlock) scoreByBlock.set(closedBlock.token, score - closedBlock.startScore);
   }
-  return balanceByBlock;
+  return scoreByBlock;
 }
 
 /**
@@ -26,15 +26,15 @@ function computeWordBalances(tokens: Token[]): Map<Token, number> {
  * by the first letter, which is wrong for an Arabic sentence that starts with a Latin brand name.
  */
 export function setTextDirections({ tokens }: StateCore): void {
-  const balanceByBlock = computeWordBalances(tokens);
+  const scoreByBlock = computeDirectionScores(tokens);
   const directions: string[] = [];
   for (const token of tokens) {
     if (token.nesting === -1) directions.pop();
     if (token.nesting !== 1) continue;
-    const balance = balanceByBlock.get(token) ?? 0;
+    const score = scoreByBlock.get(token) ?? 0;
     const parentDirection = directions.at(-1) ?? "ltr";
-    const majorityDirection = balance > 0 ? "rtl" : "ltr";
-    const direction = balance === 0 ? parentDirection : majorityDirection;
+    const majorityDirection = score > 0 ? "rtl" : "ltr";
+    const direction = score === 0 ? parentDirection : majorityDirection;
     if (direction !== parentDirection) token.attrSet("dir", direction);
     directions.push(direction);
   }
