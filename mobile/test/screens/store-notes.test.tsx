@@ -15,8 +15,9 @@ beforeEach(() => {
 });
 
 async function openNoteSheet(user) {
-  await renderApp({ server, user, initialUrl: `/stores/${storeId}` });
+  const app = await renderApp({ server, user, initialUrl: `/stores/${storeId}` });
   await pressButton("Add note");
+  return app;
 }
 
 it("keeps a leader's over-long note in its field, asks before discarding, and queues it offline", async () => {
@@ -53,4 +54,16 @@ it("keeps a note that is being typed when the store is transferred", async () =>
 
   expect(screen.getByText("Agreed the standard rate.")).toBeOnTheScreen();
   expect(screen.getByText(/Couldn't upload/)).toBeOnTheScreen();
+});
+
+it("restores an unsaved note after a termination, until it is saved", async () => {
+  const app = await openNoteSheet(owner);
+  await enterText("Note", "Back on Thu");
+  await app.restartApp(`/stores/${storeId}`);
+
+  await pressButton("Finish note");
+  await pressButton("Save note");
+  expect(server.stores.get(storeId).notes).toMatchObject([{ text: "Back on Thu" }]);
+  await pressButton("Add note");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("");
 });

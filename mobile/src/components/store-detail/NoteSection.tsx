@@ -1,5 +1,6 @@
 import type { StoreDetail } from "@awning/contract";
 import { type ReactElement, useState } from "react";
+import { useHasNoteInput } from "../../hooks/drafts/useHasNoteInput";
 import { useQueuedNotes } from "../../hooks/drafts/useQueuedNotes";
 import { useNow } from "../../hooks/useNow";
 import { QueuedNoteRow } from "../drafts/QueuedNoteRow";
@@ -27,7 +28,8 @@ export function NoteSection({ store, onAddNote }: NoteSectionProps): ReactElemen
   const queuedNotes = useQueuedNotes(storeId, notes);
   const [shownCount, setShownCount] = useState(INITIAL_NOTE_COUNT);
   const noteCount = queuedNotes.length + notes.length;
-  const action = onAddNote && { label: "Add note", onPress: onAddNote };
+  const label = useHasNoteInput(storeId) ? "Finish note" : "Add note";
+  const action = onAddNote && { label, onPress: onAddNote };
   if (noteCount === 0)
     return action ? <Button {...action} variant="tonal" icon="message-square" /> : null;
   return (

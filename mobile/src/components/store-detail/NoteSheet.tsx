@@ -1,16 +1,13 @@
-import { createNoteRequestSchema, MAX_NOTE_LENGTH, type StoreSummary } from "@awning/contract";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { MAX_NOTE_LENGTH, type StoreSummary } from "@awning/contract";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
 import { useDraftQueue } from "../../hooks/drafts/useDraftQueue";
+import { useNoteForm } from "../../hooks/store-detail/useNoteForm";
 import { playHaptic } from "../../lib/haptics";
 import { BottomSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { ReasonField } from "../ui/ReasonField";
-
-const noteFormSchema = createNoteRequestSchema.pick({ text: true });
 
 interface NoteSheetProps {
   store: StoreSummary;
@@ -21,18 +18,19 @@ interface NoteSheetProps {
 export function NoteSheet({ store, onClose }: NoteSheetProps): ReactElement {
   const { addNote } = useDraftQueue();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(noteFormSchema),
-    defaultValues: { text: "" },
-  });
-  const hasText = useWatch({ control, compute: ({ text }) => text.trim() !== "" });
+  const { control, handleSubmit, hasText, deleteAutosavedText } = useNoteForm(store.id);
   const requestClose = hasText ? () => setIsConfirmingDiscard(true) : onClose;
   usePreventRemove(hasText, requestClose);
+
+  function closeSheet(): void {
+    deleteAutosavedText();
+    onClose();
+  }
 
   async function saveNote({ text }: { text: string }): Promise<void> {
     await addNote(store, text);
     playHaptic("success");
-    onClose();
+    closeSheet();
   }
 
   return (
@@ -60,7 +58,7 @@ export function NoteSheet({ store, onClose }: NoteSheetProps): ReactElement {
         confirmLabel="Discard note"
         cancelLabel="Keep writing"
         isDestructive
-        onConfirm={onClose}
+        onConfirm={closeSheet}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     </>

@@ -6,6 +6,7 @@ import { localDraftSchemaV1, queuedDraftSchemaV1 } from "./formats/version-1";
 import {
   localDraftSchemaV2,
   noteDraftSchemaV2,
+  noteInputSchemaV2,
   queuedDraftSchemaV2,
   submissionDraftSchemaV2,
 } from "./formats/version-2";
@@ -21,11 +22,13 @@ export const localDraftSchema = z.union([
   localDraftSchemaV1.transform(upgradeLocalDraft),
 ]);
 export const noteDraftSchema = noteDraftSchemaV2;
+export const noteInputSchema = noteInputSchemaV2;
 export const submissionDraftSchema = submissionDraftSchemaV2;
 
 export type QueuedDraft = z.infer<typeof queuedDraftSchema>;
 export type LocalDraft = z.infer<typeof localDraftSchema>;
 export type NoteDraft = z.infer<typeof noteDraftSchema>;
+export type NoteInput = z.infer<typeof noteInputSchema>;
 export type SubmissionDraft = z.infer<typeof submissionDraftSchema>;
 
 export type FieldValues = LocalDraft["baseFields"];

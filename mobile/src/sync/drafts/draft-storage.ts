@@ -10,10 +10,12 @@ import {
 import {
   localDraftSchema,
   noteDraftSchema,
+  noteInputSchema,
   queuedDraftSchema,
   submissionDraftSchema,
   type LocalDraft,
   type NoteDraft,
+  type NoteInput,
   type QueuedDraft,
   type SubmissionDraft,
 } from "./draft-schemas";
@@ -23,6 +25,7 @@ export interface DraftStorage {
   queuedDrafts: DraftCollection<QueuedDraft>;
   localDrafts: DraftCollection<LocalDraft>;
   noteDrafts: DraftCollection<NoteDraft>;
+  noteInputs: DraftCollection<NoteInput>;
   submissionDrafts: DraftCollection<SubmissionDraft>;
   photoFiles: PhotoFiles;
 }
@@ -69,14 +72,23 @@ export async function loadDraftStorage({
   signal,
   ...options
 }: DraftStorageOptions): Promise<DraftStorage> {
-  const [queuedDrafts, localDrafts, noteDrafts, submissionDrafts, photoFiles] = await Promise.all([
-    loadDraftCollection(`awning/queuedDrafts/${userId}/`, queuedDraftSchema, options),
-    loadDraftCollection(`awning/localDrafts/${userId}/`, localDraftSchema, options),
-    loadDraftCollection(`awning/noteDrafts/${userId}/`, noteDraftSchema, options),
-    loadDraftCollection(`awning/submissionDrafts/${userId}/`, submissionDraftSchema, options),
-    loadPhotoFiles(userId, photoStorage),
-  ]);
-  const draftStorage = { queuedDrafts, localDrafts, noteDrafts, submissionDrafts, photoFiles };
+  const [queuedDrafts, localDrafts, noteDrafts, noteInputs, submissionDrafts, photoFiles] =
+    await Promise.all([
+      loadDraftCollection(`awning/queuedDrafts/${userId}/`, queuedDraftSchema, options),
+      loadDraftCollection(`awning/localDrafts/${userId}/`, localDraftSchema, options),
+      loadDraftCollection(`awning/noteDrafts/${userId}/`, noteDraftSchema, options),
+      loadDraftCollection(`awning/noteInputs/${userId}/`, noteInputSchema, options),
+      loadDraftCollection(`awning/submissionDrafts/${userId}/`, submissionDraftSchema, options),
+      loadPhotoFiles(userId, photoStorage),
+    ]);
+  const draftStorage = {
+    queuedDrafts,
+    localDrafts,
+    noteDrafts,
+    noteInputs,
+    submissionDrafts,
+    photoFiles,
+  };
   deleteUnreferencedFiles(draftStorage, signal);
   return draftStorage;
 }

@@ -99,3 +99,6 @@ export const submissionDraftSchemaV2 = draftSchema.extend({
   applicationId: z.string().nullable(),
   note: z.string(),
 });
+
+/** The autosaved text of a note on which the user has not pressed Save. */
+export const noteInputSchemaV2 = draftSchema.extend({ text: z.string() });
