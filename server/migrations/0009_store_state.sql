@@ -75,7 +75,8 @@ CREATE INDEX stores_owner_list_index ON stores (owner_id, updated_at, id)
   INCLUDE (team_id, status, latest_application_status, stage);
 -- Covers every list filter, because a team's rows are spread over thousands of heap pages.
 CREATE INDEX stores_team_list_index ON stores (team_id, updated_at, id)
-  INCLUDE (owner_id, status, latest_application_status, stage, indexed_search_text);
+  INCLUDE (owner_id, status, latest_application_status, stage, district, category,
+    indexed_search_text);
 CREATE INDEX stores_sync_index ON stores (owner_id, id)
   INCLUDE (sync_version, team_id, latest_application_status);
 CREATE INDEX stores_unseen_update_index ON stores (owner_id) WHERE unseen_update IS NOT NULL;

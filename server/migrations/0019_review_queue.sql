@@ -1,4 +1,4 @@
--- A claim is advice to other approvers, not a lock: a decision ignores it.
+-- A claim is advisory, not a lock: a decision ignores it.
 CREATE TABLE application_claims (
   application_id uuid PRIMARY KEY REFERENCES applications,
   approver_id uuid NOT NULL REFERENCES users,

@@ -48,8 +48,11 @@ it.each(["/stores", "/stores/counts"])("checks the scope of %s before validation
   expectInvalidFields(await salesperson.api.get(`${path}?scope=own&scope=team`), "scope");
 });
 
-it("filters and counts by both statuses", async () => {
-  const { id: draftId } = await salesperson.api.createStore({ name: "Quay Books" });
+it("filters and counts by both statuses, district and category", async () => {
+  const { id: draftId } = await salesperson.api.createStore({
+    name: "Quay Books",
+    district: "Harbour",
+  });
   const { storeId: pendingId } = await salesperson.api.createPendingApplication();
   const { storeId: activeId } = await createDecidedApplication(teammate, approver, "approved");
   for (const [filter, expectedIds] of [
@@ -58,6 +61,8 @@ it("filters and counts by both statuses", async () => {
     ["application=none,approved", [draftId, activeId]],
     ["status=draft&application=pending,approved", [pendingId]],
     ["status=draft&q=quay", [draftId]],
+    ["district=Harbour&category=Restaurant", [draftId]],
+    ["category=Pharmacy", []],
   ]) {
     expectSameMembers(await listIds(leader, `/stores?scope=team&${filter}`), expectedIds);
     const { body } = await leader.api.get(`/stores/counts?scope=team&${filter}`);

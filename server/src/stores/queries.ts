@@ -44,6 +44,9 @@ const STATUS_COUNT_QUERY = queryBuilder
 const SEARCH_TEXT = sql`coalesce(indexed_search_text,
   (select search_text from stores table_row where table_row.id = stores.id))`;
 
+/** The filters that are tested on each row of an index range. */
+const ROW_FILTER_NAMES = ["q", "status", "application", "stage", "district", "category"] as const;
+
 const STORE_ID_QUERY = queryBuilder.selectFrom("stores").select("id");
 
 function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
@@ -60,6 +63,8 @@ function buildFilterCondition(filter: StoreFilterQuery): Expression<SqlBool> {
     conditions.push(equalsAny("latest_application_status", filter.application));
   }
   if (filter.stage?.length) conditions.push(equalsAny("stage", filter.stage));
+  if (filter.district) conditions.push(builder("district", "=", filter.district));
+  if (filter.category) conditions.push(builder("category", "=", filter.category));
   if (filter.q) conditions.push(buildSearchCondition(filter.q, SEARCH_TEXT));
   return builder.and(conditions);
 }
@@ -70,7 +75,7 @@ export function listStores(
 ): Promise<JsonText<Page<StoreSummary>>> {
   const order = PAGE_ORDERS[listQuery.order];
   let condition = buildFilterCondition(listQuery);
-  if (listQuery.q || listQuery.status || listQuery.application || listQuery.stage) {
+  if (ROW_FILTER_NAMES.some((name) => listQuery[name])) {
     // Most rows may fail the filter, so an index-only scan finds the page's ids first.
     const idQuery = paginateQuery(STORE_ID_QUERY.where(condition), order, listQuery);
     condition = sql`id = any(array${idQuery})`;
