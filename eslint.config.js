@@ -110,7 +110,7 @@ export default defineConfig(
   },
   {
     // Jest, Babel and Expo load these files as CommonJS.
-    files: ["mobile/**/*.js", "mobile/test/**/*.{ts,tsx}"],
+    files: ["mobile/**/*.js", "dev/metro.config.js", "mobile/test/**/*.{ts,tsx}"],
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
