@@ -20,6 +20,6 @@ export async function renderComponent(Component) {
     { _layout: Layout, index: () => <Text>Home route</Text>, component: Component },
     { initialUrl: "/component" },
   );
-  // Flushes the promises that load the icon font and the reduced motion setting.
+  // Flushes the promise that loads the reduced motion setting.
   await act(async () => {});
 }

@@ -1,4 +1,5 @@
 import { renderHook } from "@testing-library/react-native";
+import { useRecycledKeys } from "../../src/hooks/ui/useRecycledKeys";
 import { useStableOrder } from "../../src/hooks/ui/useStableOrder";
 import { applyTeamChanges } from "../../src/lib/stores/saved-team-list";
 import { sortStores } from "../../src/lib/stores/sort";
@@ -72,4 +73,20 @@ it("discards a cached team filter that is older than every loaded change", () =>
     ...teamList.stores,
     { id: "b" },
   ]);
+});
+
+it("reuses row keys for a new resetKey, and keeps each item's key until then", () => {
+  const createProps = (ids, resetKey) => ({ items: ids.map((id) => ({ id })), resetKey });
+  const { result, rerender } = renderHook(
+    ({ items, resetKey }) => Object.fromEntries(useRecycledKeys(items, 2, resetKey)),
+    { initialProps: createProps(["a", "b", "c"], "") },
+  );
+  const { a: firstKey, b: secondKey } = result.current;
+  expect(firstKey).not.toBe(secondKey);
+
+  rerender(createProps(["d", "a", "b", "c"], ""));
+  expect(result.current).toEqual({ a: firstKey, b: secondKey });
+
+  rerender(createProps(["c", "d", "a"], "query"));
+  expect(result.current).toEqual({ c: firstKey, d: secondKey });
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StoreDetailPreloader } from "../../../src/components/store-detail/StoreDetailPreloader";
 import { FieldFilters } from "../../../src/components/store-list/FieldFilters";
 import { GroupPrompt } from "../../../src/components/store-list/GroupPrompt";
 import { OwnStoreList } from "../../../src/components/store-list/OwnStoreList";
@@ -66,6 +67,7 @@ export default function MyStoresScreen(): ReactElement {
         header={<GroupPrompt group={getSingleGroup(filter)} list={list} />}
         footer={<StoreListFallback list={list} criteria={criteria} onChange={changeCriteria} />}
       />
+      {isLoaded && <StoreDetailPreloader />}
     </Screen>
   );
 }

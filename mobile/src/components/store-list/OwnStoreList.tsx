@@ -5,13 +5,13 @@ import { useWindowDimensions } from "react-native";
 import type { DraftEntry } from "../../hooks/drafts/useDraftEntries";
 import type { StoreListState } from "../../hooks/store-list/useStoreList";
 import { useDebouncedValue } from "../../hooks/ui/useDebouncedValue";
+import { useRecycledKeys } from "../../hooks/ui/useRecycledKeys";
 import { useScrollReset } from "../../hooks/ui/useScrollReset";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { formatShortDateTime } from "../../lib/format-date";
 import { convertToServerTime } from "../../lib/server-clock";
 import type { StoreListItem } from "../../sync/drafts/store-view";
-import { SIZES } from "../../theme/dimensions";
 import { DraftEntryRow } from "../drafts/DraftEntryRow";
 import { IsThumbnailLoadingPausedContext } from "../ui/AvatarImage";
 import { CardList, type CardListRef, type CardListSection } from "../ui/CardList";
@@ -20,12 +20,10 @@ import { StoreRow } from "./StoreRow";
 const TYPING_PAUSE_MS = 400;
 /** The header, the search field, the chips and the tab bar. */
 const CONTROLS_HEIGHT = 224;
+/** Two stacked chips and the padding. */
+const MIN_ROW_HEIGHT = 72;
 
 type Entry = StoreListItem | DraftEntry;
-
-function getEntryKey(entry: Entry): string {
-  return "id" in entry ? entry.id : entry.key;
-}
 
 interface OwnStoreListProps {
   list: StoreListState;
@@ -48,8 +46,9 @@ export function OwnStoreList({ list, query, header, footer }: OwnStoreListProps)
   const searchQuery = useMemo(() => parseSearchQuery(query), [query]);
   const isTyping = useDebouncedValue(searchQuery, TYPING_PAUSE_MS) !== searchQuery;
   const screenRowCount = Math.ceil(
-    (useWindowDimensions().height - CONTROLS_HEIGHT) / SIZES.listRow,
+    (useWindowDimensions().height - CONTROLS_HEIGHT) / MIN_ROW_HEIGHT,
   );
+  const keyByStoreId = useRecycledKeys(stores, screenRowCount, list.criteriaKey);
 
   // Search results form one section, so that the best match is the first row.
   const isRanked = searchQuery.words.length > 0;
@@ -66,6 +65,10 @@ export function OwnStoreList({ list, query, header, footer }: OwnStoreListProps)
         : `Updated ${formatShortDateTime(convertToServerTime(syncedAt), nowMs)}`,
     items: isTyping ? otherStores.slice(0, screenRowCount) : otherStores,
   };
+
+  function getEntryKey(entry: Entry): string {
+    return "id" in entry ? (keyByStoreId.get(entry.id) ?? entry.id) : entry.key;
+  }
 
   function renderRow(entry: Entry): ReactElement {
     if (!("id" in entry)) return <DraftEntryRow entry={entry} />;
@@ -87,6 +90,7 @@ export function OwnStoreList({ list, query, header, footer }: OwnStoreListProps)
         sections={isRanked ? [storeSection, localSection] : [localSection, storeSection]}
         getKey={getEntryKey}
         renderRow={renderRow}
+        initialNumToRender={screenRowCount}
         onRefresh={list.refreshList}
         onScroll={list.handleScroll}
         ListHeaderComponent={header}

@@ -7,18 +7,9 @@ import { useImageSource } from "../../hooks/useImageSource";
 /** While true, no avatar starts to load its thumbnail. */
 export const IsThumbnailLoadingPausedContext = createContext(false);
 
-/** Loads the thumbnail in a deferred render, so that a list's text is painted first. */
-export function AvatarImage({ path }: { path: string }): ReactElement | null {
-  const isPaused = use(IsThumbnailLoadingPausedContext);
-  const [deferredPath, setDeferredPath] = useState<string | null>(null);
-  useEffect(() => {
-    if (isPaused) return;
-    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredPath(path)));
-    return () => cancelAnimationFrame(frameId);
-  }, [path, isPaused]);
-  const source = useImageSource(deferredPath, "thumbnail");
+function Thumbnail({ path }: { path: string }): ReactElement {
+  const source = useImageSource(path, "thumbnail");
   const { attemptIndex, handleLoad, handleError } = useImageRetry();
-  if (!source || deferredPath !== path) return null;
   return (
     <Image
       key={attemptIndex}
@@ -30,4 +21,16 @@ export function AvatarImage({ path }: { path: string }): ReactElement | null {
       style={StyleSheet.absoluteFill}
     />
   );
+}
+
+/** Loads the thumbnail in a deferred render, so that a list's text is painted first. */
+export function AvatarImage({ path }: { path: string }): ReactElement | null {
+  const isPaused = use(IsThumbnailLoadingPausedContext);
+  const [deferredPath, setDeferredPath] = useState<string | null>(null);
+  useEffect(() => {
+    if (isPaused) return;
+    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredPath(path)));
+    return () => cancelAnimationFrame(frameId);
+  }, [path, isPaused]);
+  return deferredPath === path ? <Thumbnail path={path} /> : null;
 }

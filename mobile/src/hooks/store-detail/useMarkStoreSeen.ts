@@ -4,6 +4,9 @@ import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { useUserRuntime } from "../../sync/sync-context";
 
+/** A mark renders the lists behind the screen again, which should not delay its first frames. */
+const MARK_DELAY_MS = 300;
+
 /** Marks the store's `unseenUpdate` seen while the calling screen has focus and the app is in front. */
 export function useMarkStoreSeen(storeId: string): void {
   const { replica, markQueue } = useUserRuntime();
@@ -14,12 +17,18 @@ export function useMarkStoreSeen(storeId: string): void {
   useFocusEffect(
     useCallback(() => {
       if (!updateId) return;
+      let isPending = true;
       const markIfVisible = (): void => {
+        isPending = false;
         if (AppState.currentState !== "background") markQueue.addMarks("updateSeen", [updateId]);
       };
-      markIfVisible();
+      const timer = setTimeout(markIfVisible, MARK_DELAY_MS);
       const subscription = AppState.addEventListener("change", markIfVisible);
-      return () => subscription.remove();
+      return () => {
+        clearTimeout(timer);
+        subscription.remove();
+        if (isPending) markIfVisible();
+      };
     }, [markQueue, updateId]),
   );
 }
