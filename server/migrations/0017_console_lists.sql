@@ -22,3 +22,7 @@ CREATE INDEX stores_console_list_index ON stores (updated_at, id)
   INCLUDE (owner_id, status, indexed_search_text);
 CREATE INDEX stores_unindexed_text_index ON stores (updated_at, id)
   WHERE indexed_search_text IS NULL OR has_unapproved_changes;
+
+-- These statuses are rare, so filling a page would read most of stores_console_list_index.
+CREATE INDEX stores_inactive_status_index ON stores (status, updated_at, id)
+  WHERE status IN ('suspended', 'closed');
