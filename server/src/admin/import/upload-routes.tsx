@@ -77,7 +77,7 @@ export function createUploadRoutes(kind: ImportKind): Hono<AdminEnvironment> {
     }),
   );
 
-  routes.get("/template", async (context) => {
+  routes.get("/template", async () => {
     // A template has no rows, so it needs no worker. Nothing else here loads the workbook library.
     const { writeTemplate } = await import("../../import/template");
     return createWorkbookResponse(await writeTemplate(kind), `${kind}-template`);
