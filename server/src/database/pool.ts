@@ -57,8 +57,32 @@ function getStatementName(text: string, parameterCount: number): string | undefi
   return name;
 }
 
+/**
+ * Replaces pg's promise API and its `query_timeout`. V8 allocates the callbacks of both in the old
+ * generation, where they retain every result until a full garbage collection.
+ */
+function sendQuery(
+  client: pg.ClientBase,
+  kind: PoolKind,
+  query: pg.QueryConfig,
+): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) => {
+    const timeout =
+      kind === "bulk"
+        ? undefined
+        : setTimeout(() => {
+            reject(new Error(`The query exceeded QUERY_TIMEOUT_MS ${QUERY_TIMEOUT_MS}`));
+          }, QUERY_TIMEOUT_MS);
+    client.query(query, (error: Error | null, result) => {
+      clearTimeout(timeout);
+      if (error) reject(error);
+      else resolve(result);
+    });
+  });
+}
+
 /** Returns a client that prepares its statements and reports timeouts and outages as 503. */
-async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+async function acquireClient(pool: pg.Pool, kind: PoolKind): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch((error: unknown) => {
     throw createOutageError(error);
   });
@@ -67,7 +91,8 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   async function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
     if (connectionError) throw connectionError;
     try {
-      return await client.query({ name: getStatementName(text, values.length), text, values });
+      const name = getStatementName(text, values.length);
+      return await sendQuery(client, kind, { name, text, values });
     } catch (error) {
       if (isServerTimeout(error)) throw createOutageError(error);
       if (!isConnectionFailure(error)) throw error;
@@ -90,7 +115,6 @@ export function createDatabase(kind: PoolKind, settings: PoolSettings, logger: L
     application_name: `awning-${kind}`,
     max: POOL_SIZE_BY_KIND[kind],
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: kind === "bulk" ? undefined : QUERY_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     // Detects a silently dropped idle connection before a request uses it. Linux's default is 2 h.
@@ -99,16 +123,17 @@ export function createDatabase(kind: PoolKind, settings: PoolSettings, logger: L
     onConnect: async (client) => {
       // Without its own listener, a checked-out client's error event terminates the process.
       client.on("error", (error) => logger.warn({ reason: error.message }, "Connection lost"));
-      await client.query("SELECT set_config(key, value, false) FROM json_each_text($1)", [
-        parameters,
-      ]);
+      await sendQuery(client, kind, {
+        text: "SELECT set_config(key, value, false) FROM json_each_text($1)",
+        values: [parameters],
+      });
     },
   });
   // The pool re-emits errors of idle clients, which the listener above has logged.
   pool.on("error", () => undefined);
   return new Kysely<Tables>({
     dialect: new CachingPostgresDialect({
-      pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+      pool: { connect: () => acquireClient(pool, kind), end: () => pool.end() },
     }),
   });
 }
