@@ -5,7 +5,7 @@ import { addResumeListener } from "../sync/connectivity";
 
 const MAX_TIMED_RETRY_COUNT = 2;
 
-interface ImageRetry {
+export interface ImageRetry {
   /** The `key` of the image: it never retries by itself, so each attempt mounts a new one. */
   attemptIndex: number;
   /** Stays true during a retry. */

@@ -1,12 +1,12 @@
-import { Image } from "expo-image";
 import { type ReactElement, useDeferredValue } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useImageRetry } from "../../hooks/useImageRetry";
 import { useImageSource } from "../../hooks/useImageSource";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { createThemedStyles } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
+import { ThumbnailImage } from "../ui/ThumbnailImage";
 
 /** A square of its parent's width. It shows an icon until the photo loads, or if `path` is null. */
 export function PhotoThumbnail({ path }: { path: string | null }): ReactElement {
@@ -14,7 +14,8 @@ export function PhotoThumbnail({ path }: { path: string | null }): ReactElement 
   // Deferred, so that a screen's first frame does not wait for its image views.
   const source = useImageSource(useDeferredValue(path, null), "thumbnail");
   const isOnline = useIsOnline();
-  const { attemptIndex, hasFailed, handleLoad, handleError } = useImageRetry();
+  const retry = useImageRetry();
+  const { hasFailed } = retry;
   return (
     <View aria-hidden style={styles.thumbnail}>
       <Icon name={hasFailed && !isOnline ? "wifi-off" : "image"} size={22} color="tertiary" />
@@ -23,17 +24,7 @@ export function PhotoThumbnail({ path }: { path: string | null }): ReactElement 
           {isOnline ? "Couldn't load" : "Loads when you're online"}
         </AppText>
       )}
-      {source && (
-        <Image
-          key={attemptIndex}
-          accessibilityLabel=""
-          source={source}
-          cachePolicy="memory-disk"
-          onLoad={handleLoad}
-          onError={handleError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <ThumbnailImage source={source} retry={retry} />}
     </View>
   );
 }

@@ -1,26 +1,15 @@
-import { Image } from "expo-image";
 import { createContext, type ReactElement, startTransition, useEffect, useState, use } from "react";
-import { StyleSheet } from "react-native";
 import { useImageRetry } from "../../hooks/useImageRetry";
 import { useImageSource } from "../../hooks/useImageSource";
+import { ThumbnailImage } from "./ThumbnailImage";
 
 /** While true, no avatar starts to load its thumbnail. */
 export const IsThumbnailLoadingPausedContext = createContext(false);
 
 function Thumbnail({ path }: { path: string }): ReactElement {
   const source = useImageSource(path, "thumbnail");
-  const { attemptIndex, handleLoad, handleError } = useImageRetry();
-  return (
-    <Image
-      key={attemptIndex}
-      accessibilityLabel=""
-      source={source}
-      cachePolicy="memory-disk"
-      onLoad={handleLoad}
-      onError={handleError}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  const retry = useImageRetry();
+  return <ThumbnailImage source={source} retry={retry} />;
 }
 
 /** Loads the thumbnail in a deferred render, so that a list's text is painted first. */
