@@ -1,5 +1,6 @@
-import { expect, it, onTestFinished } from "vitest";
-import { createDatabase } from "../src/database/pool";
+import { sql } from "kysely";
+import { expect, it, onTestFinished, vi } from "vitest";
+import { createDatabase, QUERY_TIMEOUT_MS } from "../src/database/pool";
 import { runSystemTransaction } from "../src/database/transaction";
 import { createServer } from "../src/server";
 import { DEFAULT_LOCK_TIMEOUT_MS } from "../src/settings";
@@ -91,4 +92,20 @@ it.each([
   expect(await queryRows(database, "show statement_timeout")).toEqual([
     { statement_timeout: expectedTimeout },
   ]);
+});
+
+it("fails a query without a response after QUERY_TIMEOUT_MS, and replaces its connection", async () => {
+  const database = createDatabase("system", server.services.settings, logger);
+  onTestFinished(() => database.destroy());
+  const error = await database
+    .connection()
+    .execute(async (connection) => {
+      vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+      const result = sql`select pg_sleep(5)`.execute(connection).catch((error) => error);
+      await vi.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS);
+      return result;
+    })
+    .finally(() => vi.useRealTimers());
+  expect(error).toMatchObject({ code: "DATABASE_UNAVAILABLE" });
+  expect((await sql`select 1 as value`.execute(database)).rows).toEqual([{ value: 1 }]);
 });

@@ -11,7 +11,7 @@ import { hashToken } from "./tokens";
 /** Also the longest wait for a pooled connection. */
 export const CONNECTION_TIMEOUT_MS = 5_000;
 /** Below the app's 15 s request timeout, so that an unresponsive database yields a 503. */
-const QUERY_TIMEOUT_MS = 12_000;
+export const QUERY_TIMEOUT_MS = 12_000;
 /** Multi-row inserts have one SQL text per row count; preparing each would grow without bound. */
 const MAX_PREPARED_PARAMETER_COUNT = 32;
 
