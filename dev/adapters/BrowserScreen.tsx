@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 /**
  * Hides a covered screen but keeps its layout. The browser's stack would use `display: none`, under
@@ -13,5 +13,6 @@ export function BrowserScreen({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { flex: 1, visibility: "hidden" },
+  // Unlike `visibility`, this is not inherited, so hiding a list does not restyle each of its rows.
+  hidden: { flex: 1, contentVisibility: "hidden" } as ViewStyle,
 });
