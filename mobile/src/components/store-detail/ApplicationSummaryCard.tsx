@@ -2,7 +2,7 @@ import type { ApplicationStatus } from "@awning/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useNow } from "../../hooks/useNow";
 import { SummaryCard } from "../ui/SummaryCard";
-import { type ApplicationFacts, getApplicationNote } from "./summary-text";
+import { type ApplicationState, getApplicationNote } from "./summary-text";
 import { SummaryHeadline, SummaryNote } from "./SummaryParts";
 
 const TITLES: Record<ApplicationStatus, string> = {
@@ -13,7 +13,7 @@ const TITLES: Record<ApplicationStatus, string> = {
   withdrawn: "Withdrawn",
 };
 
-interface ApplicationSummaryCardProps extends ApplicationFacts {
+interface ApplicationSummaryCardProps extends ApplicationState {
   /** A `FlagChecklist`, shown below the reason. */
   checklist?: ReactNode;
   /** Further `SummaryNote` elements. */

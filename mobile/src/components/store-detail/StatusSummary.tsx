@@ -8,11 +8,11 @@ import type { StoreView } from "../../sync/drafts/store-view";
 import { SummaryCard } from "../ui/SummaryCard";
 import { ApplicationSummaryCard } from "./ApplicationSummaryCard";
 import { getStoreStateText } from "./store-state-text";
-import type { ApplicationFacts } from "./summary-text";
+import type { ApplicationState } from "./summary-text";
 import { SummaryHeadline, SummaryNote } from "./SummaryParts";
 import { UploadProgress } from "./UploadProgress";
 
-function PendingSummaryCard({ application }: Pick<ApplicationFacts, "application">): ReactElement {
+function PendingSummaryCard({ application }: Pick<ApplicationState, "application">): ReactElement {
   const queuePosition = useQueuePosition(useIsPastFirstFrame() ? application.id : undefined);
   return <ApplicationSummaryCard application={application} queuePosition={queuePosition} />;
 }

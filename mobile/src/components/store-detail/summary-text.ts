@@ -8,7 +8,7 @@ import { formatDateTime, formatDay, formatHours } from "../../lib/format-date";
 import { joinDetails, preventWrapping } from "../../lib/format-text";
 import { formatWaitingTime } from "../../lib/stores/status-labels";
 
-export interface ApplicationFacts {
+export interface ApplicationState {
   /** A store's list item has no names. */
   application: ApplicationSummary & Partial<Pick<Application, "submitterName" | "approverName">>;
   queuePosition?: QueuePosition;
@@ -44,7 +44,7 @@ function formatQueuePosition(position: QueuePosition): string {
 }
 
 export function getApplicationNote(
-  { application, queuePosition, timeline }: ApplicationFacts,
+  { application, queuePosition, timeline }: ApplicationState,
   nowMs: number,
 ): { text: string | null; caption?: string } {
   const { id, status, reason, submittedAt, submitterName, decidedAt, approverName } = application;
