@@ -23,14 +23,14 @@ interface ApplicationSummaryCardProps extends ApplicationState {
 export function ApplicationSummaryCard({
   checklist,
   children,
-  ...facts
+  ...state
 }: ApplicationSummaryCardProps): ReactElement {
   const nowMs = useNow();
-  const { status, version } = facts.application;
+  const { status, version } = state.application;
   return (
     <SummaryCard>
       <SummaryHeadline label={`Application · version ${version}`} title={TITLES[status]} />
-      <SummaryNote {...getApplicationNote(facts, nowMs)}>{checklist}</SummaryNote>
+      <SummaryNote {...getApplicationNote(state, nowMs)}>{checklist}</SummaryNote>
       {children}
     </SummaryCard>
   );
